@@ -1,0 +1,76 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+
+/** Each folder, and the other folders of ours that it may import. */
+const LAYERS = {
+  app: ['ui', 'state', 'core', 'theme'],
+  ui: ['state', 'core', 'theme'],
+  state: ['core'],
+  core: [],
+  theme: [],
+  server: ['core'],
+};
+const FOLDERS = [...Object.keys(LAYERS), 'tests', 'bench', 'scripts'];
+
+const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  target: layer,
+  from: FOLDERS.filter((folder) => folder !== layer && !allowed.includes(folder)),
+  message: `${layer}/ may import ${allowed.join(', ') || 'nothing of ours'}.`,
+}));
+
+const barrels = ['lodash', 'phosphor-react-native', '@expo-google-fonts/figtree'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the one file that you need: Metro bundles the whole package otherwise.',
+}));
+
+export default defineConfig([
+  globalIgnores(['dist', '.expo', 'android', 'ios', '*/generated', 'test-results']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // The compiler checks these, and faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-restricted-imports': ['error', { paths: barrels }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['core/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: barrels,
+          patterns: [
+            {
+              regex: '^(node:|react|expo|@expo|@react)',
+              message: 'core/ runs on the phone and on the backend alike.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);
