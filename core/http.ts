@@ -1,0 +1,75 @@
+import type { z } from 'zod';
+
+import { SECOND } from './time';
+
+export const TIMEOUT = 10 * SECOND;
+
+export type Failure = 'unreachable' | 'timeout' | 'limited' | 'refused' | 'down' | 'malformed';
+
+/** Its message never holds the address, which can carry coordinates or a key. */
+export class RequestError extends Error {
+  constructor(
+    readonly failure: Failure,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+    this.name = 'RequestError';
+  }
+}
+
+export interface JsonRequest extends Omit<RequestInit, 'signal'> {
+  signal?: AbortSignal;
+  fetch?: typeof fetch;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function refusal(status: number, body: unknown): RequestError {
+  const { reason, message } = Object(body) as Record<string, unknown>;
+  const detail = reason ?? message;
+  const failure = status === 429 ? 'limited' : status >= 500 ? 'down' : 'refused';
+  return new RequestError(failure, typeof detail === 'string' ? detail : `HTTP ${status}`, status);
+}
+
+/** Fetches and validates a JSON reply within the timeout. Every failure is a `RequestError`. */
+export async function requestJson<Reply>(
+  url: string,
+  schema: z.ZodType<Reply>,
+  { fetch: send = fetch, signal, ...init }: JsonRequest = {},
+): Promise<Reply> {
+  // React Native lacks AbortSignal.any and AbortSignal.timeout.
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, TIMEOUT);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+
+  let response: Response;
+  let body: unknown;
+  try {
+    response = await send(url, { ...init, signal: controller.signal });
+    body = parseJson(await response.text());
+  } catch {
+    throw controller.signal.aborted && !signal?.aborted
+      ? new RequestError('timeout', `No reply within ${TIMEOUT / SECOND} s`)
+      : new RequestError('unreachable', 'The server could not be reached');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+
+  if (!response.ok) throw refusal(response.status, body);
+  const reply = schema.safeParse(body);
+  if (reply.success) return reply.data;
+  const [issue] = reply.error.issues;
+  const fault =
+    body === undefined ? 'it is not JSON' : `${issue?.path.join('.')} ${issue?.message}`.trim();
+  throw new RequestError('malformed', `Unreadable reply: ${fault}`, response.status);
+}

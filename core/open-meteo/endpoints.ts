@@ -1,0 +1,23 @@
+export const ENDPOINTS = {
+  forecast: { host: 'api.open-meteo.com', path: '/v1/forecast' },
+  airQuality: { host: 'air-quality-api.open-meteo.com', path: '/v1/air-quality' },
+  search: { host: 'geocoding-api.open-meteo.com', path: '/v1/search' },
+} as const;
+
+export type Endpoint = keyof typeof ENDPOINTS;
+export type Query = Record<string, string | number>;
+
+export interface Access {
+  /** One address that replaces all three hosts. */
+  baseUrl?: string | null;
+  /** Selects the paid hosts. */
+  apiKey?: string;
+}
+
+export function endpointUrl(endpoint: Endpoint, query: Query, { baseUrl, apiKey }: Access): string {
+  const { host, path } = ENDPOINTS[endpoint];
+  const base = baseUrl ?? `https://${apiKey ? 'customer-' : ''}${host}`;
+  const pairs = Object.entries(apiKey ? { ...query, apikey: apiKey } : query);
+  const search = new URLSearchParams(pairs.map(([name, value]) => [name, String(value)]));
+  return `${base}${path}?${search.toString().replaceAll('%2C', ',')}`;
+}

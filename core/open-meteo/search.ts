@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { Locality } from '../places';
+
+export const MIN_SEARCH_LENGTH = 2;
+
+/** The same text for every way of typing it, so that equal searches share one request. */
+export function normalizeSearch(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+// The geocoder leaves out empty and zero fields, coordinates included.
+const resultSchema = z
+  .object({
+    name: z.string(),
+    admin1: z.string().nullish(),
+    country: z.string().nullish(),
+    latitude: z.number().min(-90).max(90).default(0),
+    longitude: z.number().min(-180).max(180).default(0),
+    timezone: z.string().nullish(),
+  })
+  .transform((result): Locality => ({
+    name: result.name,
+    admin1: result.admin1 ?? null,
+    country: result.country ?? '',
+    lat: result.latitude,
+    lon: result.longitude,
+    timezone: result.timezone ?? 'UTC',
+  }));
+
+/** No match comes without `results`. An unreadable row costs only that row. */
+export const searchSchema = z
+  .object({ results: z.array(resultSchema.nullable().catch(null)).default([]) })
+  .transform(({ results }) => results.filter((result) => result !== null));

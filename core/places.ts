@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { coarsen, type Coordinates, distanceKm } from './geo';
+
+export const placeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  admin1: z.string().nullable(),
+  /** Empty where the geocoder names none, as for Antarctica. */
+  country: z.string(),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  /** The zone at the time of saving. A snapshot's own zone is the one to show times in. */
+  timezone: z.string(),
+  isCurrent: z.boolean(),
+  order: z.number(),
+  alertsEnabled: z.boolean(),
+  createdAt: z.string(),
+});
+
+export type Place = z.infer<typeof placeSchema>;
+
+/** A named spot that is not saved yet: a search result, or the device's position. */
+export type Locality = Pick<Place, 'name' | 'admin1' | 'country' | 'lat' | 'lon' | 'timezone'>;
+
+const DUPLICATE_KM = 1;
+
+/** The nearest of the places within 1 km. */
+export function findDuplicate(places: readonly Place[], spot: Coordinates): Place | undefined {
+  return places
+    .filter((place) => distanceKm(place, spot) <= DUPLICATE_KM)
+    .sort((a, b) => distanceKm(a, spot) - distanceKm(b, spot))[0];
+}
+
+/** `Maine, United States`, without the parts that are missing. */
+export function regionOf({ admin1, country }: Locality): string {
+  return [admin1, country].filter(Boolean).join(', ');
+}
+
+/** The coordinates that may leave the device. */
+export function sharedCoordinates(place: Place): Coordinates {
+  return place.isCurrent ? coarsen(place) : { lat: place.lat, lon: place.lon };
+}

@@ -1,0 +1,133 @@
+/** Instants are milliseconds since 1970. Dates are `YYYY-MM-DD` on a place's own calendar. */
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+const FIXED_ZONE = /^([+-])(\d\d):(\d\d)$/;
+const CLOCK_CHANGE_GRID = 15 * MINUTE;
+const REMEMBERED_OFFSETS = 5000;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+const offsets = new Map<string, number>();
+
+function formatFor(zone: string): Intl.DateTimeFormat {
+  const format =
+    formats.get(zone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      hour12: false,
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formats.set(zone, format);
+  return format;
+}
+
+// Hermes can't name an offset, which the date libraries rely on, so it is read off the wall clock.
+function lookUpOffset(instant: number, zone: string): number {
+  const digits = formatFor(zone).format(instant).match(/\d+/g) ?? [];
+  const [day = 0, hour = 0, minute = 0] = digits.map(Number);
+  const dayShift = [0, -1, 1].find((shift) => new Date(instant + shift * DAY).getUTCDate() === day);
+  const midnight = Math.floor(instant / DAY) * DAY;
+  return midnight + (dayShift ?? 0) * DAY + (hour % 24) * HOUR + minute * MINUTE - instant;
+}
+
+/** How far a zone's clocks are ahead of UTC. A zone is an IANA name, or a fixed `+05:30`. */
+export function offsetAt(instant: number, zone: string): number {
+  const fixed = FIXED_ZONE.exec(zone);
+  if (fixed) return Number(`${fixed[1]}1`) * (Number(fixed[2]) * HOUR + Number(fixed[3]) * MINUTE);
+
+  const slot = Math.floor(instant / CLOCK_CHANGE_GRID);
+  const key = `${zone} ${slot}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    if (offsets.size >= REMEMBERED_OFFSETS) offsets.clear();
+    offset = lookUpOffset(slot * CLOCK_CHANGE_GRID, zone);
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** Older phones lack newer zone names, and providers' text is not to be trusted. */
+export function isKnownZone(zone: string): boolean {
+  try {
+    offsetAt(0, zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function fixedZone(offset: number): string {
+  return (offset < 0 ? '-' : '+') + formatClock(Math.abs(offset), '+00:00');
+}
+
+export function deviceZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+function wallClock(instant: number, zone: string): Date {
+  return new Date(instant + offsetAt(instant, zone));
+}
+
+/** `14:05` */
+export function formatClock(instant: number, zone: string): string {
+  return wallClock(instant, zone).toISOString().slice(11, 16);
+}
+
+export function localDate(instant: number, zone: string): string {
+  return wallClock(instant, zone).toISOString().slice(0, 10);
+}
+
+export function localHour(instant: number, zone: string): number {
+  return wallClock(instant, zone).getUTCHours();
+}
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+}
+
+/** The first instant of a date. Where clocks skip midnight, that is 01:00. */
+export function startOfDate(date: string, zone: string): number {
+  const midnight = Date.parse(date);
+  const candidates = [-DAY, DAY].map((shift) => midnight - offsetAt(midnight + shift, zone));
+  return Math.min(...candidates.filter((instant) => localDate(instant, zone) >= date));
+}
+
+/** `Saturday` */
+export function weekdayName(date: string): string {
+  return WEEKDAYS[new Date(date).getUTCDay()] ?? '';
+}
+
+/** `Sat` */
+export function shortWeekday(date: string): string {
+  return weekdayName(date).slice(0, 3);
+}
+
+/** `27 June` */
+export function formatDate(date: string): string {
+  const day = new Date(date);
+  return `${day.getUTCDate()} ${MONTHS[day.getUTCMonth()]}`;
+}
+
+/** `Yesterday`, `Today`, `Tomorrow`, or else the weekday. */
+export function dayName(date: string, today: string): string {
+  const daysAhead = (Date.parse(date) - Date.parse(today)) / DAY;
+  return ['Yesterday', 'Today', 'Tomorrow'][daysAhead + 1] ?? weekdayName(date);
+}
+
+/** `14:05`, or `Sat 14:05` when that isn't today. */
+export function formatMoment(instant: number, now: number, zone: string): string {
+  const date = localDate(instant, zone);
+  const clock = formatClock(instant, zone);
+  return date === localDate(now, zone) ? clock : `${shortWeekday(date)} ${clock}`;
+}

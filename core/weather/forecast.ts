@@ -1,0 +1,116 @@
+/** Reads a snapshot as of a given instant, so that "now" moves on while the data stands still. */
+
+import { lerp } from '../numbers';
+import { DAY, HOUR, localDate } from '../time';
+
+import {
+  byField,
+  DAY_FIELDS,
+  type DayField,
+  FALL_FIELDS,
+  type HourField,
+  type Snapshot,
+  STATE_FIELDS,
+  type StateField,
+  type Value,
+  type Values,
+} from './snapshot';
+
+/** Halfway between two codes or bearings is not a value of either. */
+const STEPPED: readonly StateField[] = ['code', 'isDay', 'windDirDeg'];
+
+export interface Conditions extends Values<StateField> {
+  time: number;
+  /** True when the values come from the forecast, because the current reading is too old. */
+  estimated: boolean;
+}
+
+/** The hour that starts at `time`: the air at its start, and what falls during it. */
+export interface Hour extends Values<HourField> {
+  time: number;
+}
+
+export interface Day extends Values<DayField> {
+  date: string;
+}
+
+export function isOutdated(readingTime: number, now: number): boolean {
+  return Math.abs(now - readingTime) > HOUR;
+}
+
+/** The index of the row whose period holds the instant, or -1. */
+export function rowAt(times: readonly number[], instant: number, period: number): number {
+  return times.findIndex((time) => time <= instant && instant < time + period);
+}
+
+/** The hourly forecast's value at any instant, between its hours too. */
+export function valueAt({ hourly }: Snapshot, field: StateField, instant: number): Value {
+  const row = rowAt(hourly.time, instant, HOUR);
+  const start = hourly.time[row];
+  const before = hourly[field][row] ?? null;
+  const after = hourly[field][row + 1] ?? null;
+  if (start === undefined || before === null) return null;
+  if (after === null || STEPPED.includes(field)) return before;
+  return lerp(before, after, (instant - start) / HOUR);
+}
+
+export function conditionsAt(snapshot: Snapshot, now: number): Conditions {
+  const { current } = snapshot;
+  if (current && !isOutdated(current.time, now)) return { ...current, estimated: false };
+  const values = byField(STATE_FIELDS, (field) => valueAt(snapshot, field, now));
+  return { ...values, time: now, estimated: true };
+}
+
+function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Hour[] {
+  return hourly.time.flatMap((time, row) =>
+    wanted(time)
+      ? {
+          time,
+          ...byField(STATE_FIELDS, (field) => hourly[field][row] ?? null),
+          // The provider stamps a sum with the end of its hour.
+          ...byField(FALL_FIELDS, (field) => hourly[field][row + 1] ?? null),
+        }
+      : [],
+  );
+}
+
+/** Up to `count` hours, from the one under way. */
+export function hoursFrom(snapshot: Snapshot, now: number, count: number): Hour[] {
+  return hoursWhere(snapshot, (time) => time > now - HOUR && time <= now + (count - 1) * HOUR);
+}
+
+/** The hours of a local date: 23 or 25 when the clocks change. */
+export function hoursOn(snapshot: Snapshot, date: string): Hour[] {
+  const noon = Date.parse(date) + DAY / 2;
+  return hoursWhere(
+    snapshot,
+    (time) => Math.abs(time - noon) < 2 * DAY && localDate(time, snapshot.zone) === date,
+  );
+}
+
+/** Today and the days after it. */
+export function daysFrom({ daily, zone }: Snapshot, now: number): Day[] {
+  const today = localDate(now, zone);
+  return daily.date.flatMap((date, row) =>
+    date >= today ? { date, ...byField(DAY_FIELDS, (field) => daily[field][row] ?? null) } : [],
+  );
+}
+
+export function todayAt(snapshot: Snapshot, now: number): Day | undefined {
+  const today = localDate(now, snapshot.zone);
+  return daysFrom(snapshot, now).find((day) => day.date === today);
+}
+
+export type Daylight =
+  | { kind: 'normal'; sunrise: number; sunset: number }
+  | { kind: 'alwaysUp' | 'alwaysDown' | 'unknown' };
+
+/** The provider marks polar night with equal times, and polar day with times a day apart. */
+export function daylightOf({ sunrise, sunset }: Pick<Day, 'sunrise' | 'sunset'>): Daylight {
+  if (sunrise === null || sunset === null) return { kind: 'unknown' };
+  if (sunset === sunrise) return { kind: 'alwaysDown' };
+  if (sunset - sunrise >= DAY) return { kind: 'alwaysUp' };
+  return { kind: 'normal', sunrise, sunset };
+}
+
+export const POLAR_WORDS = { alwaysUp: 'Sun stays up', alwaysDown: 'Sun stays down' } as const;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { isKnownZone } from '../time';
+
+/** What the air is doing at one instant. `gustKmh` is the peak of the hour before it. */
+export const STATE_FIELDS = [
+  'tempC',
+  'feelsC',
+  'humidityPct',
+  'windKmh',
+  'windDirDeg',
+  'gustKmh',
+  'uv',
+  'visibilityM',
+  'dewPointC',
+  'pressureHpa',
+  'code',
+  'isDay',
+] as const;
+
+/** What fell in the period that ends at the row's time. */
+export const FALL_FIELDS = ['precipMm', 'precipProbPct', 'snowCm'] as const;
+
+export const HOUR_FIELDS = [...STATE_FIELDS, ...FALL_FIELDS] as const;
+export const QUARTER_FIELDS = ['precipMm'] as const;
+export const DAY_FIELDS = [
+  'minC',
+  'maxC',
+  'precipSumMm',
+  'precipProbMaxPct',
+  'windMaxKmh',
+  'uvMax',
+  'code',
+  'sunrise',
+  'sunset',
+] as const;
+
+export type StateField = (typeof STATE_FIELDS)[number];
+export type HourField = (typeof HOUR_FIELDS)[number];
+export type DayField = (typeof DAY_FIELDS)[number];
+
+/** Any value can be missing. */
+export type Value = number | null;
+export type Values<Field extends string> = Record<Field, Value>;
+export type Columns<Field extends string> = { time: number[] } & Record<Field, Value[]>;
+
+export function byField<Field extends string, Item>(
+  fields: readonly Field[],
+  make: (field: Field) => Item,
+): Record<Field, Item> {
+  return Object.fromEntries(fields.map((field) => [field, make(field)])) as Record<Field, Item>;
+}
+
+export const valueSchema = z.number().nullable();
+export const timesSchema = z.array(z.number());
+export const columnSchema = z.array(valueSchema);
+
+/** One forecast for one place, in metric: from yesterday to ten days ahead. */
+export const snapshotSchema = z.object({
+  fetchedAt: z.number(),
+  zone: z.string().refine(isKnownZone),
+  current: z.object({ time: z.number(), ...byField(STATE_FIELDS, () => valueSchema) }).nullable(),
+  hourly: z.object({ time: timesSchema, ...byField(HOUR_FIELDS, () => columnSchema) }),
+  /** Every 15 minutes, for the next few hours. */
+  quarters: z.object({ time: timesSchema, ...byField(QUARTER_FIELDS, () => columnSchema) }),
+  daily: z.object({ date: z.array(z.iso.date()), ...byField(DAY_FIELDS, () => columnSchema) }),
+});
+
+export type Snapshot = z.infer<typeof snapshotSchema>;
