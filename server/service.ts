@@ -1,0 +1,22 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { OpenMeteo } from '@/core/open-meteo/client';
+
+import type { Settings } from './settings';
+
+export interface Context {
+  settings: Settings;
+  /** True when the weather comes from the built-in stand-in. */
+  demo: boolean;
+  /** One client for the whole backend, so that the provider's concurrency limit holds. */
+  openMeteo: OpenMeteo;
+  now: () => number;
+}
+
+export interface Service {
+  /** This service's part of `/health`. */
+  health: () => Promise<object> | object;
+}
+
+/** Adds a service's routes to the app. It stops its own work in an `onClose` hook. */
+export type StartService = (app: FastifyInstance, context: Context) => Promise<Service>;
