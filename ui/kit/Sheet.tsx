@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { MOTION, RADIUS, SIZE, SPACE } from '@/theme/metrics';
+
+import { useCloseOnBack } from './close-on-back';
+import { themedStyles } from './theme';
+
+const DISMISS_DISTANCE = 90;
+const TIMING = { duration: MOTION.quickMs };
+
+interface SheetProps {
+  /** The dialog's spoken name. */
+  label: string;
+  onClose: () => void;
+  /** Stands under the handle. Dragging it down closes the sheet. */
+  header: ReactNode;
+  /** Takes its full height whatever it holds, so that it doesn't jump when the content changes. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** Open while mounted. The scrim, a drag down, Back and Escape all call `onClose`. */
+export function Sheet({ label, onClose, header, tall, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const drop = useSharedValue(height / 2);
+  useCloseOnBack(onClose);
+
+  // Reanimated skips to the end where the user has asked for reduced motion.
+  useEffect(() => drop.set(withTiming(0, TIMING)), [drop]);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  const drag = Gesture.Pan()
+    .activeOffsetY(SPACE.sm)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      else drop.set(withTiming(0, TIMING));
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, slide]}
+        >
+          <GestureDetector gesture={drag}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              {header}
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    maxHeight: '88%',
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  tall: { height: '88%' },
+  header: { gap: SPACE.sm, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
+  handle: {
+    width: 38,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.disabled,
+  },
+}));

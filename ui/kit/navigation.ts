@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+import { selectPlace } from '@/state/places';
+
+/** A reload or a link leaves nothing to go back to, so Home stands in. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Closes whatever stands over the tabs, and shows Home on a place. */
+export function openHome(placeId?: string): void {
+  if (placeId) selectPlace(placeId);
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
