@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import type { Place } from '@/core/places';
+import { formatClock } from '@/core/time';
+import { format, PERCENT, speak } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
+import { conditionsAt, type Hour, hoursFrom } from '@/core/weather/forecast';
+import type { Snapshot } from '@/core/weather/snapshot';
+import { useNow } from '@/state/clock';
+import { useMeasures } from '@/state/settings';
+import { RADIUS, SPACE } from '@/theme/metrics';
+
+import { Card } from '../kit/Card';
+import { Text } from '../kit/Text';
+import { themedStyles } from '../kit/theme';
+import { Touchable } from '../kit/Touchable';
+import { WeatherGlyph } from '../kit/WeatherGlyph';
+
+const HOURS = 24;
+
+interface HourStripProps {
+  place: Place;
+  snapshot: Snapshot;
+}
+
+export function HourStrip({ place, snapshot }: HourStripProps): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const { tempC, code, isDay } = conditionsAt(snapshot, now);
+  const hours = hoursFrom(snapshot, now, HOURS);
+  if (hours.length === 0) return null;
+
+  return (
+    <Card flush role="group" aria-label="Next 24 hours" style={styles.card}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+      >
+        {hours.map((hour) => {
+          const current = hour.time <= now;
+          return (
+            <HourCell
+              key={hour.time}
+              hour={current ? { ...hour, tempC, code, isDay } : hour}
+              label={current ? 'Now' : formatClock(hour.time, snapshot.zone)}
+              current={current}
+              onPress={() => router.push(`/hourly/${place.id}`)}
+            />
+          );
+        })}
+      </ScrollView>
+    </Card>
+  );
+}
+
+interface HourCellProps {
+  hour: Hour;
+  label: string;
+  current: boolean;
+  onPress: () => void;
+}
+
+function HourCell({ hour, label, current, onPress }: HourCellProps): ReactNode {
+  const styles = useStyles();
+  const { temperature } = useMeasures();
+  const spoken = [
+    label,
+    conditionOf(hour.code).label,
+    speak(hour.tempC, temperature),
+    `chance of precipitation ${speak(hour.precipProbPct, PERCENT)}`,
+  ];
+  return (
+    <Touchable
+      testID="hour"
+      aria-label={spoken.join(', ')}
+      accessibilityHint="Opens the next 48 hours"
+      onPress={onPress}
+      style={[styles.cell, current && styles.current]}
+    >
+      <Text variant="caption">{label}</Text>
+      <WeatherGlyph code={hour.code} isDay={hour.isDay} />
+      <Text variant="figure">{format(hour.tempC, temperature)}</Text>
+      <Text variant="caption" color={hour.precipProbPct ? 'link' : 'muted'}>
+        {format(hour.precipProbPct, PERCENT)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { overflow: 'hidden' },
+  strip: { gap: SPACE.xxs, padding: SPACE.sm },
+  cell: {
+    minWidth: 60,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.cell,
+  },
+  current: { backgroundColor: colors.wash },
+}));

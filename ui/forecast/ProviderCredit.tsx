@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/theme/metrics';
+
+import { ExternalLink } from '../kit/ExternalLink';
+
+/** The data's licence asks for this beside wherever it is shown. */
+export function ProviderCredit(): ReactNode {
+  return (
+    <View style={styles.credit}>
+      <ExternalLink href="https://open-meteo.com/">Weather data by Open-Meteo.com</ExternalLink>
+      <ExternalLink href="https://creativecommons.org/licenses/by/4.0/">CC BY 4.0</ExternalLink>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.lg },
+});

@@ -1,0 +1,48 @@
+import { memo, type ReactNode } from 'react';
+
+import type { Place } from '@/core/places';
+import { conditionsAt } from '@/core/weather/forecast';
+import { useNow } from '@/state/clock';
+import { useAirQuality, useForecast } from '@/state/weather';
+
+import { AirCard } from '../forecast/AirCard';
+import { DayList } from '../forecast/DayList';
+import { ForecastPending } from '../forecast/ForecastPending';
+import { HourStrip } from '../forecast/HourStrip';
+import { ProviderCredit } from '../forecast/ProviderCredit';
+import { ReadingsGrid } from '../readings/ReadingsGrid';
+
+import { Header } from './Header';
+import { SkyScroll } from './SkyScroll';
+
+export const PlacePage = memo(function PlacePage({ place }: { place: Place }): ReactNode {
+  const now = useNow();
+  const forecast = useForecast(place, { urgent: true });
+  const air = useAirQuality(place, { urgent: true });
+  const { data: snapshot, name } = forecast;
+  const conditions = snapshot && conditionsAt(snapshot, now);
+
+  return (
+    <SkyScroll
+      conditions={conditions}
+      onRefresh={() => Promise.all([forecast.refresh(), air.refresh()])}
+      header={<Header forecast={forecast} conditions={conditions} />}
+      horizon={
+        snapshot ? (
+          <HourStrip place={place} snapshot={snapshot} />
+        ) : (
+          <ForecastPending forecast={forecast} />
+        )
+      }
+    >
+      {snapshot && (
+        <>
+          <ReadingsGrid place={place} name={name} snapshot={snapshot} />
+          <DayList placeId={place.id} snapshot={snapshot} />
+          <AirCard air={air} />
+          <ProviderCredit />
+        </>
+      )}
+    </SkyScroll>
+  );
+});

@@ -1,0 +1,73 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { conditionOf } from '@/core/weather/codes';
+import type { Conditions } from '@/core/weather/forecast';
+import { SPACE } from '@/theme/metrics';
+import { skyGradient } from '@/theme/skies';
+
+import { layout, useTabBarRoom } from '../kit/layout';
+import { useTheme } from '../kit/theme';
+
+import { Refresher } from './Refresher';
+import { TOP_PILL_ROOM } from './TopPill';
+
+interface SkyScrollProps {
+  conditions: Conditions | null;
+  onRefresh: () => Promise<unknown>;
+  /** White text on the sky. */
+  header: ReactNode;
+  /** Cards only: the sky fades into the page behind them, where no text colour would read. */
+  horizon: ReactNode;
+  children: ReactNode;
+}
+
+/** A place's scrolling page, under the sky of its weather and time of day. */
+export function SkyScroll({
+  conditions,
+  onRefresh,
+  header,
+  horizon,
+  children,
+}: SkyScrollProps): ReactNode {
+  const { scheme, colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const tabBarRoom = useTabBarRoom();
+  const { sky } = conditionOf(conditions?.code ?? null);
+  const isDay = conditions?.isDay !== 0;
+  const [zenith, haze] = skyGradient(sky, isDay, scheme);
+
+  return (
+    <View style={[layout.fill, { backgroundColor: zenith, paddingTop: top }]}>
+      <View style={[styles.lowerHalf, { backgroundColor: colors.page }]} />
+      <ScrollView
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+        refreshControl={<Refresher onRefresh={onRefresh} />}
+      >
+        <LinearGradient testID={`sky-${sky}-${isDay ? 'day' : 'night'}`} colors={[zenith, haze]}>
+          <View style={[layout.column, styles.header]}>{header}</View>
+        </LinearGradient>
+        <LinearGradient colors={[haze, colors.page]}>
+          <View style={[layout.column, styles.horizon]}>{horizon}</View>
+        </LinearGradient>
+        <View style={[styles.ground, { backgroundColor: colors.page, paddingBottom: tabBarRoom }]}>
+          <View style={layout.column}>{children}</View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Leaves sideways swipes in a browser to the pager.
+  scroll: { touchAction: 'pan-y' },
+  content: { flexGrow: 1 },
+  header: { paddingTop: TOP_PILL_ROOM + SPACE.xs, paddingBottom: SPACE.lg },
+  horizon: { paddingBottom: SPACE.gap },
+  ground: { flexGrow: 1 },
+  // What shows when the page bounces: sky at its top, and ground at its end.
+  lowerHalf: { ...StyleSheet.absoluteFill, top: '50%' },
+});

@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { queryClient } from '@/state/queries';
+import { useStartup } from '@/state/startup';
+
+import { layout } from '../kit/layout';
+import { ThemeProvider } from '../kit/theme';
+
+import { useFontsSettled } from './fonts';
+import { RootStack } from './RootStack';
+import { ToastHost } from './ToastHost';
+
+void preventAutoHideAsync();
+
+/** `children` are mounted beside the screens, once the stored state has been read. */
+export function AppRoot({ children }: { children?: ReactNode }): ReactNode {
+  const restored = useStartup();
+  const fontsSettled = useFontsSettled();
+  const ready = restored && fontsSettled;
+
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider>
+          <RootStack />
+          {children}
+          <ToastHost />
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,21 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+
+import { useTheme } from '../kit/theme';
+
+export function RootStack(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  // Shows through during transitions and rotation.
+  useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
+
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
