@@ -1,0 +1,33 @@
+/** Packages that ship only source or ES modules. */
+const UNBUILT = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@backpackapp-io',
+  '@maplibre',
+  'standard-navigation',
+  'phosphor-react-native',
+  'd3-',
+  'internmap',
+  'p-queue',
+  'p-timeout',
+];
+
+export default {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/tests/screens'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/tests/screens/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/lifecycle.ts'],
+    // The router's test library resets the clock, which would drop faked microtasks.
+    fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
+    moduleNameMapper: {
+      '\\.(geojson|pbf|txt)$': '<rootDir>/tests/screens/support/asset.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+  })),
+};

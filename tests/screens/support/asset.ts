@@ -1,0 +1,2 @@
+/** Metro turns a bundled file into a number. */
+export default 1;

@@ -1,0 +1,32 @@
+import 'expo-router/testing-library';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { usePlaceStore } from '@/state/places';
+import { queryClient } from '@/state/queries';
+import { useSession } from '@/state/session';
+import { useSettings } from '@/state/settings';
+
+import { airReply, forecastReply } from '../../support/weather';
+
+import { network } from './network';
+
+/** Every test starts here. `jest.setSystemTime` moves it. */
+const NOW = Date.parse('2026-06-10T09:00:00Z');
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
+  network.reset();
+  network.answer('/config', () => ({ demo: false, openMeteoUrl: null }));
+  network.answer('/v1/forecast', () => forecastReply());
+  network.answer('/v1/air-quality', () => airReply());
+  globalThis.fetch = network.fetch;
+  onlineManager.setOnline(true);
+  usePlaceStore.setState(usePlaceStore.getInitialState());
+  useSession.setState(useSession.getInitialState());
+  useSettings.setState(useSettings.getInitialState());
+  await AsyncStorage.clear();
+});
+
+afterEach(() => queryClient.clear());
