@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+
+import { distanceKm, wrapLongitude } from '@/core/geo';
+import { findDuplicate, regionOf, sharedCoordinates } from '@/core/places';
+
+import { PORTO } from '../support/weather';
+
+const northOfPorto = (km: number) => ({ ...PORTO, lat: PORTO.lat + km / 111.195 });
+
+test('distance is measured across 180°', () => {
+  expect(distanceKm({ lat: -16.8, lon: 179.99 }, { lat: -16.8, lon: -179.99 })).toBeCloseTo(2.1, 1);
+  expect([181, -181, 540].map(wrapLongitude)).toEqual([-179, 179, -180]);
+});
+
+test('a duplicate is the nearest place within 1 km', () => {
+  expect(findDuplicate([PORTO], northOfPorto(0.99))).toBe(PORTO);
+  expect(findDuplicate([PORTO], northOfPorto(1.01))).toBeUndefined();
+  const nearer = northOfPorto(1.2);
+  expect(findDuplicate([PORTO, nearer], northOfPorto(0.9))).toBe(nearer);
+});
+
+test('a region leaves out its missing parts', () => {
+  expect(regionOf({ ...PORTO, admin1: null })).toBe('Portugal');
+  expect(regionOf({ ...PORTO, admin1: null, country: '' })).toBe('');
+});
+
+test("only the device's own position is coarsened", () => {
+  const spot = { lat: 41.14961, lon: -8.61099 };
+  expect(sharedCoordinates({ ...spot, isCurrent: true })).toEqual({ lat: 41.15, lon: -8.61 });
+  expect(sharedCoordinates({ ...spot, isCurrent: false })).toEqual(spot);
+});

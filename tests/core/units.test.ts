@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { round } from '@/core/numbers';
+import { amount, format, fromMetric, measuresFor, METRIC, speak, toMetric } from '@/core/units';
+
+test.each([
+  [20, 'temperature', { tempUnit: 'F' }, '68°', '68 degrees'],
+  [-0.4, 'temperature', {}, '0°', '0 degrees'],
+  [-17.9, 'temperature', { tempUnit: 'F' }, '0°', '0 degrees'],
+  [-0.5, 'temperature', {}, '−1°', 'minus 1 degree'],
+  [5, 'temperatureGap', { tempUnit: 'F' }, '9°', '9 degrees'],
+  [36, 'wind', { windUnit: 'kn' }, '19 kn', '19 knots'],
+  [36, 'wind', { windUnit: 'ms' }, '10 m/s', '10 metres per second'],
+  [36, 'wind', { windUnit: 'mph' }, '22 mph', '22 miles per hour'],
+  [1013.25, 'pressure', { pressureUnit: 'inHg' }, '29.92 inHg', '29.92 inches of mercury'],
+  [1013.25, 'pressure', { pressureUnit: 'mmHg' }, '760 mmHg', '760 millimetres of mercury'],
+  [9940, 'distance', {}, '9.9 km', '9.9 kilometres'],
+  [9960, 'distance', {}, '10 km', '10 kilometres'],
+  [7.6, 'rainRate', { distanceUnit: 'mi' }, '0.30 in/h', '0.30 inches per hour'],
+  [null, 'rain', {}, '–', 'unavailable'],
+])('%s as %s in %o is %s', (value, quantity, units, text, spoken) => {
+  const measure = measuresFor({ ...METRIC, ...units })[quantity];
+  expect([format(value, measure), speak(value, measure)]).toEqual([text, spoken]);
+});
+
+test('halves round away from zero', () => {
+  expect([round(2.5), round(-2.5), round(1.005, 2), round(-0.4)]).toEqual([3, -3, 1.01, 0]);
+});
+
+test('every measure converts back, and shows the nearest number without a minus zero', () => {
+  const measures = fc
+    .record({
+      tempUnit: fc.constantFrom('C', 'F'),
+      windUnit: fc.constantFrom('kmh', 'ms', 'mph', 'kn'),
+      pressureUnit: fc.constantFrom('hPa', 'inHg', 'mmHg'),
+      distanceUnit: fc.constantFrom('km', 'mi'),
+    })
+    .chain((units) => fc.constantFrom(...Object.values(measuresFor(units))));
+  fc.assert(
+    fc.property(fc.double({ min: -100, max: 1e5, noNaN: true }), measures, (value, measure) => {
+      const exact = fromMetric(value, measure);
+      const shown = amount(value, measure);
+      expect(toMetric(exact, measure)).toBeCloseTo(value, 6);
+      expect(Math.abs(shown.value - exact)).toBeLessThan(0.500001);
+      expect(shown.digits).toMatch(/^(?!−0(\.0*)?$)−?\d+(\.\d+)?$/);
+    }),
+  );
+});

@@ -1,0 +1,93 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- each launch loads the state anew */
+import { DAY } from '@/core/time';
+
+import { PORTO, TOKYO, UTRECHT } from '../support/weather';
+
+/** Loads the state modules afresh over the given storage, as a launch does. */
+async function start(disk: Record<string, string>, capacity = Infinity) {
+  jest.resetModules();
+  const notify = jest.fn();
+  jest.doMock('@/state/notices', () => ({ notify }));
+  const storage = require('@react-native-async-storage/async-storage');
+  storage.__INTERNAL_MOCK_STORAGE__ = disk;
+  storage.setItem.mockImplementation(async (key, text) => {
+    if (JSON.stringify({ ...disk, [key]: text }).length > capacity) throw new Error('Disk full');
+    disk[key] = text;
+  });
+  const state = {
+    ...require('@/state/places'),
+    ...require('@/state/settings'),
+    ...require('@/state/storage'),
+    ...require('@/state/weather-cache'),
+  };
+  await settle();
+  return { ...state, notify, names: () => state.usePlaceStore.getState().saved.map((p) => p.name) };
+}
+
+const settle = () => jest.advanceTimersByTimeAsync(10);
+const cached = (ageInDays: number) => ({
+  fetchedAt: Date.now() - ageInDays * DAY,
+  data: 'x'.repeat(1000),
+});
+const cacheKeys = (disk) => Object.keys(disk).filter((key) => key.startsWith('cache:'));
+
+async function diskWithThreePlaces() {
+  const disk = {};
+  const app = await start(disk);
+  [PORTO, TOKYO, UTRECHT].forEach((place) => app.savePlace(place));
+  app.changeSettings({ tempUnit: 'F', theme: 'dark' });
+  await settle();
+  return disk;
+}
+
+test('places and settings come back after a relaunch', async () => {
+  const app = await start(await diskWithThreePlaces());
+  expect(app.names()).toEqual(['Porto', 'Tokyo', 'Utrecht']);
+  expect(app.useSettings.getState()).toMatchObject({ tempUnit: 'F', theme: 'dark' });
+});
+
+test('a damaged place or setting costs only itself', async () => {
+  const disk = await diskWithThreePlaces();
+  const tokyo = Object.keys(disk).find((key) => disk[key].includes('Tokyo'));
+  disk[tokyo] = disk[tokyo].slice(0, 40);
+  disk.settings = disk.settings.replace('"F"', '"Kelvin"');
+
+  const app = await start(disk);
+  expect(app.names()).toEqual(['Porto', 'Utrecht']);
+  expect(app.useSettings.getState()).toMatchObject({ tempUnit: 'C', theme: 'dark' });
+});
+
+test('full storage gives up the oldest weather, never a place', async () => {
+  const disk = await diskWithThreePlaces();
+  const roomy = await start(disk);
+  for (const age of [1, 3, 2]) await roomy.writeEntry(`cache:${age}`, cached(age));
+
+  const app = await start(disk, JSON.stringify(disk).length + 50);
+  app.savePlace({ ...PORTO, name: 'Braga', lat: 41.55 });
+  await settle();
+  expect(cacheKeys(disk)).toEqual(['cache:1', 'cache:2']);
+  expect(app.notify).not.toHaveBeenCalled();
+  expect((await start(disk)).names()).toEqual(['Porto', 'Tokyo', 'Utrecht', 'Braga']);
+});
+
+test('a change that fits nowhere is announced, and weather that fits nowhere is not', async () => {
+  const app = await start({}, 0);
+  await app.writeEntry('cache:1', cached(0));
+  expect(app.notify).not.toHaveBeenCalled();
+  app.savePlace(PORTO);
+  await settle();
+  expect(app.notify).toHaveBeenCalledWith(expect.stringMatching(/Couldn't save/));
+  expect(app.names()).toEqual(['Porto']);
+});
+
+test('the purge drops weather that is damaged or over seven days old', async () => {
+  const disk = { ...(await diskWithThreePlaces()), 'cache:damaged': '{"vers' };
+  const app = await start(disk);
+  for (const age of [6.9, 7.1]) await app.writeEntry(`cache:${age}`, cached(age));
+  await app.purgeExpiredWeather();
+  expect(cacheKeys(disk)).toEqual(['cache:6.9']);
+
+  await app.clearWeatherCache();
+  expect(cacheKeys(disk)).toEqual([]);
+  expect((await start(disk)).names()).toHaveLength(3);
+});
