@@ -20,6 +20,7 @@ const list = z.string().transform((text) =>
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
+  PROXY_HOPS: wholeNumber(0, 10).default(0),
   PUBLIC_URL: webAddress.optional(),
   DATA_DIR: z.string().default(envPaths('weather-forecast-alerts', { suffix: '' }).data),
   DATABASE_URL: z
@@ -31,6 +32,7 @@ const settingsSchema = z.object({
 
   RADAR_FEEDS: list.default([]),
   RADAR_REPLAY: z.string().optional(),
+  RADAR_CREDIT: z.string().optional(),
   RADAR_MODEL_CALLS_PER_DAY: wholeNumber(0, 1e9).default(4000),
   RADAR_MODEL_CALLS_PER_MINUTE: wholeNumber(0, 1e9).default(400),
   RADAR_MODEL_POINTS: wholeNumber(16, 1000).default(100),
