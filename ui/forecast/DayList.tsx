@@ -74,11 +74,11 @@ function DayRow({ day, today, span, onPress }: DayRowProps): ReactNode {
   return (
     <Touchable testID="day" aria-label={spoken.join(', ')} onPress={onPress} style={styles.row}>
       <View style={styles.group}>
-        <Text variant="row" style={width(54)}>
+        <Text variant="row" style={width(56)}>
           {day.date === today ? 'Today' : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`}
         </Text>
         <WeatherGlyph code={day.code} />
-        <Text variant="caption" color={day.precipProbMaxPct ? 'link' : 'muted'} style={width(32)}>
+        <Text variant="caption" color={day.precipProbMaxPct ? 'link' : 'muted'} style={width(35)}>
           {format(day.precipProbMaxPct, PERCENT)}
         </Text>
       </View>
