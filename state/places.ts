@@ -58,7 +58,8 @@ function createPlace(locality: Locality, isCurrent: boolean): Place {
     ...locality,
     id: randomUUID(),
     isCurrent,
-    order: (last?.order ?? -1) + 1,
+    // Later than any place that is waiting for its undo, too.
+    order: Math.max((last?.order ?? 0) + 1, Date.now()),
     alertsEnabled: true,
     createdAt: new Date().toISOString(),
   };

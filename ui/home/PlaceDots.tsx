@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
 import type { Place } from '@/core/places';
@@ -9,7 +9,8 @@ import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { themedStyles } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 
-const MOST_DOTS = 5;
+/** Below this width, five dots would run into the button beside the pill. */
+const ROOMY_FROM = 360;
 
 interface PlaceDotsProps {
   places: Place[];
@@ -19,9 +20,10 @@ interface PlaceDotsProps {
 /** A window of dots around the selected place. A small dot at an end means that more follow. */
 export function PlaceDots({ places, selected }: PlaceDotsProps): ReactNode {
   const styles = useStyles();
-  const centred = places.indexOf(selected) - Math.floor(MOST_DOTS / 2);
-  const first = clamp(centred, 0, Math.max(0, places.length - MOST_DOTS));
-  const last = first + MOST_DOTS - 1;
+  const most = useWindowDimensions().width >= ROOMY_FROM ? 5 : 3;
+  const centred = places.indexOf(selected) - Math.floor(most / 2);
+  const first = clamp(centred, 0, Math.max(0, places.length - most));
+  const last = first + most - 1;
 
   return (
     <View style={styles.dots}>

@@ -5,6 +5,7 @@ import { conditionsAt } from '@/core/weather/forecast';
 import { useNow } from '@/state/clock';
 import { useAirQuality, useForecast } from '@/state/weather';
 
+import { AdSlot } from '../ads/AdSlot';
 import { AirCard } from '../forecast/AirCard';
 import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
@@ -40,6 +41,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
           <ReadingsGrid place={place} name={name} snapshot={snapshot} />
           <DayList placeId={place.id} snapshot={snapshot} />
           <AirCard air={air} />
+          <AdSlot />
           <ProviderCredit />
         </>
       )}

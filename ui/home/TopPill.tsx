@@ -10,6 +10,7 @@ import { SIZE, SPACE } from '@/theme/metrics';
 import { IconButton } from '../kit/Button';
 import { FloatingBar } from '../kit/FloatingBar';
 
+import { LocateButton } from './LocateButton';
 import { PlaceDots } from './PlaceDots';
 
 /** The room that the pill takes below the status bar. */
@@ -30,6 +31,7 @@ export function TopPill({ places, selected }: TopPillProps): ReactNode {
           glyph={MagnifyingGlassIcon}
           onPress={() => router.push('/search')}
         />
+        <LocateButton active={selected.isCurrent} />
         {places.length > 1 && <PlaceDots places={places} selected={selected} />}
       </FloatingBar>
     </View>

@@ -42,7 +42,7 @@ export function Page({
   const contentStyle = usePageContentStyle(tab);
   return (
     <View role="main" style={[styles.page, { paddingTop: top }]}>
-      <View style={[layout.column, styles.header]}>
+      <View style={[layout.column, styles.header, tab && styles.wraps]}>
         {!tab && <IconButton label="Back" glyph={CaretLeftIcon} floating onPress={goBack} />}
         <View style={styles.titles}>
           <Text variant={tab ? 'title' : 'subtitle'} role="heading" aria-level={1}>
@@ -76,5 +76,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     paddingVertical: SPACE.md,
   },
-  titles: { flex: 1, paddingHorizontal: SPACE.xs },
+  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
+  wraps: { flexWrap: 'wrap' },
 }));

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { formatClock, formatDate, weekdayName } from '@/core/time';
+import { DASH, format, INDEX, PERCENT } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
+import { type Day, daylightOf, daysFrom, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
+import type { Snapshot } from '@/core/weather/snapshot';
+import { useNow } from '@/state/clock';
+import { useMeasures } from '@/state/settings';
+
+import { ForecastPage } from '../forecast/ForecastPage';
+import { HourRows } from '../forecast/HourRows';
+import { Section } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { Row, Rows } from '../kit/Row';
+import { Text } from '../kit/Text';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+
+type Figure = [label: string, value: string];
+
+function sunFigures(day: Day, zone: string): Figure[] {
+  const daylight = daylightOf(day);
+  if (daylight.kind === 'unknown') return [['Sun', DASH]];
+  if (daylight.kind !== 'normal') return [['Sun', POLAR_WORDS[daylight.kind]]];
+  return [
+    ['Sunrise', formatClock(daylight.sunrise, zone)],
+    ['Sunset', formatClock(daylight.sunset, zone)],
+  ];
+}
+
+function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): ReactNode {
+  const { temperature, rain, wind } = useMeasures();
+  const day = daysFrom(snapshot, useNow()).find((each) => each.date === date);
+  if (!day) {
+    return (
+      <Notice
+        glyph={CalendarXIcon}
+        title="No forecast for this day"
+        message="The forecast covers today and the nine days after it."
+      />
+    );
+  }
+
+  const figures: Figure[] = [
+    ['Weather', conditionOf(day.code).label],
+    ['High', format(day.maxC, temperature)],
+    ['Low', format(day.minC, temperature)],
+    ['Precipitation', format(day.precipSumMm, rain)],
+    ['Chance of precipitation', format(day.precipProbMaxPct, PERCENT)],
+    ['Strongest wind', format(day.windMaxKmh, wind)],
+    ['Highest UV index', format(day.uvMax, INDEX)],
+    ...sunFigures(day, snapshot.zone),
+  ];
+  return (
+    <>
+      <Rows>
+        {figures.map(([label, value]) => (
+          <Row key={label} label={label}>
+            <Text>{value === DASH ? `${DASH} Unavailable` : value}</Text>
+          </Row>
+        ))}
+      </Rows>
+      <Section title="Hour by hour">
+        <HourRows hours={hoursOn(snapshot, date)} zone={snapshot.zone} />
+      </Section>
+    </>
+  );
+}
+
+export function DayScreen(): ReactNode {
+  const { data: date } = z.iso.date().safeParse(useLocalSearchParams().date);
+  if (!date) return <NotFoundScreen message="This link names no date." />;
+  return (
+    <ForecastPage title={`${weekdayName(date)} ${formatDate(date)}`}>
+      {(snapshot) => <DayDetail snapshot={snapshot} date={date} />}
+    </ForecastPage>
+  );
+}

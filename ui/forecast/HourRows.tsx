@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatClock } from '@/core/time';
+import { format, PERCENT, speak } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
+import type { Hour } from '@/core/weather/forecast';
+import { useMeasures } from '@/state/settings';
+import { SPACE } from '@/theme/metrics';
+
+import { Rows } from '../kit/Row';
+import { Text } from '../kit/Text';
+import { useTheme } from '../kit/theme';
+import { WeatherGlyph } from '../kit/WeatherGlyph';
+
+export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): ReactNode {
+  const { temperature, rain, wind } = useMeasures();
+  const { fontScale } = useTheme();
+  const column = (points: number): object => ({ minWidth: points * fontScale });
+
+  return (
+    <Rows>
+      {hours.map((hour) => {
+        const clock = formatClock(hour.time, zone);
+        const spoken = [
+          clock,
+          conditionOf(hour.code).label,
+          speak(hour.tempC, temperature),
+          `precipitation ${speak(hour.precipProbPct, PERCENT)}, ${speak(hour.precipMm, rain)}`,
+          `wind ${speak(hour.windKmh, wind)}`,
+        ];
+        return (
+          <View
+            key={hour.time}
+            testID="hour-row"
+            accessible
+            role="group"
+            aria-label={spoken.join(', ')}
+            style={styles.row}
+          >
+            <Text variant="label" color="muted" style={column(44)}>
+              {clock}
+            </Text>
+            <WeatherGlyph code={hour.code} isDay={hour.isDay} />
+            <Text variant="figure" style={column(40)}>
+              {format(hour.tempC, temperature)}
+            </Text>
+            <Text variant="caption" color={hour.precipMm ? 'link' : 'muted'} style={styles.rain}>
+              {format(hour.precipProbPct, PERCENT)}
+              {hour.precipMm ? ` · ${format(hour.precipMm, rain)}` : ''}
+            </Text>
+            <Text variant="caption">{format(hour.windKmh, wind)}</Text>
+          </View>
+        );
+      })}
+    </Rows>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
+  rain: { flexGrow: 1 },
+});

@@ -1,0 +1,93 @@
+import { router, useIsFocused } from 'expo-router';
+import { MapPinPlusIcon } from 'phosphor-react-native/src/icons/MapPinPlus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { movePlace, usePlaces, usePlaceStore } from '@/state/places';
+import { SIZE, SPACE } from '@/theme/metrics';
+
+import { ProviderCredit } from '../forecast/ProviderCredit';
+import { Button } from '../kit/Button';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { Page, usePageContentStyle } from '../kit/Page';
+import { ReorderList } from '../kit/ReorderList';
+import { useVisibleRows } from '../kit/use-visible-rows';
+
+import { PlaceRow } from './PlaceRow';
+import { PlaceSummary } from './PlaceSummary';
+import { UndoBars } from './UndoBars';
+
+const openSearch = (): void => router.push('/search');
+
+export function PlacesScreen(): ReactNode {
+  const { saved } = usePlaceStore();
+  const [first] = usePlaces();
+  const focused = useIsFocused();
+  const [editing, setEditing] = useState(false);
+  const [visible, visibility] = useVisibleRows();
+  const contentStyle = usePageContentStyle(true);
+
+  return (
+    <Page
+      title="Places"
+      tab
+      scrolls={false}
+      action={
+        <View style={styles.actions}>
+          {saved.length > 0 && (
+            <Button
+              label={editing ? 'Done' : 'Edit'}
+              kind="plain"
+              onPress={() => setEditing(!editing)}
+            />
+          )}
+          <Button label="Add" onPress={openSearch} />
+        </View>
+      }
+    >
+      <ReorderList
+        data={saved}
+        keyExtractor={(place) => place.id}
+        onReorder={({ from, to }) => movePlace(from, to)}
+        contentContainerStyle={[contentStyle, styles.list]}
+        windowSize={3}
+        {...visibility}
+        renderItem={({ item, index }) => (
+          <PlaceRow
+            place={item}
+            index={index}
+            count={saved.length}
+            visible={focused && visible.has(item.id)}
+            editing={editing}
+          />
+        )}
+        ListHeaderComponent={
+          first?.isCurrent ? (
+            <Card flush style={styles.current}>
+              <PlaceSummary place={first} visible={focused} />
+            </Card>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Notice
+            glyph={MapPinPlusIcon}
+            title="No saved places"
+            message="Keep as many as you like."
+          >
+            <Button label="Search a city" onPress={openSearch} />
+          </Notice>
+        }
+        ListFooterComponent={first ? ProviderCredit : null}
+      />
+      <UndoBars />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACE.xs },
+  // The list measures rows by their margins, and knows nothing of gaps.
+  list: { gap: 0 },
+  current: { flexDirection: 'row', marginBottom: SPACE.md, paddingRight: SIZE.touch },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../kit/Card';
+import { ExternalLink } from '../kit/ExternalLink';
+import { Text } from '../kit/Text';
+
+const CREDITS = [
+  ['Weather data by Open-Meteo.com', 'https://open-meteo.com/'],
+  ['Air quality by Copernicus CAMS', 'https://atmosphere.copernicus.eu/'],
+  ['Place names by GeoNames', 'https://www.geonames.org/'],
+  ['All three under CC BY 4.0', 'https://creativecommons.org/licenses/by/4.0/'],
+  ['Base map from Natural Earth', 'https://www.naturalearthdata.com/'],
+] as const;
+
+export function Credits(): ReactNode {
+  return (
+    <Card>
+      {CREDITS.map(([label, href]) => (
+        <ExternalLink key={href} href={href}>
+          {label}
+        </ExternalLink>
+      ))}
+      <Text variant="caption">
+        Values are converted, rounded and interpolated for display. Maps by MapLibre, icons by
+        Phosphor, set in Figtree.
+      </Text>
+    </Card>
+  );
+}
