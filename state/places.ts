@@ -73,7 +73,7 @@ export function savePlace(locality: Locality): Place {
   const existing = findDuplicate(usePlaceStore.getState().saved, locality);
   const place = existing ?? createPlace(locality, false);
   if (!existing) putPlaces(place);
-  selectPlace(place.id);
+  useSession.setState({ selectedId: place.id, onboarded: true });
   return place;
 }
 

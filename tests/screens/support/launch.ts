@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import type { Locality } from '@/core/places';
 import { savePlace, selectPlace } from '@/state/places';
@@ -18,6 +18,15 @@ export async function wait(ms = 50) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
+async function settle() {
+  for (let round = 0; round < 4; round++) await wait(25);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
 /** Opens the whole app with the first place selected, and lets it settle. */
 export async function launch({ places = [PORTO], settings = {}, url = '/' }: Launch = {}) {
   const saved = places.map(savePlace);
@@ -25,6 +34,6 @@ export async function launch({ places = [PORTO], settings = {}, url = '/' }: Lau
   changeSettings(settings);
   const ids = saved.map((place) => place.id);
   const app = renderRouter('./app', { initialUrl: typeof url === 'string' ? url : url(ids) });
-  for (let round = 0; round < 4; round++) await wait();
+  await settle();
   return { app, saved };
 }

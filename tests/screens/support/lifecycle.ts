@@ -5,6 +5,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { usePlaceStore } from '@/state/places';
 import { queryClient } from '@/state/queries';
+import { useRemovals } from '@/state/removals';
 import { useSession } from '@/state/session';
 import { useSettings } from '@/state/settings';
 
@@ -26,6 +27,7 @@ beforeEach(async () => {
   usePlaceStore.setState(usePlaceStore.getInitialState());
   useSession.setState(useSession.getInitialState());
   useSettings.setState(useSettings.getInitialState());
+  useRemovals.setState(useRemovals.getInitialState());
   await AsyncStorage.clear();
 });
 

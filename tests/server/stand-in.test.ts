@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+
+import { createOpenMeteo } from '@/core/open-meteo/client';
+import { HOUR } from '@/core/time';
+import { nameOfPosition } from '@/core/towns';
+import { daylightOf, todayAt } from '@/core/weather/forecast';
+import { demoRainRate } from '@/server/demo/showers';
+import { demoWeather } from '@/server/demo/weather';
+
+import { startStandIn } from '../support/stand-in';
+import { TOKYO } from '../support/weather';
+
+const provider = await startStandIn();
+const client = createOpenMeteo({ access: () => ({ baseUrl: provider.url }) });
+afterAll(() => provider.close());
+
+test("a forecast has yesterday and ten days, in the place's zone", async () => {
+  const { zone, hourly, daily } = await client.forecast(TOKYO);
+  expect([zone, hourly.time.length, daily.date.length]).toEqual(['Asia/Tokyo', 264, 11]);
+});
+
+test.each([
+  ['2026-06-21T12:00Z', 'alwaysUp'],
+  ['2026-12-21T12:00Z', 'alwaysDown'],
+])('in Tromsø at %s the sun is %s', async (time, kind) => {
+  provider.script.now = () => Date.parse(time);
+  const [tromso] = await client.search('TROMSO, norway');
+  expect(daylightOf(todayAt(await client.forecast(tromso), Date.parse(time))).kind).toBe(kind);
+});
+
+test('a bad coordinate is refused as the provider refuses it', async () => {
+  await expect(client.forecast({ lat: 91, lon: 0 })).rejects.toMatchObject({ status: 400 });
+});
+
+test('invented weather is possible anywhere, and its rain crosses 180°', () => {
+  const within = (limit) => fc.integer({ min: -limit * 100, max: limit * 100 }).map((n) => n / 100);
+  const instants = fc.integer({ min: 1.7e12, max: 2e12 });
+  fc.assert(
+    fc.property(within(90), within(180), instants, (lat, lon, time) => {
+      const weather = demoWeather({ lat, lon }, time, HOUR);
+      expect(Object.values(weather).every(Number.isFinite)).toBe(true);
+      expect(weather.dewPointC).toBeLessThanOrEqual(weather.tempC);
+      expect(demoRainRate(lat, 180, time)).toBeCloseTo(demoRainRate(lat, -180, time), 3);
+    }),
+  );
+});
+
+test.each([
+  [41.15, -8.61, 'Porto'],
+  [41.13, -8.61, 'Porto'],
+  [64.8, -147.3, /^Near /],
+  [0, -140, 'Current location'],
+])('the bundled towns name %d, %d as %s', (lat, lon, name) => {
+  const towns = readFileSync('assets/generated/towns.txt', 'utf8');
+  expect(nameOfPosition({ lat, lon }, towns)).toMatch(name);
+});
