@@ -22,6 +22,8 @@ export interface Measure {
   decimals?: number;
   /** From this shown size on, decimals are noise. */
   wholeFrom?: number;
+  /** A finer unit, for stored values too small to show in this one. */
+  fine?: Measure & { below: number };
 }
 
 const DEGREES = ['degree', 'degrees'] as const;
@@ -57,8 +59,20 @@ const TENTHS_BELOW_TEN = { decimals: 1, wholeFrom: 10 };
 
 /** From metres. */
 const DISTANCE: Record<Units['distanceUnit'], Measure> = {
-  km: { symbol: 'km', spoken: ['kilometre', 'kilometres'], factor: 0.001, ...TENTHS_BELOW_TEN },
-  mi: { symbol: 'mi', spoken: ['mile', 'miles'], factor: 0.000621371, ...TENTHS_BELOW_TEN },
+  km: {
+    symbol: 'km',
+    spoken: ['kilometre', 'kilometres'],
+    factor: 0.001,
+    ...TENTHS_BELOW_TEN,
+    fine: { below: 999.5, symbol: 'm', spoken: ['metre', 'metres'], factor: 1 },
+  },
+  mi: {
+    symbol: 'mi',
+    spoken: ['mile', 'miles'],
+    factor: 0.000621371,
+    ...TENTHS_BELOW_TEN,
+    fine: { below: 161, symbol: 'ft', spoken: ['foot', 'feet'], factor: 3.28084 },
+  },
 };
 
 /** From millimetres. */
@@ -81,6 +95,7 @@ export type Measures = Record<
   | 'temperatureGap'
   | 'wind'
   | 'pressure'
+  | 'pressureChange'
   | 'distance'
   | 'rain'
   | 'rainRate'
@@ -90,12 +105,14 @@ export type Measures = Record<
 
 export function measuresFor(units: Units): Measures {
   const temperature = TEMPERATURE[units.tempUnit];
+  const pressure = PRESSURE[units.pressureUnit];
   const rain = RAIN[units.distanceUnit];
   return {
     temperature,
     temperatureGap: { ...temperature, offset: 0 },
     wind: WIND[units.windUnit],
-    pressure: PRESSURE[units.pressureUnit],
+    pressure,
+    pressureChange: { ...pressure, decimals: (pressure.decimals ?? 0) + 1 },
     distance: DISTANCE[units.distanceUnit],
     rain,
     rainRate: {
@@ -119,6 +136,8 @@ export function toMetric(shown: number, { factor, offset = 0 }: Measure): number
 export interface Amount {
   /** `19` */
   value: number;
+  /** The shown value in the stored unit. Classifying this keeps word and number in step. */
+  metric: number;
   /** `"19"` */
   digits: string;
   /** `"kn"` */
@@ -130,6 +149,7 @@ export interface Amount {
 }
 
 export function amount(metric: number, measure: Measure): Amount {
+  if (measure.fine && metric < measure.fine.below) return amount(metric, measure.fine);
   const { symbol, decimals = 0, wholeFrom = Infinity } = measure;
   const exact = fromMetric(metric, measure);
   const places = Math.abs(round(exact, decimals)) >= wholeFrom ? 0 : decimals;
@@ -139,6 +159,7 @@ export function amount(metric: number, measure: Measure): Amount {
   const name = measure.spoken[size === '1' ? 0 : 1];
   return {
     value,
+    metric: round(toMetric(value, measure), 6),
     digits,
     symbol,
     text: /^[a-z]/.test(symbol) ? `${digits} ${symbol}` : digits + symbol,

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
+import { moved } from '@/core/lists';
 import { findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 
 import { notify } from './notices';
@@ -87,10 +88,8 @@ export function setCurrentPlace(locality: Locality): Place {
 /** Moves a saved place. The others keep their set of `order` values, so few are rewritten. */
 export function movePlace(from: number, to: number): void {
   const { saved } = usePlaceStore.getState();
-  const moved = [...saved];
-  moved.splice(to, 0, ...moved.splice(from, 1));
   let order = -Infinity;
-  const renumbered = moved.flatMap((place, index) => {
+  const renumbered = moved(saved, from, to).flatMap((place, index) => {
     order = Math.max(order + 1, saved[index]?.order ?? 0);
     return order === place.order ? [] : { ...place, order };
   });

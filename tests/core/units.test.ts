@@ -15,6 +15,7 @@ test.each([
   [36, 'wind', { windUnit: 'mph' }, '22 mph', '22 miles per hour'],
   [1013.25, 'pressure', { pressureUnit: 'inHg' }, '29.92 inHg', '29.92 inches of mercury'],
   [1013.25, 'pressure', { pressureUnit: 'mmHg' }, '760 mmHg', '760 millimetres of mercury'],
+  [40, 'distance', {}, '40 m', '40 metres'],
   [9940, 'distance', {}, '9.9 km', '9.9 kilometres'],
   [9960, 'distance', {}, '10 km', '10 kilometres'],
   [7.6, 'rainRate', { distanceUnit: 'mi' }, '0.30 in/h', '0.30 inches per hour'],
@@ -42,7 +43,7 @@ test('every measure converts back, and shows the nearest number without a minus 
       const exact = fromMetric(value, measure);
       const shown = amount(value, measure);
       expect(toMetric(exact, measure)).toBeCloseTo(value, 6);
-      expect(Math.abs(shown.value - exact)).toBeLessThan(0.500001);
+      expect(Math.abs(fromMetric(shown.metric, measure) - exact)).toBeLessThan(0.50001);
       expect(shown.digits).toMatch(/^(?!−0(\.0*)?$)−?\d+(\.\d+)?$/);
     }),
   );
