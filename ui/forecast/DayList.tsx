@@ -11,6 +11,7 @@ import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
 
+import type { Span } from '../chart/geometry';
 import { Section } from '../kit/Card';
 import { Rows } from '../kit/Row';
 import { Text } from '../kit/Text';
@@ -18,7 +19,7 @@ import { useTheme } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
-import { RangeBar, type Span } from './RangeBar';
+import { RangeBar } from './RangeBar';
 
 const DAYS = 10;
 

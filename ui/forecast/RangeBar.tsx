@@ -6,9 +6,8 @@ import type { Value } from '@/core/weather/snapshot';
 import { RADIUS } from '@/theme/metrics';
 import { temperatureColor } from '@/theme/temperature';
 
+import type { Span } from '../chart/geometry';
 import { themedStyles } from '../kit/theme';
-
-export type Span = readonly [coldest: number, warmest: number];
 
 interface RangeBarProps {
   low: Value;

@@ -38,7 +38,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
     >
       {snapshot && (
         <>
-          <ReadingsGrid place={place} name={name} snapshot={snapshot} />
+          <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
           <DayList placeId={place.id} snapshot={snapshot} />
           <AirCard air={air} />
           <AdSlot />

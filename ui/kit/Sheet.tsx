@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION, RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 import { useCloseOnBack } from './close-on-back';
+import { Text } from './Text';
 import { themedStyles } from './theme';
 
 const DISMISS_DISTANCE = 90;
@@ -53,7 +54,11 @@ export function Sheet({ label, onClose, header, tall, children }: SheetProps): R
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }, slide]}
@@ -71,6 +76,30 @@ export function Sheet({ label, onClose, header, tall, children }: SheetProps): R
   );
 }
 
+interface SheetTitleProps {
+  title: string;
+  subtitle: string;
+  /** Buttons, which drop below the title when the two don't fit. */
+  children: ReactNode;
+}
+
+export function SheetTitle({ title, subtitle, children }: SheetTitleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.titleRow}>
+      <View aria-live="polite" style={styles.titles}>
+        <Text variant="subtitle" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text variant="caption" maxScale={1.5}>
+          {subtitle}
+        </Text>
+      </View>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
@@ -84,6 +113,9 @@ const useStyles = themedStyles((colors) => ({
   },
   tall: { height: '88%' },
   header: { gap: SPACE.sm, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
   handle: {
     width: 38,
     height: 4,

@@ -1,0 +1,1 @@
+export { HourlyScreen as default } from '@/ui/hourly/HourlyScreen';

@@ -1,0 +1,95 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Rect } from 'react-native-svg';
+
+import { temperature } from '@/core/readings/catalog/temperature';
+import type { Moment } from '@/core/readings/moment';
+import { nameMoment } from '@/core/readings/timeline';
+import { formatClock, HOUR } from '@/core/time';
+import { format, speak } from '@/core/units';
+import type { Hour } from '@/core/weather/forecast';
+import { SPACE } from '@/theme/metrics';
+
+import { Key } from '../chart/Key';
+import { Canvas } from '../chart/marks';
+import { plotOf } from '../chart/plot';
+import { Scrub } from '../chart/Scrub';
+import { TimeChart } from '../chart/TimeChart';
+import { Card } from '../kit/Card';
+import { Text } from '../kit/Text';
+import { useTheme } from '../kit/theme';
+
+const WITH_FEELS_LIKE = {
+  ...temperature,
+  chart: { ...temperature.chart, companion: { field: 'feelsC', label: 'Feels like' } },
+} as const;
+
+/** The wettest hour's bar takes this much of the height, if it has at least `FULL_BAR_MM`. */
+const BAR_HEIGHT = 40;
+const FULL_BAR_MM = 4;
+
+export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment }): ReactNode {
+  const { colors } = useTheme();
+  const [index, setIndex] = useState(0);
+  const moments = useMemo(
+    () => hours.map((hour) => ({ ...present, time: hour.time, values: hour, isPresent: false })),
+    [hours, present],
+  );
+  const plot = useMemo(() => plotOf(WITH_FEELS_LIKE, moments, present), [moments, present]);
+  const [hour, moment] = [hours[index], moments[index]];
+  if (!hour || !moment) return null;
+
+  const { measures, snapshot } = present;
+  const wettest = Math.max(FULL_BAR_MM, ...hours.map(({ precipMm }) => precipMm ?? 0));
+  const when = nameMoment(moment, present.time);
+  const until = formatClock(hour.time + HOUR, snapshot.zone);
+  const words = (say: typeof format): [string, string, string] => [
+    `Temperature ${say(hour.tempC, measures.temperature)}`,
+    `Feels like ${say(hour.feelsC, measures.temperature)}`,
+    `${say(hour.precipMm, measures.rain)} by ${until}`,
+  ];
+  const [air, feels, rain] = words(format);
+
+  return (
+    <Card>
+      <Text variant="row">{when}</Text>
+      <TimeChart plot={plot} cursor={{ time: hour.time, value: hour.tempC }}>
+        <Canvas>
+          {hours.slice(0, -1).map(({ time, precipMm }) => {
+            const height = (BAR_HEIGHT * (precipMm ?? 0)) / wettest;
+            const width = plot.x(time + HOUR) - plot.x(time);
+            return height > 0 ? (
+              <Rect
+                key={time}
+                x={plot.x(time)}
+                y={100 - height}
+                width={0.85 * width}
+                height={height}
+                fill={colors.rain}
+                opacity={0.75}
+              />
+            ) : null;
+          })}
+        </Canvas>
+        <Scrub
+          label="The next 48 hours"
+          times={hours.map(({ time }) => time)}
+          index={index}
+          valueText={`${when}: ${words(speak).join(', ')}`}
+          onChange={setIndex}
+        />
+      </TimeChart>
+      <View style={styles.keys}>
+        <Key color={plot.main.color}>{air}</Key>
+        <Key color={colors.muted} width={1.5} dashed>
+          {feels}
+        </Key>
+        <Key color={colors.rain} width={7}>
+          {rain}
+        </Key>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ keys: { gap: SPACE.xs, marginTop: SPACE.md } });
