@@ -7,11 +7,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
 import { MAX_CELLS } from './limits';
-
-interface Scan {
-  time: number;
-  cells: Uint16Array;
-}
+import { NO_DATA, type Scan, UNITS_PER_MM } from './nowcast/grid';
 
 export const EVENT_FILE = 'event.json';
 
@@ -90,7 +86,7 @@ export async function writeEvent(
     await writeFile(frameFile(folder, time), gzipSync(cells, { level: 1 }));
     times.push(isoSeconds(time));
   }
-  const encoding = { type: 'uint16-le', mmPerHourPerUnit: 0.01, noData: 65_535 };
+  const encoding = { type: 'uint16-le', mmPerHourPerUnit: 1 / UNITS_PER_MM, noData: NO_DATA };
   const event = { ...description, rowOrder: 'north-to-south', encoding, starts: [], times };
   await writeFile(path.join(folder, EVENT_FILE), `${JSON.stringify(event, null, 2)}\n`);
 }
