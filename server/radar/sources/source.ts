@@ -1,0 +1,78 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { RadarSource } from '@/core/radar/api';
+import { HOUR } from '@/core/time';
+
+import { boundsOf, type Grid } from '../geometry';
+import type { Raster } from '../store/raster';
+import type { RainFrame, Shelf } from '../store/shelf';
+import { maxZoomOf } from '../tiles/plan';
+import type { Workers } from '../workers';
+
+/** How far a timeline reaches back, and ahead. */
+export const REACH = 2 * HOUR;
+
+export interface PastFrame extends RainFrame {
+  /** A real scan keeps its cells as they came. */
+  exact?: Raster;
+}
+
+/** What every source gives: frames on one grid, oldest first. */
+export interface Timeline {
+  source: RadarSource;
+  grid: Grid;
+  past: PastFrame[];
+  nowcast: RainFrame[];
+  /** Too old to forecast from. */
+  isStale: boolean;
+}
+
+/** A feed or a replay: one fixed area, kept up to date in the background. */
+export interface Station {
+  /** For the health route. It holds no address, which could carry a password. */
+  name: string;
+  /** Settles once the first scans are served, or have failed to be. */
+  ready: Promise<void>;
+  timeline: () => Timeline | null;
+  /** The time of the newest scan, however old. */
+  newest: () => number | undefined;
+  stop: () => void;
+}
+
+/** What the sources share. */
+export interface Tools {
+  workers: Workers;
+  shelf: Shelf;
+  now: () => number;
+  log: Pick<FastifyBaseLogger, 'warn'>;
+}
+
+export function describeSource(
+  grid: Grid,
+  about: Pick<RadarSource, 'kind' | 'credit' | 'stepMinutes'>,
+): RadarSource {
+  return { ...about, bounds: boundsOf(grid), maxZoom: maxZoomOf(grid) };
+}
+
+/** One bounded line, since it can quote a provider's file or reply. */
+export function reasonOf(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  return message.replace(/[\s\p{C}]+/gu, ' ').slice(0, 300);
+}
+
+/** Runs a step again and again, each time after the pause that it returns. */
+export function repeat(step: () => Promise<number>): Pick<Station, 'ready' | 'stop'> {
+  let timer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+  async function run(): Promise<void> {
+    const pause = await step();
+    if (!isStopped) timer = setTimeout(run, pause).unref();
+  }
+  return {
+    ready: run(),
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,109 @@
+/** The two stored forms of a rain grid: a picture to draw from, and a scan's exact cells. */
+
+import { createHash } from 'node:crypto';
+import { constants } from 'node:zlib';
+
+import type { Geometry } from '../geometry';
+import { NO_DATA } from '../nowcast/grid';
+
+import { CODE_OF, HEAVY, UNKNOWN } from './codes';
+import {
+  BLOCK,
+  type Block,
+  type Blocks,
+  blocksAcross,
+  cutBlocks,
+  packBlocks,
+  type Raster,
+} from './raster';
+
+export interface Picture {
+  /** Coded rates at full size, then halved again and again down to one cell. */
+  levels: [Raster, ...Raster[]];
+  digest: string;
+}
+
+export interface StoredScan {
+  time: number;
+  picture: Picture;
+  exact: Raster;
+}
+
+type Size = Pick<Geometry, 'width' | 'height'>;
+
+const HALF = BLOCK / 2;
+const QUICK = { level: 1, strategy: constants.Z_RLE };
+
+function encodeBlock(block: Block<Uint16Array>): Block<Uint8Array> {
+  if (typeof block === 'number') return CODE_OF[block]!;
+  const codes = new Uint8Array(block.length);
+  for (let at = 0; at < block.length; at++) codes[at] = CODE_OF[block[at]!]!;
+  return codes;
+}
+
+/** Four cells as one. A mean alone would wash out the small intense cells that matter most. */
+function merge(a: number, b: number, c: number, d: number): number {
+  const most = Math.max(a, b, c, d);
+  if (most < HEAVY) return (a + b + c + d + 2) >> 2;
+  if (most !== UNKNOWN) return most;
+  const known = [a, b, c, d].filter((code) => code !== UNKNOWN);
+  const strongest = Math.max(...known);
+  return known.length > 1 || strongest >= HEAVY ? strongest : UNKNOWN;
+}
+
+function shrinkInto(target: Uint8Array, corner: number, block: Block<Uint8Array>): void {
+  for (let row = 0; row < HALF; row++) {
+    let to = corner + row * BLOCK;
+    if (typeof block === 'number') {
+      target.fill(block, to, to + HALF);
+      continue;
+    }
+    for (let from = 2 * row * BLOCK, end = from + BLOCK; from < end; from += 2) {
+      const a = block[from]!;
+      const b = block[from + 1]!;
+      const c = block[from + BLOCK]!;
+      const d = block[from + BLOCK + 1]!;
+      target[to++] = a === b && a === c && a === d ? a : merge(a, b, c, d);
+    }
+  }
+}
+
+function halve({ width, height, blocks }: Blocks<Uint8Array>): Blocks<Uint8Array> {
+  const [columns, rows] = [blocksAcross(width), blocksAcross(height)];
+  const blockAt = (across: number, down: number): Block<Uint8Array> =>
+    across < columns && down < rows ? blocks[down * columns + across]! : UNKNOWN;
+
+  const halved: Block<Uint8Array>[] = [];
+  for (let down = 0; down < rows; down += 2) {
+    for (let across = 0; across < columns; across += 2) {
+      const quarters = [0, 1, 2, 3].map((at) => blockAt(across + (at & 1), down + (at >> 1)));
+      if (quarters.every((quarter) => quarter === quarters[0])) {
+        halved.push(quarters[0]!);
+        continue;
+      }
+      const block = new Uint8Array(BLOCK * BLOCK);
+      quarters.forEach((quarter, at) =>
+        shrinkInto(block, (at >> 1) * HALF * BLOCK + (at & 1) * HALF, quarter),
+      );
+      halved.push(block);
+    }
+  }
+  return { width: Math.ceil(width / 2), height: Math.ceil(height / 2), blocks: halved };
+}
+
+export function makePicture(cells: Uint16Array, size: Size): Picture {
+  let level = cutBlocks(cells, size, NO_DATA, encodeBlock);
+  const levels: Picture['levels'] = [packBlocks(level, QUICK)];
+  while (level.width > 1 || level.height > 1) {
+    level = halve(level);
+    levels.push(packBlocks(level, QUICK));
+  }
+  return { levels, digest: createHash('sha256').update(levels[0].data).digest('hex') };
+}
+
+export function storeScan(time: number, cells: Uint16Array, size: Size): StoredScan {
+  const blocks = cutBlocks(cells, size, NO_DATA, (block) =>
+    typeof block === 'number' ? block : block.slice(),
+  );
+  return { time, picture: makePicture(cells, size), exact: packBlocks(blocks, { level: 1 }) };
+}

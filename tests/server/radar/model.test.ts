@@ -1,0 +1,186 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import fc from 'fast-check';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { distanceKm } from '@/core/geo';
+import { DAY, HOUR, MINUTE } from '@/core/time';
+import { createBudget } from '@/server/radar/sources/budget';
+import { regionCentre } from '@/server/radar/sources/region';
+import { startStandIn } from '@/tests/support/stand-in';
+import { forecastReply } from '@/tests/support/weather';
+
+import { NOON, startBackend, tempFolder } from './support/backend';
+import { CLEAR, legendColour } from './support/tiles';
+
+const PORTO = { lat: 41.15, lon: -8.61 };
+const elsewhere = (index: number) => ({ lat: 0, lon: 10 * index });
+
+/** A millimetre each quarter of an hour is 4 mm/h. */
+async function startModel(env = {}, values = () => ({ precipMm: 1 })) {
+  const standIn = await startStandIn();
+  onTestFinished(standIn.close);
+  const clock = { now: NOON + MINUTE };
+  standIn.script = { now: () => clock.now, values };
+  const DATA_DIR = tempFolder();
+  const start = () => startBackend({ OPEN_METEO_URL: standIn.url, DATA_DIR, ...env }, { clock });
+  const calls = () =>
+    standIn.requests.flatMap((url) => url.searchParams.get('latitude').split(',')).length;
+  return { ...(await start()), restart: start, standIn, calls, DATA_DIR };
+}
+
+describe('the model map', () => {
+  it.each([PORTO, { lat: -16.8, lon: 179.99 }, { lat: 78.2, lon: 15.6 }])(
+    'shows two hours either way at $lat, $lon for 100 calls',
+    async (spot) => {
+      const { frames, point, colourAt, calls } = await startModel();
+      const { past, nowcast, source } = await frames(spot);
+      const times = [...past, ...nowcast].map(({ time }) => time);
+      expect(times).toEqual(
+        Array.from({ length: 17 }, (_, step) => NOON / 1000 + (step - 8) * 900),
+      );
+      expect(past).toHaveLength(9);
+      expect(source).toMatchObject({ kind: 'model', credit: 'Open-Meteo', stepMinutes: 15 });
+      expect(await colourAt(nowcast[0].path, spot, source.maxZoom)).toEqual(legendColour(4));
+      const { series } = await point(spot);
+      expect(series.map(({ time }) => time)).toEqual(times);
+      expect(series[0].mmPerHour).toBeCloseTo(4, 0);
+      expect(calls()).toBe(100);
+    },
+  );
+
+  it('puts rain where and when the provider has it', async () => {
+    const { frames, point, colourAt } = await startModel({}, (time, { lat, lon }) => ({
+      precipMm: time > NOON + HOUR && lat > PORTO.lat - 0.4 && lon < PORTO.lon + 0.4 ? 8 : 0,
+    }));
+    const { path } = (await frames(PORTO)).nowcast.at(-1);
+    const { series } = await point(PORTO);
+    expect(series.find(({ mmPerHour }) => mmPerHour > 1).time).toBe((NOON + HOUR) / 1000);
+    expect(await colourAt(path, { lat: 42, lon: -9.6 }, 7)).toEqual(legendColour(32));
+    expect(await colourAt(path, { lat: 40.2, lon: -9.6 }, 7)).toEqual(CLEAR);
+    expect(await colourAt(path, { lat: 42, lon: -7.4 }, 7)).toEqual(CLEAR);
+  });
+
+  it('keeps drizzle that quartered sums round away', async () => {
+    const { frames, point, standIn } = await startModel();
+    const { hourly } = forecastReply({ precipMm: 0.1 }, { now: NOON });
+    const { minutely_15, timezone } = forecastReply({ precipMm: 0 }, { now: NOON });
+    const reply = {
+      utc_offset_seconds: 0,
+      timezone,
+      minutely_15,
+      hourly: { time: hourly.time, precipitation: hourly.precipitation },
+    };
+    standIn.script.intercept = () => ({ body: Array(100).fill(reply) });
+    await frames(PORTO);
+    const { series } = await point(PORTO);
+    expect(series.map(({ mmPerHour }) => mmPerHour)).toEqual(Array(17).fill(0.1));
+  });
+
+  it('is fetched only for a frame list with a point', async () => {
+    const { frames, point, calls } = await startModel();
+    expect(await frames()).toMatchObject({ past: [], nowcast: [], source: null });
+    expect(await point(PORTO)).toEqual({ series: [], source: null });
+    expect(calls()).toBe(0);
+  });
+
+  it('is shared by neighbours, and kept for three hours and across restarts', async () => {
+    const { frames, restart, clock, calls } = await startModel();
+    const [first, near] = await Promise.all([frames(PORTO), frames({ lat: 41.2, lon: -8.6 })]);
+    expect(near).toEqual(first);
+    const later = await restart();
+    expect(await later.frames(PORTO)).toEqual(first);
+    clock.now += 3 * HOUR - MINUTE;
+    expect((await later.frames(PORTO)).nowcast).toHaveLength(8);
+    expect(calls()).toBe(100);
+    clock.now += MINUTE;
+    await later.frames(PORTO);
+    expect(calls()).toBe(200);
+  });
+
+  it('is fetched again when its saved copy is damaged', async () => {
+    const { frames, restart, DATA_DIR } = await startModel();
+    const first = await frames(PORTO);
+    const folder = path.join(DATA_DIR, 'radar-model');
+    for (const name of readdirSync(folder)) writeFileSync(path.join(folder, name), '{"quar');
+    expect(await (await restart()).frames(PORTO)).toEqual(first);
+  });
+
+  it.each([{ status: 503 }, { status: 429 }, { body: '[{"latitude":nan' }])(
+    'outlasts a provider that answers %o, then says why there is none',
+    async (answer) => {
+      const { frames, standIn, clock, logs } = await startModel();
+      await frames(PORTO);
+      standIn.script.intercept = () => answer;
+      clock.now += 5.9 * HOUR;
+      expect((await frames(PORTO)).nowcast).toHaveLength(8);
+      clock.now += HOUR;
+      expect(await frames(PORTO)).toMatchObject({ past: [], unavailable: 'provider' });
+      expect(logs.join()).not.toMatch(/\d\.\d/);
+    },
+  );
+
+  it('can be given a finer lattice', async () => {
+    const { frames, calls } = await startModel({ RADAR_MODEL_POINTS: '225' });
+    expect((await frames(PORTO)).past).toHaveLength(9);
+    expect(calls()).toBe(225);
+  });
+
+  it('is centred near any point on Earth', () => {
+    const degrees = (limit: number) => fc.double({ min: -limit, max: limit, noNaN: true });
+    fc.assert(
+      fc.property(degrees(90), degrees(180), (lat, lon) => {
+        expect(distanceKm({ lat, lon }, regionCentre({ lat, lon }, 100))).toBeLessThan(90);
+      }),
+    );
+  });
+});
+
+describe('the budget', () => {
+  it("leaves a greedy caller's neighbours their turn, and says when it is spent", async () => {
+    const { frames, clock } = await startModel();
+    const ask = async (index: number, caller: string) =>
+      (await frames(elsewhere(index), caller)).unavailable;
+    for (const index of [1, 2, 3]) expect(await ask(index, `2001:db8::${index}`)).toBeUndefined();
+    expect(await ask(4, '2001:db8::4')).toBe('budget');
+    expect(await ask(4, '192.0.2.1')).toBeUndefined();
+    expect(await ask(5, '192.0.2.2')).toBe('budget');
+    clock.now += MINUTE;
+    expect(await ask(5, '192.0.2.2')).toBeUndefined();
+  });
+
+  it('holds across a restart, and starts again the next day', async () => {
+    const { frames, restart, clock } = await startModel({ RADAR_MODEL_CALLS_PER_DAY: '100' });
+    await frames(elsewhere(1));
+    const later = await restart();
+    expect((await later.frames(elsewhere(2))).unavailable).toBe('budget');
+    clock.now += DAY / 2;
+    expect((await later.frames(elsewhere(2))).unavailable).toBeUndefined();
+  });
+
+  it("isn't spent by an outage", async () => {
+    const { frames, standIn } = await startModel({ RADAR_MODEL_CALLS_PER_DAY: '100' });
+    standIn.script.intercept = () => ({ status: 502 });
+    expect((await frames(PORTO)).unavailable).toBe('provider');
+    standIn.script.intercept = undefined;
+    expect((await frames(PORTO)).past).toHaveLength(9);
+  });
+
+  it('never passes its limits, or gives one caller over half a day', () => {
+    const requests = fc.array(fc.tuple(fc.nat(3), fc.nat(40_000)), { minLength: 200 });
+    fc.assert(
+      fc.property(requests, (requests) => {
+        let now = NOON;
+        const budget = createBudget({ perDay: 4000, perMinute: 400 }, () => now);
+        const granted = requests.flatMap(([caller, pause]) => {
+          now += pause;
+          return budget.take(`${caller}`, 100) ? { caller, minute: Math.floor(now / MINUTE) } : [];
+        });
+        const most = (key: string) =>
+          Math.max(...granted.map((a) => granted.filter((b) => a[key] === b[key]).length));
+        return granted.length <= 40 && most('minute') <= 4 && most('caller') <= 20;
+      }),
+    );
+  });
+});
