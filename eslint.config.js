@@ -42,6 +42,7 @@ export default defineConfig([
       ],
       // The compiler checks these, and faster.
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-restricted-imports': ['error', { paths: barrels }],

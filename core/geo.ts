@@ -21,6 +21,16 @@ export function distanceKm(a: Coordinates, b: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
+export function nearestWithin<Spot extends Coordinates>(
+  spots: readonly Spot[],
+  target: Coordinates,
+  km: number,
+): Spot | undefined {
+  return spots
+    .filter((spot) => distanceKm(spot, target) <= km)
+    .sort((a, b) => distanceKm(a, target) - distanceKm(b, target))[0];
+}
+
 export function sharesWeather(a: Coordinates, b: Coordinates): boolean {
   return distanceKm(a, b) <= SAME_WEATHER_KM;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coarsen, type Coordinates, distanceKm } from './geo';
+import { coarsen, type Coordinates, nearestWithin } from './geo';
 
 export const placeSchema = z.object({
   id: z.string(),
@@ -27,9 +27,7 @@ const DUPLICATE_KM = 1;
 
 /** The nearest of the places within 1 km. */
 export function findDuplicate(places: readonly Place[], spot: Coordinates): Place | undefined {
-  return places
-    .filter((place) => distanceKm(place, spot) <= DUPLICATE_KM)
-    .sort((a, b) => distanceKm(a, spot) - distanceKm(b, spot))[0];
+  return nearestWithin(places, spot, DUPLICATE_KM);
 }
 
 /** `Maine, United States`, without the parts that are missing. */

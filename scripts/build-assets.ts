@@ -1,3 +1,4 @@
+import { buildBasemap } from './build-basemap';
 import { buildIcons } from './build-icons';
 import { readPackageFile, write } from './files';
 import { readTowns } from './geonames';
@@ -31,4 +32,5 @@ export async function buildAssets(): Promise<void> {
     readPackageFile('maplibre-gl/dist/maplibre-gl-worker.mjs'),
   );
   buildIcons();
+  await buildBasemap(towns);
 }

@@ -1,5 +1,5 @@
-// Metro turns each of these files into a handle for expo-asset.
-declare module '*.txt' {
+// Metro turns each file of the bundled towns and map into a handle for expo-asset.
+declare module '@/assets/generated/*' {
   const asset: number;
   export default asset;
 }

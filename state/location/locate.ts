@@ -6,12 +6,12 @@ import { type Coordinates, distanceKm } from '@/core/geo';
 import { deviceZone, SECOND } from '@/core/time';
 import { nameOfPosition } from '@/core/towns';
 
+import { readAsset } from '../assets';
 import { selectPlace, setCurrentPlace, usePlaceStore } from '../places';
 import { useIsForeground } from '../queries';
 import { useSession } from '../session';
 import { changeSettings, useSettings } from '../settings';
 
-import { readAsset } from './read-asset';
 
 const FIX_TIMEOUT = 15 * SECOND;
 

@@ -4,7 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { launch, press, wait } from './support/launch';
 
-jest.mock('@/state/location/read-asset', () => ({
+jest.mock('@/state/assets', () => ({
   readAsset: async () => 'Tokyo\t35.69\t139.69\nPorto\t41.15\t-8.61',
 }));
 

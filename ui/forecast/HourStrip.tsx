@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Place } from '@/core/places';
+import { radarChance, type Sample } from '@/core/radar/rain';
 import { formatClock } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
@@ -23,9 +24,11 @@ const HOURS = 24;
 interface HourStripProps {
   place: Place;
   snapshot: Snapshot;
+  /** Where fresh radar covers an hour, its chance replaces the forecast's. */
+  radar: Sample[];
 }
 
-export function HourStrip({ place, snapshot }: HourStripProps): ReactNode {
+export function HourStrip({ place, snapshot, radar }: HourStripProps): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const { tempC, code, isDay } = conditionsAt(snapshot, now);
@@ -41,10 +44,11 @@ export function HourStrip({ place, snapshot }: HourStripProps): ReactNode {
       >
         {hours.map((hour) => {
           const current = hour.time <= now;
+          const precipProbPct = radarChance(radar, hour.time, now) ?? hour.precipProbPct;
           return (
             <HourCell
               key={hour.time}
-              hour={current ? { ...hour, tempC, code, isDay } : hour}
+              hour={{ ...hour, precipProbPct, ...(current && { tempC, code, isDay }) }}
               label={current ? 'Now' : formatClock(hour.time, snapshot.zone)}
               current={current}
               onPress={() => router.push(`/hourly/${place.id}`)}

@@ -1,15 +1,12 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { MapPinPlusIcon } from 'phosphor-react-native/src/icons/MapPinPlus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePlaces, useSelectedPlace } from '@/state/places';
 
-import { Button } from '../kit/Button';
 import { layout } from '../kit/layout';
-import { Notice } from '../kit/Notice';
-import { Page } from '../kit/Page';
+import { NoPlacesScreen } from '../places/NoPlacesScreen';
 
 import { PlacePager } from './PlacePager';
 import { TopPill } from './TopPill';
@@ -19,15 +16,7 @@ export function HomeScreen(): ReactNode {
   const selected = useSelectedPlace();
   const focused = useIsFocused();
 
-  if (!selected) {
-    return (
-      <Page title="Weather" tab>
-        <Notice glyph={MapPinPlusIcon} title="No places yet" message="Add one to see its weather.">
-          <Button label="Search a city" onPress={() => router.push('/search')} />
-        </Notice>
-      </Page>
-    );
-  }
+  if (!selected) return <NoPlacesScreen title="Weather" />;
 
   return (
     <View role="main" style={layout.fill}>

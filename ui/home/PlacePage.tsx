@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import type { Place } from '@/core/places';
@@ -9,17 +10,18 @@ import { AdSlot } from '../ads/AdSlot';
 import { AirCard } from '../forecast/AirCard';
 import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
-import { HourStrip } from '../forecast/HourStrip';
 import { ProviderCredit } from '../forecast/ProviderCredit';
 import { ReadingsGrid } from '../readings/ReadingsGrid';
 
 import { Header } from './Header';
+import { NextHours } from './NextHours';
 import { SkyScroll } from './SkyScroll';
 
 export const PlacePage = memo(function PlacePage({ place }: { place: Place }): ReactNode {
   const now = useNow();
-  const forecast = useForecast(place, { urgent: true });
-  const air = useAirQuality(place, { urgent: true });
+  const visible = useIsFocused();
+  const forecast = useForecast(place, { urgent: visible });
+  const air = useAirQuality(place, { urgent: visible });
   const { data: snapshot, name } = forecast;
   const conditions = snapshot && conditionsAt(snapshot, now);
 
@@ -30,7 +32,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
       header={<Header forecast={forecast} conditions={conditions} />}
       horizon={
         snapshot ? (
-          <HourStrip place={place} snapshot={snapshot} />
+          <NextHours place={place} snapshot={snapshot} />
         ) : (
           <ForecastPending forecast={forecast} />
         )

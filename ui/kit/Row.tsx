@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/theme/metrics';
 
 import { Card, Divider } from './Card';
-import { type Glyph, Icon } from './Icon';
+import { type Glyph, Icon, type IconProps } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,6 +13,7 @@ export interface RowProps {
   label: string;
   caption?: string;
   glyph?: Glyph;
+  glyphLook?: Omit<IconProps, 'glyph'>;
   /** The trailing control or value. It drops below the label when the two don't fit. */
   children?: ReactNode;
   onPress?: () => void;
@@ -20,11 +21,19 @@ export interface RowProps {
   opens?: boolean;
 }
 
-export function Row({ label, caption, glyph, children, onPress, opens }: RowProps): ReactNode {
+export function Row({
+  label,
+  caption,
+  glyph,
+  glyphLook,
+  children,
+  onPress,
+  opens,
+}: RowProps): ReactNode {
   const Container = onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...(onPress && { onPress })}>
-      {glyph && <Icon glyph={glyph} />}
+      {glyph && <Icon glyph={glyph} {...glyphLook} />}
       <View style={styles.content}>
         <View style={styles.words}>
           <Text variant="row">{label}</Text>

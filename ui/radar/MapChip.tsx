@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { RADIUS, SHADOW, SPACE } from '@/theme/metrics';
+
+import { themedStyles } from '../kit/theme';
+
+/** Text on the map grows only this far, or it would cover the rain. */
+export const MAP_TEXT_SCALE = 1.3;
+
+export function MapChip({ style, ...props }: ViewProps): ReactNode {
+  return <View style={[useStyles().chip, style]} {...props} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.bar,
+    boxShadow: SHADOW.floating,
+  },
+}));
