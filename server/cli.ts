@@ -1,9 +1,28 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 
-import { program } from 'commander';
+import { InvalidArgumentError, program } from 'commander';
+
+import type { Coordinates } from '@/core/geo';
 
 import { packagePath } from './paths';
+
+const LONGEST_NOWCAST_MINUTES = 360;
+
+function addPoint(text: string, points: Coordinates[] = []): Coordinates[] {
+  const parts = text.split(',').map((part) => (part.trim() ? Number(part) : NaN));
+  const [lat = NaN, lon = NaN] = parts;
+  if (parts.length === 2 && Math.abs(lat) <= 90 && Math.abs(lon) <= 360) {
+    return [...points, { lat, lon }];
+  }
+  throw new InvalidArgumentError('Expected LAT,LON in degrees, such as 52.09,5.12.');
+}
+
+function parseMinutes(text: string): number {
+  const minutes = Number(text);
+  if (minutes > 0 && minutes <= LONGEST_NOWCAST_MINUTES) return minutes;
+  throw new InvalidArgumentError(`Expected minutes from 1 to ${LONGEST_NOWCAST_MINUTES}.`);
+}
 
 const { name, version, description } = JSON.parse(
   readFileSync(packagePath('package.json'), 'utf8'),
@@ -20,5 +39,25 @@ program
   .command('demo')
   .description('the same with invented weather, and no network')
   .action(async () => (await import('./serve')).serve({ demo: true }));
+
+program
+  .command('nowcast')
+  .description("forecast from a folder's newest radar frame")
+  .argument('<folder>', 'an event folder, or a folder of radar composites')
+  .requiredOption('--out <dir>', 'where to write the forecast frames')
+  .option('--minutes <n>', 'how far ahead', parseMinutes, 60)
+  .action(async (folder: string, options: { out: string; minutes: number }) =>
+    (await import('./radar/commands')).nowcastFolder({ folder, ...options }),
+  );
+
+program
+  .command('inspect')
+  .description('print the time, size and rain rates of a radar composite as JSON')
+  .argument('<file>', 'ODIM HDF5 or MRMS GRIB2, plain, gzipped or in a tar')
+  .option('--at <lat,lon>', 'a point to read; may be repeated', addPoint)
+  .action(async (file: string, { at = [] }: { at?: Coordinates[] }) => {
+    const { inspect } = await import('./radar/commands');
+    console.log(JSON.stringify(await inspect(file, at), null, 2));
+  });
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

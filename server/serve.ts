@@ -1,4 +1,5 @@
 import { createBackend } from './app';
+import { startRadar } from './radar';
 import { readSettings, SetupError } from './settings';
 
 /** Runs the backend until it is told to stop. */
@@ -7,7 +8,7 @@ export async function serve({ demo }: { demo: boolean }): Promise<void> {
   const { app, context } = await createBackend({
     settings,
     demo,
-    services: {},
+    services: { radar: startRadar },
     logger: { base: null, level: 'warn' },
   });
 
