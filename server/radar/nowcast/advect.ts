@@ -15,7 +15,7 @@ export const BINS_PER_LOG = 250;
 export const UNKNOWN = BINS;
 
 /** Coverage is judged at this level, which closes small gaps in it. */
-const COVERAGE_LEVEL = 1;
+const COVERAGE_LEVEL = 2;
 const KNOWN_FROM = 0.05;
 
 /** A block is skipped where the broad pattern is below this at all its corners. */

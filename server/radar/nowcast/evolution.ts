@@ -7,8 +7,11 @@ import type { Level } from './pyramid';
 
 const GROWTH_LEVEL = 2;
 
-/** Scans closer together than this differ mostly by noise. */
-const LEAST_GROWTH_SPAN_MINUTES = 15;
+/** In minutes. Scans closer together differ mostly by noise, and further apart by old news. */
+const GROWTH_SPAN = { least: 15, most: 20 };
+
+/** The time in which carried-on growth levels off. */
+const GROWTH_FADE_MINUTES = 30;
 
 /** The change in log rain per minute, following the motion. */
 function measureGrowth(
@@ -19,13 +22,13 @@ function measureGrowth(
 ): Field {
   const { rain, coverage } = levels[GROWTH_LEVEL]!;
   const growth = createField(rain.width, rain.height);
-  const [oldest] = earlier;
+  const oldest = earlier.find(({ ageMinutes }) => ageMinutes <= GROWTH_SPAN.most) ?? earlier.at(-1);
   if (!oldest) return growth;
 
   const before = oldest.coarseLevels[GROWTH_LEVEL - 1]!;
   const reach = oldest.ageMinutes / 2 ** GROWTH_LEVEL;
   const ratio = 2 ** (MOTION_LEVEL - GROWTH_LEVEL);
-  const span = Math.max(oldest.ageMinutes, LEAST_GROWTH_SPAN_MINUTES);
+  const span = Math.max(oldest.ageMinutes, GROWTH_SPAN.least);
   for (let y = 0, at = 0; y < rain.height; y++) {
     for (let x = 0; x < rain.width; x++, at++) {
       const fromX = x - reach * sample(motion.east, rescale(x, ratio), rescale(y, ratio));
@@ -60,7 +63,7 @@ export function createEvolution(
     bands.reduceRight((coarser, { lack, halfLife, result }, level) => {
       enlarge(coarser, lack, -(0.5 ** (lead / halfLife)), result);
       if (level === GROWTH_LEVEL) {
-        const minutes = PARAMETERS.growthMinutes * -Math.expm1(-lead / 30);
+        const minutes = PARAMETERS.growthMinutes * -Math.expm1(-lead / GROWTH_FADE_MINUTES);
         for (let at = 0; at < growth.length; at++) result.values[at]! += minutes * growth[at]!;
       }
       return result;

@@ -8,7 +8,7 @@ import type { Level } from './pyramid';
 export const MOTION_LEVEL = 3;
 
 /** The level that each round of the fit looks at. */
-const ROUNDS = [4, 4, 3, 3, 2, 2, 1, 1];
+const ROUNDS = [4, 4, 3, 3, 2, 2, 1, 1, 1];
 
 const WELL_COVERED = 0.9;
 const FLAT = 1e-4;

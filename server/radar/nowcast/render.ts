@@ -8,7 +8,7 @@ import { fromLog } from './pyramid';
 
 /** The rate for each bin: the scan's rate of the same rank, so that heavy cores stay heavy. */
 function matchRates({ faded, sharp }: Advected, lead: number): Uint16Array {
-  const spread = 1 + (PARAMETERS.spreadPerHour * lead) / 60;
+  const spread = 1 + PARAMETERS.spreadPerHour * Math.sqrt(lead / 60);
   const damping = Math.exp((-PARAMETERS.dampingPerHour * lead) / 60);
   const rates = new Uint16Array(BINS);
   let match = BINS;
