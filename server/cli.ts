@@ -46,9 +46,10 @@ program
   .argument('<folder>', 'an event folder, or a folder of radar composites')
   .requiredOption('--out <dir>', 'where to write the forecast frames')
   .option('--minutes <n>', 'how far ahead', parseMinutes, 60)
-  .action(async (folder: string, options: { out: string; minutes: number }) =>
-    (await import('./radar/commands')).nowcastFolder({ folder, ...options }),
-  );
+  .action(async (folder: string, options: { out: string; minutes: number }) => {
+    const { nowcastFolder } = await import('./radar/commands');
+    console.log(`Wrote ${await nowcastFolder({ folder, ...options })} frames to ${options.out}`);
+  });
 
 program
   .command('inspect')

@@ -1,6 +1,6 @@
 /** The answer to "should I leave now?", in one sentence. */
 
-import { formatClock, HOUR, MINUTE } from '../time';
+import { formatClock, HOUR, MINUTE, SECOND } from '../time';
 import { conditionOf } from '../weather/codes';
 import { hoursFrom } from '../weather/forecast';
 import type { Snapshot } from '../weather/snapshot';
@@ -27,6 +27,8 @@ const LEAST_KNOWN = 10 * MINUTE;
 const TIMING_DOUBT = 0.22;
 const LIKELY = 0.5;
 const NEAR_MISS = 0.3;
+
+const TRACE_WORDS = { Rain: 'Drizzle possible', Snow: 'Flurries possible' };
 
 export interface RainSentence {
   headline: string;
@@ -107,12 +109,14 @@ function onItsWay(spell: Spell, { known, now, scanTime, noun }: Situation): Word
   ];
   const sure = spell.samples.some(({ chance }) => (chance ?? 1) >= LIKELY);
   const when = soonest > 0 ? `in ${soonest}–${latest} min` : `within ${latest} min`;
+  const traceNow = (known[0]?.mmPerHour ?? 0) >= TRACE_MM_PER_HOUR;
+  const before = traceNow ? ` · ${TRACE_WORDS[noun]} before then` : '';
   const length = (spell.end ?? known.at(-1)?.time ?? spell.start) - spell.start;
   const duration =
     spell.end === null ? `at least ${Math.max(5, toFives(length))} min` : about(length);
   return [
     `${noun} ${sure ? '' : 'possible '}${when}`,
-    `${intensityOf(peakOf(spell))}, for ${duration}`,
+    `${intensityOf(peakOf(spell))}, for ${duration}${before}`,
   ];
 }
 
@@ -128,7 +132,7 @@ function dry({ known, clock, noun, now }: Situation): { words: Words; trace: boo
   const trace = known.find((_, index) => traces[index] && (index === 0 || traces[index + 1]));
   if (trace) {
     const from = trace === known[0] ? null : `From about ${clock(trace.time)}`;
-    return { words: [`${noun === 'Snow' ? 'Flurries' : 'Drizzle'} possible`, from], trace: true };
+    return { words: [TRACE_WORDS[noun], from], trace: true };
   }
   const close = known.find(({ chance }) => (chance ?? 0) >= NEAR_MISS);
   const headline = `No ${noun.toLowerCase()} expected until ${clock(known.at(-1)?.time ?? now)}`;
@@ -176,7 +180,7 @@ export function rainSentence(
     const situation: Situation = {
       known,
       now,
-      scanTime: (point?.scanTime ?? 0) * 1000,
+      scanTime: (point?.scanTime ?? 0) * SECOND,
       clock: (instant) => formatClock(instant, zone),
       noun: falls === 'snow' ? 'Snow' : 'Rain',
     };

@@ -12,7 +12,6 @@ import { useIsForeground } from '../queries';
 import { useSession } from '../session';
 import { changeSettings, useSettings } from '../settings';
 
-
 const FIX_TIMEOUT = 15 * SECOND;
 
 /** A smaller move is the fix's own jitter, and not worth reading the towns for. */

@@ -76,7 +76,7 @@ export const RainGraph = memo(function RainGraph({
         <Stroke path={linePath(rates, x, y)} color={colors.accent} />
       </Canvas>
       {heavy > 0 && (
-        <Text variant="micro" maxScale={1} style={[styles.note, { top: percent(heavy) }]}>
+        <Text variant="micro" maxScale={1} style={[styles.note, { bottom: percent(100 - heavy) }]}>
           heavy
         </Text>
       )}
@@ -84,4 +84,4 @@ export const RainGraph = memo(function RainGraph({
   );
 });
 
-const styles = StyleSheet.create({ note: { position: 'absolute', left: SPACE.xxs } });
+const styles = StyleSheet.create({ note: { position: 'absolute', right: SPACE.xs } });

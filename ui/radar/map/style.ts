@@ -6,6 +6,7 @@ import type {
   LayerSpecification,
   RasterLayerSpecification,
   StyleSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
 import type { Scheme } from '@/theme/colors';
@@ -13,7 +14,7 @@ import { MAP_COLORS, RAIN_OPACITY } from '@/theme/map';
 
 import { FONT_STACK, type MapFiles } from './files';
 
-export const ZOOM = { min: 3, opening: 6.3, max: 9.5 };
+export const ZOOM = { min: 3, opening: 5.9, max: 9.5 };
 export const TILE_SIZE = 256;
 export const CAMERA_MS = 400;
 
@@ -56,16 +57,14 @@ export function baseLayers(scheme: Scheme): LayerSpecification[] {
       type: 'symbol',
       source: 'details',
       // `k` is the population in thousands.
-      filter: [
-        '>=',
-        ['coalesce', ['get', 'k'], -1],
-        ['step', ['zoom'], 1500, 4, 400, 5, 100, 6, 0],
-      ],
+      filter: ['>=', ['coalesce', ['get', 'k'], -1], ['step', ['zoom'], 1500, 4, 400, 5, 70, 6, 0]],
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [FONT_STACK],
         'text-size': ['step', ['get', 'k'], 11, 500, 12.5],
         'text-padding': 16,
+        'text-variable-anchor': ['center', 'bottom', 'top'],
+        'text-radial-offset': 1.9,
         'symbol-sort-key': ['-', 0, ['get', 'k']],
       },
       paint: { 'text-color': colors.town, 'text-halo-color': colors.halo, 'text-halo-width': 1.3 },
@@ -93,7 +92,9 @@ export function rainPaint(visible: boolean): RasterLayerSpecification['paint'] {
 
 export const MARKS_SOURCE = 'marks';
 
-export function markLayers(scheme: Scheme): CircleLayerSpecification[] {
+export function markLayers(
+  scheme: Scheme,
+): (CircleLayerSpecification | SymbolLayerSpecification)[] {
   const { pin, halo } = MAP_COLORS[scheme];
   const circle = (
     id: string,
@@ -117,5 +118,14 @@ export function markLayers(scheme: Scheme): CircleLayerSpecification[] {
     circle('probe', 'probe', { ...dot(9, halo, pin), 'circle-opacity': 0 }),
     circle('pin-glow', 'pin', { 'circle-radius': 15, 'circle-color': pin, 'circle-opacity': 0.18 }),
     circle('pin', 'pin', dot(5.5, pin, halo)),
+    // Names give way to symbols but not to circles, so an unseen one keeps them off the pin.
+    {
+      id: 'pin-room',
+      type: 'symbol',
+      source: MARKS_SOURCE,
+      filter: ofKind('pin'),
+      layout: { 'text-field': 'o', 'text-font': [FONT_STACK], 'text-size': 6, 'text-padding': 0 },
+      paint: { 'text-opacity': 0 },
+    },
   ];
 }
