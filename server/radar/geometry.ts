@@ -109,6 +109,19 @@ export function createGrid(geometry: Geometry): Grid {
   };
 }
 
+/** The grid that has one cell for each `stride` × `stride` of this one. */
+export function coarserGrid(grid: Grid, stride: number): Grid {
+  const { xMin, yMin, xMax, yMax } = grid.corners;
+  const [width, height] = [Math.ceil(grid.width / stride), Math.ceil(grid.height / stride)];
+  const corners = {
+    xMin,
+    yMax,
+    xMax: xMin + ((xMax - xMin) * width * stride) / grid.width,
+    yMin: yMax - ((yMax - yMin) * height * stride) / grid.height,
+  };
+  return createGrid({ proj: grid.proj, corners, width, height });
+}
+
 export function boundsOf(grid: Grid): RadarSource['bounds'] {
   const { width, height, centre } = grid;
   const outline = Array.from({ length: EDGE_SAMPLES + 1 }, (_, step) => step / EDGE_SAMPLES)

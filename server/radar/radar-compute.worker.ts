@@ -10,9 +10,14 @@ import { type Raster, unpackCells } from './store/raster';
 export function forecast(job: {
   shape: GridShape;
   history: { time: number; exact: Raster }[];
+  /** How many of the scans' cells make one of `shape`, each way. */
+  stride: number;
   leadsMinutes: number[];
 }): Picture[] {
-  const scans = job.history.map(({ time, exact }) => ({ time, cells: unpackCells(exact) }));
+  const scans = job.history.map(({ time, exact }) => ({
+    time,
+    cells: unpackCells(exact, job.stride),
+  }));
   const frames = nowcast(job.shape, scans, job.leadsMinutes);
   return Array.from(frames, (cells) => makePicture(cells, job.shape));
 }

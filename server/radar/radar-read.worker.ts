@@ -3,7 +3,6 @@ import type { Coordinates } from '@/core/geo';
 import { readEventScan } from './event';
 import { createGrid, type Geometry } from './geometry';
 import { readComposite } from './readers';
-import { toCells } from './readers/composite';
 import { type StoredScan, storeScan } from './store/picture';
 
 export interface Arrival {
@@ -13,9 +12,9 @@ export interface Arrival {
 }
 
 export async function readFile(content: Uint8Array): Promise<Arrival> {
-  const { time, geometry, rates, credit, isForecast } = await readComposite(content);
+  const { time, geometry, cells, credit, isForecast } = await readComposite(content);
   if (isForecast) throw new Error("it is the provider's forecast, not a scan");
-  return { scan: storeScan(time, toCells(rates), createGrid(geometry)), geometry, credit };
+  return { scan: storeScan(time, cells(), createGrid(geometry)), geometry, credit };
 }
 
 /** The file's own rate at each point, or NaN. */
@@ -23,11 +22,10 @@ export async function probeFile(job: {
   content: Uint8Array;
   points: Coordinates[];
 }): Promise<{ time: number; width: number; height: number; rates: number[] }> {
-  const { time, geometry, rates } = await readComposite(job.content);
+  const { time, geometry, rateAt } = await readComposite(job.content);
   const { width, height, cellAt } = createGrid(geometry);
-  const cells = job.points.map(cellAt);
-  const found = cells.map((cell) => (cell ? rates[cell.row * width + cell.col]! : NaN));
-  return { time, width, height, rates: found };
+  const rates = job.points.map(cellAt).map((cell) => (cell ? rateAt(cell) : NaN));
+  return { time, width, height, rates };
 }
 
 export async function readEventFrame(job: {

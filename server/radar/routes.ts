@@ -16,6 +16,14 @@ import type { TileAddress } from './tiles/plan';
 const TILES = '/radar/tiles';
 const DEEPEST_ZOOM = 22;
 const RATE_LIMITED = { config: perMinute(600) };
+/** A picture needs neither a page's security headers nor compressing again. */
+const BARE = { helmet: false, compress: false } as const;
+const TILE_HEADERS = {
+  'content-type': 'image/png',
+  'cache-control': 'public, max-age=31536000, immutable',
+  // Behind a CDN, tiles come from another origin than the web app.
+  'access-control-allow-origin': '*',
+};
 
 interface Parts {
   sources: Sources;
@@ -51,7 +59,7 @@ function listed({ time, id }: RainFrame): Frame {
 }
 
 function sendTile(reply: FastifyReply, png: Buffer): void {
-  reply.type('image/png').header('cache-control', 'public, max-age=31536000, immutable').send(png);
+  reply.headers(TILE_HEADERS).send(png);
 }
 
 export function addRadarRoutes(app: FastifyInstance, parts: Parts): void {
@@ -82,6 +90,7 @@ export function addRadarRoutes(app: FastifyInstance, parts: Parts): void {
 
   app.get<{ Params: Record<keyof TileAddress | 'id', string> }>(
     `${TILES}/:id/:z/:x/:y.png`,
+    BARE,
     ({ params }, reply) => {
       const address = parseTile(params);
       const frame = shelf.find(params.id);

@@ -57,8 +57,10 @@ export function seriesAt(timeline: Timeline | null, spot: Coordinates): PointSer
   const start = timeline?.past.at(-1)?.time;
   if (!timeline || !cell || start === undefined) return { series: [], source: null };
   const { source, past, nowcast } = timeline;
+  // A nowcast's grid can be coarser than its scans'.
+  const later = nowcast[0]?.grid.cellAt(spot) ?? cell;
   const ahead = nowcast.map((frame) =>
-    source.kind === 'model' ? plainSample(frame, cell) : forecastSample(frame, cell, start),
+    source.kind === 'model' ? plainSample(frame, later) : forecastSample(frame, later, start),
   );
   const series = [...past.map((frame) => plainSample(frame, cell)), ...ahead];
   return { series, source, scanTime: toSeconds(start) };

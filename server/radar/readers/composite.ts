@@ -1,12 +1,16 @@
-import type { Geometry } from '../geometry';
+import type { Geometry, Position } from '../geometry';
 import { NO_DATA, UNITS_PER_MM } from '../nowcast/grid';
 
+export interface Rain {
+  /** A cell's mm/h as the file has it, or NaN where unknown. */
+  rateAt: (cell: Position) => number;
+  cells: () => Uint16Array;
+}
+
 /** What a provider's file holds. */
-export interface Composite {
+export interface Composite extends Rain {
   time: number;
   geometry: Geometry;
-  /** In mm/h for each cell, and NaN where unknown. */
-  rates: Float32Array;
   credit: string;
   /** Some providers publish their own forecasts beside the scan, under the same time. */
   isForecast: boolean;

@@ -1,21 +1,26 @@
 /** MRMS PrecipRate: GRIB2 on a latitude and longitude grid, packed as a PNG. */
 
-import { inflateSync } from 'node:zlib';
-
-import { decode } from 'fast-png';
-
 import { DEGREES, type Geometry } from '../geometry';
 import { checkGridSize } from '../limits';
 
-import { type Composite, parseStamp } from './composite';
+import { type Composite, parseStamp, type Rain, toCells } from './composite';
+import { decodeGreyPng, type GreyPicture } from './grey-png';
 
-const SECTION = { identity: 1, grid: 3, product: 4, packing: 5, bitmap: 6, data: 7 };
+/** Each with the least length that holds the fields that are read. */
+const SECTION = {
+  identity: { number: 1, length: 19 },
+  grid: { number: 3, length: 72 },
+  product: { number: 4, length: 11 },
+  packing: { number: 5, length: 20 },
+  bitmap: { number: 6, length: 6 },
+  data: { number: 7, length: 5 },
+};
 const PRECIP_RATE = { discipline: 209, category: 6, parameter: 1 };
 const PNG_PACKING = 41;
 const NO_BITMAP = 255;
 const MICRODEGREES = 1e6;
 
-function splitSections(bytes: Buffer): (number: number) => Buffer {
+function splitSections(bytes: Buffer): (kind: { number: number; length: number }) => Buffer {
   const length = bytes.length < 16 ? Infinity : Number(bytes.readBigUInt64BE(8));
   if (length > bytes.length) throw new Error('it is incomplete');
   if (bytes[7] !== 2) throw new Error('it is not GRIB edition 2');
@@ -26,9 +31,9 @@ function splitSections(bytes: Buffer): (number: number) => Buffer {
     sections.set(bytes.readUInt8(at + 4), bytes.subarray(at, at + size));
     at += size;
   }
-  return (number) => {
+  return ({ number, length }) => {
     const section = sections.get(number);
-    if (!section) throw new Error(`it has no section ${number}`);
+    if (!section || section.length < length) throw new Error(`its section ${number} is missing`);
     return section;
   };
 }
@@ -59,33 +64,19 @@ function readGeometry(grid: Buffer): Geometry {
   return { proj: DEGREES, corners, width, height };
 }
 
-/** The decoder inflates whatever it is given, so the picture's true size is proved first. */
-function checkPicture(png: Buffer, { width, height }: Geometry): void {
-  const [depth, colourType] = [png.readUInt8(24), png.readUInt8(25)];
-  const fits = png.readUInt32BE(16) === width && png.readUInt32BE(20) === height;
-  if (!fits || colourType !== 0 || depth < 8) throw new Error('not the grid');
-  const parts: Buffer[] = [];
-  for (let at = 33; at < png.length; at += png.readUInt32BE(at) + 12) {
-    const type = png.toString('latin1', at + 4, at + 8);
-    if (type === 'IDAT') parts.push(png.subarray(at + 8, at + 8 + png.readUInt32BE(at)));
-    else if (type !== 'IEND') throw new Error('an unexpected chunk');
-  }
-  const size = height * (1 + (width * depth) / 8);
-  const rows = inflateSync(Buffer.concat(parts), { maxOutputLength: size, chunkSize: size + 64 });
-  if (rows.length < size) throw new Error('too few rows');
-}
-
-function readSamples(png: Buffer, geometry: Geometry): ArrayLike<number> {
+function readPicture(packing: Buffer, data: Buffer, { width, height }: Geometry): GreyPicture {
+  if (packing.readUInt16BE(9) !== PNG_PACKING) throw new Error('it is not packed as a PNG');
+  // A field of one value has no bits and no picture.
+  if (packing.readUInt8(19) === 0) return { sampleBytes: 1, row: () => Buffer.alloc(width) };
   try {
-    checkPicture(png, geometry);
-    return decode(png).data;
+    return decodeGreyPng(data.subarray(5), width, height);
   } catch {
     throw new Error('its packed values are damaged');
   }
 }
 
-function readRates(packing: Buffer, data: Buffer, geometry: Geometry): Float32Array {
-  if (packing.readUInt16BE(9) !== PNG_PACKING) throw new Error('it is not packed as a PNG');
+function readRain(packing: Buffer, data: Buffer, geometry: Geometry): Rain {
+  const { width, height } = geometry;
   const reference = packing.readFloatBE(11);
   const binaryScale = 2 ** readSigned(packing, 15, 2);
   const decimalScale = 10 ** readSigned(packing, 17, 2);
@@ -95,12 +86,21 @@ function readRates(packing: Buffer, data: Buffer, geometry: Geometry): Float32Ar
     return value >= 0 ? value : NaN;
   });
 
-  const rates = new Float32Array(geometry.width * geometry.height);
-  const isConstant = packing.readUInt8(19) === 0;
-  if (isConstant) return rates.fill(rateOf[0]!);
-  const samples = readSamples(data.subarray(5), geometry);
-  for (let at = 0; at < rates.length; at++) rates[at] = rateOf[samples[at]!]!;
-  return rates;
+  const picture = readPicture(packing, data, geometry);
+  const sampleAt = (bytes: Uint8Array, col: number): number =>
+    picture.sampleBytes === 1 ? bytes[col]! : (bytes[2 * col]! << 8) | bytes[2 * col + 1]!;
+  return {
+    rateAt: ({ col, row }) => rateOf[sampleAt(picture.row(row), col)]!,
+    cells() {
+      const cellOf = toCells(rateOf);
+      const cells = new Uint16Array(width * height);
+      for (let row = 0, at = 0; row < height; row++) {
+        const bytes = picture.row(row);
+        for (let col = 0; col < width; col++) cells[at++] = cellOf[sampleAt(bytes, col)]!;
+      }
+      return cells;
+    },
+  };
 }
 
 export function readGrib2(bytes: Buffer): Composite {
@@ -115,7 +115,7 @@ export function readGrib2(bytes: Buffer): Composite {
   return {
     time: readTime(section(SECTION.identity)),
     geometry,
-    rates: readRates(section(SECTION.packing), section(SECTION.data), geometry),
+    ...readRain(section(SECTION.packing), section(SECTION.data), geometry),
     credit: 'NOAA MRMS',
     isForecast: false,
   };

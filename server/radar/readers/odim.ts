@@ -8,7 +8,7 @@ import { HOUR, MINUTE } from '@/core/time';
 import { DEGREES, type Geometry, project } from '../geometry';
 import { checkGridSize, MAX_CELLS } from '../limits';
 
-import { type Composite, parseStamp } from './composite';
+import { type Composite, parseStamp, toCells } from './composite';
 
 /** From the most direct measure of the rain rate to the least. */
 const QUANTITIES = ['RATE', 'ACRR', 'DBZH', 'TH'];
@@ -147,11 +147,13 @@ function readComposite(file: File): Composite {
   const time = timeOf(layer, '');
   const source = layer.optional('what/source') ?? '';
   const geometry = readGeometry(layer, width, height);
+  const rates = readRates(layer, data, geometry);
   const end = layer.optional('what/endtime') ? timeOf(layer, 'end') : time;
   return {
     time,
     geometry,
-    rates: readRates(layer, data, geometry),
+    rateAt: ({ col, row }) => rates[row * width + col]!,
+    cells: () => toCells(rates),
     credit: CREDITS.find(([pattern]) => pattern.test(source))?.[1] ?? 'Weather radar',
     isForecast: layer.optional('how/simulated') === 'True' || end - time > FORECAST_FROM,
   };

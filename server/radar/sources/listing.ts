@@ -2,6 +2,7 @@
 
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { unescape } from 'node:querystring';
 
 import { MINUTE, SECOND } from '@/core/time';
 
@@ -70,9 +71,21 @@ export function folderListing(folder: string): Listing {
   };
 }
 
+async function readBody({ ok, status, headers, body }: Response): Promise<Buffer> {
+  if (!ok) throw new Error(`the server answered ${status}`);
+  checkFileSize(Number(headers.get('content-length')));
+  const parts: Uint8Array[] = [];
+  let size = 0;
+  for await (const part of (body ?? []) as AsyncIterable<Uint8Array>) {
+    checkFileSize((size += part.length));
+    parts.push(part);
+  }
+  return Buffer.concat(parts);
+}
+
 export function webListing(address: string, stopped: AbortSignal): Listing {
   const base = new URL(address);
-  const login = decodeURIComponent(`${base.username}:${base.password}`);
+  const login = unescape(`${base.username}:${base.password}`);
   const headers: Record<string, string> = {};
   if (base.username) headers.authorization = `Basic ${Buffer.from(login).toString('base64')}`;
   base.username = base.password = '';
@@ -80,25 +93,21 @@ export function webListing(address: string, stopped: AbortSignal): Listing {
   const folder = new URL('.', base).href;
 
   async function download(url: URL): Promise<Buffer> {
-    const signal = AbortSignal.any([stopped, AbortSignal.timeout(DOWNLOAD_TIMEOUT)]);
-    // Neither a link nor a redirect may lead away from the address that the operator chose.
-    const response = await fetch(url, { headers, signal, redirect: 'manual' }).catch(() => {
-      throw new Error('the server could not be reached');
-    });
+    const controller = new AbortController();
+    const abort = (): void => controller.abort(new Error('the download took too long'));
+    const timer = setTimeout(abort, DOWNLOAD_TIMEOUT);
+    stopped.addEventListener('abort', abort);
     try {
-      if (!response.ok) throw new Error(`the server answered ${response.status}`);
-      checkFileSize(Number(response.headers.get('content-length')));
+      // Neither a link nor a redirect may lead away from the address that the operator chose.
+      const request = { headers, signal: controller.signal, redirect: 'manual' } as const;
+      return await readBody(await fetch(url, request));
     } catch (error) {
-      await response.body?.cancel();
-      throw error;
+      throw error instanceof TypeError ? new Error('the connection failed') : error;
+    } finally {
+      clearTimeout(timer);
+      stopped.removeEventListener('abort', abort);
+      controller.abort();
     }
-    const parts: Uint8Array[] = [];
-    let size = 0;
-    for await (const part of (response.body ?? []) as AsyncIterable<Uint8Array>) {
-      checkFileSize((size += part.length));
-      parts.push(part);
-    }
-    return Buffer.concat(parts);
   }
 
   async function entries(): Promise<Entry[]> {

@@ -3,14 +3,14 @@
 import type { RadarSource } from '@/core/radar/api';
 import { MINUTE } from '@/core/time';
 
-import type { Grid } from '../geometry';
+import { coarserGrid, type Grid } from '../geometry';
 import { pickHistory } from '../nowcast';
 import type { StoredScan } from '../store/picture';
 import { makeFrame, type RainFrame } from '../store/shelf';
 
 import { describeSource, type PastFrame, REACH, type Timeline, type Tools } from './source';
 
-export const STALE_AFTER = 45 * MINUTE;
+const STALE_AFTER = 45 * MINUTE;
 
 const NOWCAST_STEP_MINUTES = 5;
 const LEADS_MINUTES = Array.from(
@@ -22,6 +22,8 @@ const CLOSEST_FRAMES = 3.75 * MINUTE;
 /** Scans between the frames serve only the nowcast, which looks no further back than this. */
 const HISTORY = 45 * MINUTE;
 const USUAL_STEP_MINUTES = 5;
+/** A larger grid is forecast from every other cell, which is the size the nowcast works at anyway. */
+const MOST_FORECAST_CELLS = 9_000_000;
 
 export interface Sequence {
   grid: Grid;
@@ -45,6 +47,8 @@ export function createSequence(
   about: Pick<RadarSource, 'kind' | 'credit'>,
   { workers, shelf, now }: Tools,
 ): Sequence {
+  const stride = grid.width * grid.height > MOST_FORECAST_CELLS ? 2 : 1;
+  const forecastGrid = coarserGrid(grid, stride);
   let scans: (StoredScan & { frame?: PastFrame })[] = [];
   let served: Pick<Timeline, 'source' | 'past' | 'nowcast'> | undefined;
   let servedHistory = '';
@@ -68,15 +72,16 @@ export function createSequence(
     const times = pickHistory(scans.map(({ time }) => time).filter((time) => time <= start));
     if (times.length < 2 || now() - start > STALE_AFTER) return [];
     if (served && times.join() === servedHistory) return served.nowcast;
-    const { width, height, cellKm } = grid;
+    const { width, height, cellKm } = forecastGrid;
     const pictures = await workers.forecast({
       shape: { width, height, cellKm },
       history: scans.flatMap(({ time, exact }) => (times.includes(time) ? { time, exact } : [])),
+      stride,
       leadsMinutes: LEADS_MINUTES,
     });
     servedHistory = times.join();
     return pictures.map((picture, step) =>
-      makeFrame(start + LEADS_MINUTES[step]! * MINUTE, grid, picture),
+      makeFrame(start + LEADS_MINUTES[step]! * MINUTE, forecastGrid, picture),
     );
   }
 

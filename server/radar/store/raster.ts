@@ -85,30 +85,32 @@ export function inflateBlock(stored: Block<Uint8Array>): Block {
   return isBytes ? bytes : new Uint16Array(bytes.buffer, bytes.byteOffset, BLOCK * BLOCK);
 }
 
-/** Copies as much of a block as fits into a grid of the given width. */
+/** Copies a block into a grid, taking every `stride`th row and column, as far as they fit. */
 export function pasteBlock(
   block: Block,
-  cells: Cells,
-  width: number,
+  { cells, width }: { cells: Cells; width: number },
   left: number,
   top: number,
+  stride = 1,
 ): void {
-  const rows = Math.min(BLOCK, cells.length / width - top);
-  const columns = Math.min(BLOCK, width - left);
+  const rows = Math.min(BLOCK / stride, cells.length / width - top);
+  const columns = Math.min(BLOCK / stride, width - left);
   for (let row = 0; row < rows; row++) {
-    const to = (top + row) * width + left;
+    const [from, to] = [row * stride * BLOCK, (top + row) * width + left];
     if (typeof block === 'number') cells.fill(block, to, to + columns);
-    else cells.set(block.subarray(row * BLOCK, row * BLOCK + columns), to);
+    else if (stride === 1) cells.set(block.subarray(from, from + columns), to);
+    else for (let at = 0; at < columns; at++) cells[to + at] = block[from + at * stride]!;
   }
 }
 
-export function unpackCells(raster: Raster): Uint16Array {
-  const { width, height } = raster;
-  const cells = new Uint16Array(width * height);
-  for (let down = 0; down < blocksAcross(height); down++) {
-    for (let across = 0; across < blocksAcross(width); across++) {
+export function unpackCells(raster: Raster, stride = 1): Uint16Array {
+  const width = Math.ceil(raster.width / stride);
+  const cells = new Uint16Array(width * Math.ceil(raster.height / stride));
+  const side = BLOCK / stride;
+  for (let down = 0; down < blocksAcross(raster.height); down++) {
+    for (let across = 0; across < blocksAcross(raster.width); across++) {
       const block = inflateBlock(storedBlock(raster, across, down));
-      if (block !== 0) pasteBlock(block, cells, width, across * BLOCK, down * BLOCK);
+      if (block !== 0) pasteBlock(block, { cells, width }, across * side, down * side, stride);
     }
   }
   return cells;

@@ -55,7 +55,11 @@ export function createShelf(now: () => number): Shelf {
   return {
     keep(frames, listedUntil) {
       sweep();
-      for (const frame of frames) kept.set(frame.id, { frame, until: listedUntil(frame) + GRACE });
+      for (const { id, time, grid, picture } of frames) {
+        // Only what tiles need, so that a scan's exact cells go when its source drops them.
+        const frame = { id, time, grid, picture };
+        kept.set(id, { frame, until: listedUntil(frame) + GRACE });
+      }
     },
     find(id) {
       const entry = kept.get(id);

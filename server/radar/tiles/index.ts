@@ -17,7 +17,7 @@ const PLANS = 2000;
 /** Answers at once where it can, and otherwise when a worker has drawn the tile. */
 export type Tiles = (frame: RainFrame, address: TileAddress) => Buffer | Promise<Buffer>;
 
-function jobFor({ picture }: RainFrame, plan: TilePlan): TileJob {
+export function jobFor({ picture }: RainFrame, plan: TilePlan): TileJob {
   const { across, down, columns, rows } = plan.window;
   const raster = picture.levels[plan.level]!;
   const blocks = Array.from({ length: columns * rows }, (_, at) => {

@@ -1,5 +1,7 @@
 import { encode } from 'fast-png';
 
+import { clamp, lerp } from '@/core/numbers';
+
 import { UNKNOWN } from '../store/codes';
 import { BLOCK, type Block, inflateBlock, pasteBlock } from '../store/raster';
 
@@ -12,9 +14,16 @@ export interface TileJob {
   blocks: Block<Uint8Array>[];
 }
 
+interface Cells {
+  cells: Uint8Array;
+  width: number;
+}
+
 /** The period divides the tile's size, so the stripes run on across tiles. */
 const STRIPE_PERIOD = 16;
 const STRIPE_WIDTH = 2;
+/** Positions are whole numbers of 1/65536 cell, and weights of 1/256. */
+const ONE_CELL = 1 << 16;
 const WEIGHT_STEPS = 256;
 /** In cells. It allows for a grid that is turned or stretched against the map. */
 const FLAT_MARGIN = 0.04;
@@ -24,12 +33,12 @@ function hatch(x: number, y: number): number {
 }
 
 /** The window's cells inside a border of no data, so that every cell has four neighbours. */
-function assemble({ plan: { window }, blocks }: TileJob): { cells: Uint8Array; width: number } {
+function assemble({ plan: { window }, blocks }: TileJob): Cells {
   const width = window.columns * BLOCK + 2;
   const cells = new Uint8Array(width * (window.rows * BLOCK + 2)).fill(UNKNOWN);
   blocks.forEach((block, index) => {
     const [across, down] = [index % window.columns, Math.floor(index / window.columns)];
-    pasteBlock(inflateBlock(block), cells, width, across * BLOCK + 1, down * BLOCK + 1);
+    pasteBlock(inflateBlock(block), { cells, width }, across * BLOCK + 1, down * BLOCK + 1);
   });
   return { cells, width };
 }
@@ -42,71 +51,90 @@ function blendWeights(pixelSpan: number): Uint16Array {
   const flat = Math.min(0.499, pixelSpan / 2 + FLAT_MARGIN);
   return Uint16Array.from({ length: WEIGHT_STEPS }, (_, step) => {
     const share = ((step + 0.5) / WEIGHT_STEPS - flat) / (1 - 2 * flat);
-    return Math.round(Math.min(1, Math.max(0, share)) * WEIGHT_STEPS);
+    return Math.round(clamp(share, 0, 1) * WEIGHT_STEPS);
   });
-}
-
-/** A palette index for each pixel. */
-export function paintTile(job: TileJob): Uint8Array {
-  const { mesh, pixelSpan } = job.plan;
-  const { cells, width } = assemble(job);
-  const [lastCol, lastRow] = [width - 1, cells.length / width - 1];
-  const weights = blendWeights(pixelSpan);
-  const pixels = new Uint8Array(TILE_SIZE * TILE_SIZE);
-  const line = new Float32Array(2 * MESH_NODES);
-
-  for (let y = 0; y < TILE_SIZE; y++) {
-    const above = Math.floor(y / MESH_STEP) * line.length;
-    const fall = ((y % MESH_STEP) + 0.5) / MESH_STEP;
-    for (let at = 0; at < line.length; at++) {
-      // The border adds a cell and a centre lies half a cell in, which leaves half a cell.
-      line[at] = mesh[above + at]! * (1 - fall) + mesh[above + line.length + at]! * fall + 0.5;
-    }
-
-    for (let node = 0, x = 0; x < TILE_SIZE; node += 2) {
-      const colStep = (line[node + 2]! - line[node]!) / MESH_STEP;
-      const rowStep = (line[node + 3]! - line[node + 1]!) / MESH_STEP;
-      let col = line[node]! + colStep / 2;
-      let row = line[node + 1]! + rowStep / 2;
-
-      for (const end = x + MESH_STEP; x < end; x++, col += colStep, row += rowStep) {
-        let code = UNKNOWN;
-        if (col >= 0 && col < lastCol && row >= 0 && row < lastRow) {
-          const at = (row | 0) * width + (col | 0);
-          const a = cells[at]!;
-          const b = cells[at + 1]!;
-          const c = cells[at + width]!;
-          const d = cells[at + width + 1]!;
-          if (a === b && a === c && a === d) code = a;
-          else {
-            const east = weights[(col * WEIGHT_STEPS) & (WEIGHT_STEPS - 1)]!;
-            const south = weights[(row * WEIGHT_STEPS) & (WEIGHT_STEPS - 1)]!;
-            code = blend(a, b, c, d, east, south);
-          }
-        }
-        pixels[y * TILE_SIZE + x] = code === UNKNOWN ? hatch(x, y) : COLOUR_OF[code]!;
-      }
-    }
-  }
-  return pixels;
 }
 
 /** Beside unknown cells there is nothing to blend with, so the nearest cell stands. */
 function blend(a: number, b: number, c: number, d: number, east: number, south: number): number {
   if (a === UNKNOWN || b === UNKNOWN || c === UNKNOWN || d === UNKNOWN) {
-    const isWest = east < WEIGHT_STEPS / 2;
-    return south < WEIGHT_STEPS / 2 ? (isWest ? a : b) : isWest ? c : d;
+    return south < 128 ? (east < 128 ? a : b) : east < 128 ? c : d;
   }
-  const upper = a * WEIGHT_STEPS + (b - a) * east;
-  const lower = c * WEIGHT_STEPS + (d - c) * east;
-  return ((upper * WEIGHT_STEPS + (lower - upper) * south) / WEIGHT_STEPS ** 2 + 0.5) | 0;
+  const upper = (a << 8) + (b - a) * east;
+  const lower = (c << 8) + (d - c) * east;
+  return ((upper << 8) + (lower - upper) * south + 0x8000) >> 16;
+}
+
+/** Fills a row of pixels with coded rates. `line` holds the positions of its mesh nodes. */
+function sampleRow(
+  { cells, width }: Cells,
+  weights: Uint16Array,
+  line: Int32Array,
+  codes: Uint8Array,
+): void {
+  const [lastCol, lastRow] = [width - 1, cells.length / width - 1];
+  for (let node = 0, x = 0; x < codes.length; node += 2) {
+    const colStep = ((line[node + 2]! - line[node]!) / MESH_STEP) | 0;
+    const rowStep = ((line[node + 3]! - line[node + 1]!) / MESH_STEP) | 0;
+    let col = (line[node]! + (colStep >> 1)) | 0;
+    let row = (line[node + 1]! + (rowStep >> 1)) | 0;
+    for (const end = x + MESH_STEP; x < end; x++) {
+      const left = col >> 16;
+      const top = row >> 16;
+      if (left < 0 || left >= lastCol || top < 0 || top >= lastRow) codes[x] = UNKNOWN;
+      else {
+        const at = top * width + left;
+        const a = cells[at]!;
+        const b = cells[at + 1]!;
+        const c = cells[at + width]!;
+        const d = cells[at + width + 1]!;
+        codes[x] =
+          a === b && a === c && a === d
+            ? a
+            : blend(a, b, c, d, weights[(col >> 8) & 255]!, weights[(row >> 8) & 255]!);
+      }
+      col = (col + colStep) | 0;
+      row = (row + rowStep) | 0;
+    }
+  }
+}
+
+/** A palette index for each pixel, from the coded rates that `codesOf` gives for each row. */
+function colourRows(codesOf: (y: number) => Uint8Array): Uint8Array {
+  const pixels = new Uint8Array(TILE_SIZE * TILE_SIZE);
+  const colours = COLOUR_OF;
+  for (let y = 0, at = 0; y < TILE_SIZE; y++) {
+    const codes = codesOf(y);
+    for (let x = 0; x < codes.length; x++) {
+      const code = codes[x]!;
+      pixels[at++] = code === UNKNOWN ? hatch(x, y) : colours[code]!;
+    }
+  }
+  return pixels;
+}
+
+export function paintTile(job: TileJob): Uint8Array {
+  const { mesh, pixelSpan } = job.plan;
+  const cells = assemble(job);
+  const weights = blendWeights(pixelSpan);
+  const line = new Int32Array(2 * MESH_NODES);
+  const codes = new Uint8Array(TILE_SIZE);
+  return colourRows((y) => {
+    const above = Math.floor(y / MESH_STEP) * line.length;
+    const fall = ((y % MESH_STEP) + 0.5) / MESH_STEP;
+    for (let at = 0; at < line.length; at++) {
+      // The border adds a cell and a centre lies half a cell in, which leaves half a cell.
+      line[at] = (lerp(mesh[above + at]!, mesh[above + line.length + at]!, fall) + 0.5) * ONE_CELL;
+    }
+    sampleRow(cells, weights, line, codes);
+    return codes;
+  });
 }
 
 /** A tile of one coded rate throughout. */
 export function paintUniform(code: number): Uint8Array {
-  return Uint8Array.from({ length: TILE_SIZE * TILE_SIZE }, (_, at) =>
-    code === UNKNOWN ? hatch(at % TILE_SIZE, Math.floor(at / TILE_SIZE)) : COLOUR_OF[code]!,
-  );
+  const codes = new Uint8Array(TILE_SIZE).fill(code);
+  return colourRows(() => codes);
 }
 
 /** Two pixels a byte, which allows sixteen colours. */

@@ -2,11 +2,14 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import fc from 'fast-check';
+import { decode } from 'fast-png';
 import { describe, expect, it } from 'vitest';
 
 import { inspect } from '@/server/radar/commands';
 import { createGrid } from '@/server/radar/geometry';
 import { readComposite } from '@/server/radar/readers';
+import { decodeGreyPng } from '@/server/radar/readers/grey-png';
 
 import { NOON, tempFolder } from './support/backend';
 import { area, ODIM_SPOTS, odimFile, tarFile } from './support/files';
@@ -28,9 +31,9 @@ function accumulation(endtime: string, starttime: string) {
 }
 
 async function ratesAt(file: Buffer, spots = ODIM_SPOTS) {
-  const { geometry, rates } = await readComposite(file);
-  return spots.map(createGrid(geometry).cellAt).map(({ col, row }) => {
-    const rate = rates[row * geometry.width + col];
+  const { geometry, rateAt } = await readComposite(file);
+  return spots.map(createGrid(geometry).cellAt).map((cell) => {
+    const rate = rateAt(cell);
     return Number.isNaN(rate) ? null : Number(rate.toFixed(1));
   });
 }
@@ -93,6 +96,19 @@ describe('MRMS files', () => {
     expect(await ratesAt(file(NOON, rain), spots)).toEqual([148.8, 0, null, 0]);
     expect(await ratesAt(gzipSync(file(NOON, rain)), spots)).toEqual([148.8, 0, null, 0]);
   });
+});
+
+it("undoes every PNG filter of a GRIB2 file's samples as a general decoder does", () => {
+  const row = fc.tuple(fc.nat(4), fc.uint8Array({ minLength: 10, maxLength: 10 }));
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 1 }), (rows) => {
+      const bytes = Buffer.from(rows.flatMap(([filter, data]) => [filter, ...data]));
+      const png = greyPng(5, rows.length, bytes);
+      const picture = decodeGreyPng(png, 5, rows.length);
+      const samples = Buffer.concat(rows.map((_, index) => picture.row(index))).swap16();
+      expect(samples).toEqual(Buffer.from(decode(png).data.slice().buffer));
+    }),
+  );
 });
 
 describe('a bad file is refused with its cause', () => {

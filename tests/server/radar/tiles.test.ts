@@ -5,6 +5,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { NO_RADAR_RGBA, RAIN_BANDS } from '@/core/radar/palette';
+import { coarserGrid, createGrid } from '@/server/radar/geometry';
+import { squareAround } from '@/server/radar/sources/region';
 import { CODE_OF, rateOfCode } from '@/server/radar/store/codes';
 import { storeScan } from '@/server/radar/store/picture';
 import { unpackCells } from '@/server/radar/store/raster';
@@ -135,6 +137,23 @@ describe('storage', () => {
         return Buffer.from(back.buffer).equals(Buffer.from(cells.buffer));
       }),
     );
+  });
+
+  it('gives back every other cell of a scan, on a grid that lies where the first does', () => {
+    const grid = createGrid(squareAround({ lat: 52, lon: 5 }, 201, 201));
+    const cells = Uint16Array.from(range(201 * 201));
+    const thinned = unpackCells(storeScan(0, cells, grid).exact, 2);
+    const coarse = coarserGrid(grid, 2);
+    for (const position of [
+      { col: 0.5, row: 0.5 },
+      { col: 130.5, row: 200.5 },
+      { col: 200.5, row: 64.5 },
+    ]) {
+      const { col, row } = coarse.cellAt(grid.coordinatesAt(position));
+      expect(thinned[row * coarse.width + col]).toBe(
+        Math.floor(position.row) * 201 + Math.floor(position.col),
+      );
+    }
   });
 
   it('keeps every coded rate in its colour, and within 4% or 0.01 mm/h', () => {
