@@ -9,3 +9,9 @@ export function nearestIndex(times: readonly number[], wanted: number): number {
   const gaps = times.map((time) => Math.abs(time - wanted));
   return gaps.indexOf(Math.min(...gaps));
 }
+
+export function chunks<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

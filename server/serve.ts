@@ -1,3 +1,4 @@
+import { startAlerts } from './alerts';
 import { createBackend } from './app';
 import { startRadar } from './radar';
 import { readSettings, SetupError } from './settings';
@@ -8,7 +9,7 @@ export async function serve({ demo }: { demo: boolean }): Promise<void> {
   const { app, context } = await createBackend({
     settings,
     demo,
-    services: { radar: startRadar },
+    services: { alerts: startAlerts, radar: startRadar },
     logger: { base: null, level: 'warn' },
   });
 

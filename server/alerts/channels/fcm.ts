@@ -1,0 +1,78 @@
+import type { KeyObject } from 'node:crypto';
+
+import { SignJWT } from 'jose';
+import { z } from 'zod';
+
+import { ANDROID_CHANNEL } from '@/core/alerts/api';
+import { requestJson, TIMEOUT } from '@/core/http';
+import { SECOND } from '@/core/time';
+
+import { type Channel, renewingBearer } from './channel';
+
+const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
+
+export interface FcmOptions {
+  url: string;
+  key: KeyObject;
+  projectId: string;
+  email: string;
+  tokenUrl: string;
+  now: () => number;
+}
+
+export function createFcm({ url, key, projectId, email, tokenUrl, now }: FcmOptions): Channel {
+  const bearer = renewingBearer(async () => {
+    const assertion = await new SignJWT({ scope: SCOPE })
+      .setProtectedHeader({ alg: 'RS256' })
+      .setIssuer(email)
+      .setAudience(tokenUrl)
+      .setIssuedAt()
+      .setExpirationTime('1h')
+      .sign(key);
+    const body = new URLSearchParams({
+      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
+      assertion,
+    });
+    const reply = await requestJson(tokenUrl, z.object({ access_token: z.string() }), {
+      method: 'POST',
+      body,
+    });
+    return reply.access_token;
+  });
+
+  return async (token, { id, placeId, title, body }, expiresAt) => {
+    const message = {
+      token,
+      android: {
+        priority: 'HIGH',
+        ttl: `${Math.max(0, Math.round((expiresAt - now()) / SECOND))}s`,
+      },
+      // The shape that expo-notifications shows with the app closed. The tag makes a retry replace it.
+      data: {
+        title,
+        message: body,
+        channelId: ANDROID_CHANNEL,
+        tag: id,
+        body: JSON.stringify({ placeId }),
+      },
+    };
+    const response = await fetch(`${url}/v1/projects/${projectId}/messages:send`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${await bearer.get()}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({ message }),
+      signal: AbortSignal.timeout(TIMEOUT),
+    });
+    const reply = await response.text();
+    if (response.ok) return 'sent';
+    if (
+      reply.includes('UNREGISTERED') ||
+      (response.status === 400 && reply.includes('message.token'))
+    )
+      return 'gone';
+    if (response.status === 401) bearer.expire();
+    throw new Error(`HTTP ${response.status}`);
+  };
+}

@@ -1,0 +1,24 @@
+import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
+import type { ConstructorOptions } from 'pg-boss';
+
+import { packagePath } from '../../paths';
+
+export const MIGRATIONS = { migrationsFolder: packagePath('server', 'alerts', 'migrations') };
+
+/** It has no transactions, so every change is one statement. */
+export type Database = PgRemoteDatabase;
+
+/** The embedded database or a PostgreSQL server, migrated and ready. */
+export interface Connection {
+  db: Database;
+  /** How pg-boss reaches the same database. */
+  jobs: ConstructorOptions;
+  close: () => Promise<void>;
+}
+
+/** `query` must give each row as an array. */
+export function databaseOver(
+  query: (sql: string, params: unknown[]) => Promise<{ rows: unknown[] }>,
+): Database {
+  return drizzle(query);
+}
