@@ -1,9 +1,2 @@
-import type { ReactNode } from 'react';
-
-import { AppRoot } from '@/ui/shell/AppRoot';
-
 export { CrashScreen as ErrorBoundary } from '@/ui/shell/CrashScreen';
-
-export default function RootLayout(): ReactNode {
-  return <AppRoot />;
-}
+export { AppRoot as default } from '@/ui/shell/AppRoot';

@@ -25,7 +25,17 @@ const TARGETS: Record<string, Target> = {
     build: async () => (await import('./build-assets')).buildAssets(),
   },
   web: {
-    inputs: ['app', 'ui', 'state', 'core', 'theme', 'public', 'app.json', 'metro.config.cjs'],
+    inputs: [
+      'index.ts',
+      'app',
+      'ui',
+      'state',
+      'core',
+      'theme',
+      'public',
+      'app.json',
+      'metro.config.cjs',
+    ],
     outputs: ['dist/web'],
     build: async () => (await import('./build-web')).buildWeb(),
   },

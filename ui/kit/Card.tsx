@@ -29,7 +29,7 @@ interface SectionProps {
   title: string;
   /** Stands at the far end of the title's line. */
   accessory?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A heading in capitals, over its cards. */

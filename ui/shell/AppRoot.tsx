@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/state/queries';
 import { useStartup } from '@/state/startup';
 
+import { AlertBridge } from '../alerts/AlertBridge';
 import { layout } from '../kit/layout';
 import { ThemeProvider } from '../kit/theme';
 
@@ -15,8 +16,7 @@ import { ToastHost } from './ToastHost';
 
 void preventAutoHideAsync();
 
-/** `children` are mounted beside the screens, once the stored state has been read. */
-export function AppRoot({ children }: { children?: ReactNode }): ReactNode {
+export function AppRoot(): ReactNode {
   const restored = useStartup();
   const fontsSettled = useFontsSettled();
   const ready = restored && fontsSettled;
@@ -31,7 +31,7 @@ export function AppRoot({ children }: { children?: ReactNode }): ReactNode {
       <QueryClientProvider client={queryClient}>
         <ThemeProvider>
           <RootStack />
-          {children}
+          <AlertBridge />
           <ToastHost />
         </ThemeProvider>
       </QueryClientProvider>

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import {
+  type AlertPrefs,
+  CATEGORIES,
+  clockTimeSchema,
+  watchedPlaceSchema,
+} from '@/core/alerts/api';
+import { deviceZone } from '@/core/time';
+import type { Units } from '@/core/units';
+import { byField } from '@/core/weather/snapshot';
+
+import { createPersistedStore } from '../persisted-store';
+
+const categoriesSchema = z.object(byField(CATEGORIES, () => z.boolean().catch(true)));
+
+export const useAlertChoices = createPersistedStore(
+  'alerts',
+  z.object({
+    enabled: z.boolean().catch(false),
+    categories: categoriesSchema.catch(categoriesSchema.parse({})),
+    quietStart: clockTimeSchema.nullable().catch(null),
+    quietEnd: clockTimeSchema.nullable().catch(null),
+    /** Made when alerts are first switched on. A secret: it never goes in an address. */
+    installId: z.uuid().nullable().catch(null),
+    /** The current location as the backend knows it. */
+    sentLocation: watchedPlaceSchema.nullable().catch(null),
+  }),
+);
+
+export function prefsOf(
+  { enabled, categories, quietStart, quietEnd }: Omit<AlertPrefs, 'zone' | 'units'>,
+  units: Units,
+): AlertPrefs {
+  return { enabled, categories, quietStart, quietEnd, units, zone: deviceZone() };
+}

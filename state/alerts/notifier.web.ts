@@ -1,0 +1,31 @@
+import { notify } from '../notices';
+
+import type { Notifier } from './notifier';
+
+const isSupported = 'Notification' in window;
+
+let openPlace: ((placeId: string) => void) | undefined;
+
+export const notifier: Notifier = {
+  caveat: 'In a browser, alerts come only while this page is open.',
+  ask: async () => isSupported && (await Notification.requestPermission()) === 'granted',
+  isAllowed: async () => isSupported && Notification.permission === 'granted',
+  deviceToken: async () => null,
+
+  async show({ id, placeId, title, body }) {
+    try {
+      new Notification(title, { body, tag: id }).onclick = () => {
+        window.focus();
+        openPlace?.(placeId);
+      };
+    } catch {
+      // Browsers on phones grant the permission, yet let no page show a notification.
+      notify(`${title}: ${body}`);
+    }
+  },
+
+  onTap(open) {
+    openPlace = open;
+    return () => (openPlace = undefined);
+  },
+};
