@@ -85,6 +85,16 @@ describe('the model map', () => {
     expect(calls()).toBe(0);
   });
 
+  it('starts no worker thread until a tile is asked for', async () => {
+    const { frames, point, colourAt } = await startModel();
+    const threads = () => process.report.getReport().workers.length;
+    const { past } = await frames(PORTO);
+    await point(PORTO);
+    expect(threads()).toBe(0);
+    await colourAt(past[0].path, PORTO, 7);
+    expect(threads()).toBe(1);
+  });
+
   it('is shared by neighbours, and kept for three hours and across restarts', async () => {
     const { frames, restart, clock, calls } = await startModel();
     const [first, near] = await Promise.all([frames(PORTO), frames({ lat: 41.2, lon: -8.6 })]);
