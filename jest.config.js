@@ -24,6 +24,7 @@ export default {
     setupFilesAfterEnv: ['<rootDir>/tests/screens/support/lifecycle.ts'],
     // The router's test library resets the clock, which would drop faked microtasks.
     fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     moduleNameMapper: {
       '\\.(geojson|pbf|txt)$': '<rootDir>/tests/screens/support/asset.ts',

@@ -6,7 +6,7 @@ import type { Spell } from './rules';
 
 export const CATEGORY_NAMES: Record<Category, string> = {
   heavyRain: 'Heavy rain',
-  thunderstorm: 'Thunderstorms',
+  thunderstorm: 'Thunderstorm',
   heat: 'Extreme heat',
   cold: 'Extreme cold',
   snow: 'Snow',

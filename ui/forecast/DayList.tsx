@@ -73,7 +73,7 @@ function DayRow({ day, today, span, onPress }: DayRowProps): ReactNode {
   ];
 
   return (
-    <Touchable testID="day" aria-label={spoken.join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable testID="day" spoken={spoken.join(', ')} onPress={onPress} style={styles.row}>
       <View style={styles.group}>
         <Text variant="row" style={width(56)}>
           {day.date === today ? 'Today' : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`}

@@ -79,7 +79,7 @@ function HourCell({ hour, label, current, onPress }: HourCellProps): ReactNode {
   return (
     <Touchable
       testID="hour"
-      aria-label={spoken.join(', ')}
+      spoken={spoken.join(', ')}
       accessibilityHint="Opens the next 48 hours"
       onPress={onPress}
       style={[styles.cell, current && styles.current]}

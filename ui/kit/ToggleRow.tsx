@@ -19,9 +19,7 @@ export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps)
   return (
     <Touchable
       role="switch"
-      aria-label={row.label}
       aria-checked={value}
-      accessibilityHint={row.caption}
       disabled={disabled}
       haptic
       onPress={() => onChange(!value)}
@@ -39,7 +37,7 @@ export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps)
 
 const useStyles = themedStyles((colors) => ({
   toggle: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.lg },
-  words: { flex: 1 },
+  words: { flex: 1, marginRight: -SPACE.md },
   track: { width: 50, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.disabled },
   on: { alignItems: 'flex-end', backgroundColor: colors.accent },
   knob: {

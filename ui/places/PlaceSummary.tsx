@@ -52,7 +52,7 @@ export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): R
   return (
     <Touchable
       testID="place"
-      aria-label={spoken.filter(Boolean).join(', ')}
+      spoken={spoken.filter(Boolean).join(', ')}
       onPress={() => openHome(place.id)}
       style={styles.summary}
       {...props}

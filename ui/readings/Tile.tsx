@@ -21,7 +21,7 @@ export const Tile = memo(function Tile({ summary, onOpen }: TileProps): ReactNod
   return (
     <Touchable
       testID={`reading-${reading.id}`}
-      aria-label={spoken}
+      spoken={spoken}
       accessibilityHint="Opens its chart"
       haptic
       onPress={() => onOpen(reading.id)}
