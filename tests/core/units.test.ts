@@ -4,6 +4,8 @@ import { expect, test } from 'vitest';
 import { round } from '@/core/numbers';
 import { amount, format, fromMetric, measuresFor, METRIC, speak, toMetric } from '@/core/units';
 
+import { anyUnits } from '../support/arbitraries';
+
 test.each([
   [20, 'temperature', { tempUnit: 'F' }, '68°', '68 degrees'],
   [-0.4, 'temperature', {}, '0°', '0 degrees'],
@@ -30,14 +32,7 @@ test('halves round away from zero', () => {
 });
 
 test('every measure converts back, and shows the nearest number without a minus zero', () => {
-  const measures = fc
-    .record({
-      tempUnit: fc.constantFrom('C', 'F'),
-      windUnit: fc.constantFrom('kmh', 'ms', 'mph', 'kn'),
-      pressureUnit: fc.constantFrom('hPa', 'inHg', 'mmHg'),
-      distanceUnit: fc.constantFrom('km', 'mi'),
-    })
-    .chain((units) => fc.constantFrom(...Object.values(measuresFor(units))));
+  const measures = anyUnits.chain((units) => fc.constantFrom(...Object.values(measuresFor(units))));
   fc.assert(
     fc.property(fc.double({ min: -100, max: 1e5, noNaN: true }), measures, (value, measure) => {
       const exact = fromMetric(value, measure);

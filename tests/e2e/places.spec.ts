@@ -4,7 +4,9 @@ import { PORTO, TOKYO, UTRECHT } from '../support/weather';
 import { expect, test } from './support/fixtures';
 
 const names = (page) =>
-  page.getByTestId('place').evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));
+  page
+    .getByTestId('place')
+    .evaluateAll((rows) => rows.map((row) => row.firstChild.ariaLabel.split(',')[0]));
 
 async function drag(page, locator, by, holdMs = 0) {
   const box = await locator.boundingBox();

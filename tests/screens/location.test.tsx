@@ -1,8 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { launch, press, wait } from './support/launch';
+import { launch, press, returnToApp, wait } from './support/launch';
 
 jest.mock('@/state/assets', () => ({
   readAsset: async () => 'Tokyo\t35.69\t139.69\nPorto\t41.15\t-8.61',
@@ -13,13 +12,6 @@ function system(status: 'granted' | 'denied', latitude = 41.15, longitude = -8.6
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
   Location.requestForegroundPermissionsAsync.mockResolvedValue(answer);
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude } });
-}
-
-async function returnToApp() {
-  act(() => focusManager.setFocused(false));
-  act(() => focusManager.setFocused(true));
-  await wait();
-  await wait();
 }
 
 async function onboard() {

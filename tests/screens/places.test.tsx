@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { PORTO, TOKYO, UTRECHT } from '../support/weather';
 
-import { launch, press, wait } from './support/launch';
+import { launch, press, step, wait } from './support/launch';
 
 const names = () =>
   screen.queryAllByTestId('place').map((row) => row.props.accessibilityLabel.split(',')[0]);
@@ -41,8 +41,6 @@ test('undo lasts five seconds, and the last deletion leads to Search', async () 
 
 test('a screen reader moves a place', async () => {
   await open();
-  fireEvent(screen.getByLabelText('Position of Porto'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await step('Position of Porto', 'increment');
   expect(names()).toEqual(['Tokyo', 'Porto', 'Utrecht']);
 });

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import type { Locality } from '@/core/places';
@@ -24,6 +25,18 @@ async function settle() {
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+/** As a screen reader adjusts a slider. */
+export async function step(label: string, actionName: 'increment' | 'decrement') {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+  await settle();
+}
+
+export async function returnToApp() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
   await settle();
 }
 

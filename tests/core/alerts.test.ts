@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { decide, findSpells, isQuiet } from '@/core/alerts/rules';
+import { wordWarning } from '@/core/alerts/wording';
+import { formatClock, HOUR, MINUTE } from '@/core/time';
+
+import { PREFS } from '../support/alerts';
+
+const NOW = Date.parse('2026-01-10T12:00Z');
+const spell = (from: number, to: number) => ({
+  start: NOW + from * HOUR,
+  end: NOW + to * HOUR,
+  severity: 10,
+});
+
+test.each([
+  ['heavyRain', { precipMm: 7.6 }, { precipMm: 7.5 }],
+  ['thunderstorm', { code: 95 }, { code: 86 }],
+  ['thunderstorm', { code: 99 }, { code: 100 }],
+  ['heat', { feelsC: 35 }, { feelsC: 34.9 }],
+  ['cold', { feelsC: -15 }, { feelsC: -14.9 }],
+  ['snow', { code: 71, snowCm: 1 }, { code: 71, snowCm: 0.99 }],
+  ['snow', { code: 77, snowCm: 1 }, { code: 80, snowCm: 5 }],
+  ['snow', { code: 86, snowCm: 1 }, { code: 67, snowCm: 5 }],
+  ['poorAir', { usAqi: 151 }, { usAqi: 150 }],
+])('%s triggers at %o but not at %o, nor on nulls', (category, at, below) => {
+  const nulls = Object.fromEntries(Object.keys(at).map((field) => [field, null]));
+  const counts = [at, below, nulls].map(
+    (values) => findSpells(category, [{ time: NOW + 3 * HOUR, ...values }], NOW).length,
+  );
+  expect(counts).toEqual([1, 0, 0]);
+});
+
+test('rain counts in the hour before its stamp, within the next twelve', () => {
+  const hours = [0, 1, 2, 12, 13].map((ahead) => ({ time: NOW + ahead * HOUR, precipMm: 10 }));
+  expect(findSpells('heavyRain', hours, NOW)).toEqual([spell(0, 2), spell(11, 12)]);
+});
+
+test('new weather waits out six hours, and the same weather a day', () => {
+  const announced = (spells, hoursAgo) =>
+    decide(spells, { sentAt: NOW - hoursAgo * HOUR, end: NOW + HOUR }, NOW).announce;
+  expect(announced([spell(8, 9)], 5.99)).toBeUndefined();
+  expect(announced([spell(0, 1), spell(8, 9)], 6)).toEqual(spell(8, 9));
+  expect(announced([spell(2, 3)], 23.9)).toBeUndefined();
+  expect(announced([spell(0, 3)], 24)).toEqual(spell(0, 3));
+});
+
+test('quiet hours hold from their start up to their end, across midnight too', () => {
+  const minutes = fc.integer({ min: 0, max: 1439 });
+  const clock = (minute) => formatClock(minute * MINUTE, 'UTC');
+  fc.assert(
+    fc.property(minutes, minutes, minutes, (start, length, since) => {
+      const prefs = {
+        ...PREFS,
+        zone: 'UTC',
+        quietStart: clock(start),
+        quietEnd: clock(start + length),
+      };
+      expect(isQuiet(prefs, (start + since) * MINUTE)).toBe(since < length);
+    }),
+    {
+      examples: [
+        [1320, 540, 0],
+        [1320, 540, 539],
+        [1320, 540, 540],
+      ],
+    },
+  );
+});
+
+test("a warning says what, where and when, in the user's units", () => {
+  const prefs = { ...PREFS, units: { ...PREFS.units, tempUnit: 'F' } };
+  const warning = { ...spell(5, 6), category: 'cold', severity: 20, zone: 'Asia/Tokyo' };
+  expect(wordWarning(warning, 'Tokyo', prefs, NOW)).toEqual({
+    title: 'Extreme cold · Tokyo',
+    body: 'Feels like down to −4°, from Sun 02:00 local time.',
+  });
+});

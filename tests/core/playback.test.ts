@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { frameListSchema } from '@/core/radar/api';
+import { advance, awaited, IDLE } from '@/core/radar/playback';
+import { reelOf } from '@/core/radar/reel';
+
+const reel = (from: number, to: number, latest = 0) =>
+  Array.from({ length: to - from + 1 }, (_, n) => ({
+    time: from + n,
+    tiles: `f${from + n}`,
+    forecast: from + n > latest,
+  }));
+const open = (frames = reel(-24, 24), metered = false) =>
+  advance(IDLE, { type: 'frames', frames, metered });
+const send = (state, ...types) => types.reduce((now, type) => advance(now, { type }), state);
+const load = (state, ...tiles) => advance(state, { type: 'loaded', tiles });
+const fail = (state, ...tiles) => advance(state, { type: 'failed', tiles });
+const mounted = (state) => state.mounts.map(({ tiles }) => tiles);
+const loadAll = (state) =>
+  state.mounts.every(({ ready }) => ready) ? state : loadAll(load(state, ...mounted(state)));
+
+test('it opens paused on the latest scan, which loads alone, and then the next ones', () => {
+  expect(open()).toMatchObject({ playing: false, shown: null, mounts: [{ tiles: 'f0' }] });
+  expect(mounted(load(open(), 'f0'))).toEqual(['f0', 'f1', 'f2', 'f3']);
+  expect(loadAll(open()).mounts).toHaveLength(12);
+});
+
+test('on mobile data only a few frames load before Play', () => {
+  const waiting = loadAll(open(reel(-24, 24), true));
+  expect(waiting.mounts).toHaveLength(3);
+  expect(loadAll(send(waiting, 'play')).mounts).toHaveLength(10);
+});
+
+test('Play goes into the nowcast, then loops', () => {
+  let state = send(loadAll(open(reel(-1, 2))), 'play');
+  const seen = Array.from({ length: 5 }, () => (state = send(state, 'tick')).shown.time);
+  expect(seen).toEqual([1, 2, -1, 0, 1]);
+});
+
+test('a late frame is waited for, while the last whole one stays', () => {
+  const waiting = send(load(open(), 'f0'), 'play', 'tick', 'tick', 'tick');
+  expect([waiting.shown.time, awaited(waiting)]).toEqual([0, 'f1']);
+  expect(load(waiting, 'f1').shown.time).toBe(1);
+});
+
+test('a failed frame is retried, then passed over unseen', () => {
+  const retried = fail(send(load(open(), 'f0', 'f2'), 'play', 'tick'), 'f1');
+  expect(retried.mounts[0]).toEqual({ tiles: 'f1', attempt: 1, ready: false });
+  expect(load(fail(retried, 'f1'), 'f2').shown.time).toBe(2);
+});
+
+test('two identical frames share one layer, so the step changes nothing', () => {
+  const state = send(
+    loadAll(open(reel(0, 1).map((frame) => ({ ...frame, tiles: 'same' })))),
+    'play',
+    'tick',
+  );
+  expect(state).toMatchObject({ shown: { time: 1 }, mounts: [{ tiles: 'same', ready: true }] });
+});
+
+test('scrubbing pauses, and a refresh keeps that position in time', () => {
+  const refresh = { type: 'frames', frames: reel(-22, 26, 2), metered: false };
+  const scrubbed = advance(send(open(), 'play'), { type: 'seek', index: 30 });
+  const timeAfter = (state) => refresh.frames[advance(state, refresh).index].time;
+  expect([scrubbed.playing, timeAfter(scrubbed), timeAfter(open())]).toEqual([false, 6, 2]);
+});
+
+test('a list without a nowcast has only the past', () => {
+  const list = frameListSchema.parse({ host: 'h', past: [{ time: 1, path: '/a' }] });
+  expect(reelOf(list)).toEqual([{ time: 1000, tiles: 'h/a/{z}/{x}/{y}.png', forecast: false }]);
+});
+
+test('whatever happens, few frames are mounted, and only a whole one takes the screen', () => {
+  const tiles = fc.array(
+    fc.integer({ min: -24, max: 24 }).map((time) => `f${time}`),
+    { maxLength: 40 },
+  );
+  const events = fc.oneof(
+    fc.record({ type: fc.constantFrom('play', 'pause', 'tick', 'tick', 'viewMoved') }),
+    fc.record({ type: fc.constantFrom('loaded', 'loaded', 'failed'), tiles }),
+    fc.record({ type: fc.constant('seek'), index: fc.nat(40) }),
+    fc
+      .nat(4)
+      .map((shift) => ({ type: 'frames', frames: reel(shift - 24, 20), metered: shift > 2 })),
+  );
+  fc.assert(
+    fc.property(fc.array(events, { minLength: 30, maxLength: 80 }), (all) => {
+      all.reduce((before, event) => {
+        const after = advance(before, event);
+        const shown = after.mounts.find((mount) => mount.tiles === after.shown?.tiles);
+        expect(after.mounts.length).toBeLessThanOrEqual(13);
+        if (after.shown) expect(shown.ready || after.shown.tiles === before.shown.tiles).toBe(true);
+        return after;
+      }, open());
+    }),
+  );
+});

@@ -1,0 +1,121 @@
+import { enlargeText, seed } from '../support/browser';
+import { PORTO, TOKYO } from '../support/weather';
+
+import { expectAccessible, expectNothingClipped } from './support/audits';
+import { expect, test } from './support/fixtures';
+
+const TILES = '[data-testid^=reading-]';
+
+async function choose(page, unit: string) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: unit }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+}
+
+test.beforeEach(({ page }) => seed(page, [PORTO, TOKYO]));
+
+test('acceptance 2: in °F, 20 °C shows as 68° everywhere', async ({ page, provider }) => {
+  provider.script.values = () => ({ tempC: 20, feelsC: 20, dewPointC: 20 });
+  await page.goto('/');
+  await expect(page.getByTestId('current-temperature')).toHaveText('20°');
+  await choose(page, '°F');
+  for (const id of [
+    'current-temperature',
+    'reading-temperature',
+    'reading-feels-like',
+    'reading-dew-point',
+    'hour',
+    'day',
+  ]) {
+    await expect(page.getByTestId(id).first()).toContainText('68°');
+  }
+  await expect(page.getByText('20°')).toHaveCount(0);
+});
+
+test('acceptance 3: in knots, 36 km/h shows as 19 kn', async ({ page, provider }) => {
+  provider.script.values = () => ({ windKmh: 36 });
+  await page.goto('/');
+  await choose(page, 'knots');
+  await expect(page.getByTestId('reading-wind')).toContainText('19 kn');
+  await expect(page.getByTestId('reading-wind')).toHaveAccessibleName(/^Wind: 19 knots, /);
+});
+
+test('a sheet is scrubbed by key and pointer, and closed by Escape and Back', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('reading-pressure').click();
+  const [chart, readout] = [page.getByRole('slider'), page.getByTestId('readout')];
+  await chart.press('Home');
+  await expect(readout).toContainText(/Yesterday|day \d/);
+  await chart.click({ position: { x: 200, y: 50 } });
+  await expect(chart).toHaveAttribute(
+    'aria-valuetext',
+    /^(Today|Tomorrow) \d\d:00: \d+ hectopascals/,
+  );
+  await expect(page.getByTestId('rank')).toHaveCount(2);
+
+  await page.keyboard.press('Escape');
+  await expect(readout).toBeHidden();
+  await page.getByTestId('reading-wind').click();
+  await expect(readout).toBeVisible();
+  await page.goBack();
+  await expect(readout).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Porto' })).toBeAttached();
+});
+
+test('a tile that is dragged to the top stays there after a relaunch', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Edit readings' }).click();
+  await page.getByLabel('Position of Wind').hover();
+  const { x, y } = await page.getByLabel('Position of Wind').boundingBox();
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(x + 22, y - 95, { steps: 15 });
+  await page.waitForTimeout(500);
+  await page.mouse.up();
+  await expect(page.getByRole('checkbox').first()).toHaveText('Wind');
+
+  await page.reload();
+  await expect(page.locator(TILES).first()).toContainText('Wind');
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`in the ${colorScheme} theme nothing is clipped at any width or text size`, async ({
+    page,
+    provider,
+  }) => {
+    provider.script.values = (time) => ({
+      windKmh: 112,
+      gustKmh: 163,
+      feelsC: -38,
+      pressureHpa: 1040 - ((time / 1.2e6) % 90),
+    });
+    await page.emulateMedia({ colorScheme });
+    await page.goto('/');
+    await expect(page.locator(TILES)).toHaveCount(8);
+    const columns = () =>
+      page
+        .locator(TILES)
+        .evaluateAll(
+          (tiles) => new Set(tiles.map((tile) => tile.getBoundingClientRect().left)).size,
+        );
+
+    for (const [scale, width, count] of [
+      [1, 320, 1],
+      [1, 820, 4],
+      [1, 390, 2],
+      [2, 820, 2],
+      [2, 390, 1],
+      [2, 320, 1],
+    ]) {
+      await page.setViewportSize({ width, height: 800 });
+      await enlargeText(page, scale);
+      await expect.poll(columns).toBe(count);
+      await expect(() => expectNothingClipped(page, TILES)).toPass();
+    }
+    await expectAccessible(page);
+    await page.getByTestId('reading-wind').click();
+    await expect(page.getByTestId('rank')).toHaveCount(2);
+    await expectNothingClipped(page, '[data-testid=readout], [data-testid=rank]');
+    await expectAccessible(page);
+  });
+}

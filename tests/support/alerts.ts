@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import { type AlertPrefs, CATEGORIES } from '@/core/alerts/api';
+import { METRIC } from '@/core/units';
+import { byField } from '@/core/weather/snapshot';
+
+export const PREFS: AlertPrefs = {
+  enabled: true,
+  categories: byField(CATEGORIES, () => true),
+  quietStart: null,
+  quietEnd: null,
+  zone: 'Europe/Lisbon',
+  units: METRIC,
+};
+
+/** Weather that triggers nothing. */
+export const CALM = { precipMm: 0, snowCm: 0, code: 1, feelsC: 15, usAqi: 20 };
+
+export const watched = (name: string, lat: number, lon: number, isCurrent = false) => ({
+  id: name.replace(/\W/g, ''),
+  name,
+  lat,
+  lon,
+  isCurrent,
+});
+
+/** One install's side of the API. */
+export function installAt(backend: { url: string }, id: string = randomUUID()) {
+  async function call(method: string, name: string, body: object) {
+    const response = await fetch(`${backend.url}/alerts/${name}`, {
+      method,
+      headers: { authorization: `Bearer ${id}`, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+    const reply = await response.json();
+    if (!response.ok) throw new Error(`${response.status} ${reply.message}`);
+    return reply;
+  }
+  return {
+    id,
+    put: (name: string, body: object) => call('PUT', name, body),
+    collect: (shown: string[] = []) => call('POST', 'collect', { shown }),
+    async register(places: object[], prefs = {}, token: object | null = null) {
+      await call('PUT', 'registration', { token });
+      await call('PUT', 'prefs', { ...PREFS, ...prefs });
+      await call('PUT', 'places', { places });
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import fc from 'fast-check';
+
+export const anyUnits = fc.record({
+  tempUnit: fc.constantFrom('C', 'F'),
+  windUnit: fc.constantFrom('kmh', 'ms', 'mph', 'kn'),
+  pressureUnit: fc.constantFrom('hPa', 'inHg', 'mmHg'),
+  distanceUnit: fc.constantFrom('km', 'mi'),
+});
