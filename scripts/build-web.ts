@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { expo } from './expo';
 import { filesUnder, write } from './files';
 
 const OUT = 'dist/web';
@@ -12,11 +12,7 @@ const SHELL =
 const COMPRESSIBLE = /\.(m?js|css|html|geojson|txt|ttf|pbf)$/;
 
 export function buildWeb(): void {
-  const expo = 'node_modules/expo/bin/cli';
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', OUT], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  expo(['export', '--platform', 'web', '--output-dir', OUT]);
 
   const shell = filesUnder(OUT).filter((file) => SHELL.test(file));
   const paths = ['/', ...shell.map((file) => file.slice(OUT.length))];
