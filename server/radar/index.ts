@@ -9,6 +9,7 @@ import { startSources } from './sources';
 import type { Station } from './sources/source';
 import { createShelf } from './store/shelf';
 import { createTiles } from './tiles';
+import { addTileRoute } from './tiles/route';
 import { createWorkers } from './workers';
 
 function stationHealth({ name, newest, timeline }: Station, now: number): object {
@@ -36,8 +37,8 @@ export const startRadar: StartService = async (app, context) => {
     await workers.close();
   });
 
-  const tiles = createTiles(workers);
-  addRadarRoutes(app, { sources, shelf, tiles, publicUrl: settings.PUBLIC_URL });
+  addRadarRoutes(app, sources, settings.PUBLIC_URL);
+  addTileRoute(app, shelf, createTiles(workers));
 
   return {
     health: () => ({

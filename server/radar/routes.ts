@@ -1,5 +1,5 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { Coordinates } from '@/core/geo';
@@ -9,28 +9,10 @@ import { HttpError, perMinute } from '../http-error';
 
 import { seriesAt, toSeconds } from './series';
 import type { Sources } from './sources';
-import type { RainFrame, Shelf } from './store/shelf';
-import type { Tiles } from './tiles';
-import type { TileAddress } from './tiles/plan';
+import type { RainFrame } from './store/shelf';
+import { TILES_PATH } from './tiles/route';
 
-const TILES = '/radar/tiles';
-const DEEPEST_ZOOM = 22;
 const RATE_LIMITED = { config: perMinute(600) };
-/** A picture needs neither a page's security headers nor compressing again. */
-const BARE = { helmet: false, compress: false } as const;
-const TILE_HEADERS = {
-  'content-type': 'image/png',
-  'cache-control': 'public, max-age=31536000, immutable',
-  // Behind a CDN, tiles come from another origin than the web app.
-  'access-control-allow-origin': '*',
-};
-
-interface Parts {
-  sources: Sources;
-  shelf: Shelf;
-  tiles: Tiles;
-  publicUrl: string | undefined;
-}
 
 function degrees(name: string, limit: number): z.ZodType<number> {
   const error = `${name} must be a number from -${limit} to ${limit}.`;
@@ -46,25 +28,11 @@ function parseSpot(query: unknown): Coordinates {
   return spot.data;
 }
 
-/** Without a schema, because this is by far the busiest route. */
-function parseTile(params: Record<keyof TileAddress, string>): TileAddress {
-  const whole = (text: string): number => (/^\d+$/.test(text) ? Number(text) : NaN);
-  const [z, x, y] = [whole(params.z), whole(params.x), whole(params.y)];
-  if (z <= DEEPEST_ZOOM && x < 2 ** z && y < 2 ** z) return { z, x, y };
-  throw new HttpError(400, `A tile needs a zoom from 0 to ${DEEPEST_ZOOM}, and x and y within it.`);
-}
-
 function listed({ time, id }: RainFrame): Frame {
-  return { time: toSeconds(time), path: `${TILES}/${id}` };
+  return { time: toSeconds(time), path: TILES_PATH + id };
 }
 
-function sendTile(reply: FastifyReply, png: Buffer): void {
-  reply.headers(TILE_HEADERS).send(png);
-}
-
-export function addRadarRoutes(app: FastifyInstance, parts: Parts): void {
-  const { sources, shelf, tiles, publicUrl } = parts;
-
+export function addRadarRoutes(app: FastifyInstance, sources: Sources, publicUrl?: string): void {
   app.get<{ Querystring: Partial<Record<keyof Coordinates, unknown>> }>(
     '/radar/frames',
     RATE_LIMITED,
@@ -87,22 +55,4 @@ export function addRadarRoutes(app: FastifyInstance, parts: Parts): void {
     reply.header('cache-control', 'no-store');
     return seriesAt(await sources.forPoint(spot), spot);
   });
-
-  app.get<{ Params: Record<keyof TileAddress | 'id', string> }>(
-    `${TILES}/:id/:z/:x/:y.png`,
-    BARE,
-    ({ params }, reply) => {
-      const address = parseTile(params);
-      const frame = shelf.find(params.id);
-      if (!frame) throw new HttpError(404, 'No such radar frame. Ask for the frame list again.');
-      const tile = tiles(frame, address);
-      if (Buffer.isBuffer(tile)) sendTile(reply, tile);
-      else {
-        tile.then(
-          (png) => sendTile(reply, png),
-          (error: unknown) => void reply.send(error),
-        );
-      }
-    },
-  );
 }

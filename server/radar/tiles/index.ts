@@ -14,8 +14,11 @@ const CACHE_BYTES = 64 * MEGABYTE;
 const TILE_OVERHEAD = 512;
 const PLANS = 2000;
 
-/** Answers at once where it can, and otherwise when a worker has drawn the tile. */
-export type Tiles = (frame: RainFrame, address: TileAddress) => Buffer | Promise<Buffer>;
+export interface Tiles {
+  draw: (frame: RainFrame, address: TileAddress) => Promise<Buffer>;
+  /** By the end of its address: `id/z/x/y.png`. */
+  cached: (name: string) => Buffer | undefined;
+}
 
 export function jobFor({ picture }: RainFrame, plan: TilePlan): TileJob {
   const { across, down, columns, rows } = plan.window;
@@ -53,28 +56,25 @@ export function createTiles(workers: Workers): Tiles {
     return plan;
   }
 
-  function remember(key: string, png: Buffer): Buffer {
-    drawn.set(key, png);
+  async function render(job: TileJob): Promise<Buffer> {
+    const code = uniformCode(job);
+    // The copy drops the spare room that the encoder leaves behind the bytes.
+    if (code === undefined) return Buffer.from((await workers.draw(job)).slice().buffer);
+    const png = uniform.get(code) ?? Buffer.from(encodeTile(paintUniform(code)));
+    uniform.set(code, png);
     return png;
   }
 
-  function draw(key: string, job: TileJob): Buffer | Promise<Buffer> {
-    const code = uniformCode(job);
-    if (code !== undefined) {
-      const png = uniform.get(code) ?? Buffer.from(encodeTile(paintUniform(code)));
-      uniform.set(code, png);
-      return remember(key, png);
-    }
-    const pending = workers
-      .draw(job)
-      .then((png) => remember(key, Buffer.from(png.slice().buffer)))
-      .finally(() => drawing.delete(key));
-    drawing.set(key, pending);
-    return pending;
+  async function draw(frame: RainFrame, address: TileAddress): Promise<Buffer> {
+    const name = `${frame.id}/${address.z}/${address.x}/${address.y}.png`;
+    const known = drawn.get(name) ?? drawing.get(name);
+    if (known) return known;
+    const pending = render(jobFor(frame, planFor(frame, address)));
+    drawing.set(name, pending);
+    const png = await pending.finally(() => drawing.delete(name));
+    drawn.set(name, png);
+    return png;
   }
 
-  return (frame, address) => {
-    const key = `${frame.id}/${address.z}/${address.x}/${address.y}`;
-    return drawn.get(key) ?? drawing.get(key) ?? draw(key, jobFor(frame, planFor(frame, address)));
-  };
+  return { draw, cached: (name) => drawn.get(name) };
 }

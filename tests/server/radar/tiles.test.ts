@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { NO_RADAR_RGBA, RAIN_BANDS } from '@/core/radar/palette';
+import { HOUR } from '@/core/time';
 import { coarserGrid, createGrid } from '@/server/radar/geometry';
 import { squareAround } from '@/server/radar/sources/region';
 import { CODE_OF, rateOfCode } from '@/server/radar/store/codes';
@@ -95,6 +96,21 @@ describe('tiles', () => {
     expect(headers['content-type']).toBe('image/png');
     expect(headers['cache-control']).toContain('immutable');
   });
+});
+
+it('sends a cached tile as it sent it first, and no longer than its path lasts', async () => {
+  const { app, frame, clock } = await show(() => 1);
+  const url = `${await app.listen({ host: '127.0.0.1', port: 0 })}${frame}/7/65/42.png`;
+  const ask = async () => {
+    const reply = await fetch(url);
+    const headers = { ...Object.fromEntries(reply.headers), date: '' };
+    return { status: reply.status, headers, body: Buffer.from(await reply.arrayBuffer()) };
+  };
+  const first = await ask();
+  expect(first.status).toBe(200);
+  expect(await ask()).toEqual(first);
+  clock.now += 3 * HOUR;
+  expect((await ask()).status).toBe(404);
 });
 
 it('answers bad coordinates with 400 and unknown paths with 404', async () => {

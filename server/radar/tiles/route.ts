@@ -1,0 +1,57 @@
+import type { RequestListener, Server } from 'node:http';
+
+import type { FastifyInstance } from 'fastify';
+
+import { HttpError } from '../../http-error';
+import type { Shelf } from '../store/shelf';
+
+import type { Tiles } from '.';
+import type { TileAddress } from './plan';
+
+export const TILES_PATH = '/radar/tiles/';
+
+const DEEPEST_ZOOM = 22;
+const HEADERS = {
+  'content-type': 'image/png',
+  'cache-control': 'public, max-age=31536000, immutable',
+  // Behind a CDN, tiles come from another origin than the web app.
+  'access-control-allow-origin': '*',
+};
+const HEADER_LIST = Object.entries(HEADERS).flat();
+
+type Params = Record<keyof TileAddress | 'id', string>;
+
+function parseAddress(params: Params): TileAddress {
+  const whole = (text: string): number => (/^\d+$/.test(text) ? Number(text) : NaN);
+  const [z, x, y] = [whole(params.z), whole(params.x), whole(params.y)];
+  if (z <= DEEPEST_ZOOM && x < 2 ** z && y < 2 ** z) return { z, x, y };
+  throw new HttpError(400, `A tile needs a zoom from 0 to ${DEEPEST_ZOOM}, and x and y within it.`);
+}
+
+/** Cached tiles are most of all requests, and the app's routing and hooks slow each by a fifth. */
+function answerCachedFirst(server: Server, shelf: Shelf, tiles: Tiles): void {
+  const [toApp] = server.listeners('request') as [RequestListener];
+  server.off('request', toApp).on('request', (request, response) => {
+    const { method, url = '' } = request;
+    const name = method === 'GET' && url.startsWith(TILES_PATH) && url.slice(TILES_PATH.length);
+    const png = name && shelf.find(name.slice(0, name.indexOf('/'))) && tiles.cached(name);
+    if (png) response.writeHead(200, [...HEADER_LIST, 'content-length', `${png.length}`]).end(png);
+    else toApp(request, response);
+  });
+}
+
+export function addTileRoute(app: FastifyInstance, shelf: Shelf, tiles: Tiles): void {
+  answerCachedFirst(app.server, shelf, tiles);
+  app.get<{ Params: Params }>(
+    `${TILES_PATH}:id/:z/:x/:y.png`,
+    // A picture needs neither a page's security headers nor compressing again.
+    { helmet: false, compress: false },
+    async ({ params }, reply) => {
+      const address = parseAddress(params);
+      const frame = shelf.find(params.id);
+      if (!frame) throw new HttpError(404, 'No such radar frame. Ask for the frame list again.');
+      const png = await tiles.draw(frame, address);
+      return reply.headers(HEADERS).send(png);
+    },
+  );
+}
