@@ -2,12 +2,13 @@ import { nearestIndex } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
 import { advect, createAdvected } from './advect';
+import { binScan } from './bins';
 import { createEvolution } from './evolution';
 import type { GridShape, Scan } from './grid';
-import { estimateMotion } from './motion';
+import { estimateMotion, MOTION_LEVEL } from './motion';
 import { PARAMETERS } from './parameters';
 import { buildPyramid, LEVELS, logTable } from './pyramid';
-import { render } from './render';
+import { createRenderer } from './render';
 import { cornersOf, traceBack } from './trajectories';
 
 export { type Outlook, rainOutlook } from './outlook';
@@ -49,16 +50,19 @@ export function* nowcast(
   const motion = estimateMotion(levels, earlier, cellKm);
   const evolve = createEvolution(levels, earlier, motion, cellKm);
 
-  const source = { shape, cells: latest.cells, factor, logs, levels };
+  const start = {
+    bins: binScan(shape, latest.cells, factor, levels, logs),
+    coverage: levels[0]!.coverage,
+    broad: levels[MOTION_LEVEL]!.rain,
+  };
   const origins = cornersOf(levels[0]!.rain);
   const advected = createAdvected(levels[0]!.rain);
-  const frame = new Uint16Array(shape.width * shape.height);
+  const render = createRenderer(shape, factor);
   let traced = 0;
   for (const lead of leadsMinutes) {
     traceBack(origins, motion, lead - traced);
     traced = lead;
-    advect(source, evolve(lead), origins, lead, advected);
-    render(source, advected, lead, frame);
-    yield frame;
+    advect(start, evolve(lead), origins, lead, advected);
+    yield render(advected, lead);
   }
 }
