@@ -69,12 +69,12 @@ function* stamped(frames: Iterable<Uint16Array>, times: number[]): Generator<Sca
   for (const cells of frames) yield { time: times[step++]!, cells };
 }
 
-/** Forecasts from a recording's newest frame, at its own step. */
+/** Forecasts from a recording's newest frame, at its own step. Returns how many frames it wrote. */
 export function nowcastFolder(options: {
   folder: string;
   out: string;
   minutes: number;
-}): Promise<void> {
+}): Promise<number> {
   const { folder, out, minutes } = options;
   return withWorkers('No nowcast', async (workers) => {
     if (!existsSync(folder)) throw new Error(`there is no folder ${folder}`);
@@ -99,5 +99,6 @@ export function nowcastFolder(options: {
       credit,
     };
     await writeEvent(out, description, stamped(nowcast(grid, history, leads), times));
+    return leads.length;
   });
 }

@@ -118,7 +118,7 @@ describe('the nowcast command', () => {
     for (const time of [-10, -5, 0].map((minutes) => NOON + minutes * MINUTE)) {
       writeFileSync(path.join(folder, `${time}`), area().file(time, shower(time)));
     }
-    await nowcastFolder({ folder, out, minutes: 30 });
+    expect(await nowcastFolder({ folder, out, minutes: 30 })).toBe(6);
     expect(await centreOfRain(out, 30)).toBeCloseTo(90, -1);
   });
 
