@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Place } from '@/core/places';
@@ -11,7 +12,7 @@ import { conditionsAt, type Hour, hoursFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
-import { RADIUS, SPACE } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
@@ -20,6 +21,7 @@ import { Touchable } from '../kit/Touchable';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
 const HOURS = 24;
+const CELL_WIDTH = 60;
 
 interface HourStripProps {
   place: Place;
@@ -28,12 +30,12 @@ interface HourStripProps {
   radar: Sample[];
 }
 
-export function HourStrip({ place, snapshot, radar }: HourStripProps): ReactNode {
+export function HourStrip(props: HourStripProps): ReactNode {
   const styles = useStyles();
-  const now = useNow();
-  const { tempC, code, isDay } = conditionsAt(snapshot, now);
-  const hours = hoursFrom(snapshot, now, HOURS);
-  if (hours.length === 0) return null;
+  const { width } = useWindowDimensions();
+  // The hours out of sight can follow a frame later.
+  const later = useDeferredValue(props, null);
+  const inSight = Math.ceil(Math.min(width, SIZE.column) / CELL_WIDTH);
 
   return (
     <Card flush role="group" aria-label="Next 24 hours" style={styles.card}>
@@ -42,23 +44,38 @@ export function HourStrip({ place, snapshot, radar }: HourStripProps): ReactNode
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >
-        {hours.map((hour) => {
-          const current = hour.time <= now;
-          const precipProbPct = radarChance(radar, hour.time, now) ?? hour.precipProbPct;
-          return (
-            <HourCell
-              key={hour.time}
-              hour={{ ...hour, precipProbPct, ...(current && { tempC, code, isDay }) }}
-              label={current ? 'Now' : formatClock(hour.time, snapshot.zone)}
-              current={current}
-              onPress={() => router.push(`/hourly/${place.id}`)}
-            />
-          );
-        })}
+        <HourCells {...props} from={0} to={inSight} />
+        {later && <HourCells {...later} from={inSight} to={HOURS} />}
       </ScrollView>
     </Card>
   );
 }
+
+const HourCells = memo(function HourCells({
+  place,
+  snapshot,
+  radar,
+  from,
+  to,
+}: HourStripProps & { from: number; to: number }): ReactNode {
+  const now = useNow();
+  const { tempC, code, isDay } = conditionsAt(snapshot, now);
+  return hoursFrom(snapshot, now, to)
+    .slice(from)
+    .map((hour, index) => {
+      const current = hour.time <= now;
+      const precipProbPct = radarChance(radar, hour.time, now) ?? hour.precipProbPct;
+      return (
+        <HourCell
+          key={index}
+          hour={{ ...hour, precipProbPct, ...(current && { tempC, code, isDay }) }}
+          label={current ? 'Now' : formatClock(hour.time, snapshot.zone)}
+          current={current}
+          onPress={() => router.push(`/hourly/${place.id}`)}
+        />
+      );
+    });
+});
 
 interface HourCellProps {
   hour: Hour;
@@ -98,7 +115,7 @@ const useStyles = themedStyles((colors) => ({
   card: { overflow: 'hidden' },
   strip: { gap: SPACE.xxs, padding: SPACE.sm },
   cell: {
-    minWidth: 60,
+    minWidth: CELL_WIDTH,
     alignItems: 'center',
     gap: SPACE.xs,
     padding: SPACE.sm,

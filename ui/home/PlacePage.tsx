@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { conditionsAt } from '@/core/weather/forecast';
@@ -17,12 +17,25 @@ import { Header } from './Header';
 import { NextHours } from './NextHours';
 import { SkyScroll } from './SkyScroll';
 
+/** One element for every place, which React then has no need to render again. */
+const FOOTER = (
+  <>
+    <AdSlot />
+    <ProviderCredit />
+  </>
+);
+
 export const PlacePage = memo(function PlacePage({ place }: { place: Place }): ReactNode {
   const now = useNow();
   const visible = useIsFocused();
   const forecast = useForecast(place, { urgent: visible });
   const air = useAirQuality(place, { urgent: visible });
   const { data: snapshot, name } = forecast;
+  // The days are below the fold, so they can follow a frame later.
+  const later = useDeferredValue(
+    useMemo(() => snapshot && { placeId: place.id, snapshot }, [place.id, snapshot]),
+    null,
+  );
   const conditions = snapshot && conditionsAt(snapshot, now);
 
   return (
@@ -41,10 +54,9 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
       {snapshot && (
         <>
           <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
-          <DayList placeId={place.id} snapshot={snapshot} />
+          {later && <DayList placeId={later.placeId} snapshot={later.snapshot} />}
           <AirCard air={air} />
-          <AdSlot />
-          <ProviderCredit />
+          {FOOTER}
         </>
       )}
     </SkyScroll>

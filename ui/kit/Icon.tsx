@@ -1,5 +1,5 @@
 import type { Icon as Glyph, IconWeight } from 'phosphor-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Color, resolveColor, useTheme } from './theme';
@@ -15,11 +15,16 @@ export interface IconProps {
 }
 
 /** Always decoration: the text or button beside it carries the name. */
-export function Icon({ glyph: Drawing, size = 20, color = 'muted', weight }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'muted',
+  weight,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Drawing size={size} color={resolveColor(colors, color)} weight={weight} />
     </View>
   );
-}
+});

@@ -46,16 +46,19 @@ function typeStyle(role: TextRole, weight: Weight, zoom: number): TextStyle {
 export function textStyle(
   { colors, fontScale }: Theme,
   { variant = 'body', color, weight, align, maxScale }: TextLook,
-): TextStyle[] {
+): TextStyle {
   const role: TextRole = TYPE[variant];
   const zoom = SYSTEM_SCALES_TEXT ? 1 : Math.min(fontScale, maxScale ?? role.maxScale ?? Infinity);
-  const key = `${variant} ${weight} ${zoom}`;
+  const ink = resolveColor(colors, color ?? role.color);
+  const key = `${variant} ${weight} ${zoom} ${ink} ${align}`;
   // On the web a registered style is a class, which is much cheaper than an inline one.
-  const type =
+  const style =
     sheets.get(key) ??
-    StyleSheet.create({ text: typeStyle(role, weight ?? role.weight, zoom) }).text;
-  sheets.set(key, type);
-  return [type, { color: resolveColor(colors, color ?? role.color), textAlign: align }];
+    StyleSheet.create({
+      text: { ...typeStyle(role, weight ?? role.weight, zoom), color: ink, textAlign: align },
+    }).text;
+  sheets.set(key, style);
+  return style;
 }
 
 export function Text({

@@ -1,6 +1,5 @@
 import { ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
@@ -18,7 +17,7 @@ export function ToastHost(): ReactNode {
       extraInsets={{ bottom: SIZE.tabBar + SPACE.sm }}
       defaultStyle={{
         pressable: { backgroundColor: theme.colors.heading, borderRadius: RADIUS.cell },
-        text: StyleSheet.flatten(textStyle(theme, { variant: 'label', color: 'card' })),
+        text: textStyle(theme, { variant: 'label', color: 'card' }),
         indicator: { display: 'none' },
       }}
     />
