@@ -1,3 +1,4 @@
+import { camera } from '@maplibre/maplibre-react-native';
 import { useNetInfo } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -127,6 +128,16 @@ test('a tap reads the rain there, or opens the saved place under it', async () =
   expect(screen.getByTestId('radar-probe')).toHaveTextContent(/Dry/);
   await tap([139.7, 35.7]);
   expect(screen.getByText(/^Tokyo/)).toBeOnTheScreen();
+  await tap([-8.6, 41.1]);
+  expect(camera.flyTo.mock.lastCall[0].center).toEqual([-8.61, 41.15]);
+});
+
+test('a nudge of the map within the loaded tiles leaves nothing buffering', async () => {
+  await open({ steps: [0, 0] });
+  fireEvent(map(), 'regionDidChange', { nativeEvent: { zoom: 6 } });
+  await wait(150);
+  await wait(500);
+  expect(screen.queryByLabelText('Buffering')).toBeNull();
 });
 
 test('offline or without the server it says so over the loaded frames, and recovers', async () => {

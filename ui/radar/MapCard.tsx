@@ -101,7 +101,9 @@ export function MapCard({
   const frame = playback.shown ?? playback.frames[playback.index];
 
   const { lat, lon } = place;
-  useEffect(() => map.current?.flyTo({ lat, lon }), [lat, lon]);
+  useEffect(() => {
+    map.current?.flyTo({ lat, lon });
+  }, [lat, lon]);
 
   const onPress = (pressed: Coordinates, zoom: number): void => {
     const spot = coarsen({ lat: pressed.lat, lon: wrapLongitude(pressed.lon) });

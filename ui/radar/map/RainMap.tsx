@@ -12,7 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../kit/theme';
 
-import type { RainMapProps } from './plan';
+import type { RainLayer, RainMapProps } from './plan';
 import {
   ABOVE_RAIN,
   baseStyle,
@@ -44,6 +44,7 @@ export function RainMap({
   const duration = useReducedMotion() ? 0 : CAMERA_MS;
   const camera = useRef<CameraRef>(null);
   const zoom = useRef(ZOOM.opening);
+  const whole = useRef(false);
   const quiet = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const { data: files, isError } = useQuery({
@@ -65,10 +66,11 @@ export function RainMap({
       camera.current?.flyTo({ center: [lon, lat], zoom: ZOOM.opening, duration }),
   }));
 
-  const onWholeRender = (): void => {
-    const tiles = layers.filter(({ ready }) => !ready).map((layer) => layer.tiles);
+  const noteRender = (isWhole: boolean, judged: RainLayer[] = []): void => {
+    const tiles = judged.map((layer) => layer.tiles);
+    whole.current = isWhole;
     clearTimeout(quiet.current);
-    if (tiles.length > 0)
+    if (isWhole && tiles.length > 0)
       quiet.current = setTimeout(() => onEvent({ type: 'loaded', tiles }), QUIET_MS);
   };
 
@@ -90,9 +92,19 @@ export function RainMap({
       onRegionDidChange={({ nativeEvent }) => {
         zoom.current = nativeEvent.zoom;
         onEvent({ type: 'viewMoved' });
+        // A move within the loaded tiles brings no further render.
+        noteRender(
+          whole.current,
+          layers.filter(({ visible }) => visible),
+        );
       }}
-      onDidFinishRenderingFrame={() => clearTimeout(quiet.current)}
-      onDidFinishRenderingFrameFully={onWholeRender}
+      onDidFinishRenderingFrame={() => noteRender(false)}
+      onDidFinishRenderingFrameFully={() =>
+        noteRender(
+          true,
+          layers.filter(({ ready }) => !ready),
+        )
+      }
     >
       <Camera
         ref={camera}
