@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each launch loads the state anew */
 import { DAY } from '@/core/time';
 
+import firstRelease from '../fixtures/storage-1.json';
 import { PORTO, TOKYO, UTRECHT } from '../support/weather';
 
 /** Loads the state modules afresh over the given storage, as a launch does. */
@@ -15,7 +16,10 @@ async function start(disk: Record<string, string>, capacity = Infinity) {
     disk[key] = text;
   });
   const state = {
+    ...require('@/state/alerts/choices'),
+    ...require('@/state/arrangement'),
     ...require('@/state/places'),
+    ...require('@/state/session'),
     ...require('@/state/settings'),
     ...require('@/state/storage'),
     ...require('@/state/weather-cache'),
@@ -90,4 +94,21 @@ test('the purge drops weather that is damaged or over seven days old', async () 
   await app.clearWeatherCache();
   expect(cacheKeys(disk)).toEqual([]);
   expect((await start(disk)).names()).toHaveLength(3);
+});
+
+test("the first release's storage opens whole", async () => {
+  const disk = Object.fromEntries(
+    Object.entries(firstRelease).map(([key, entry]) => [key, JSON.stringify(entry)]),
+  );
+  const app = await start(disk);
+  const { saved, current } = app.usePlaceStore.getState();
+  const opened = {
+    'place:a': saved[0],
+    'place:b': current,
+    settings: app.useSettings.getState(),
+    session: app.useSession.getState(),
+    readings: app.useArrangement.getState(),
+    alerts: app.useAlertChoices.getState(),
+  };
+  for (const [key, { data }] of Object.entries(firstRelease)) expect(opened[key]).toEqual(data);
 });

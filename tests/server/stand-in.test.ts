@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
+import { findSpells } from '@/core/alerts/rules';
 import { createOpenMeteo } from '@/core/open-meteo/client';
 import { HOUR } from '@/core/time';
 import { nameOfPosition } from '@/core/towns';
@@ -56,4 +57,17 @@ test.each([
 ])('the bundled towns name %d, %d as %s', (lat, lon, name) => {
   const towns = readFileSync('assets/generated/towns.txt', 'utf8');
   expect(nameOfPosition({ lat, lon }, towns)).toMatch(name);
+});
+
+test('Singapore has heavy rain to warn of at any time', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 480_000, max: 560_000 }), (hour) => {
+      const times = Array.from({ length: 13 }, (_, ahead) => (hour + ahead) * HOUR);
+      const hours = times.map((time) => ({
+        time,
+        ...demoWeather({ lat: 1.29, lon: 103.85 }, time, HOUR),
+      }));
+      expect(findSpells('heavyRain', hours, hour * HOUR)).not.toEqual([]);
+    }),
+  );
 });
