@@ -12,7 +12,6 @@ const FORMAT_VERSION = 1;
 /** Entries under this prefix can be fetched again, so they give way when storage is full. */
 export const CACHE_PREFIX = 'cache:';
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 const cachedSchema = z.object({ fetchedAt: z.number() });
 
 /** One at a time, so that a retried write can't land on top of a newer one. */
@@ -21,7 +20,8 @@ const writes = new PQueue({ concurrency: 1 });
 function decode<Data>(text: string | null, schema: z.ZodType<Data>): Data | null {
   if (text === null) return null;
   try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
+    const { version, data } = JSON.parse(text);
+    return version === FORMAT_VERSION ? schema.parse(data) : null;
   } catch {
     return null;
   }

@@ -48,7 +48,9 @@ export function byField<Field extends string, Item>(
   fields: readonly Field[],
   make: (field: Field) => Item,
 ): Record<Field, Item> {
-  return Object.fromEntries(fields.map((field) => [field, make(field)])) as Record<Field, Item>;
+  const record = {} as Record<Field, Item>;
+  for (const field of fields) record[field] = make(field);
+  return record;
 }
 
 export const valueSchema = z.number().nullable();

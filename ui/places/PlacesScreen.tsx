@@ -51,6 +51,7 @@ export function PlacesScreen(): ReactNode {
         keyExtractor={(place) => place.id}
         onReorder={({ from, to }) => movePlace(from, to)}
         contentContainerStyle={[contentStyle, styles.list]}
+        initialNumToRender={7}
         windowSize={3}
         {...visibility}
         renderItem={({ item, index }) => (

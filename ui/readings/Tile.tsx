@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary } from '@/core/readings/summary';
@@ -17,7 +17,9 @@ interface TileProps {
 }
 
 export const Tile = memo(function Tile({ summary, onOpen }: TileProps): ReactNode {
-  const { reading, shown, word, drawing, line, spoken } = summary;
+  const { reading, shown, word, line, spoken } = summary;
+  // On a change of place the words come first, and the picture can follow a frame later.
+  const drawing = useDeferredValue(summary.drawing);
   return (
     <Touchable
       testID={`reading-${reading.id}`}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -121,7 +121,7 @@ function Steps({ count, lit }: Props<'steps'>): ReactNode {
   );
 }
 
-export function TileDrawing({ drawing }: { drawing: Drawing }): ReactNode {
+export const TileDrawing = memo(function TileDrawing({ drawing }: { drawing: Drawing }): ReactNode {
   switch (drawing.kind) {
     case 'curve':
       return <Curve {...drawing} />;
@@ -136,7 +136,7 @@ export function TileDrawing({ drawing }: { drawing: Drawing }): ReactNode {
     case 'steps':
       return <Steps {...drawing} />;
   }
-}
+});
 
 const THICKNESS = 7;
 

@@ -2,7 +2,7 @@
 
 import { Asset } from 'expo-asset';
 import type { GeoJSONSource } from 'maplibre-gl';
-import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { Map as MapLibre, setWorkerCount, setWorkerUrl } from 'maplibre-gl';
 
 import type { Scheme } from '@/theme/colors';
 
@@ -33,6 +33,8 @@ const address = (asset: number): string => new URL(Asset.fromModule(asset).uri, 
 
 function openMap(container: HTMLElement, { start, scheme, marks }: Scene): MapLibre {
   setWorkerUrl('/generated/maplibre-gl-worker.mjs');
+  // One for each of the base map's two files.
+  setWorkerCount(2);
   const files = {
     land: address(SHAPES.land),
     details: address(SHAPES.details),
