@@ -57,6 +57,24 @@ export function forecastSamples({ quarters }: Snapshot): Sample[] {
   });
 }
 
+/**
+ * A model map is coarse, so under one the graph shows the place's own forecast, as the sentence
+ * does. Null without a series.
+ */
+export function graphSamples(
+  point: PointSeries | undefined,
+  snapshot: Snapshot | null,
+): Sample[] | null {
+  if (!point) return null;
+  const samples = samplesOf(point);
+  if (point.source?.kind !== 'model' || !snapshot) return samples;
+  const own = forecastSamples(snapshot);
+  return samples.map((sample) => ({
+    ...sample,
+    mmPerHour: sampleAt(own, sample.time)?.mmPerHour ?? sample.mmPerHour,
+  }));
+}
+
 export function sampleAt(samples: readonly Sample[], instant: number): Sample | undefined {
   const sample =
     samples[

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { readSnapshot } from '@/core/open-meteo/client';
 import { relativeTime, sourceLabel } from '@/core/radar/labels';
 import { RAIN_BANDS } from '@/core/radar/palette';
-import { describeRate, freshRadarSamples, radarChance } from '@/core/radar/rain';
+import { describeRate, freshRadarSamples, graphSamples, radarChance } from '@/core/radar/rain';
 import { rainSentence } from '@/core/radar/sentence';
 import { formatClock, HOUR, MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
@@ -93,6 +93,17 @@ test('fresh radar gives the chance only for hours that it covers to their end', 
   );
   const hours = [0, 1, 2].map((hour) => SCAN - 40 * MINUTE + hour * HOUR);
   expect(hours.map((hour) => radarChance(samples, hour, SCAN))).toEqual([0, 80, null]);
+});
+
+test("under a model map, the graph follows the place's own forecast", () => {
+  const { point } = radarReplies({ scan: SCAN, steps: [0, 1], rate: () => 9 });
+  const snapshot = readSnapshot(forecastReply({ precipMm: 0.5 }, { now: SCAN }), SCAN);
+  const rates = (kind) =>
+    graphSamples({ ...point, source: { kind } }, snapshot).map((each) => each.mmPerHour);
+  expect([rates('radar'), rates('model')]).toEqual([
+    [9, 9],
+    [2, 2],
+  ]);
 });
 
 test('dry, not covered and out of date are different words', () => {

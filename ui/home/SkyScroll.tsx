@@ -50,10 +50,16 @@ export function SkyScroll({
         <LinearGradient testID={`sky-${sky}-${isDay ? 'day' : 'night'}`} colors={[zenith, haze]}>
           <View style={[layout.column, styles.header]}>{header}</View>
         </LinearGradient>
-        <LinearGradient colors={[haze, colors.page]}>
+        <LinearGradient colors={[haze, colors.page]} style={styles.seam}>
           <View style={[layout.column, styles.horizon]}>{horizon}</View>
         </LinearGradient>
-        <View style={[styles.ground, { backgroundColor: colors.page, paddingBottom: tabBarRoom }]}>
+        <View
+          style={[
+            styles.ground,
+            styles.seam,
+            { backgroundColor: colors.page, paddingBottom: tabBarRoom },
+          ]}
+        >
           <View style={layout.column}>{children}</View>
         </View>
       </ScrollView>
@@ -67,6 +73,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   header: { paddingTop: TOP_PILL_ROOM + SPACE.xs, paddingBottom: SPACE.lg },
   horizon: { paddingBottom: SPACE.gap },
+  // Without an overlap, the sky shows through as a hairline at some pixel densities.
+  seam: { marginTop: -1 },
   ground: { flexGrow: 1 },
   // What shows when the page bounces: sky at its top, and ground at its end.
   lowerHalf: { ...StyleSheet.absoluteFill, top: '50%' },

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Place, sharedCoordinates } from '@/core/places';
-import { samplesOf } from '@/core/radar/rain';
+import { graphSamples } from '@/core/radar/rain';
 import { reelOf } from '@/core/radar/reel';
 import { rainSentence } from '@/core/radar/sentence';
 import { isKnownZone } from '@/core/time';
@@ -22,6 +22,7 @@ import { themedStyles } from '../kit/theme';
 import { NoPlacesScreen } from '../places/NoPlacesScreen';
 
 import { MapCard } from './MapCard';
+import { MapCredit } from './MapCredit';
 import { RadarStatus, statusOf } from './RadarStatus';
 import { detailOf } from './RainCard';
 import { TimelineCard } from './TimelineCard';
@@ -46,7 +47,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
   const radar = useRadar(sharedCoordinates(place), active);
   const { list, point } = radar.data ?? {};
   const frames = useMemo(() => (list ? reelOf(list) : []), [list]);
-  const samples = useMemo(() => (point ? samplesOf(point) : null), [point]);
+  const samples = useMemo(() => graphSamples(point, snapshot), [point, snapshot]);
   const [playback, send] = usePlayback(frames, active);
 
   const zone = snapshot?.zone ?? (isKnownZone(place.timezone) ? place.timezone : 'UTC');
@@ -110,9 +111,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
           source={source}
           zone={zone}
         />
-        <Text variant="micro" weight="medium" align="center" maxScale={1.3}>
-          {[source?.credit, 'Natural Earth', 'GeoNames'].filter(Boolean).join(' · ')}
-        </Text>
+        <MapCredit source={source} />
       </View>
     </ScrollView>
   );

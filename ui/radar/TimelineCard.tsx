@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { nearestIndex } from '@/core/lists';
 import type { RadarSource } from '@/core/radar/api';
@@ -28,6 +28,7 @@ import { RainGraph, rateAxis } from './RainGraph';
 import { TimeAxis } from './TimeAxis';
 
 const THUMB = 20;
+const ONE_LINE_FROM = 350;
 
 /** How far the thumb's travel stays from the slider's ends. The graph keeps the same distance. */
 const TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB / 2;
@@ -49,7 +50,9 @@ export function TimelineCard({
   zone,
 }: TimelineCardProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  // Decided once, since a header that wrapped by its content would shake the map during playback.
+  const stacked = useWindowDimensions().width / fontScale < ONE_LINE_FROM;
   const { rainRate } = useMeasures();
   const now = useNow();
   const { frames, index, playing } = playback;
@@ -99,6 +102,7 @@ export function TimelineCard({
         {samples && (
           <Text
             testID="radar-rate"
+            style={stacked && styles.ownLine}
             variant={rate === null ? 'caption' : 'figure'}
             color={rate ? 'link' : 'muted'}
             maxScale={1.4}
@@ -161,8 +165,9 @@ const useStyles = themedStyles((colors) => ({
     columnGap: SPACE.md,
     paddingRight: SPACE.sm,
   },
+  ownLine: { width: '100%', paddingLeft: SIZE.touch + SPACE.md },
   play: { backgroundColor: colors.button },
-  words: { flexGrow: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexBasis: 0 },
   graph: { height: 68, marginTop: SPACE.sm, marginHorizontal: TRACK_INSET },
   cursor: {
     position: 'absolute',
