@@ -28,6 +28,9 @@ export default {
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     moduleNameMapper: {
       '\\.(geojson|pbf|txt)$': '<rootDir>/tests/screens/support/asset.ts',
+      // As Metro resolves it. The compiled copy has lost its worklets.
+      'handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
       '^@/(.*)$': '<rootDir>/$1',
     },
   })),
