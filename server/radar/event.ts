@@ -51,7 +51,7 @@ function reasonOf(error: unknown): string {
 export async function readEvent(folder: string): Promise<RadarEvent> {
   const file = path.join(folder, EVENT_FILE);
   try {
-    return eventSchema.parse(JSON.parse(await readFile(file, 'utf8')));
+    return eventSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(file))));
   } catch (error) {
     throw new Error(`${file} can't be read: ${reasonOf(error)}`);
   }
