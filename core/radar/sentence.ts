@@ -110,7 +110,7 @@ function onItsWay(spell: Spell, { known, now, scanTime, noun }: Situation): Word
   const sure = spell.samples.some(({ chance }) => (chance ?? 1) >= LIKELY);
   const when = soonest > 0 ? `in ${soonest}–${latest} min` : `within ${latest} min`;
   const traceNow = (known[0]?.mmPerHour ?? 0) >= TRACE_MM_PER_HOUR;
-  const before = traceNow ? ` · ${TRACE_WORDS[noun]}` : '';
+  const before = traceNow ? ` · ${TRACE_WORDS[noun]} now` : '';
   const length = (spell.end ?? known.at(-1)?.time ?? spell.start) - spell.start;
   const duration =
     spell.end === null ? `at least ${Math.max(5, toFives(length))} min` : about(length);
