@@ -76,8 +76,6 @@ export function baseStyle(scheme: Scheme, { land, details, glyphs }: MapFiles): 
   return {
     version: 8,
     glyphs,
-    // A frame must replace the last one at once: during a fade, both would be half there.
-    transition: { duration: 0, delay: 0 },
     sources: {
       land: { type: 'geojson', data: land, maxzoom: 8 },
       details: { type: 'geojson', data: details, maxzoom: 8 },
@@ -87,7 +85,12 @@ export function baseStyle(scheme: Scheme, { land, details, glyphs }: MapFiles): 
 }
 
 export function rainPaint(visible: boolean): RasterLayerSpecification['paint'] {
-  return { 'raster-opacity': visible ? RAIN_OPACITY : 0, 'raster-fade-duration': 0 };
+  return {
+    'raster-opacity': visible ? RAIN_OPACITY : 0,
+    // A frame must replace the last one at once: during a fade, both would be half there.
+    'raster-opacity-transition': { duration: 0, delay: 0 },
+    'raster-fade-duration': 0,
+  };
 }
 
 export const MARKS_SOURCE = 'marks';
