@@ -32,7 +32,6 @@ const settingsSchema = z.object({
 
   RADAR_FEEDS: list.default([]),
   RADAR_REPLAY: z.string().optional(),
-  RADAR_CREDIT: z.string().optional(),
   RADAR_MODEL_CALLS_PER_DAY: wholeNumber(0, 1e9).default(4000),
   RADAR_MODEL_CALLS_PER_MINUTE: wholeNumber(0, 1e9).default(400),
   RADAR_MODEL_POINTS: wholeNumber(16, 1000).default(100),

@@ -15,7 +15,8 @@ export const TRACE_MM_PER_HOUR = 0.1;
 export const RAIN_MM_PER_HOUR = 0.5;
 
 const QUARTER = 15 * MINUTE;
-const OLDEST_USABLE_SCAN = 45 * MINUTE;
+/** An older scan gives no nowcast. */
+export const OLDEST_USABLE_SCAN = 45 * MINUTE;
 
 /** A sample further than this from an instant says nothing about it. */
 const NEAR = 8 * MINUTE;

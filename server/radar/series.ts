@@ -3,6 +3,7 @@
 import type { Coordinates } from '@/core/geo';
 import { round } from '@/core/numbers';
 import type { PointSeries, RainSample } from '@/core/radar/api';
+import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 import { MINUTE, SECOND } from '@/core/time';
 
 import type { Position } from './geometry';
@@ -12,9 +13,6 @@ import type { PastFrame, Timeline } from './sources/source';
 import { rateOfCode, UNKNOWN } from './store/codes';
 import { cellReader } from './store/raster';
 import type { RainFrame } from './store/shelf';
-
-/** The rate that a sample's chance refers to. */
-const RAINING_MM_PER_HOUR = 0.5;
 
 export function toSeconds(time: number): number {
   return Math.round(time / SECOND);
@@ -32,8 +30,7 @@ function rateReader({ picture, exact }: PastFrame): (col: number, row: number) =
 /** A scan is certain. A model's rate comes with no chance of its own. */
 function plainSample(frame: PastFrame, { col, row }: Position): RainSample {
   const mmPerHour = rateReader(frame)(col, row);
-  const chance =
-    frame.exact && mmPerHour !== null ? Number(mmPerHour >= RAINING_MM_PER_HOUR) : null;
+  const chance = frame.exact && mmPerHour !== null ? Number(mmPerHour >= RAIN_MM_PER_HOUR) : null;
   return { time: toSeconds(frame.time), mmPerHour, chance };
 }
 

@@ -1,6 +1,7 @@
+import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
+
 import { PARAMETERS } from './parameters';
 
-const WET_MM_PER_HOUR = 0.5;
 const SAMPLES = 24;
 const LEAST_RADIUS_KM = 1.5;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -33,7 +34,7 @@ export function rainOutlook(
 
   // The rates themselves grow less certain too, which softens the threshold.
   const sharpness = 1 + 3 / (1 + 5 * hours);
-  const wetness = rates.map((rate) => 1 / (1 + (WET_MM_PER_HOUR / rate) ** sharpness));
+  const wetness = rates.map((rate) => 1 / (1 + (RAIN_MM_PER_HOUR / rate) ** sharpness));
   const share = wetness.reduce((sum, each) => sum + each) / rates.length;
   const surprise = 0.012 * hours;
   const quantile = (at: number): number => rates[Math.floor(at * rates.length)] ?? own;

@@ -1,6 +1,7 @@
 /** Turns the scans of one grid into a timeline with a nowcast. Feeds, replay and demo all use it. */
 
 import type { RadarSource } from '@/core/radar/api';
+import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
 import { MINUTE } from '@/core/time';
 
 import { coarserGrid, type Grid } from '../geometry';
@@ -9,8 +10,6 @@ import type { StoredScan } from '../store/picture';
 import { makeFrame, type RainFrame } from '../store/shelf';
 
 import { describeSource, type PastFrame, REACH, type Timeline, type Tools } from './source';
-
-const STALE_AFTER = 45 * MINUTE;
 
 const NOWCAST_STEP_MINUTES = 5;
 const LEADS_MINUTES = Array.from(
@@ -70,7 +69,7 @@ export function createSequence(
 
   async function forecastFrom(start: number): Promise<RainFrame[]> {
     const times = pickHistory(scans.map(({ time }) => time).filter((time) => time <= start));
-    if (times.length < 2 || now() - start > STALE_AFTER) return [];
+    if (times.length < 2 || now() - start > OLDEST_USABLE_SCAN) return [];
     if (served && times.join() === servedHistory) return served.nowcast;
     const { width, height, cellKm } = forecastGrid;
     const pictures = await workers.forecast({
@@ -97,7 +96,7 @@ export function createSequence(
       // The scans are served even where their nowcast failed.
       if (nowcast.length === 0) servedHistory = '';
       shelf.keep(served?.nowcast ?? [], now);
-      shelf.keep(nowcast, () => start + STALE_AFTER);
+      shelf.keep(nowcast, () => start + OLDEST_USABLE_SCAN);
       shelf.keep(past, ({ time }) => time + REACH);
       served = { source: describeSource(grid, { ...about, stepMinutes }), past, nowcast };
     }
@@ -107,7 +106,7 @@ export function createSequence(
     const past = served?.past.filter(({ time }) => time >= now() - REACH) ?? [];
     const start = past.at(-1)?.time;
     if (!served || start === undefined) return null;
-    const isStale = now() - start > STALE_AFTER;
+    const isStale = now() - start > OLDEST_USABLE_SCAN;
     return { source: served.source, grid, past, nowcast: isStale ? [] : served.nowcast, isStale };
   }
 
