@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 /** Packages that ship only source or ES modules. */
 const UNBUILT = [
   '(jest-)?react-native',
@@ -15,6 +17,8 @@ const UNBUILT = [
 
 export default {
   testTimeout: 60_000,
+  // Never in Jest's own process, where a timer left by the app could keep it from ending.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
