@@ -3,11 +3,11 @@ import expo from 'eslint-config-expo/flat.js';
 
 /** Each folder, and the other folders of ours that it may import. */
 const LAYERS = {
-  app: ['ui', 'state', 'core', 'theme'],
-  ui: ['state', 'core', 'theme'],
-  state: ['core'],
+  'mobile/app': ['mobile/ui', 'mobile/state', 'mobile/theme', 'core'],
+  'mobile/ui': ['mobile/state', 'mobile/theme', 'core'],
+  'mobile/state': ['core'],
+  'mobile/theme': [],
   core: [],
-  theme: [],
   server: ['core'],
 };
 const FOLDERS = [...Object.keys(LAYERS), 'tests', 'bench', 'scripts'];
@@ -25,7 +25,7 @@ const barrels = ['lodash', 'phosphor-react-native', '@expo-google-fonts/figtree'
 }));
 
 export default defineConfig([
-  globalIgnores(['dist', '.expo', 'android', 'ios', '*/generated', 'test-results']),
+  globalIgnores(['dist', '.wireit', 'mobile/{.expo,android,ios,*/generated}', 'test-results']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -22,20 +22,21 @@ export default {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['<rootDir>/tests/screens'],
+    rootDir: 'mobile',
+    roots: ['<rootDir>/../tests/screens'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFiles: ['<rootDir>/tests/screens/support/native-modules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/lifecycle.ts'],
+    setupFiles: ['<rootDir>/../tests/screens/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/../tests/screens/support/lifecycle.ts'],
     // The router's test library resets the clock, which would drop faked microtasks.
     fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     moduleNameMapper: {
-      '\\.(geojson|pbf|txt)$': '<rootDir>/tests/screens/support/asset.ts',
+      '\\.(geojson|pbf|pmtiles|txt)$': '<rootDir>/../tests/screens/support/asset.ts',
       // As Metro resolves it. The compiled copy has lost its worklets.
       'handler/ReanimatedSwipeable$':
-        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
-      '^@/(.*)$': '<rootDir>/$1',
+        '<rootDir>/../node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+      '^@/(.*)$': ['<rootDir>/$1', '<rootDir>/../$1'],
     },
   })),
 };

@@ -31,7 +31,7 @@ function render(
     fitTo: { mode: 'width', value: size },
     font: { loadSystemFonts: false },
   });
-  write(`assets/generated/${name}.png`, image.render().asPng());
+  write(`mobile/assets/generated/${name}.png`, image.render().asPng());
 }
 
 export function buildIcons(): void {

@@ -1,17 +1,16 @@
+/** Bundles the command and each `*.worker.ts` into `dist/server`, leaving packages outside. */
+
 import { build } from 'esbuild';
 
-/** Bundles the command and each `*.worker.ts` into `dist/server`, leaving packages outside. */
-export async function buildServer(): Promise<void> {
-  await build({
-    entryPoints: ['server/cli.ts', 'server/**/*.worker.ts'],
-    entryNames: '[name]',
-    outdir: 'dist/server',
-    bundle: true,
-    splitting: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    logLevel: 'error',
-  });
-}
+await build({
+  entryPoints: ['server/cli.ts', 'server/**/*.worker.ts'],
+  entryNames: '[name]',
+  outdir: 'dist/server',
+  bundle: true,
+  splitting: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'error',
+});

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { expo } from './expo';
@@ -11,14 +12,12 @@ const SHELL =
   /\/(entry|index|__common|__expo-metro-runtime)-\w+\.js$|\/Figtree_[^/]+\.ttf$|\/boot\.js$/;
 const COMPRESSIBLE = /\.(m?js|css|html|geojson|txt|ttf|pbf)$/;
 
-export function buildWeb(): void {
-  expo(['export', '--platform', 'web', '--output-dir', OUT]);
+expo(['export', '--platform', 'web', '--output-dir', path.resolve(OUT)]);
 
-  const shell = filesUnder(OUT).filter((file) => SHELL.test(file));
-  const paths = ['/', ...shell.map((file) => file.slice(OUT.length))];
-  write(`${OUT}/shell-files.js`, `self.SHELL_FILES = ${JSON.stringify(paths)};`);
+const shell = filesUnder(OUT).filter((file) => SHELL.test(file));
+const paths = ['/', ...shell.map((file) => file.slice(OUT.length))];
+write(`${OUT}/shell-files.js`, `self.SHELL_FILES = ${JSON.stringify(paths)};`);
 
-  for (const file of filesUnder(OUT).filter((each) => COMPRESSIBLE.test(each))) {
-    write(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+for (const file of filesUnder(OUT).filter((each) => COMPRESSIBLE.test(each))) {
+  write(`${file}.gz`, gzipSync(readFileSync(file)));
 }

@@ -36,7 +36,7 @@ expo([
   '--platform',
   'android',
   '--output-dir',
-  'dist/phones',
+  path.resolve('dist/phones'),
   ...bytecode,
 ]);
 for (const file of filesUnder('dist')) {
@@ -48,7 +48,7 @@ for (const file of filesUnder('dist')) {
 const copy = mkdtempSync(path.join(tmpdir(), 'weather-prebuild-'));
 try {
   for (const name of ['app.json', 'package.json', 'assets'])
-    cpSync(name, path.join(copy, name), { recursive: true });
+    cpSync(path.join('mobile', name), path.join(copy, name), { recursive: true });
   symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'));
   expo(['prebuild', '--no-install'], copy);
 

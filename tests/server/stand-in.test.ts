@@ -55,7 +55,7 @@ test.each([
   [64.8, -147.3, /^Near /],
   [0, -140, 'Current location'],
 ])('the bundled towns name %d, %d as %s', (lat, lon, name) => {
-  const towns = readFileSync('assets/generated/towns.txt', 'utf8');
+  const towns = readFileSync('mobile/assets/generated/towns.txt', 'utf8');
   expect(nameOfPosition({ lat, lon }, towns)).toMatch(name);
 });
 

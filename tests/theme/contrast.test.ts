@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { AQI_COLORS, COLORS } from '@/theme/colors';
 import { SKIES, skyGradient } from '@/theme/skies';
-import { temperatureColor } from '@/theme/temperature';
+import { warmthTint } from '@/theme/temperature';
 
 import { contrast } from '../support/contrast';
 
@@ -31,7 +31,7 @@ describe.each(['light', 'dark'] as const)('in the %s theme', (scheme) => {
 
   test('every temperature reads on a card', () => {
     for (let celsius = -90; celsius <= 60; celsius += 0.5) {
-      expectReadable(temperatureColor(celsius, scheme), colors.card);
+      expectReadable(warmthTint(celsius, scheme), colors.card);
     }
   });
 });

@@ -46,7 +46,9 @@ export async function launch({ places = [PORTO], settings = {}, url = '/' }: Lau
   if (saved[0]) selectPlace(saved[0].id);
   changeSettings(settings);
   const ids = saved.map((place) => place.id);
-  const app = renderRouter('./app', { initialUrl: typeof url === 'string' ? url : url(ids) });
+  const app = renderRouter('./mobile/app', {
+    initialUrl: typeof url === 'string' ? url : url(ids),
+  });
   await settle();
   return { app, saved };
 }

@@ -8,7 +8,7 @@ export const FONTS = {
 
 export type Weight = keyof typeof FONTS;
 
-export interface TextRole {
+export interface TypeSpec {
   size: number;
   weight: Weight;
   /** Headings and values are darker than running text, and labels lighter. */
@@ -33,7 +33,7 @@ export const TYPE = {
   caption: { size: 12.5, weight: 'medium', color: 'muted' },
   overline: { size: 11, weight: 'bold', color: 'muted', tracking: 0.05 },
   micro: { size: 11.5, weight: 'semibold', color: 'muted' },
-} satisfies Record<string, TextRole>;
+} satisfies Record<string, TypeSpec>;
 
 export type TextVariant = keyof typeof TYPE;
 

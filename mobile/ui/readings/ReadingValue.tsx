@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Reading } from '@/core/readings/reading';
 import { type Amount, DASH } from '@/core/units';
-import { temperatureColor } from '@/theme/temperature';
+import { warmthTint } from '@/theme/temperature';
 import type { TextVariant } from '@/theme/type';
 
 import { Text } from '../kit/Text';
@@ -26,7 +26,7 @@ export function ReadingValue({ reading, shown, variant }: ReadingValueProps): Re
   }
   if (reading.tinted) {
     return (
-      <Text variant={variant} color={temperatureColor(shown.metric, scheme)}>
+      <Text variant={variant} color={warmthTint(shown.metric, scheme)}>
         {shown.text}
       </Text>
     );

@@ -9,7 +9,7 @@ import {
 import {
   FONTS,
   LINE_HEIGHT,
-  type TextRole,
+  type TypeSpec,
   type TextVariant,
   TYPE,
   type Weight,
@@ -31,7 +31,7 @@ export type TextProps = TextLook & NativeTextProps;
 
 const sheets = new Map<string, TextStyle>();
 
-function typeStyle(role: TextRole, weight: Weight, zoom: number): TextStyle {
+function typeStyle(role: TypeSpec, weight: Weight, zoom: number): TextStyle {
   const size = role.size * zoom;
   return {
     fontFamily: FONTS[weight],
@@ -47,7 +47,7 @@ export function textStyle(
   { colors, fontScale }: Theme,
   { variant = 'body', color, weight, align, maxScale }: TextLook,
 ): TextStyle {
-  const role: TextRole = TYPE[variant];
+  const role: TypeSpec = TYPE[variant];
   const zoom = SYSTEM_SCALES_TEXT ? 1 : Math.min(fontScale, maxScale ?? role.maxScale ?? Infinity);
   const ink = resolveColor(colors, color ?? role.color);
   const key = `${variant} ${weight} ${zoom} ${ink} ${align}`;
@@ -70,7 +70,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const role: TextRole = TYPE[variant];
+  const role: TypeSpec = TYPE[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale ?? role.maxScale}

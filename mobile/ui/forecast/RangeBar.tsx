@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Value } from '@/core/weather/snapshot';
 import { RADIUS } from '@/theme/metrics';
-import { temperatureColor } from '@/theme/temperature';
+import { warmthTint } from '@/theme/temperature';
 
 import type { Span } from '../chart/geometry';
 import { themedStyles } from '../kit/theme';
@@ -25,7 +25,7 @@ export function RangeBar({ low, high, span: [coldest, warmest] }: RangeBarProps)
           <View style={{ flexGrow: low - coldest }} />
           <LinearGradient
             // The brighter set suits a fill on either ground.
-            colors={[temperatureColor(low, 'dark'), temperatureColor(high, 'dark')]}
+            colors={[warmthTint(low, 'dark'), warmthTint(high, 'dark')]}
             start={[0, 0]}
             end={[1, 0]}
             style={[styles.range, { flexGrow: Math.max(0, high - low) }]}

@@ -18,7 +18,7 @@ const STOPS: readonly [Stop, ...Stop[]] = [
   { celsius: 40, light: '#7A1414', dark: '#FF8093' },
 ];
 
-export function temperatureColor(celsius: number, scheme: Scheme): string {
+export function warmthTint(celsius: number, scheme: Scheme): string {
   const below = STOPS.reduce((found, stop) => (stop.celsius <= celsius ? stop : found));
   const above = STOPS.find((stop) => stop.celsius > celsius) ?? below;
   if (above === below) return below[scheme];
