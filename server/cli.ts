@@ -47,7 +47,7 @@ program
   .requiredOption('--out <dir>', 'where to write the forecast frames')
   .option('--minutes <n>', 'how far ahead', parseMinutes, 60)
   .action(async (folder: string, options: { out: string; minutes: number }) => {
-    const { nowcastFolder } = await import('./radar/commands');
+    const { nowcastFolder } = await import('./radar/commands/nowcast');
     console.log(`Wrote ${await nowcastFolder({ folder, ...options })} frames to ${options.out}`);
   });
 
@@ -57,7 +57,7 @@ program
   .argument('<file>', 'ODIM HDF5 or MRMS GRIB2, plain, gzipped or in a tar')
   .option('--at <lat,lon>', 'a point to read; may be repeated', addPoint)
   .action(async (file: string, { at = [] }: { at?: Coordinates[] }) => {
-    const { inspect } = await import('./radar/commands');
+    const { inspect } = await import('./radar/commands/inspect');
     console.log(JSON.stringify(await inspect(file, at), null, 2));
   });
 

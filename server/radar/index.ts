@@ -3,16 +3,16 @@ import { MINUTE } from '@/core/time';
 
 import type { StartService } from '../service';
 
-import { isoSeconds } from './event';
+import { createFrameCache } from './frames/cache';
+import { createTiles } from './frames/tiles';
+import { isoSeconds } from './readers/event-folder';
 import { addRadarRoutes } from './routes';
+import { addTileRoute } from './routes/tiles';
 import { startSources } from './sources';
-import type { Station } from './sources/source';
-import { createShelf } from './store/shelf';
-import { createTiles } from './tiles';
-import { addTileRoute } from './tiles/route';
+import type { FixedSource } from './sources/source';
 import { createWorkers } from './workers';
 
-function stationHealth({ name, newest, timeline }: Station, now: number): object {
+function sourceHealth({ name, newest, timeline }: FixedSource, now: number): object {
   const time = newest();
   return {
     name,
@@ -25,8 +25,8 @@ function stationHealth({ name, newest, timeline }: Station, now: number): object
 export const startRadar: StartService = async (app, context) => {
   const { now, settings } = context;
   const workers = createWorkers();
-  const shelf = createShelf(now);
-  const sources = await startSources(context, { workers, shelf, now, log: app.log }).catch(
+  const frameCache = createFrameCache(now);
+  const sources = await startSources(context, { workers, frameCache, now, log: app.log }).catch(
     async (error: unknown) => {
       await workers.close();
       throw error;
@@ -38,11 +38,11 @@ export const startRadar: StartService = async (app, context) => {
   });
 
   addRadarRoutes(app, sources, settings.PUBLIC_URL);
-  addTileRoute(app, shelf, createTiles(workers));
+  addTileRoute(app, frameCache, createTiles(workers));
 
   return {
     health: () => ({
-      feeds: sources.stations.map((station) => stationHealth(station, now())),
+      feeds: sources.fixedSources.map((fixedSource) => sourceHealth(fixedSource, now())),
       modelCallsToday: sources.modelCallsToday(),
     }),
   };

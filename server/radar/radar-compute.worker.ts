@@ -1,11 +1,11 @@
 import { demoRainRate } from '../demo/showers';
 
-import { createGrid, type Geometry } from './geometry';
+import { makeFrameImage, type FrameImage, type StoredScan, storeScan } from './frames/image';
+import { type Raster, unpackCells } from './frames/raster';
+import type { GridShape } from './grid/cells';
+import { createGrid, type Geometry } from './grid/geometry';
 import { nowcast } from './nowcast';
-import type { GridShape } from './nowcast/grid';
 import { toCells } from './readers/composite';
-import { makePicture, type Picture, type StoredScan, storeScan } from './store/picture';
-import { type Raster, unpackCells } from './store/raster';
 
 export function forecast(job: {
   shape: GridShape;
@@ -13,13 +13,13 @@ export function forecast(job: {
   /** How many of the scans' cells make one of `shape`, each way. */
   stride: number;
   leadsMinutes: number[];
-}): Picture[] {
+}): FrameImage[] {
   const scans = job.history.map(({ time, exact }) => ({
     time,
     cells: unpackCells(exact, job.stride),
   }));
   const frames = nowcast(job.shape, scans, job.leadsMinutes);
-  return Array.from(frames, (cells) => makePicture(cells, job.shape));
+  return Array.from(frames, (cells) => makeFrameImage(cells, job.shape));
 }
 
 export function scanDemo(job: { geometry: Geometry; times: number[] }): StoredScan[] {

@@ -1,9 +1,9 @@
 import type { Coordinates } from '@/core/geo';
 
-import { readEventScan } from './event';
-import { createGrid, type Geometry } from './geometry';
+import { type StoredScan, storeScan } from './frames/image';
+import { createGrid, type Geometry } from './grid/geometry';
 import { readComposite } from './readers';
-import { type StoredScan, storeScan } from './store/picture';
+import { readEventScan } from './readers/event-folder';
 
 export interface Arrival {
   scan: StoredScan;

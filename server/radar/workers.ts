@@ -11,10 +11,10 @@ import { MINUTE, SECOND } from '@/core/time';
 import { HttpError } from '../http-error';
 import { workerFile } from '../paths';
 
+import type * as drawing from './frames/tiles/radar-tile.worker';
 import { READ_TIMEOUT } from './limits';
 import type * as computing from './radar-compute.worker';
 import type * as reading from './radar-read.worker';
-import type * as drawing from './tiles/radar-tile.worker';
 
 type Tasks = typeof computing & typeof reading & typeof drawing;
 

@@ -5,7 +5,7 @@ import { encode } from 'fast-png';
 
 import { RAIN_BANDS } from '@/core/radar/palette';
 import { MINUTE } from '@/core/time';
-import { writeEvent } from '@/server/radar/event';
+import { writeEvent } from '@/server/radar/readers/event-folder';
 import { MAP_COLORS, RAIN_OPACITY } from '@/theme/map';
 
 import { seed } from '../support/browser';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { MINUTE } from '@/core/time';
+import { NO_DATA } from '@/server/radar/grid/cells';
 import { nowcast, pickHistory, rainOutlook } from '@/server/radar/nowcast';
-import { NO_DATA } from '@/server/radar/nowcast/grid';
 
 const SIZE_KM = 300;
 

@@ -1,6 +1,7 @@
 /** Log rain in whole steps, fine enough not to show, so that it can be counted and ranked. */
 
-import { type GridShape, NO_DATA } from './grid';
+import { type GridShape, NO_DATA } from '../grid/cells';
+
 import type { Level } from './pyramid';
 
 export const BINS = 2048;

@@ -1,10 +1,11 @@
 import { nearestIndex } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
+import type { GridShape, Scan } from '../grid/cells';
+
 import { advect, createAdvected } from './advect';
 import { binScan } from './bins';
 import { createEvolution } from './evolution';
-import type { GridShape, Scan } from './grid';
 import { estimateMotion, MOTION_LEVEL } from './motion';
 import { PARAMETERS } from './parameters';
 import { buildPyramid, LEVELS, logTable } from './pyramid';

@@ -1,5 +1,6 @@
+import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
+
 import { createField, type Field, halve, rescale, sample } from './field';
-import { type GridShape, NO_DATA, UNITS_PER_MM } from './grid';
 import { PARAMETERS } from './parameters';
 
 /** From the working cell up to one 32 times as large. */

@@ -3,10 +3,11 @@
 import { clamp } from '@/core/numbers';
 import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
+import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
+
 import type { Advected } from './advect';
 import { BINS, BINS_PER_LOG, UNKNOWN } from './bins';
 import { rescale } from './field';
-import { type GridShape, NO_DATA, UNITS_PER_MM } from './grid';
 import { PARAMETERS } from './parameters';
 import { fromLog } from './pyramid';
 

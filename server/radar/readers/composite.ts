@@ -1,5 +1,5 @@
-import type { Geometry, Position } from '../geometry';
-import { NO_DATA, UNITS_PER_MM } from '../nowcast/grid';
+import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
+import type { Geometry, Position } from '../grid/geometry';
 
 export interface Rain {
   /** A cell's mm/h as the file has it, or NaN where unknown. */

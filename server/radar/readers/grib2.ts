@@ -1,6 +1,6 @@
 /** MRMS PrecipRate: GRIB2 on a latitude and longitude grid, packed as a PNG. */
 
-import { DEGREES, type Geometry } from '../geometry';
+import { DEGREES, type Geometry } from '../grid/geometry';
 import { checkGridSize } from '../limits';
 
 import { type Composite, parseStamp, type Rain, toCells } from './composite';

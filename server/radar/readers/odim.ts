@@ -5,7 +5,7 @@ import h5wasm, { Dataset, type File, Group } from 'h5wasm';
 
 import { HOUR, MINUTE } from '@/core/time';
 
-import { DEGREES, type Geometry, project } from '../geometry';
+import { DEGREES, type Geometry, project } from '../grid/geometry';
 import { checkGridSize, MAX_CELLS } from '../limits';
 
 import { type Composite, parseStamp, toCells } from './composite';

@@ -9,16 +9,16 @@ import { SECOND } from '@/core/time';
 
 import type { Context } from '../../service';
 import { SetupError } from '../../settings';
-import { UNKNOWN } from '../store/codes';
-import { cellReader } from '../store/raster';
+import { UNKNOWN } from '../frames/codes';
+import { cellReader } from '../frames/raster';
 
 import { createDemo } from './demo';
 import { startFeed } from './feed';
-import { folderListing, type Listing, webListing } from './listing';
+import { folderListing, type Listing, webListing } from './feed/listing';
 import { createModel } from './model';
-import { openRecording, type Recording } from './recording';
 import { startReplay } from './replay';
-import { reasonOf, type Station, type Timeline, type Tools } from './source';
+import { openRecording, type Recording } from './replay/recording';
+import { reasonOf, type FixedSource, type Timeline, type SourceContext } from './source';
 
 /** Just after the start, a request waits this long for the feeds before it turns to the model. */
 const FIRST_SCANS_WAIT = 8 * SECOND;
@@ -33,7 +33,7 @@ export interface Choice {
 }
 
 export interface Sources {
-  stations: Station[];
+  fixedSources: FixedSource[];
   modelCallsToday: () => number;
   /** For the map. It may fetch a model map, on the caller's budget. */
   forMap: (spot: Coordinates | undefined, caller: string) => Promise<Choice>;
@@ -54,7 +54,7 @@ function listingOf(feed: string, index: number, stopped: AbortSignal): Listing {
   throw new SetupError(`RADAR_FEEDS must list folders or http(s) addresses: ${which} is neither.`);
 }
 
-async function recordingOf(folder: string, tools: Tools): Promise<Recording> {
+async function recordingOf(folder: string, tools: SourceContext): Promise<Recording> {
   if (!isFolder(folder)) throw new SetupError(`RADAR_REPLAY must be a folder: ${folder} is not.`);
   return openRecording(folder, tools).catch((error: unknown) => {
     throw new SetupError(`RADAR_REPLAY can't be played: ${reasonOf(error)}.`);
@@ -66,14 +66,14 @@ function covers({ grid, past, isStale }: Timeline, spot: Coordinates): boolean {
   if (!cell || isStale) return false;
   return past
     .slice(-COVERAGE_SCANS)
-    .some(({ picture }) => cellReader(picture.levels[0])(cell.col, cell.row) !== UNKNOWN);
+    .some(({ image }) => cellReader(image.levels[0])(cell.col, cell.row) !== UNKNOWN);
 }
 
 function cellArea({ grid: { cellKm } }: Timeline): number {
   return cellKm.x * cellKm.y;
 }
 
-export async function startSources(context: Context, tools: Tools): Promise<Sources> {
+export async function startSources(context: Context, tools: SourceContext): Promise<Sources> {
   const { RADAR_FEEDS, RADAR_REPLAY } = context.settings;
   const stopping = new AbortController();
   const listings = RADAR_FEEDS.map((feed, index) => listingOf(feed, index, stopping.signal));
@@ -84,7 +84,7 @@ export async function startSources(context: Context, tools: Tools): Promise<Sour
   const replays = recording ? [startReplay(recording, tools)] : [];
   await Promise.all(replays.map(({ ready }) => ready));
   const feeds = listings.map((listing, index) => startFeed(`feed ${index + 1}`, listing, tools));
-  const stations = [...feeds, ...replays];
+  const fixedSources = [...feeds, ...replays];
   const firstScans = Promise.race([
     Promise.all(feeds.map(({ ready }) => ready)),
     delay(FIRST_SCANS_WAIT, undefined, { ref: false }),
@@ -92,7 +92,7 @@ export async function startSources(context: Context, tools: Tools): Promise<Sour
 
   async function radars(): Promise<Timeline[]> {
     await firstScans;
-    return stations.flatMap((station) => station.timeline() ?? []);
+    return fixedSources.flatMap((fixedSource) => fixedSource.timeline() ?? []);
   }
 
   /** The finest radar that sees the spot, then the stand-in for radar, then one that is near. */
@@ -110,7 +110,7 @@ export async function startSources(context: Context, tools: Tools): Promise<Sour
   }
 
   return {
-    stations,
+    fixedSources,
     modelCallsToday: model.callsToday,
     async forMap(spot, caller) {
       if (spot) return choose(spot, () => model.fetch(spot, caller));
@@ -118,7 +118,7 @@ export async function startSources(context: Context, tools: Tools): Promise<Sour
     },
     forPoint: async (spot) => (await choose(spot, () => model.cached(spot))).timeline,
     stop() {
-      stations.forEach((station) => station.stop());
+      fixedSources.forEach((fixedSource) => fixedSource.stop());
       stopping.abort();
     },
   };

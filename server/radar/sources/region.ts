@@ -1,7 +1,7 @@
 import { type Coordinates, radians, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 
-import type { Geometry } from '../geometry';
+import type { Geometry } from '../grid/geometry';
 
 const KM_PER_DEGREE = 111.2;
 

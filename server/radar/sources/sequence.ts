@@ -4,12 +4,12 @@ import type { RadarSource } from '@/core/radar/api';
 import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
 import { MINUTE } from '@/core/time';
 
-import { coarserGrid, type Grid } from '../geometry';
+import { makeFrame, type RainFrame } from '../frames/cache';
+import type { StoredScan } from '../frames/image';
+import { coarserGrid, type Grid } from '../grid/geometry';
 import { pickHistory } from '../nowcast';
-import type { StoredScan } from '../store/picture';
-import { makeFrame, type RainFrame } from '../store/shelf';
 
-import { describeSource, type PastFrame, REACH, type Timeline, type Tools } from './source';
+import { describeSource, type PastFrame, REACH, type Timeline, type SourceContext } from './source';
 
 const NOWCAST_STEP_MINUTES = 5;
 const LEADS_MINUTES = Array.from(
@@ -44,7 +44,7 @@ export function usualStepMinutes(times: readonly number[]): number {
 export function createSequence(
   grid: Grid,
   about: Pick<RadarSource, 'kind' | 'credit'>,
-  { workers, shelf, now }: Tools,
+  { workers, frameCache, now }: SourceContext,
 ): Sequence {
   const stride = grid.width * grid.height > MOST_FORECAST_CELLS ? 2 : 1;
   const forecastGrid = coarserGrid(grid, stride);
@@ -60,7 +60,7 @@ export function createSequence(
       if (scans.some(({ frame, time }) => frame && Math.abs(time - scan.time) < CLOSEST_FRAMES)) {
         continue;
       }
-      scan.frame = { ...makeFrame(scan.time, grid, scan.picture), exact: scan.exact };
+      scan.frame = { ...makeFrame(scan.time, grid, scan.image), exact: scan.exact };
     }
     const recent = (newest() ?? 0) - HISTORY;
     scans = scans.filter(({ frame, time }) => time >= (frame ? now() - REACH : recent));
@@ -72,15 +72,15 @@ export function createSequence(
     if (times.length < 2 || now() - start > OLDEST_USABLE_SCAN) return [];
     if (served && times.join() === servedHistory) return served.nowcast;
     const { width, height, cellKm } = forecastGrid;
-    const pictures = await workers.forecast({
+    const images = await workers.forecast({
       shape: { width, height, cellKm },
       history: scans.flatMap(({ time, exact }) => (times.includes(time) ? { time, exact } : [])),
       stride,
       leadsMinutes: LEADS_MINUTES,
     });
     servedHistory = times.join();
-    return pictures.map((picture, step) =>
-      makeFrame(start + LEADS_MINUTES[step]! * MINUTE, forecastGrid, picture),
+    return images.map((image, step) =>
+      makeFrame(start + LEADS_MINUTES[step]! * MINUTE, forecastGrid, image),
     );
   }
 
@@ -95,9 +95,9 @@ export function createSequence(
     } finally {
       // The scans are served even where their nowcast failed.
       if (nowcast.length === 0) servedHistory = '';
-      shelf.keep(served?.nowcast ?? [], now);
-      shelf.keep(nowcast, () => start + OLDEST_USABLE_SCAN);
-      shelf.keep(past, ({ time }) => time + REACH);
+      frameCache.keep(served?.nowcast ?? [], now);
+      frameCache.keep(nowcast, () => start + OLDEST_USABLE_SCAN);
+      frameCache.keep(past, ({ time }) => time + REACH);
       served = { source: describeSource(grid, { ...about, stepMinutes }), past, nowcast };
     }
   }

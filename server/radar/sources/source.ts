@@ -3,10 +3,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { RadarSource } from '@/core/radar/api';
 import { HOUR } from '@/core/time';
 
-import { boundsOf, type Grid } from '../geometry';
-import type { Raster } from '../store/raster';
-import type { RainFrame, Shelf } from '../store/shelf';
-import { maxZoomOf } from '../tiles/plan';
+import type { RainFrame, FrameCache } from '../frames/cache';
+import type { Raster } from '../frames/raster';
+import { maxZoomOf } from '../frames/tiles/plan';
+import { boundsOf, type Grid } from '../grid/geometry';
 import type { Workers } from '../workers';
 
 /** How far a timeline reaches back, and ahead. */
@@ -28,7 +28,7 @@ export interface Timeline {
 }
 
 /** A feed or a replay: one fixed area, kept up to date in the background. */
-export interface Station {
+export interface FixedSource {
   /** For the health route. It holds no address, which could carry a password. */
   name: string;
   /** Settles once the first scans are served, or have failed to be. */
@@ -40,9 +40,9 @@ export interface Station {
 }
 
 /** What the sources share. */
-export interface Tools {
+export interface SourceContext {
   workers: Workers;
-  shelf: Shelf;
+  frameCache: FrameCache;
   now: () => number;
   log: Pick<FastifyBaseLogger, 'warn'>;
 }
@@ -61,7 +61,7 @@ export function reasonOf(error: unknown): string {
 }
 
 /** Runs a step again and again, each time after the pause that it returns. */
-export function repeat(step: () => Promise<number>): Pick<Station, 'ready' | 'stop'> {
+export function repeat(step: () => Promise<number>): Pick<FixedSource, 'ready' | 'stop'> {
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
   async function run(): Promise<void> {

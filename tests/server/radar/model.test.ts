@@ -6,7 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { distanceKm } from '@/core/geo';
 import { DAY, HOUR, MINUTE } from '@/core/time';
-import { createBudget } from '@/server/radar/sources/budget';
+import { createBudget } from '@/server/radar/sources/model/budget';
 import { regionCentre } from '@/server/radar/sources/region';
 import { startStandIn } from '@/tests/support/stand-in';
 import { forecastReply } from '@/tests/support/weather';

@@ -6,8 +6,8 @@ import fc from 'fast-check';
 import { decode } from 'fast-png';
 import { describe, expect, it } from 'vitest';
 
-import { inspect } from '@/server/radar/commands';
-import { createGrid } from '@/server/radar/geometry';
+import { inspect } from '@/server/radar/commands/inspect';
+import { createGrid } from '@/server/radar/grid/geometry';
 import { readComposite } from '@/server/radar/readers';
 import { decodeGreyPng } from '@/server/radar/readers/grey-png';
 

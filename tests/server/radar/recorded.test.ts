@@ -4,7 +4,7 @@ import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { NO_RADAR_RGBA } from '@/core/radar/palette';
-import { inspect } from '@/server/radar/commands';
+import { inspect } from '@/server/radar/commands/inspect';
 import { hasRecordedData, recorded } from '@/tests/support/recorded';
 
 import { startBackend, tempFolder } from './support/backend';

@@ -5,8 +5,13 @@ import { describe, expect, it } from 'vitest';
 
 import { DAY, MINUTE } from '@/core/time';
 import { demoRainRate } from '@/server/demo/showers';
-import { nowcastFolder } from '@/server/radar/commands';
-import { frameFile, readEvent, readEventScan, writeEvent } from '@/server/radar/event';
+import { nowcastFolder } from '@/server/radar/commands/nowcast';
+import {
+  frameFile,
+  readEvent,
+  readEventScan,
+  writeEvent,
+} from '@/server/radar/readers/event-folder';
 import { squareAround } from '@/server/radar/sources/region';
 
 import { NOON, startBackend, tempFolder } from './support/backend';

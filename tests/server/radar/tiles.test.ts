@@ -6,11 +6,11 @@ import { describe, expect, it } from 'vitest';
 
 import { NO_RADAR_RGBA, RAIN_BANDS } from '@/core/radar/palette';
 import { HOUR } from '@/core/time';
-import { coarserGrid, createGrid } from '@/server/radar/geometry';
+import { CODE_OF, rateOfCode } from '@/server/radar/frames/codes';
+import { storeScan } from '@/server/radar/frames/image';
+import { unpackCells } from '@/server/radar/frames/raster';
+import { coarserGrid, createGrid } from '@/server/radar/grid/geometry';
 import { squareAround } from '@/server/radar/sources/region';
-import { CODE_OF, rateOfCode } from '@/server/radar/store/codes';
-import { storeScan } from '@/server/radar/store/picture';
-import { unpackCells } from '@/server/radar/store/raster';
 
 import { NOON, startBackend, tempFolder } from './support/backend';
 import { area, type Rain } from './support/files';

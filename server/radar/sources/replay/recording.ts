@@ -3,13 +3,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { EVENT_FILE, readEvent } from '../event';
-import { createGrid, geometryOf, type Grid } from '../geometry';
-import type { StoredScan } from '../store/picture';
-
-import { folderListing } from './listing';
-import { usualStepMinutes } from './sequence';
-import { reasonOf, type Tools } from './source';
+import type { StoredScan } from '../../frames/image';
+import { createGrid, geometryOf, type Grid } from '../../grid/geometry';
+import { EVENT_FILE, readEvent } from '../../readers/event-folder';
+import { folderListing } from '../feed/listing';
+import { usualStepMinutes } from '../sequence';
+import { reasonOf, type SourceContext } from '../source';
 
 /** Provider files tell their time only once read, so they are all held in memory. */
 const MOST_FILES = 200;
@@ -23,7 +22,7 @@ export interface Recording {
   load: (time: number) => Promise<StoredScan>;
 }
 
-type Readers = Pick<Tools, 'workers' | 'log'>;
+type Readers = Pick<SourceContext, 'workers' | 'log'>;
 
 async function openEvent(folder: string, { workers }: Readers): Promise<Recording> {
   const event = await readEvent(folder);

@@ -6,8 +6,8 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { z } from 'zod';
 
-import { MAX_CELLS } from './limits';
-import { NO_DATA, type Scan, UNITS_PER_MM } from './nowcast/grid';
+import { NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
+import { MAX_CELLS } from '../limits';
 
 export const EVENT_FILE = 'event.json';
 

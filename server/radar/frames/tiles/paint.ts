@@ -2,8 +2,8 @@ import { encode } from 'fast-png';
 
 import { clamp, lerp } from '@/core/numbers';
 
-import { UNKNOWN } from '../store/codes';
-import { BLOCK, type Block, inflateBlock, pasteBlock } from '../store/raster';
+import { UNKNOWN } from '../codes';
+import { BLOCK, type Block, inflateBlock, pasteBlock } from '../raster';
 
 import { CLEAR, COLOUR_OF, PALETTE, STRIPE } from './colours';
 import { MESH_NODES, MESH_STEP, TILE_SIZE, type TilePlan } from './plan';

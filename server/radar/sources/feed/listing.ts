@@ -6,7 +6,7 @@ import { unescape } from 'node:querystring';
 
 import { MINUTE, SECOND } from '@/core/time';
 
-import { checkFileSize } from '../limits';
+import { checkFileSize } from '../../limits';
 
 export interface Entry {
   name: string;

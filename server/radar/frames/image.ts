@@ -1,10 +1,10 @@
-/** The two stored forms of a rain grid: a picture to draw from, and a scan's exact cells. */
+/** The two stored forms of a rain grid: an image to draw from, and a scan's exact cells. */
 
 import { createHash } from 'node:crypto';
 import { constants } from 'node:zlib';
 
-import type { Geometry } from '../geometry';
-import { NO_DATA } from '../nowcast/grid';
+import { NO_DATA } from '../grid/cells';
+import type { Geometry } from '../grid/geometry';
 
 import { CODE_OF, HEAVY, UNKNOWN } from './codes';
 import {
@@ -17,7 +17,7 @@ import {
   type Raster,
 } from './raster';
 
-export interface Picture {
+export interface FrameImage {
   /** Coded rates at full size, then halved again and again down to one cell. */
   levels: [Raster, ...Raster[]];
   digest: string;
@@ -25,7 +25,7 @@ export interface Picture {
 
 export interface StoredScan {
   time: number;
-  picture: Picture;
+  image: FrameImage;
   exact: Raster;
 }
 
@@ -91,9 +91,9 @@ function halve({ width, height, blocks }: Blocks<Uint8Array>): Blocks<Uint8Array
   return { width: Math.ceil(width / 2), height: Math.ceil(height / 2), blocks: halved };
 }
 
-export function makePicture(cells: Uint16Array, size: Size): Picture {
+export function makeFrameImage(cells: Uint16Array, size: Size): FrameImage {
   let level = cutBlocks(cells, size, NO_DATA, encodeBlock);
-  const levels: Picture['levels'] = [packBlocks(level, QUICK)];
+  const levels: FrameImage['levels'] = [packBlocks(level, QUICK)];
   while (level.width > 1 || level.height > 1) {
     level = halve(level);
     levels.push(packBlocks(level, QUICK));
@@ -105,5 +105,5 @@ export function storeScan(time: number, cells: Uint16Array, size: Size): StoredS
   const blocks = cutBlocks(cells, size, NO_DATA, (block) =>
     typeof block === 'number' ? block : block.slice(),
   );
-  return { time, picture: makePicture(cells, size), exact: packBlocks(blocks, { level: 1 }) };
+  return { time, image: makeFrameImage(cells, size), exact: packBlocks(blocks, { level: 1 }) };
 }

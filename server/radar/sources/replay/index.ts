@@ -2,9 +2,10 @@
 
 import { MINUTE, SECOND } from '@/core/time';
 
+import { createSequence, type Sequence } from '../sequence';
+import { REACH, reasonOf, repeat, type FixedSource, type SourceContext } from '../source';
+
 import type { Recording } from './recording';
-import { createSequence, type Sequence } from './sequence';
-import { REACH, reasonOf, repeat, type Station, type Tools } from './source';
 
 /** The nowcast needs a few scans behind it. */
 const LEAST_HISTORY = 3;
@@ -23,7 +24,7 @@ function openingTime(times: number[]): number {
   return times[Math.max(LEAST_HISTORY, behind.length - 1)] ?? last;
 }
 
-export function startReplay(recording: Recording, tools: Tools): Station {
+export function startReplay(recording: Recording, tools: SourceContext): FixedSource {
   const { grid, credit, stepMinutes, times, load } = recording;
   const { now, log } = tools;
   const end = times.at(-1)! + Math.max(5, stepMinutes) * MINUTE;

@@ -5,7 +5,7 @@ import proj4 from 'proj4';
 import { type Coordinates, distanceKm, wrapLongitude } from '@/core/geo';
 import type { RadarSource } from '@/core/radar/api';
 
-import type { GridShape } from './nowcast/grid';
+import type { GridShape } from './cells';
 
 export interface Geometry {
   /** A PROJ string. */

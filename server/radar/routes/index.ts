@@ -5,12 +5,12 @@ import { z } from 'zod';
 import type { Coordinates } from '@/core/geo';
 import type { Frame, FrameList, PointSeries } from '@/core/radar/api';
 
-import { HttpError, perMinute } from '../http-error';
+import { HttpError, perMinute } from '../../http-error';
+import type { RainFrame } from '../frames/cache';
+import type { Sources } from '../sources';
 
 import { seriesAt, toSeconds } from './series';
-import type { Sources } from './sources';
-import type { RainFrame } from './store/shelf';
-import { TILES_PATH } from './tiles/route';
+import { TILES_PATH } from './tiles';
 
 const RATE_LIMITED = { config: perMinute(600) };
 

@@ -6,11 +6,11 @@ import { LRUCache } from 'lru-cache';
 
 import { MINUTE } from '@/core/time';
 
-import type { Grid } from '../geometry';
+import type { Grid } from '../grid/geometry';
 import { MEGABYTE } from '../limits';
-import { TILE_STYLE } from '../tiles/colours';
 
-import type { Picture } from './picture';
+import type { FrameImage } from './image';
+import { TILE_STYLE } from './tiles/colours';
 
 /** A phone goes on playing the list that it has, so paths outlive their place in it. */
 const GRACE = 30 * MINUTE;
@@ -23,26 +23,26 @@ export interface RainFrame {
   id: string;
   time: number;
   grid: Grid;
-  picture: Picture;
+  image: FrameImage;
 }
 
-export interface Shelf {
+export interface FrameCache {
   /** Says when the frames leave their list. A later call replaces an earlier one. */
   keep: (frames: readonly RainFrame[], listedUntil: (frame: RainFrame) => number) => void;
   find: (id: string) => RainFrame | undefined;
 }
 
-export function makeFrame(time: number, grid: Grid, picture: Picture): RainFrame {
-  const content = JSON.stringify([TILE_STYLE, grid.proj, grid.corners, time, picture.digest]);
+export function makeFrame(time: number, grid: Grid, image: FrameImage): RainFrame {
+  const content = JSON.stringify([TILE_STYLE, grid.proj, grid.corners, time, image.digest]);
   const id = createHash('sha256').update(content).digest('hex').slice(0, 20);
-  return { id, time, grid, picture };
+  return { id, time, grid, image };
 }
 
-export function createShelf(now: () => number): Shelf {
+export function createFrameCache(now: () => number): FrameCache {
   const kept = new LRUCache<string, { frame: RainFrame; until: number }>({
     maxSize: CAPACITY,
     sizeCalculation: ({ frame }) =>
-      frame.picture.levels.reduce((bytes, { data }) => bytes + data.length, FRAME_OVERHEAD),
+      frame.image.levels.reduce((bytes, { data }) => bytes + data.length, FRAME_OVERHEAD),
   });
   let sweptAt = now();
 
@@ -55,9 +55,9 @@ export function createShelf(now: () => number): Shelf {
   return {
     keep(frames, listedUntil) {
       sweep();
-      for (const { id, time, grid, picture } of frames) {
+      for (const { id, time, grid, image } of frames) {
         // Only what tiles need, so that a scan's exact cells go when its source drops them.
-        const frame = { id, time, grid, picture };
+        const frame = { id, time, grid, image };
         kept.set(id, { frame, until: listedUntil(frame) + GRACE });
       }
     },

@@ -3,8 +3,8 @@
 import { type Coordinates, radians } from '@/core/geo';
 import { clamp } from '@/core/numbers';
 
-import type { Grid } from '../geometry';
-import { BLOCK, blocksAcross } from '../store/raster';
+import type { Grid } from '../../grid/geometry';
+import { BLOCK, blocksAcross } from '../raster';
 
 export const TILE_SIZE = 256;
 /** Positions are projected every so many pixels, and interpolated between. */
@@ -23,7 +23,7 @@ export interface TileAddress {
 }
 
 export interface TilePlan {
-  /** Which of a picture's levels to draw from. */
+  /** Which of an image's levels to draw from. */
   level: number;
   /** The level's blocks that the tile touches. There are none where it misses the grid. */
   window: { across: number; down: number; columns: number; rows: number };

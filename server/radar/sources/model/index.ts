@@ -10,17 +10,17 @@ import { RequestError } from '@/core/http';
 import type { FrameList } from '@/core/radar/api';
 import { HOUR, MINUTE } from '@/core/time';
 
-import type { Context } from '../../service';
-import { createGrid, type Grid } from '../geometry';
-import { toCells } from '../readers/composite';
-import { makePicture } from '../store/picture';
-import { makeFrame, type RainFrame } from '../store/shelf';
+import type { Context } from '../../../service';
+import { makeFrame, type RainFrame } from '../../frames/cache';
+import { makeFrameImage } from '../../frames/image';
+import { createGrid, type Grid } from '../../grid/geometry';
+import { toCells } from '../../readers/composite';
+import { regionCentre, regionKey, squareAround } from '../region';
+import { describeSource, REACH, type Timeline, type SourceContext } from '../source';
 
 import { createBudget, spendingSchema } from './budget';
 import { openJsonFolder } from './json-folder';
 import { fetchLattice, type Lattice, latticeSchema, QUARTER, smoothRates } from './lattice';
-import { regionCentre, regionKey, squareAround } from './region';
-import { describeSource, REACH, type Timeline, type Tools } from './source';
 
 const SPACING_KM = 100;
 const SIDE_KM = 400;
@@ -46,8 +46,11 @@ export interface Model {
   callsToday: () => number;
 }
 
-export async function createModel({ settings, openMeteo }: Context, tools: Tools): Promise<Model> {
-  const { shelf, now, log } = tools;
+export async function createModel(
+  { settings, openMeteo }: Context,
+  tools: SourceContext,
+): Promise<Model> {
+  const { frameCache, now, log } = tools;
   const side = Math.floor(Math.sqrt(settings.RADAR_MODEL_POINTS));
   const disk = openJsonFolder(path.join(settings.DATA_DIR, 'radar-model'));
   const writes = new PQueue({ concurrency: 1 });
@@ -111,11 +114,11 @@ export async function createModel({ settings, openMeteo }: Context, tools: Tools
       .map(({ time, rates }) => {
         const frame =
           frames.get(time) ??
-          makeFrame(time, grid, makePicture(toCells(smoothRates(rates, CELLS)), grid));
+          makeFrame(time, grid, makeFrameImage(toCells(smoothRates(rates, CELLS)), grid));
         frames.set(time, frame);
         return frame;
       });
-    shelf.keep(listed, ({ time }) => time + REACH + QUARTER);
+    frameCache.keep(listed, ({ time }) => time + REACH + QUARTER);
     const about = { kind: 'model', credit: 'Open-Meteo', stepMinutes: QUARTER / MINUTE } as const;
     return {
       source: describeSource(grid, about),

@@ -8,7 +8,7 @@ import { readColumns, type Reply, unreadable } from '@/core/open-meteo/reply';
 import { HOUR_VARIABLES, variableList } from '@/core/open-meteo/variables';
 import { HOUR, MINUTE } from '@/core/time';
 
-import type { Grid } from '../geometry';
+import type { Grid } from '../../grid/geometry';
 
 export const QUARTER = 15 * MINUTE;
 

@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 
-import { MEGABYTE } from '../limits';
-import { UNKNOWN } from '../store/codes';
-import { BLOCK, storedBlock } from '../store/raster';
-import type { RainFrame } from '../store/shelf';
-import type { Workers } from '../workers';
+import { MEGABYTE } from '../../limits';
+import type { Workers } from '../../workers';
+import type { RainFrame } from '../cache';
+import { UNKNOWN } from '../codes';
+import { BLOCK, storedBlock } from '../raster';
 
 import { encodeTile, paintUniform, type TileJob } from './paint';
 import { planTile, type TileAddress, type TilePlan } from './plan';
@@ -20,9 +20,9 @@ export interface Tiles {
   cached: (name: string) => Buffer | undefined;
 }
 
-export function jobFor({ picture }: RainFrame, plan: TilePlan): TileJob {
+export function jobFor({ image }: RainFrame, plan: TilePlan): TileJob {
   const { across, down, columns, rows } = plan.window;
-  const raster = picture.levels[plan.level]!;
+  const raster = image.levels[plan.level]!;
   const blocks = Array.from({ length: columns * rows }, (_, at) => {
     const block = storedBlock(raster, across + (at % columns), down + Math.floor(at / columns));
     // Sending a view to a worker would copy the whole frame behind it.

@@ -1,7 +1,7 @@
 import { classify } from '@/core/numbers';
 import { NO_RADAR_RGBA, RAIN_BANDS, type Rgba } from '@/core/radar/palette';
 
-import { rateOfCode } from '../store/codes';
+import { rateOfCode } from '../codes';
 
 const CLEAR_RGBA: Rgba = [0, 0, 0, 0];
 

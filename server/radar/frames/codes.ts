@@ -6,7 +6,7 @@
 import { RAIN_BANDS } from '@/core/radar/palette';
 import { HEAVY_RAIN_MM_PER_HOUR } from '@/core/weather/thresholds';
 
-import { NO_DATA, UNITS_PER_MM } from '../nowcast/grid';
+import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
 export const UNKNOWN = 255;
 

@@ -1,63 +1,15 @@
-/** What the command line's `inspect` and `nowcast` do. */
-
 import { existsSync, realpathSync } from 'node:fs';
 
-import type { Coordinates } from '@/core/geo';
-import { round } from '@/core/numbers';
 import { MINUTE } from '@/core/time';
 
-import { SetupError } from '../settings';
+import { unpackCells } from '../frames/raster';
+import type { Scan } from '../grid/cells';
+import { geometryOf } from '../grid/geometry';
+import { nowcast, pickHistory } from '../nowcast';
+import { writeEvent } from '../readers/event-folder';
+import { openRecording, type Recording } from '../sources/replay/recording';
 
-import { isoSeconds, writeEvent } from './event';
-import { geometryOf } from './geometry';
-import { nowcast, pickHistory } from './nowcast';
-import type { Scan } from './nowcast/grid';
-import { readRadarFile } from './sources/listing';
-import { openRecording, type Recording } from './sources/recording';
-import { reasonOf } from './sources/source';
-import { unpackCells } from './store/raster';
-import { createWorkers, type Workers } from './workers';
-
-export interface Inspection {
-  time: string;
-  width: number;
-  height: number;
-  points: (Coordinates & { mmPerHour: number | null })[];
-}
-
-async function withWorkers<Result>(
-  failure: string,
-  work: (workers: Workers) => Promise<Result>,
-): Promise<Result> {
-  const workers = createWorkers();
-  try {
-    return await work(workers);
-  } catch (error) {
-    throw error instanceof SetupError ? error : new SetupError(`${failure}: ${reasonOf(error)}.`);
-  } finally {
-    await workers.close();
-  }
-}
-
-/** Rates are as the file has them, outliers included. */
-export function inspect(file: string, points: Coordinates[]): Promise<Inspection> {
-  return withWorkers(`${file} can't be read`, async (workers) => {
-    if (!existsSync(file)) throw new Error('there is no such file');
-    const { time, width, height, rates } = await workers.probeFile({
-      content: await readRadarFile(file),
-      points,
-    });
-    return {
-      time: isoSeconds(time),
-      width,
-      height,
-      points: points.map(({ lat, lon }, index) => {
-        const rate = rates[index]!;
-        return { lat, lon, mmPerHour: Number.isFinite(rate) ? round(rate, 4) : null };
-      }),
-    };
-  });
-}
+import { withWorkers } from './with-workers';
 
 async function loadHistory({ times, load }: Recording): Promise<Scan[]> {
   const scans = await Promise.all(pickHistory(times).map(load));

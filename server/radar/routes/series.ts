@@ -6,20 +6,20 @@ import type { PointSeries, RainSample } from '@/core/radar/api';
 import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 import { MINUTE, SECOND } from '@/core/time';
 
-import type { Position } from './geometry';
-import { rainOutlook } from './nowcast';
-import { NO_DATA, UNITS_PER_MM } from './nowcast/grid';
-import type { PastFrame, Timeline } from './sources/source';
-import { rateOfCode, UNKNOWN } from './store/codes';
-import { cellReader } from './store/raster';
-import type { RainFrame } from './store/shelf';
+import type { RainFrame } from '../frames/cache';
+import { rateOfCode, UNKNOWN } from '../frames/codes';
+import { cellReader } from '../frames/raster';
+import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
+import type { Position } from '../grid/geometry';
+import { rainOutlook } from '../nowcast';
+import type { PastFrame, Timeline } from '../sources/source';
 
 export function toSeconds(time: number): number {
   return Math.round(time / SECOND);
 }
 
-function rateReader({ picture, exact }: PastFrame): (col: number, row: number) => number | null {
-  const read = cellReader(exact ?? picture.levels[0]);
+function rateReader({ image, exact }: PastFrame): (col: number, row: number) => number | null {
+  const read = cellReader(exact ?? image.levels[0]);
   if (!exact) return (col, row) => rateOfCode(read(col, row) ?? UNKNOWN);
   return (col, row) => {
     const units = read(col, row) ?? NO_DATA;

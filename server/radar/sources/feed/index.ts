@@ -2,12 +2,12 @@
 
 import { MINUTE } from '@/core/time';
 
-import { createGrid } from '../geometry';
-import type { Arrival } from '../radar-read.worker';
+import { createGrid } from '../../grid/geometry';
+import type { Arrival } from '../../radar-read.worker';
+import { createSequence, type Sequence } from '../sequence';
+import { REACH, reasonOf, repeat, type FixedSource, type SourceContext } from '../source';
 
 import { type Entry, hasStamp, type Listing } from './listing';
-import { createSequence, type Sequence } from './sequence';
-import { REACH, reasonOf, repeat, type Station, type Tools } from './source';
 
 /** A backlog is read in batches, newest first, so that the latest scan is served early. */
 const BATCH = 6;
@@ -28,7 +28,7 @@ interface Sighting {
   after: number;
 }
 
-export function startFeed(name: string, listing: Listing, tools: Tools): Station {
+export function startFeed(name: string, listing: Listing, tools: SourceContext): FixedSource {
   const { workers, now, log } = tools;
   let sightings = new Map<string, Sighting>();
   let filling: Sequence | undefined;

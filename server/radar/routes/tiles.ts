@@ -3,10 +3,9 @@ import type { RequestListener, Server } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 
 import { HttpError } from '../../http-error';
-import type { Shelf } from '../store/shelf';
-
-import type { Tiles } from '.';
-import type { TileAddress } from './plan';
+import type { FrameCache } from '../frames/cache';
+import type { Tiles } from '../frames/tiles';
+import type { TileAddress } from '../frames/tiles/plan';
 
 export const TILES_PATH = '/radar/tiles/';
 
@@ -29,26 +28,26 @@ function parseAddress(params: Params): TileAddress {
 }
 
 /** Cached tiles are most of all requests, and the app's routing and hooks slow each by a fifth. */
-function answerCachedFirst(server: Server, shelf: Shelf, tiles: Tiles): void {
+function answerCachedFirst(server: Server, frameCache: FrameCache, tiles: Tiles): void {
   const [toApp] = server.listeners('request') as [RequestListener];
   server.off('request', toApp).on('request', (request, response) => {
     const { method, url = '' } = request;
     const name = method === 'GET' && url.startsWith(TILES_PATH) && url.slice(TILES_PATH.length);
-    const png = name && shelf.find(name.slice(0, name.indexOf('/'))) && tiles.cached(name);
+    const png = name && frameCache.find(name.slice(0, name.indexOf('/'))) && tiles.cached(name);
     if (png) response.writeHead(200, [...HEADER_LIST, 'content-length', `${png.length}`]).end(png);
     else toApp(request, response);
   });
 }
 
-export function addTileRoute(app: FastifyInstance, shelf: Shelf, tiles: Tiles): void {
-  answerCachedFirst(app.server, shelf, tiles);
+export function addTileRoute(app: FastifyInstance, frameCache: FrameCache, tiles: Tiles): void {
+  answerCachedFirst(app.server, frameCache, tiles);
   app.get<{ Params: Params }>(
     `${TILES_PATH}:id/:z/:x/:y.png`,
-    // A picture needs neither a page's security headers nor compressing again.
+    // A image needs neither a page's security headers nor compressing again.
     { helmet: false, compress: false },
     async ({ params }, reply) => {
       const address = parseAddress(params);
-      const frame = shelf.find(params.id);
+      const frame = frameCache.find(params.id);
       if (!frame) throw new HttpError(404, 'No such radar frame. Ask for the frame list again.');
       const png = await tiles.draw(frame, address);
       return reply.headers(HEADERS).send(png);
