@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coarsen, type Coordinates, nearestWithin } from './geo';
+import { coarsen, type Coordinates, nearestWithin, sharesWeather } from './geo';
 
 export const placeSchema = z.object({
   id: z.string(),
@@ -33,6 +33,18 @@ export function findDuplicate(places: readonly Place[], spot: Coordinates): Plac
 /** `Maine, United States`, without the parts that are missing. */
 export function regionOf({ admin1, country }: Locality): string {
   return [admin1, country].filter(Boolean).join(', ');
+}
+
+/** `Portland`, or `Portland, Maine` where one of the places is another town of that name. */
+export function distinctName(place: Locality, places: readonly Locality[]): string {
+  const namesakes = places.filter(
+    (other) => other.name === place.name && !sharesWeather(other, place),
+  );
+  if (namesakes.length === 0) return place.name;
+  // The current location has no country, and could be in this one.
+  const isAloneInCountry = namesakes.every(({ country }) => country && country !== place.country);
+  const region = (isAloneInCountry && place.country) || place.admin1 || place.country;
+  return region ? `${place.name}, ${region}` : place.name;
 }
 
 /** The coordinates that may leave the device. */

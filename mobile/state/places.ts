@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { moved } from '@/core/lists';
-import { findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
+import { distinctName, findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 
 import { notify } from './notices';
 import { useSession } from './session';
@@ -115,4 +115,11 @@ export function useSelectedPlace(): Place | undefined {
   const places = usePlaces();
   const id = useSession((session) => session.selectedId);
   return places.find((place) => place.id === id) ?? places[0];
+}
+
+/** The name to show for a place, with its region where the user has another of that name. */
+export function usePlaceName(place: Locality): string {
+  return usePlaceStore(({ saved, current }) =>
+    distinctName(place, current ? [current, ...saved] : saved),
+  );
 }
