@@ -9,6 +9,13 @@ export function normalizeSearch(text: string): string {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
+/** Without case and accents, as the geocoder compares names. */
+export function foldName(text: string): string {
+  return normalizeSearch(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
 // The geocoder leaves out empty and zero fields, coordinates included.
 const resultSchema = z
   .object({

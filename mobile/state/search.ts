@@ -1,10 +1,11 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import debounce from 'lodash/debounce';
-import { useEffect, useMemo, useState } from 'react';
-
-import { MIN_SEARCH_LENGTH, normalizeSearch } from '@/core/open-meteo/search';
+import { findPlaces } from '@/core/open-meteo/rewording';
+import { foldName, MIN_SEARCH_LENGTH, normalizeSearch } from '@/core/open-meteo/search';
 import type { Locality } from '@/core/places';
 import { HOUR } from '@/core/time';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import debounce from 'lodash/debounce';
+import { useEffect, useMemo, useState } from 'react';
 
 import { openMeteo } from './backend';
 import { useIsOnline } from './queries';
@@ -13,7 +14,7 @@ const DEBOUNCE_MS = 300;
 
 export interface Search {
   status: 'idle' | 'searching' | 'found' | 'empty' | 'offline' | 'failed';
-  /** The earlier results stay while the next ones are fetched. */
+  /** While a search runs, the earlier results that still fit the text. */
   results: Locality[];
   retry: () => void;
 }
@@ -28,9 +29,12 @@ export function useSearch(text: string): Search {
   }, [settle, typed]);
 
   const online = useIsOnline();
+  // The geocoder knows a town by its English name, and by those in the language asked for.
+  const language = useLocales()[0].languageCode ?? undefined;
   const { data, isError, isFetching, refetch } = useQuery({
-    queryKey: ['search', name],
-    queryFn: ({ signal }) => openMeteo.search(name, { signal, urgent: true }),
+    queryKey: ['search', name, language],
+    queryFn: ({ signal }) =>
+      findPlaces(name, (wording) => openMeteo.search(wording, { language, signal, urgent: true })),
     enabled: name.length >= MIN_SEARCH_LENGTH,
     staleTime: HOUR,
     placeholderData: keepPreviousData,
@@ -43,7 +47,10 @@ export function useSearch(text: string): Search {
   });
   if (!online) return search('offline');
   if (typed.length < MIN_SEARCH_LENGTH) return search('idle');
-  if (name !== typed || isFetching) return search('searching', data);
+  if (name !== typed || isFetching) {
+    const fits = (result: Locality): boolean => foldName(result.name).startsWith(foldName(typed));
+    return search('searching', data?.filter(fits));
+  }
   if (isError) return search('failed');
   return search(data?.length ? 'found' : 'empty', data);
 }

@@ -51,3 +51,13 @@ test('offline, it says so', () => {
   act(() => onlineManager.setOnline(false));
   expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
 });
+
+test('while a slow search runs, only results that fit the new text stay', async () => {
+  network.answer('/v1/search', () => found('Paris'));
+  await type('par');
+  network.answer('/v1/search', () => new Promise(() => {}));
+  await type('pari');
+  expect(screen.getByText('Paris')).toBeOnTheScreen();
+  await type('tokyo');
+  expect(screen.queryByText('Paris')).toBeNull();
+});
