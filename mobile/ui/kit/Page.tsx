@@ -56,7 +56,6 @@ export function Page({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
           contentContainerStyle={contentStyle}
         >
           {children}

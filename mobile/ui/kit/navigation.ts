@@ -8,6 +8,11 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Leaves a page that stands over the tabs, or in their place, so that Back doesn't reopen it. */
+export function closeToHome(): void {
+  router.dismissTo('/');
+}
+
 /** Closes whatever stands over the tabs, and shows Home on a place. */
 export function openHome(placeId?: string): void {
   if (placeId) selectPlace(placeId);

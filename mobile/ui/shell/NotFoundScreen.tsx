@@ -2,7 +2,7 @@ import { SignpostIcon } from 'phosphor-react-native/src/icons/Signpost';
 import type { ReactNode } from 'react';
 
 import { Button } from '../kit/Button';
-import { openHome } from '../kit/navigation';
+import { closeToHome } from '../kit/navigation';
 import { Notice } from '../kit/Notice';
 import { Page } from '../kit/Page';
 
@@ -14,7 +14,7 @@ export function NotFoundScreen({ message = 'This link leads nowhere.' }: NotFoun
   return (
     <Page title="Not found">
       <Notice glyph={SignpostIcon} title="Nothing to show here" message={message}>
-        <Button label="Go to Home" onPress={() => openHome()} />
+        <Button label="Go to Home" onPress={closeToHome} />
       </Notice>
     </Page>
   );
