@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 // Left alone, NetInfo pings a third party to test the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,9 +11,10 @@ onlineManager.setEventListener((setOnline) =>
 );
 
 focusManager.setEventListener((setFocused) => {
-  const appState = AppState.addEventListener('change', (state) =>
-    setFocused(state !== 'background'),
-  );
+  const follow = (state: AppStateStatus): void => setFocused(state !== 'background');
+  // The system can start the app in the background, and then reports no change.
+  follow(AppState.currentState);
+  const appState = AppState.addEventListener('change', follow);
   return () => appState.remove();
 });
 
