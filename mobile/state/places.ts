@@ -1,9 +1,8 @@
+import { moved } from '@/core/lists';
+import { distinctName, findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { create } from 'zustand';
-
-import { moved } from '@/core/lists';
-import { distinctName, findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 
 import { notify } from './notices';
 import { useSession } from './session';
@@ -49,8 +48,19 @@ export function removePlace(id: string): void {
   void removeEntry(KEY_PREFIX + id);
 }
 
+let selections = 0;
+
 export function selectPlace(id: string): void {
+  selections++;
   useSession.setState({ selectedId: id });
+}
+
+/** For a choice whose place comes later: the function selects it unless a newer choice was made. */
+export function reserveSelection(): (id: string) => void {
+  const reserved = selections;
+  return (id) => {
+    if (selections === reserved) selectPlace(id);
+  };
 }
 
 function createPlace(locality: Locality, isCurrent: boolean): Place {
@@ -74,7 +84,8 @@ export function savePlace(locality: Locality): Place {
   const existing = findDuplicate(usePlaceStore.getState().saved, locality);
   const place = existing ?? createPlace(locality, false);
   if (!existing) putPlaces(place);
-  useSession.setState({ selectedId: place.id, onboarded: true });
+  selectPlace(place.id);
+  useSession.setState({ onboarded: true });
   return place;
 }
 

@@ -1,13 +1,19 @@
 import * as Location from 'expo-location';
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { launch, press, returnToApp, wait } from './support/launch';
+import { network } from './support/network';
 
 jest.mock('@/state/assets', () => ({
   readAsset: async () => 'Tokyo\t35.69\t139.69\nPorto\t41.15\t-8.61',
 }));
 
-function system(status: 'granted' | 'denied', latitude = 41.15, longitude = -8.61) {
+function system(
+  status: 'granted' | 'denied' | 'undetermined',
+  latitude = 41.15,
+  longitude = -8.61,
+) {
   const answer = { granted: status === 'granted', status };
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
   Location.requestForegroundPermissionsAsync.mockResolvedValue(answer);
@@ -31,8 +37,7 @@ test('the current location is found, followed on foreground, and hidden once rev
 
   system('denied');
   await returnToApp();
-  expect(screen.getByText('No places yet')).toBeOnTheScreen();
-  await press('Settings', 'tab');
+  expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
   expect(screen.getByText('Open system settings')).toBeOnTheScreen();
 });
 
@@ -48,4 +53,61 @@ test('a fix that never comes times out', async () => {
   await wait(15_000);
   expect(app.getPathname()).toBe('/search');
   expect(screen.getByText(/Couldn't find your location/)).toBeOnTheScreen();
+});
+
+async function searchFor(name: string) {
+  network.answer('/v1/search', () => ({ results: [{ name, latitude: 10, longitude: 10 }] }));
+  fireEvent.changeText(screen.getByLabelText('City name'), name);
+  await wait(400);
+  await wait();
+  await press(name);
+}
+
+test('after onboarding, Back does not return to Search', async () => {
+  system('denied');
+  const app = await onboard();
+  await searchFor('Jos');
+  expect(app.getPathname()).toBe('/');
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('a late fix leaves the city that was chosen meanwhile', async () => {
+  system('granted');
+  const fix = { coords: { latitude: 41.15, longitude: -8.61 } };
+  Location.getCurrentPositionAsync.mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 8000, fix)),
+  );
+  await onboard();
+  await press('Search a city');
+  await searchFor('Jos');
+  await wait(8000);
+  expect(screen.getByRole('heading', { name: 'Jos' })).toBeOnTheScreen();
+  await press('Places', 'tab');
+  expect(screen.getByLabelText(/^Porto, current location/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['"Allow once" has lapsed', () => system('undetermined')],
+  ['no fix comes', () => Location.getCurrentPositionAsync.mockRejectedValue(new Error('off'))],
+])('when %s, the town is marked as the last known', async (_, lose) => {
+  system('granted');
+  await onboard();
+  lose();
+  await returnToApp();
+  expect(screen.getByText(/^Last known location/)).toBeOnTheScreen();
+
+  system('granted');
+  await press('Use my location');
+  expect(screen.queryByText(/^Last known location/)).toBeNull();
+});
+
+test("only a tap may open Android's dialog for switching location on", async () => {
+  system('granted');
+  Location.getCurrentPositionAsync.mockClear();
+  await onboard();
+  await returnToApp();
+  const asked = Location.getCurrentPositionAsync.mock.calls.map(
+    ([options]) => options.mayShowUserSettingsDialog,
+  );
+  expect(asked).toEqual([true, false]);
 });

@@ -1,13 +1,15 @@
-import * as Location from 'expo-location';
-import { useEffect } from 'react';
-
-import towns from '@/assets/generated/towns.txt';
 import { type Coordinates, distanceKm } from '@/core/geo';
 import { deviceZone, SECOND } from '@/core/time';
 import { nameOfPosition } from '@/core/towns';
+import * as Location from 'expo-location';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import towns from '@/assets/generated/towns.txt';
 
 import { readAsset } from '../assets';
-import { selectPlace, setCurrentPlace, usePlaceStore } from '../places';
+import { notify } from '../notices';
+import { reserveSelection, setCurrentPlace, usePlaceStore } from '../places';
 import { useIsForeground } from '../queries';
 import { useSession } from '../session';
 import { changeSettings, useSettings } from '../settings';
@@ -24,47 +26,75 @@ export const LOCATE_PROBLEMS = {
   unavailable: "Couldn't find your location. Try again, or search for a city.",
 };
 
-function fix(): Promise<Coordinates> {
+/** True after the position couldn't be renewed, as when "Allow once" has lapsed. */
+export const useIsPositionOld = create<boolean>()(() => false);
+
+/** Only the user's own tap may open one of the system's dialogs. */
+interface Attempt {
+  mayAsk: boolean;
+}
+
+function fix({ mayAsk }: Attempt): Promise<Coordinates> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(reject, FIX_TIMEOUT);
-    // In a browser the library would otherwise accept a position of any age.
-    const options = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+    const options = {
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: mayAsk,
+      // In a browser the library would otherwise accept a position of any age.
+      maximumAge: 0,
+    };
     Location.getCurrentPositionAsync(options)
       .then(({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }), reject)
       .finally(() => clearTimeout(timer));
   });
 }
 
-async function locate(
-  permission: () => Promise<Location.LocationPermissionResponse>,
-): Promise<LocateOutcome> {
-  try {
-    const { granted, status } = await permission();
-    // "Allow once" lapses to undetermined, which is no refusal.
-    useSession.setState({ locationDenied: status === Location.PermissionStatus.DENIED });
-    if (!granted) return 'denied';
+async function isAllowed({ mayAsk }: Attempt): Promise<boolean> {
+  const { granted, status } = await (mayAsk
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  // "Allow once" lapses to undetermined, which is no refusal.
+  useSession.setState({ locationDenied: status === Location.PermissionStatus.DENIED });
+  return granted;
+}
 
-    const position = await fix();
-    const { current } = usePlaceStore.getState();
-    if (!current || distanceKm(current, position) > NOTICEABLE_MOVE_KM) {
-      const name = nameOfPosition(position, await readAsset(towns).catch(() => ''));
-      setCurrentPlace({ ...position, name, admin1: null, country: '', timezone: deviceZone() });
-    }
-    return 'found';
-  } catch {
-    return 'unavailable';
+async function renewPosition(attempt: Attempt): Promise<LocateOutcome> {
+  if (!(await isAllowed(attempt))) return 'denied';
+  const position = await fix(attempt);
+  const { current } = usePlaceStore.getState();
+  if (!current || distanceKm(current, position) > NOTICEABLE_MOVE_KM) {
+    const name = nameOfPosition(position, await readAsset(towns).catch(() => ''));
+    setCurrentPlace({ ...position, name, admin1: null, country: '', timezone: deviceZone() });
   }
+  return 'found';
+}
+
+let latestAttempt: Attempt | undefined;
+
+async function locate(attempt: Attempt): Promise<LocateOutcome> {
+  latestAttempt = attempt;
+  const outcome = await renewPosition(attempt).catch((): LocateOutcome => 'unavailable');
+  if (outcome === 'found' || attempt === latestAttempt)
+    useIsPositionOld.setState(outcome !== 'found');
+  return outcome;
 }
 
 /** Asks for permission if need be, then switches the current location on and selects it. */
 export async function chooseCurrentLocation(): Promise<LocateOutcome> {
-  const outcome = await locate(Location.requestForegroundPermissionsAsync);
+  const select = reserveSelection();
+  const outcome = await locate({ mayAsk: true });
   const { current } = usePlaceStore.getState();
   if (outcome === 'found' && current) {
     changeSettings({ useCurrentLocation: true });
-    selectPlace(current.id);
+    select(current.id);
   }
   return outcome;
+}
+
+async function followPosition(): Promise<void> {
+  const wasDenied = useSession.getState().locationDenied;
+  await locate({ mayAsk: false });
+  if (!wasDenied && useSession.getState().locationDenied) notify(LOCATE_PROBLEMS.denied);
 }
 
 /** Follows the position and the permission at launch and on each return. It never prompts. */
@@ -72,13 +102,7 @@ export function useLocationTracking(): void {
   const foreground = useIsForeground();
   useEffect(() => {
     if (!foreground) return;
-    if (useSettings.getState().useCurrentLocation) {
-      void locate(Location.getForegroundPermissionsAsync);
-    } else if (useSession.getState().locationDenied) {
-      Location.getForegroundPermissionsAsync().then(
-        ({ granted }) => useSession.setState({ locationDenied: !granted }),
-        () => {},
-      );
-    }
+    if (useSettings.getState().useCurrentLocation) void followPosition();
+    else if (useSession.getState().locationDenied) isAllowed({ mayAsk: false }).catch(() => {});
   }, [foreground]);
 }

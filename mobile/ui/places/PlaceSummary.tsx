@@ -1,13 +1,14 @@
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import type { Place } from '@/core/places';
 import { format, speak } from '@/core/units';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
 import { conditionsAt } from '@/core/weather/forecast';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { useNow } from '@/state/clock';
+import { useIsPositionOld } from '@/state/location/locate';
 import { useMeasures } from '@/state/settings';
 import { useAirQuality, useForecast } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
@@ -41,9 +42,10 @@ export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): R
   const condition = waiting
     ? 'Loading…'
     : conditionOf(code).label + (estimated ? ', estimated' : '');
+  const isLastKnown = useIsPositionOld() && place.isCurrent;
   const spoken = [
     forecast.name,
-    place.isCurrent && 'current location',
+    place.isCurrent && (isLastKnown ? 'last known location' : 'current location'),
     speak(tempC, temperature),
     condition,
     usAqi !== null && `air quality ${aqiBand(usAqi).label}`,
@@ -66,6 +68,7 @@ export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): R
             {forecast.name}
           </Text>
         </View>
+        {isLastKnown && <Text variant="caption">Last known location</Text>}
         <View style={[styles.line, styles.wraps]}>
           <Text variant="caption">{condition}</Text>
           {usAqi !== null && <AqiBadge usAqi={usAqi} small />}
