@@ -1,27 +1,39 @@
+import { findDuplicate, type Place } from '@/core/places';
+import { SECOND } from '@/core/time';
 import { create } from 'zustand';
 
-import type { Place } from '@/core/places';
-import { SECOND } from '@/core/time';
-
-import { putPlaces, removePlace } from './places';
+import { putPlaces, removePlace, usePlaceStore } from './places';
 
 const UNDO_WINDOW = 5 * SECOND;
+const DOUBLE_TAP_MS = 400;
 
-/** The deleted places that can still be brought back. */
-export const useRemovals = create<{ removed: Place[] }>()(() => ({ removed: [] }));
-
-function forget(place: Place): void {
-  useRemovals.setState(({ removed }) => ({ removed: removed.filter((each) => each !== place) }));
+interface Removals {
+  /** The places deleted in one run, each within the undo window of the last. */
+  removed: Place[];
+  /** Another row has just moved under the finger, and must not take a double tap's second half. */
+  justRemoved: boolean;
 }
+
+export const useRemovals = create<Removals>()(() => ({ removed: [], justRemoved: false }));
+
+let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function removeWithUndo(place: Place): void {
-  const removal = { ...place };
   removePlace(place.id);
-  useRemovals.setState(({ removed }) => ({ removed: [...removed, removal] }));
-  setTimeout(() => forget(removal), UNDO_WINDOW);
+  useRemovals.setState(({ removed }) => ({ removed: [...removed, place], justRemoved: true }));
+  setTimeout(() => useRemovals.setState({ justRemoved: false }), DOUBLE_TAP_MS);
+  clearTimeout(undoTimer);
+  undoTimer = setTimeout(() => useRemovals.setState({ removed: [] }), UNDO_WINDOW);
 }
 
-export function undoRemoval(place: Place): void {
-  forget(place);
-  putPlaces(place);
+export function undoRemovals(): void {
+  putPlaces(...useRemovals.getState().removed);
+  useRemovals.setState({ removed: [] });
 }
+
+// A town that is saved anew has nothing left to undo.
+usePlaceStore.subscribe(({ saved }) =>
+  useRemovals.setState(({ removed }) => ({
+    removed: removed.filter((place) => !findDuplicate(saved, place)),
+  })),
+);

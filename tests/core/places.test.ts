@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { distanceKm, wrapLongitude } from '@/core/geo';
-import { findDuplicate, regionOf, sharedCoordinates } from '@/core/places';
+import { distinctName, findDuplicate, regionOf, sharedCoordinates } from '@/core/places';
 
 import { PORTO } from '../support/weather';
 
@@ -28,4 +28,16 @@ test("only the device's own position is coarsened", () => {
   const spot = { lat: 41.14961, lon: -8.61099 };
   expect(sharedCoordinates({ ...spot, isCurrent: true })).toEqual({ lat: 41.15, lon: -8.61 });
   expect(sharedCoordinates({ ...spot, isCurrent: false })).toEqual(spot);
+});
+
+test.each([
+  ['alone', [], 'Portland'],
+  ['beside itself as the current location', [{ admin1: null, country: '', lon: 0.01 }], 'Portland'],
+  ['with a namesake at home', [{ admin1: 'Oregon', lon: 9 }], 'Portland, Maine'],
+  ['with one abroad', [{ country: 'Australia', lon: 9 }], 'Portland, United States'],
+  ['with one whose country is unknown', [{ country: '', lon: 9 }], 'Portland, Maine'],
+])('a town %s', (_, others, expected) => {
+  const town = { name: 'Portland', admin1: 'Maine', country: 'United States', lat: 0, lon: 0 };
+  const places = [town, ...others.map((other) => ({ ...town, ...other }))];
+  expect(distinctName(town, places)).toBe(expected);
 });

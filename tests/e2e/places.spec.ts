@@ -65,6 +65,68 @@ test('places are reordered by drag and by keyboard, and stay so', async ({ page 
   await expect.poll(() => names(page)).toEqual(['Utrecht', 'Tokyo', 'Porto']);
 });
 
+const numbered = (count) =>
+  Array.from({ length: count }, (_, n) => ({ ...PORTO, name: `P${n}`, lat: n / 10 }));
+
+test('a grip drags at once, and a row dropped exactly on its slot is saved', async ({ page }) => {
+  await seed(page, [PORTO, TOKYO, UTRECHT]);
+  await page.goto('/places');
+  await expect(page.getByTestId('place').nth(2)).toContainText('AQI');
+  const tops = () =>
+    page
+      .getByTestId('place')
+      .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().y));
+  const slots = await tops();
+  const grip = await page.getByLabel('Position of Porto').boundingBox();
+  const [x, y] = [grip.x + 20, grip.y + 20];
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 60, { steps: 6 });
+  await expect.poll(async () => (await tops())[0]).toBeGreaterThan(slots[0] + 10);
+  // The lifted row is enlarged about its middle.
+  const lifted = await page.getByLabel('Position of Porto').boundingBox();
+  const moved = Math.round(lifted.y + lifted.height / 2 - (grip.y + grip.height / 2));
+  await page.mouse.move(x, y + 60 + (slots[1] - slots[0] - moved), { steps: 4 });
+  await page.mouse.up();
+
+  await expect.poll(() => names(page)).toEqual(['Tokyo', 'Porto', 'Utrecht']);
+  await expect.poll(tops).toEqual(slots);
+  await page.reload();
+  await expect.poll(() => names(page)).toEqual(['Tokyo', 'Porto', 'Utrecht']);
+});
+
+test('a slow tap opens a place', async ({ page }) => {
+  await seed(page, [PORTO, TOKYO]);
+  await page.goto('/places');
+  await page.getByTestId('place').nth(1).click({ delay: 300 });
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Tokyo']);
+});
+
+test('a long list scrolls while a row is held at its edge', async ({ page }) => {
+  await seed(page, numbered(40));
+  await page.goto('/places');
+  await page.getByLabel('Position of P1', { exact: true }).hover();
+  await page.mouse.down();
+  const bar = await page.getByRole('tablist').boundingBox();
+  await page.mouse.move(350, bar.y - 20, { steps: 30 });
+  await expect(page.getByText('P14', { exact: true })).toBeInViewport();
+  await page.mouse.up();
+
+  const order = (id) =>
+    page.evaluate((id) => JSON.parse(localStorage.getItem(`place:${id}`)).data.order, id);
+  await expect.poll(() => order('p1')).toBeGreaterThan(10);
+});
+
+test('a double click on a bin deletes one place', async ({ page }) => {
+  await seed(page, [PORTO, TOKYO, UTRECHT]);
+  await page.goto('/places');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Delete Porto' }).dblclick();
+  await expect(page.getByText('Porto deleted')).toBeVisible();
+  expect(await names(page)).toEqual(['Tokyo', 'Utrecht']);
+});
+
 test('Home swipes to the next place', async ({ page }) => {
   await seed(page, [PORTO, TOKYO]);
   await page.goto('/');
@@ -74,19 +136,34 @@ test('Home swipes to the next place', async ({ page }) => {
 });
 
 test('of 500 places, only those on screen are fetched', async ({ page, provider }) => {
-  await seed(
-    page,
-    Array.from({ length: 500 }, (_, n) => ({ ...PORTO, name: `P${n}`, lat: n / 10 })),
-  );
+  await seed(page, numbered(500));
   await page.goto('/places');
   await expect(page.getByTestId('place').nth(7)).toContainText('AQI');
   expect(provider.requests.length).toBeLessThan(26);
 });
 
-test('"Tromso" finds Tromsø', async ({ page }) => {
+test('towns are found as people type them', async ({ page }) => {
   await page.goto('/search');
-  await page.getByLabel('City name').fill('Tromso');
-  await expect(page.getByRole('button', { name: /^Tromsø .*Norway/ })).toBeVisible();
+  for (const [typed, found] of [
+    ['Tromso', /^Tromsø .*Norway/],
+    ['Paris France', /^Paris .*France/],
+    ['London UK', /^London England/],
+    ['Austin TX', /^Austin Texas/],
+    ['St Louis', /^St\. Louis Missouri/],
+  ] as const) {
+    await page.getByLabel('City name').fill(typed);
+    await expect(page.getByRole('button', { name: found }).first()).toBeVisible();
+  }
+});
+
+test.describe('on a Polish device', () => {
+  test.use({ locale: 'pl-PL' });
+
+  test('"Warszawa" is found', async ({ page }) => {
+    await page.goto('/search');
+    await page.getByLabel('City name').fill('Warszawa');
+    await expect(page.getByRole('button', { name: /^Warsaw .*Poland/ })).toBeVisible();
+  });
 });
 
 test('located at 41.15, −8.61, the place is named Porto', async ({ page, context, provider }) => {

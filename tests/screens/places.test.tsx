@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { savePlace } from '@/state/places';
 
 import { PORTO, TOKYO, UTRECHT } from '../support/weather';
 
@@ -15,16 +17,48 @@ test('a tap opens Home on that place', async () => {
   expect(screen.getByText('Tokyo')).toBeOnTheScreen();
 });
 
-test('several deletions in a row are each undone to their own position', async () => {
+test('several deletions share one bar, which undoes each to its own position', async () => {
+  await open();
+  await press('Edit');
+  await press('Delete Porto');
+  await wait(4000);
+  await press('Delete Tokyo');
+  await wait(4000);
+  expect(names()).toEqual(['Utrecht']);
+  expect(screen.getAllByText('Undo')).toHaveLength(1);
+
+  await press('Undo deleting 2 places');
+  expect(names()).toEqual(['Porto', 'Tokyo', 'Utrecht']);
+});
+
+test('a double tap on a bin deletes one place', async () => {
   await open();
   await press('Edit');
   await press('Delete Porto');
   await press('Delete Tokyo');
-  expect(names()).toEqual(['Utrecht']);
+  expect(names()).toEqual(['Tokyo', 'Utrecht']);
+});
 
-  await press('Undo deleting Porto');
+test('undo leaves out a town that has been added again', async () => {
+  await open();
+  await press('Edit');
+  await press('Delete Porto');
+  await wait(500);
+  await press('Delete Tokyo');
+  act(() => void savePlace(PORTO));
   await press('Undo deleting Tokyo');
-  expect(names()).toEqual(['Porto', 'Tokyo', 'Utrecht']);
+  expect(names()).toEqual(['Tokyo', 'Utrecht', 'Porto']);
+});
+
+test('towns of one name carry their regions', async () => {
+  const portland = { ...PORTO, name: 'Portland', country: 'United States' };
+  await open([
+    { ...portland, admin1: 'Oregon', lon: -122.7 },
+    { ...portland, admin1: 'Maine', lon: -70.3 },
+  ]);
+  expect(screen.getByText('Portland, Oregon')).toBeOnTheScreen();
+  await press(/^Portland, Maine/);
+  expect(screen.getByRole('heading', { name: 'Portland, Maine' })).toBeOnTheScreen();
 });
 
 test('undo lasts five seconds, and the last deletion leads to Search', async () => {

@@ -1,14 +1,75 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+import { useSharedValue } from 'react-native-reanimated';
+import ReorderableList, {
+  type ReorderableListDragEndEvent,
+  type ReorderableListProps,
+} from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
-/** A short hold starts a drag, which leaves quick swipes to the rows and to scrolling. */
-const HOLD_MS = 120;
+import { MOTION } from '@/theme/metrics';
 
 const LIFTED = { opacity: 1, transform: [{ scale: 1.02 }] };
 
+interface ReorderListProps<Item> extends Omit<
+  ReorderableListProps<Item>,
+  'keyExtractor' | 'onReorder'
+> {
+  onMove: (from: number, to: number) => void;
+}
+
 /** A list whose rows are moved by their `Grip`. */
-export function ReorderList<Item>(props: ReorderableListProps<Item>): ReactNode {
-  const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS), []);
-  return <ReorderableList panGesture={pan} cellAnimations={LIFTED} {...props} />;
+export function ReorderList<Item extends { id: string }>({
+  onMove,
+  ...props
+}: ReorderListProps<Item>): ReactNode {
+  const isLifted = useSharedValue(false);
+  // An active pan cancels the touches beneath it, so it waits for a grip to lift its row.
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .manualActivation(true)
+        .onTouchesMove((_touches, gesture) => {
+          'worklet';
+          if (isLifted.get()) gesture.activate();
+        }),
+    [isLifted],
+  );
+
+  // The list reports a move once its row has glided into the slot. After a drop exactly on the
+  // slot it reports none, and leaves its rows shifted until they are mounted anew.
+  const [mounting, setMounting] = useState(0);
+  const unsaved = useRef<ReorderableListDragEndEvent>(null);
+  const save = (): void => {
+    if (unsaved.current) onMove(unsaved.current.from, unsaved.current.to);
+    unsaved.current = null;
+  };
+  const noteDrop = (move: ReorderableListDragEndEvent): void => {
+    unsaved.current = move;
+    setTimeout(() => {
+      if (unsaved.current !== move) return;
+      save();
+      setMounting((count) => count + 1);
+    }, 2 * MOTION.quickMs);
+  };
+
+  return (
+    <ReorderableList
+      panGesture={pan}
+      cellAnimations={LIFTED}
+      animationDuration={MOTION.quickMs}
+      keyExtractor={({ id }) => `${id} ${mounting}`}
+      onDragStart={() => {
+        'worklet';
+        isLifted.set(true);
+      }}
+      onDragEnd={(move) => {
+        'worklet';
+        isLifted.set(false);
+        if (move.from !== move.to) scheduleOnRN(noteDrop, move);
+      }}
+      onReorder={save}
+      {...props}
+    />
+  );
 }

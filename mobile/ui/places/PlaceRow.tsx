@@ -1,11 +1,11 @@
+import type { Place } from '@/core/places';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { Place } from '@/core/places';
-import { movePlace } from '@/state/places';
-import { removeWithUndo } from '@/state/removals';
+import { movePlace, usePlaceName } from '@/state/places';
+import { removeWithUndo, useRemovals } from '@/state/removals';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';
@@ -37,6 +37,8 @@ export const PlaceRow = memo(function PlaceRow({
   editing,
 }: PlaceRowProps): ReactNode {
   const styles = useStyles();
+  const name = usePlaceName(place);
+  const justRemoved = useRemovals((removals) => removals.justRemoved);
   // A browser follows a swipe by mouse with a click.
   const swiping = useRef(false);
   const remove = (): void => removeWithUndo(place);
@@ -65,13 +67,14 @@ export const PlaceRow = memo(function PlaceRow({
         />
         {editing && (
           <IconButton
-            label={`Delete ${place.name}`}
+            label={`Delete ${name}`}
             glyph={TrashIcon}
             color="danger"
+            disabled={justRemoved}
             onPress={remove}
           />
         )}
-        <Grip name={place.name} index={index} count={count} onMove={movePlace} />
+        <Grip name={name} index={index} count={count} onMove={movePlace} />
       </Card>
     </Swipeable>
   );

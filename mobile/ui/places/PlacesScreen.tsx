@@ -9,6 +9,7 @@ import { SIZE, SPACE } from '@/theme/metrics';
 import { ProviderCredit } from '../forecast/ProviderCredit';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
+import { useTabBarRoom } from '../kit/layout';
 import { Notice } from '../kit/Notice';
 import { Page, usePageContentStyle } from '../kit/Page';
 import { ReorderList } from '../kit/ReorderList';
@@ -16,7 +17,7 @@ import { useVisibleRows } from '../kit/use-visible-rows';
 
 import { PlaceRow } from './PlaceRow';
 import { PlaceSummary } from './PlaceSummary';
-import { UndoBars } from './UndoBars';
+import { UndoBar } from './UndoBar';
 
 const openSearch = (): void => router.push('/search');
 
@@ -26,6 +27,7 @@ export function PlacesScreen(): ReactNode {
   const focused = useIsFocused();
   const [editing, setEditing] = useState(false);
   const [visible, visibility] = useVisibleRows();
+  const tabBarRoom = useTabBarRoom();
   const contentStyle = usePageContentStyle(true);
 
   return (
@@ -48,8 +50,8 @@ export function PlacesScreen(): ReactNode {
     >
       <ReorderList
         data={saved}
-        keyExtractor={(place) => place.id}
-        onReorder={({ from, to }) => movePlace(from, to)}
+        onMove={movePlace}
+        autoscrollThresholdOffset={{ end: tabBarRoom }}
         contentContainerStyle={[contentStyle, styles.list]}
         initialNumToRender={7}
         windowSize={3}
@@ -81,7 +83,7 @@ export function PlacesScreen(): ReactNode {
         }
         ListFooterComponent={first ? ProviderCredit : null}
       />
-      <UndoBars />
+      <UndoBar />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { undoRemoval, useRemovals } from '@/state/removals';
+import { undoRemovals, useRemovals } from '@/state/removals';
 import { RADIUS, SHADOW, SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';
@@ -9,31 +9,31 @@ import { layout, useTabBarRoom } from '../kit/layout';
 import { Text } from '../kit/Text';
 import { themedStyles } from '../kit/theme';
 
-/** A bar for each deletion that can still be undone. */
-export function UndoBars(): ReactNode {
+export function UndoBar(): ReactNode {
   const styles = useStyles();
-  const { removed } = useRemovals();
+  const removed = useRemovals((removals) => removals.removed);
+  const what = removed.length > 1 ? `${removed.length} places` : removed[0]?.name;
   return (
     <View aria-live="polite" style={[layout.column, styles.dock, { bottom: useTabBarRoom() }]}>
-      {removed.map((place) => (
-        <View key={place.id} style={styles.bar}>
+      {what !== undefined && (
+        <View style={styles.bar}>
           <Text variant="label" style={layout.fill}>
-            {place.name} deleted
+            {what} deleted
           </Text>
           <Button
             label="Undo"
-            aria-label={`Undo deleting ${place.name}`}
+            aria-label={`Undo deleting ${what}`}
             kind="plain"
-            onPress={() => undoRemoval(place)}
+            onPress={undoRemovals}
           />
         </View>
-      ))}
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  dock: { position: 'absolute', gap: SPACE.sm, pointerEvents: 'box-none' },
+  dock: { position: 'absolute', pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
