@@ -43,7 +43,7 @@ export interface Playback {
 
 export type PlaybackEvent =
   | { type: 'frames'; frames: readonly ReelFrame[]; metered: boolean }
-  | { type: 'play' | 'pause' | 'tick' | 'viewMoved' | 'mapFailed' }
+  | { type: 'play' | 'pause' | 'tick' | 'viewMoved' | 'mapFailed' | 'mapReady' }
   | { type: 'seek'; index: number }
   | { type: 'loaded' | 'failed'; tiles: readonly string[] };
 
@@ -114,7 +114,8 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
       return { ...state, mounts: visible.map((mount) => ({ ...mount, ready: false })) };
     }
     case 'mapFailed':
-      return { ...state, mapless: true };
+    case 'mapReady':
+      return { ...state, mapless: event.type === 'mapFailed' };
   }
 }
 

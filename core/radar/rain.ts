@@ -21,7 +21,9 @@ export const OLDEST_USABLE_SCAN = 45 * MINUTE;
 /** A sample further than this from an instant says nothing about it. */
 const NEAR = 8 * MINUTE;
 
-const INTENSITIES: Scale<{ from: number; word: 'Light' | 'Moderate' | 'Heavy' }> = [
+export type Intensity = 'Light' | 'Moderate' | 'Heavy';
+
+export const INTENSITIES: Scale<{ from: number; word: Intensity }> = [
   { from: TRACE_MM_PER_HOUR, word: 'Light' },
   { from: 2.5, word: 'Moderate' },
   { from: HEAVY_RAIN_MM_PER_HOUR, word: 'Heavy' },
@@ -30,9 +32,16 @@ const INTENSITIES: Scale<{ from: number; word: 'Light' | 'Moderate' | 'Heavy' }>
 /** As on the wire, but with its time as an instant. */
 export type Sample = RainSample;
 
+export interface RainSeries {
+  basis: 'radar' | 'model';
+  samples: Sample[];
+  /** The latest scan, or a model's present step. Samples after it are forecasts. */
+  scanTime: number;
+}
+
 export type KnownSample = Sample & { mmPerHour: number };
 
-export function intensityOf(mmPerHour: number): string {
+export function intensityOf(mmPerHour: number): Intensity {
   return classify(INTENSITIES, mmPerHour).word;
 }
 

@@ -4,17 +4,21 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { Coordinates } from '@/core/geo';
+import { type Place, sharedCoordinates } from '@/core/places';
 import {
   type FrameList,
   frameListSchema,
   type PointSeries,
   pointSeriesSchema,
 } from '@/core/radar/api';
+import { freshRadarSamples, type RainSeries } from '@/core/radar/rain';
 import { MINUTE, SECOND } from '@/core/time';
 
 import { requestBackend } from '../backend';
+import { useNow } from '../clock';
 import { queryClient } from '../queries';
 
 const REFRESH = 10 * MINUTE;
@@ -60,4 +64,15 @@ export function useRadar(spot: Coordinates, active: boolean): UseQueryResult<Rad
       return { list, point };
     },
   });
+}
+
+/** The radar's view of a place, while it is recent enough to go by. It is fetched only while `active`. */
+export function useFreshRadar(place: Place, active: boolean): RainSeries | null {
+  const now = useNow();
+  const point = usePointSeries(sharedCoordinates(place), active);
+  return useMemo(() => {
+    const samples = freshRadarSamples(point, now);
+    const scanTime = (point?.scanTime ?? 0) * SECOND;
+    return samples.length > 0 ? { basis: 'radar', samples, scanTime } : null;
+  }, [point, now]);
 }

@@ -1,0 +1,72 @@
+/**
+ * A place has one "now". Fresh radar decides whether anything falls there, and how hard; the
+ * forecast still says whether that is rain, snow, freezing rain or thunder.
+ */
+
+import { round } from '../numbers';
+import { HOUR } from '../time';
+import { conditionOf } from '../weather/codes';
+import type { Conditions, Hour } from '../weather/forecast';
+import type { Value } from '../weather/snapshot';
+
+import {
+  intensityOf,
+  knownFrom,
+  RAIN_MM_PER_HOUR,
+  type RainSeries,
+  sampleAt,
+  TRACE_MM_PER_HOUR,
+} from './rain';
+
+const OVERCAST = 3;
+const FREEZING_CODES: readonly Value[] = [56, 57, 66, 67];
+const HARD_FROST_C = -2;
+
+/** The weather code for each thing that can fall, by its strength. */
+const CODES = {
+  rain: { Trace: 51, Light: 61, Moderate: 63, Heavy: 65 },
+  freezingRain: { Trace: 56, Light: 66, Moderate: 66, Heavy: 67 },
+  snow: { Trace: 71, Light: 71, Moderate: 73, Heavy: 75 },
+};
+
+type Forecast = Pick<Conditions, 'code' | 'tempC'>;
+
+function whatFalls({ code, tempC }: Forecast): keyof typeof CODES {
+  const { sky } = conditionOf(code);
+  if (FREEZING_CODES.includes(code)) return 'freezingRain';
+  return sky === 'snow' || (sky !== 'rain' && (tempC ?? 0) < HARD_FROST_C) ? 'snow' : 'rain';
+}
+
+function codeFor(mmPerHour: number, forecast: Forecast): Value {
+  const { sky } = conditionOf(forecast.code);
+  if (mmPerHour < TRACE_MM_PER_HOUR) {
+    return sky === 'rain' || sky === 'snow' || sky === 'thunder' ? OVERCAST : forecast.code;
+  }
+  if (mmPerHour < RAIN_MM_PER_HOUR) return CODES[whatFalls(forecast)].Trace;
+  return sky === 'thunder' ? forecast.code : CODES[whatFalls(forecast)][intensityOf(mmPerHour)];
+}
+
+/** The present conditions, as the radar sees them. */
+export function conditionsByRadar(
+  conditions: Conditions,
+  radar: RainSeries | null,
+  now: number,
+): Conditions {
+  const rate = (radar && sampleAt(radar.samples, now)?.mmPerHour) ?? null;
+  return rate === null ? conditions : { ...conditions, code: codeFor(rate, conditions) };
+}
+
+/** An hour's code and chance, where the radar sees all that is left of it. */
+export function hourByRadar(hour: Hour, radar: RainSeries | null, now: number): Hour {
+  const end = hour.time + HOUR;
+  if (!radar || end <= now || hour.time > (radar.samples.at(-1)?.time ?? 0)) return hour;
+  const known = knownFrom(radar.samples, Math.max(hour.time, now)).filter(
+    ({ time }) => time <= end,
+  );
+  if (!sampleAt(known, end)) return hour;
+  return {
+    ...hour,
+    code: codeFor(Math.max(...known.map(({ mmPerHour }) => mmPerHour)), hour),
+    precipProbPct: round(100 * Math.max(...known.map(({ chance }) => chance ?? 0))),
+  };
+}
