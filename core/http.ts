@@ -12,6 +12,8 @@ export class RequestError extends Error {
     readonly failure: Failure,
     message: string,
     readonly status?: number,
+    /** For `limited`: the instant from which the server will answer again, if it said. */
+    readonly retryAt?: number,
   ) {
     super(message);
     this.name = 'RequestError';
@@ -31,11 +33,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-function refusal(status: number, body: unknown): RequestError {
+/** `Retry-After` holds either seconds or a date. */
+function retryInstant(header: string | null): number | undefined {
+  if (!header) return undefined;
+  return /^\d+$/.test(header)
+    ? Date.now() + Number(header) * SECOND
+    : Date.parse(header) || undefined;
+}
+
+function refusal({ status, headers }: Response, body: unknown): RequestError {
   const { reason, message } = Object(body) as Record<string, unknown>;
   const detail = reason ?? message;
   const failure = status === 429 ? 'limited' : status >= 500 ? 'down' : 'refused';
-  return new RequestError(failure, typeof detail === 'string' ? detail : `HTTP ${status}`, status);
+  const words = typeof detail === 'string' ? detail : `HTTP ${status}`;
+  return new RequestError(failure, words, status, retryInstant(headers.get('retry-after')));
 }
 
 /** Fetches and validates a JSON reply within the timeout. Every failure is a `RequestError`. */
@@ -65,7 +76,7 @@ export async function requestJson<Reply>(
     signal?.removeEventListener('abort', abort);
   }
 
-  if (!response.ok) throw refusal(response.status, body);
+  if (!response.ok) throw refusal(response, body);
   const reply = schema.safeParse(body);
   if (reply.success) return reply.data;
   const [issue] = reply.error.issues;

@@ -68,7 +68,7 @@ export function isKnownZone(zone: string): boolean {
 }
 
 export function fixedZone(offset: number): string {
-  return (offset < 0 ? '-' : '+') + formatClock(Math.abs(offset), '+00:00');
+  return (offset < 0 ? '-' : '+') + localTime(Math.abs(offset), '+00:00');
 }
 
 export function deviceZone(): string {
@@ -79,8 +79,13 @@ function wallClock(instant: number, zone: string): Date {
   return new Date(instant + offsetAt(instant, zone));
 }
 
-/** `14:05` */
+/** @deprecated `formatTime` for people, `localTime` for data. */
 export function formatClock(instant: number, zone: string): string {
+  return localTime(instant, zone);
+}
+
+/** `HH:mm`, to store and compare. What people see or hear comes from `formatTime`. */
+export function localTime(instant: number, zone: string): string {
   return wallClock(instant, zone).toISOString().slice(11, 16);
 }
 
@@ -125,9 +130,39 @@ export function dayName(date: string, today: string): string {
   return ['Yesterday', 'Today', 'Tomorrow'][daysAhead + 1] ?? weekdayName(date);
 }
 
-/** `14:05`, or `Sat 14:05` when that isn't today. */
+/** @deprecated `formatDayAndTime` */
 export function formatMoment(instant: number, now: number, zone: string): string {
   const date = localDate(instant, zone);
   const clock = formatClock(instant, zone);
   return date === localDate(now, zone) ? clock : `${shortWeekday(date)} ${clock}`;
+}
+
+export const TIME_FORMATS = ['24h', '12h'] as const;
+
+/** Whose time of day, written how. Every time that reaches a person is told by one. */
+export interface Clock {
+  zone: string;
+  timeFormat: (typeof TIME_FORMATS)[number];
+}
+
+/** `14:05` or `2:05 PM`, which never breaks across lines. */
+export function formatTime(instant: number, { zone, timeFormat }: Clock): string {
+  const time = localTime(instant, zone);
+  if (timeFormat !== '12h') return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** For a forecast's hours: `14:00` or `2 PM`, and `2:30 PM` in a half-hour zone. */
+export function formatHour(instant: number, clock: Clock): string {
+  return formatTime(instant, clock).replace(':00\u00A0', '\u00A0');
+}
+
+/** `14:05` today, `Sat 14:05` within six days, and `27 June 14:05` once a weekday would repeat. */
+export function formatDayAndTime(instant: number, now: number, clock: Clock): string {
+  const date = localDate(instant, clock.zone);
+  const daysAway = Math.abs(Date.parse(date) - Date.parse(localDate(now, clock.zone))) / DAY;
+  const time = formatTime(instant, clock);
+  if (daysAway === 0) return time;
+  return `${daysAway < WEEKDAYS.length ? shortWeekday(date) : formatDate(date)} ${time}`;
 }

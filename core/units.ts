@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { round } from './numbers';
+import { TIME_FORMATS } from './time';
 
 export const unitsSchema = z.object({
   tempUnit: z.enum(['C', 'F']).catch('C'),
   windUnit: z.enum(['kmh', 'ms', 'mph', 'kn']).catch('kmh'),
   pressureUnit: z.enum(['hPa', 'inHg', 'mmHg']).catch('hPa'),
   distanceUnit: z.enum(['km', 'mi']).catch('km'),
+  timeFormat: z.enum(TIME_FORMATS).catch('24h'),
 });
 
 export type Units = z.infer<typeof unitsSchema>;

@@ -14,6 +14,7 @@ import {
 } from '../weather/snapshot';
 
 import { type Access, type Endpoint, endpointUrl, type Query } from './endpoints';
+import { withWait } from './limits';
 import {
   dateOf,
   readColumns,
@@ -118,9 +119,13 @@ export function createOpenMeteo({
 
   const call: OpenMeteo['call'] = async (endpoint, query, schema, { signal, urgent } = {}) => {
     const url = endpointUrl(endpoint, query, await access());
-    return queue.add(() => requestJson(url, schema, { fetch, signal }), {
-      priority: urgent ? 1 : 0,
-    });
+    try {
+      return await queue.add(() => requestJson(url, schema, { fetch, signal }), {
+        priority: urgent ? 1 : 0,
+      });
+    } catch (error) {
+      throw withWait(error, now());
+    }
   };
 
   return {

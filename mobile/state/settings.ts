@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Clock } from '@/core/time';
 import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
 
 import { createPersistedStore } from './persisted-store';
@@ -19,8 +20,9 @@ export function changeSettings(changes: Partial<Settings>): void {
   useSettings.setState(changes);
 }
 
-export function unitsOf({ tempUnit, windUnit, pressureUnit, distanceUnit }: Settings): Units {
-  return { tempUnit, windUnit, pressureUnit, distanceUnit };
+export function unitsOf(settings: Settings): Units {
+  const { tempUnit, windUnit, pressureUnit, distanceUnit, timeFormat } = settings;
+  return { tempUnit, windUnit, pressureUnit, distanceUnit, timeFormat };
 }
 
 export function useUnits(): Units {
@@ -30,4 +32,10 @@ export function useUnits(): Units {
 export function useMeasures(): Measures {
   const units = useUnits();
   return useMemo(() => measuresFor(units), [units]);
+}
+
+/** Tells a zone's time in the format that the user chose. */
+export function useClock(zone: string): Clock {
+  const timeFormat = useSettings((settings) => settings.timeFormat);
+  return useMemo(() => ({ zone, timeFormat }), [zone, timeFormat]);
 }

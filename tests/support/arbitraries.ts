@@ -5,4 +5,5 @@ export const anyUnits = fc.record({
   windUnit: fc.constantFrom('kmh', 'ms', 'mph', 'kn'),
   pressureUnit: fc.constantFrom('hPa', 'inHg', 'mmHg'),
   distanceUnit: fc.constantFrom('km', 'mi'),
+  timeFormat: fc.constantFrom('24h', '12h'),
 });

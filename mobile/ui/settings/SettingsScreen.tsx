@@ -71,6 +71,11 @@ export function SettingsScreen(): ReactNode {
             label="Distance"
             options={{ km: 'km, mm', mi: 'miles, in' }}
           />
+          <ChoiceRow
+            name="timeFormat"
+            label="Clock"
+            options={{ '24h': '24-hour', '12h': '12-hour' }}
+          />
         </Rows>
       </Section>
 
