@@ -1,6 +1,16 @@
-/** The replies of the backend's radar routes. Their times are Unix seconds. */
+/**
+ * The replies of the backend's radar routes. Times travel as Unix seconds, and are instants on
+ * either side: the backend encodes a reply with its schema, and the app parses it with the same.
+ */
 
 import { z } from 'zod';
+
+import { SECOND } from '../time';
+
+const instant = z.codec(z.number(), z.number(), {
+  decode: (seconds) => seconds * SECOND,
+  encode: (time) => Math.round(time / SECOND),
+});
 
 export const radarSourceSchema = z.object({
   kind: z.enum(['radar', 'model', 'demo']),
@@ -42,6 +52,39 @@ export const pointSeriesSchema = z.object({
   scanTime: z.number().optional(),
 });
 
+const motionSchema = z.object({
+  /** Where the rain is going, in degrees clockwise from north. */
+  toward: z.number(),
+  kmh: z.number(),
+});
+
+/** `GET /radar/point`: the rain at one spot, with a sample for each frame. */
+export const pointReplySchema = z.object({
+  /** Null when there are no frames. */
+  source: radarSourceSchema.nullable().default(null),
+  /** The latest scan. Samples after it are forecasts. */
+  scanTime: instant.optional(),
+  series: z.array(rainSampleSchema.extend({ time: instant })).default([]),
+  /** Null where no rain is seen to move, and on a model map. */
+  motion: motionSchema.nullable().default(null),
+});
+
+const listedFrameSchema = z.object({ time: instant, path: z.string() });
+
+/** `GET /radar/frames`: the frames for a spot, and that spot's rain in those very frames. */
+export const framesReplySchema = pointReplySchema.extend({
+  /** Names these frames to `/radar/point`. Null when there are none. */
+  id: z.string().nullable().default(null),
+  host: z.string(),
+  past: z.array(listedFrameSchema),
+  nowcast: z.array(listedFrameSchema).default([]),
+  /** Why a spot has no model map: today's calls are spent, or the provider didn't answer. */
+  unavailable: z.enum(['budget', 'provider']).optional(),
+});
+
+export type Motion = z.infer<typeof motionSchema>;
+export type PointReply = z.infer<typeof pointReplySchema>;
+export type FramesReply = z.infer<typeof framesReplySchema>;
 export type RadarSource = z.infer<typeof radarSourceSchema>;
 export type Frame = z.infer<typeof frameSchema>;
 export type FrameList = z.infer<typeof frameListSchema>;
