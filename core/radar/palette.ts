@@ -9,16 +9,20 @@ export interface RainBand {
   rgba: Rgba;
 }
 
-/** Blues for light and moderate rain, warm colours for heavy. Tiles and the legend both use it. */
+/**
+ * Blues for light and moderate rain, warm colours for heavy. The blues differ in opacity, so that
+ * one set of tiles darkens a light map, and brightens a dark one, as the rain gets heavier.
+ * There is no violet, which the red-green blind would take for one of the blues.
+ */
 export const RAIN_BANDS: Scale<RainBand> = [
-  { from: 0.1, rgba: [146, 211, 245, 255] },
-  { from: 0.5, rgba: [92, 182, 234, 255] },
-  { from: 1, rgba: [52, 150, 220, 255] },
-  { from: 2.5, rgba: [30, 102, 196, 255] },
-  { from: HEAVY_RAIN_MM_PER_HOUR, rgba: [246, 204, 56, 255] },
-  { from: 15, rgba: [240, 134, 40, 255] },
-  { from: 30, rgba: [208, 48, 66, 255] },
-  { from: 60, rgba: [142, 36, 150, 255] },
+  { from: 0.1, rgba: [60, 165, 245, 76] },
+  { from: 0.5, rgba: [45, 155, 248, 130] },
+  { from: 1, rgba: [34, 145, 252, 192] },
+  { from: 2.5, rgba: [20, 128, 255, 255] },
+  { from: HEAVY_RAIN_MM_PER_HOUR, rgba: [255, 200, 10, 255] },
+  { from: 15, rgba: [255, 130, 10, 255] },
+  { from: 30, rgba: [232, 36, 28, 255] },
+  { from: 60, rgba: [250, 0, 112, 255] },
 ];
 
 /** The diagonal stripes over areas without radar. */

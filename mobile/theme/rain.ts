@@ -1,0 +1,11 @@
+import { blend } from './blend';
+import { RAIN_OPACITY } from './map';
+
+/** A colour of the rain's tiles as it looks over a ground, for a legend or graph to match. */
+export function rainColor(
+  [red, green, blue, alpha]: readonly [number, number, number, number],
+  ground: string,
+): string {
+  const hex = [red, green, blue].map((part) => part.toString(16).padStart(2, '0')).join('');
+  return blend(ground, `#${hex}`, (RAIN_OPACITY * alpha) / 255);
+}
