@@ -15,24 +15,28 @@ const BEHIND = 2;
 const AHEAD_WHEN_THRIFTY = 2;
 const LOADING_AT_ONCE = 3;
 
-/** After this many failed loads, the loop passes over a frame until its next round. */
-const SKIP_AFTER = 2;
+/** After this many failed loads in a row, a frame is not worth waiting for in silence. */
+const HOPELESS_AFTER = 2;
 
 export interface Mount {
   tiles: string;
   /** Rises with each retry, which makes the map load the frame anew. */
   attempt: number;
+  /** Failed loads since it was last whole. */
+  failures: number;
   ready: boolean;
 }
 
 export interface Playback {
   frames: readonly ReelFrame[];
-  /** The frame that the user, or the loop, is at. */
+  /** The frame that the timeline is at. The loop moves it only to a frame that is whole. */
   index: number;
-  /** The frame on the map: the last whole one, while the one at `index` loads. */
+  /** The frame on the map: the last whole one, while the one that the user chose loads. */
   shown: ReelFrame | null;
   mounts: readonly Mount[];
   playing: boolean;
+  /** The loop's next step is due, and waits for its frame. */
+  overdue: boolean;
   /** Until the user plays or scrubs, the position follows the latest scan. */
   touched: boolean;
   /** On mobile data, little is loaded before Play. */
@@ -43,9 +47,12 @@ export interface Playback {
 
 export type PlaybackEvent =
   | { type: 'frames'; frames: readonly ReelFrame[]; metered: boolean }
-  | { type: 'play' | 'pause' | 'tick' | 'viewMoved' | 'mapFailed' | 'mapReady' }
+  | { type: 'play' | 'pause' | 'tick' | 'reset' }
   | { type: 'seek'; index: number }
-  | { type: 'loaded' | 'failed'; tiles: readonly string[] };
+  | { type: 'viewMoved' | 'mapFailed' | 'mapReady' }
+  | { type: 'loaded' | 'failed'; tiles: readonly string[] }
+  /** Fails every frame that is still loading. */
+  | { type: 'timedOut' };
 
 export const IDLE: Playback = {
   frames: [],
@@ -53,61 +60,93 @@ export const IDLE: Playback = {
   shown: null,
   mounts: [],
   playing: false,
+  overdue: false,
   touched: false,
   metered: false,
   mapless: false,
 };
 
-/** The address of the frame that is being waited for, if any. */
-export function awaited({ frames, index, mounts }: Playback): string | undefined {
-  return mounts.find(({ tiles, ready }) => !ready && tiles === frames[index]?.tiles)?.tiles;
+const PAUSED = { playing: false, overdue: false };
+
+/** The mount of the frame that lies so many steps after the position, unless it is whole. */
+function loading({ frames, index, mounts }: Playback, steps: number): Mount | undefined {
+  const frame = frames[(index + steps) % frames.length];
+  return mounts.find(({ tiles, ready }) => !ready && tiles === frame?.tiles);
 }
 
-function following({ frames, index }: Playback): number {
-  return (index + 1) % Math.max(1, frames.length);
+function isHopeless(mount: Mount | undefined): boolean {
+  return (mount?.failures ?? 0) >= HOPELESS_AFTER;
+}
+
+/** The frame that is being waited for, if any. */
+export function awaited(state: Playback): Mount | undefined {
+  return loading(state, 0) ?? (state.overdue ? loading(state, 1) : undefined);
+}
+
+/** The frame that is waited for keeps failing. */
+export function isStalled(state: Playback): boolean {
+  return isHopeless(awaited(state));
+}
+
+/** The map holds all the rain of the timeline's moment, so what is blank there is dry. */
+export function isMapWhole(state: Playback): boolean {
+  return state.frames.length > 0 && !loading(state, 0);
 }
 
 function changeMounts(
   state: Playback,
-  tiles: readonly string[],
+  applies: (mount: Mount) => boolean,
   change: (mount: Mount) => Mount,
 ): Playback {
   return {
     ...state,
-    mounts: state.mounts.map((mount) => (tiles.includes(mount.tiles) ? change(mount) : mount)),
+    mounts: state.mounts.map((mount) => (applies(mount) ? change(mount) : mount)),
   };
+}
+
+function retried({ tiles, attempt, failures }: Mount): Mount {
+  return { tiles, attempt: attempt + 1, failures: failures + 1, ready: false };
+}
+
+function reset(state: Playback): Playback {
+  return { ...state, ...PAUSED, touched: false, index: latestScanIndex(state.frames) };
+}
+
+/** The position keeps its time. A pause on a time that the list has left behind is forgotten. */
+function withFrames(state: Playback, frames: readonly ReelFrame[]): Playback {
+  const at = state.frames[state.index];
+  const times = frames.map(({ time }) => time);
+  const keepsPosition =
+    at && state.touched && times.length > 1 && (state.playing || at.time >= Math.min(...times));
+  return keepsPosition
+    ? { ...state, frames, index: nearestIndex(times, at.time) }
+    : reset({ ...state, frames });
 }
 
 function apply(state: Playback, event: PlaybackEvent): Playback {
   switch (event.type) {
-    case 'frames': {
-      const { frames, metered } = event;
-      const at = state.touched ? state.frames[state.index] : undefined;
-      const index = at
-        ? nearestIndex(
-            frames.map(({ time }) => time),
-            at.time,
-          )
-        : latestScanIndex(frames);
-      const playing = state.playing && frames.length > 1;
-      return { ...state, frames, metered, playing, index: Math.max(0, index) };
-    }
+    case 'frames':
+      return withFrames({ ...state, metered: event.metered }, event.frames);
     case 'play':
       return { ...state, playing: state.frames.length > 1, touched: true };
     case 'pause':
-      return { ...state, playing: false };
+      return { ...state, ...PAUSED };
+    case 'reset':
+      return reset(state);
     case 'seek':
-      return { ...state, index: event.index, playing: false, touched: true };
+      return { ...state, ...PAUSED, index: event.index, touched: true };
     case 'tick':
-      return state.playing && !awaited(state) ? { ...state, index: following(state) } : state;
+      return { ...state, overdue: state.playing };
     case 'loaded':
-      return changeMounts(state, event.tiles, (mount) => ({ ...mount, ready: true }));
+      return changeMounts(
+        state,
+        ({ tiles }) => event.tiles.includes(tiles),
+        (mount) => ({ ...mount, failures: 0, ready: true }),
+      );
     case 'failed':
-      return changeMounts(state, event.tiles, ({ tiles, attempt }) => ({
-        tiles,
-        attempt: attempt + 1,
-        ready: false,
-      }));
+      return changeMounts(state, ({ tiles }) => event.tiles.includes(tiles), retried);
+    case 'timedOut':
+      return changeMounts(state, ({ ready }) => !ready, retried);
     case 'viewMoved': {
       // Other tiles are needed now, and those of the visible frame come first.
       const visible = state.mounts.filter(({ tiles }) => tiles === state.shown?.tiles);
@@ -119,10 +158,19 @@ function apply(state: Playback, event: PlaybackEvent): Playback {
   }
 }
 
-function skipIfHopeless(state: Playback): Playback {
-  const stuck = state.mounts.find(({ tiles }) => tiles === awaited(state));
-  const hopeless = state.playing && stuck !== undefined && stuck.attempt >= SKIP_AFTER;
-  return hopeless ? { ...state, index: following(state) } : state;
+/** Takes the loop's step if a whole frame follows, passing over hopeless ones on the way. */
+function stepIfDue(state: Playback): Playback {
+  const { frames, index, mounts, playing, overdue, mapless } = state;
+  const present = loading(state, 0);
+  if (!playing || !(present ? isHopeless(present) : overdue)) return state;
+
+  for (let steps = 1; steps < frames.length; steps++) {
+    const next = (index + steps) % frames.length;
+    const mount = mounts.find(({ tiles }) => tiles === frames[next]?.tiles);
+    if (mapless || mount?.ready) return { ...state, index: next, overdue: false };
+    if (!isHopeless(mount)) break;
+  }
+  return state;
 }
 
 /** Shows the wanted frame if it is ready, and slides the window of mounted frames to it. */
@@ -145,14 +193,13 @@ function settle(state: Playback): Playback {
   let vacancies = isReady || state.playing ? LOADING_AT_ONCE : 1;
   const mounts = [...new Set([...window, ...(shown ? [shown.tiles] : [])])].flatMap((tiles) => {
     const mount = held.get(tiles);
-    if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, ready: false } : [];
-    // A frame that keeps failing must not hold up the others.
-    if (!mount.ready && (mount.attempt === 0 || !state.playing)) vacancies--;
+    if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, failures: 0, ready: false } : [];
+    if (!mount.ready) vacancies--;
     return mount;
   });
   return { ...state, shown, mounts };
 }
 
 export function advance(state: Playback, event: PlaybackEvent): Playback {
-  return settle(skipIfHopeless(apply(state, event)));
+  return settle(stepIfDue(apply(state, event)));
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { frameListSchema } from '@/core/radar/api';
-import { advance, awaited, IDLE } from '@/core/radar/playback';
+import { advance, awaited, IDLE, isMapWhole, isStalled } from '@/core/radar/playback';
 import { reelOf } from '@/core/radar/reel';
 
 const reel = (from: number, to: number, latest = 0) =>
@@ -16,6 +16,7 @@ const open = (frames = reel(-24, 24), metered = false) =>
 const send = (state, ...types) => types.reduce((now, type) => advance(now, { type }), state);
 const load = (state, ...tiles) => advance(state, { type: 'loaded', tiles });
 const fail = (state, ...tiles) => advance(state, { type: 'failed', tiles });
+const timeOf = (state) => state.frames[state.index].time;
 const mounted = (state) => state.mounts.map(({ tiles }) => tiles);
 const loadAll = (state) =>
   state.mounts.every(({ ready }) => ready) ? state : loadAll(load(state, ...mounted(state)));
@@ -40,14 +41,47 @@ test('Play goes into the nowcast, then loops', () => {
 
 test('a late frame is waited for, while the last whole one stays', () => {
   const waiting = send(load(open(), 'f0'), 'play', 'tick', 'tick', 'tick');
-  expect([waiting.shown.time, awaited(waiting)]).toEqual([0, 'f1']);
+  expect([waiting.shown.time, timeOf(waiting), awaited(waiting).tiles]).toEqual([0, 0, 'f1']);
   expect(load(waiting, 'f1').shown.time).toBe(1);
 });
 
 test('a failed frame is retried, then passed over unseen', () => {
-  const retried = fail(send(load(open(), 'f0', 'f2'), 'play', 'tick'), 'f1');
-  expect(retried.mounts[0]).toEqual({ tiles: 'f1', attempt: 1, ready: false });
-  expect(load(fail(retried, 'f1'), 'f2').shown.time).toBe(2);
+  const retried = fail(send(load(load(open(), 'f0'), 'f2'), 'play', 'tick'), 'f1');
+  expect(awaited(retried)).toMatchObject({ tiles: 'f1', attempt: 1 });
+  const passed = fail(retried, 'f1');
+  expect([passed.shown.time, isStalled(passed)]).toEqual([2, false]);
+});
+
+test('when no frame arrives, time and map stop together, and go on when one does', () => {
+  const slow = send(load(open(), 'f0'), 'play', 'tick', 'timedOut');
+  expect(isStalled(slow)).toBe(false);
+  const stalled = send(slow, 'timedOut', 'timedOut', 'tick');
+  expect([timeOf(stalled), stalled.shown.time, isStalled(stalled)]).toEqual([0, 0, true]);
+  expect(stalled.mounts.map(({ attempt }) => attempt)).toEqual([0, 3, 3, 3]);
+  const recovered = load(stalled, 'f1');
+  expect([timeOf(recovered), recovered.shown.time, isStalled(recovered)]).toEqual([1, 1, false]);
+});
+
+test('Play leaves a frame that the user chose and that will not load', () => {
+  const stuck = fail(fail(advance(open(), { type: 'seek', index: 0 }), 'f-24'), 'f-24');
+  expect(isStalled(stuck)).toBe(true);
+  expect(load(send(stuck, 'play'), 'f-23').shown.time).toBe(-23);
+});
+
+test('the map is not whole after a move, or at a frame that is still to come', () => {
+  const whole = loadAll(open());
+  const states = [
+    whole,
+    send(whole, 'viewMoved'),
+    advance(whole, { type: 'seek', index: 0 }),
+    IDLE,
+  ];
+  expect(states.map(isMapWhole)).toEqual([true, false, false, false]);
+});
+
+test('old failures are forgotten once a frame has loaded', () => {
+  const mended = load(send(open(), 'timedOut', 'timedOut'), 'f0');
+  expect(isStalled(send(mended, 'viewMoved', 'timedOut'))).toBe(false);
 });
 
 test('two identical frames share one layer, so the step changes nothing', () => {
@@ -66,6 +100,13 @@ test('scrubbing pauses, and a refresh keeps that position in time', () => {
   expect([scrubbed.playing, timeAfter(scrubbed), timeAfter(open())]).toEqual([false, 6, 2]);
 });
 
+test('a reset, or a list that has left the position behind, returns to the latest scan', () => {
+  const scrubbed = advance(open(), { type: 'seek', index: 3 });
+  const later = advance(scrubbed, { type: 'frames', frames: reel(-12, 36, 12), metered: false });
+  expect([timeOf(send(scrubbed, 'play', 'reset')), timeOf(later)]).toEqual([0, 12]);
+  expect(send(scrubbed, 'play', 'reset')).toMatchObject({ playing: false, touched: false });
+});
+
 test('a list without a nowcast has only the past', () => {
   const list = frameListSchema.parse({ host: 'h', past: [{ time: 1, path: '/a' }] });
   expect(reelOf(list)).toEqual([{ time: 1000, tiles: 'h/a/{z}/{x}/{y}.png', forecast: false }]);
@@ -77,7 +118,7 @@ test('whatever happens, few frames are mounted, and only a whole one takes the s
     { maxLength: 40 },
   );
   const events = fc.oneof(
-    fc.record({ type: fc.constantFrom('play', 'pause', 'tick', 'tick', 'viewMoved') }),
+    fc.record({ type: fc.constantFrom('play', 'pause', 'tick', 'tick', 'viewMoved', 'timedOut') }),
     fc.record({ type: fc.constantFrom('loaded', 'loaded', 'failed'), tiles }),
     fc.record({ type: fc.constant('seek'), index: fc.nat(40) }),
     fc
@@ -91,6 +132,9 @@ test('whatever happens, few frames are mounted, and only a whole one takes the s
         const shown = after.mounts.find((mount) => mount.tiles === after.shown?.tiles);
         expect(after.mounts.length).toBeLessThanOrEqual(13);
         if (after.shown) expect(shown.ready || after.shown.tiles === before.shown.tiles).toBe(true);
+        if (after.index !== before.index && !['seek', 'frames'].includes(event.type)) {
+          expect(after.shown).toBe(after.frames[after.index]);
+        }
         return after;
       }, open());
     }),

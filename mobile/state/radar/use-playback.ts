@@ -10,25 +10,33 @@ import {
   type PlaybackEvent,
 } from '@/core/radar/playback';
 import type { ReelFrame } from '@/core/radar/reel';
-import { SECOND } from '@/core/time';
+import { MINUTE, SECOND } from '@/core/time';
 
-/** A frame that takes longer than this is loaded anew. */
+/** Frames that take longer than this are loaded anew. */
 const PATIENCE = 6 * SECOND;
 
-/** Runs the playback model against the clock. It pauses when it is no longer `active`. */
+/** Nobody is still studying a frame after this long, and it would pass for the present. */
+const LONGEST_PAUSE = 15 * MINUTE;
+
+/** Runs the playback model against the clock. Once not `active`, it rests on the latest scan. */
 export function usePlayback(
   frames: readonly ReelFrame[],
   active: boolean,
 ): [Playback, Dispatch<PlaybackEvent>] {
   const [playback, send] = useReducer(advance, IDLE);
   const metered = useNetInfo().details?.isConnectionExpensive ?? false;
-  const waitingFor = awaited(playback);
-  const running = playback.playing && waitingFor === undefined;
+  // During the render, so that no picture pairs a new list's graph with the old list's map.
+  if (frames !== playback.frames || metered !== playback.metered) {
+    send({ type: 'frames', frames, metered });
+  }
 
-  useEffect(() => send({ type: 'frames', frames, metered }), [frames, metered]);
+  const { playing, touched, mounts, index } = playback;
+  const running = playing && !awaited(playback);
+  const mostUrgent = mounts.find(({ ready }) => !ready)?.tiles;
+  const pausedAt = touched && !playing ? playback.frames[index]?.time : undefined;
 
   useEffect(() => {
-    if (!active) send({ type: 'pause' });
+    if (!active) send({ type: 'reset' });
   }, [active]);
 
   useEffect(() => {
@@ -38,10 +46,16 @@ export function usePlayback(
   }, [running]);
 
   useEffect(() => {
-    if (!active || waitingFor === undefined) return;
-    const timer = setInterval(() => send({ type: 'failed', tiles: [waitingFor] }), PATIENCE);
+    if (!active || mostUrgent === undefined) return;
+    const timer = setInterval(() => send({ type: 'timedOut' }), PATIENCE);
     return () => clearInterval(timer);
-  }, [active, waitingFor]);
+  }, [active, mostUrgent]);
+
+  useEffect(() => {
+    if (pausedAt === undefined) return;
+    const timer = setTimeout(() => send({ type: 'reset' }), LONGEST_PAUSE);
+    return () => clearTimeout(timer);
+  }, [pausedAt]);
 
   return [playback, send];
 }
