@@ -103,7 +103,8 @@ export type Measures = Record<
   | 'rainRate'
   | 'snow',
   Measure
->;
+> &
+  Pick<Units, 'timeFormat'>;
 
 export function measuresFor(units: Units): Measures {
   const temperature = TEMPERATURE[units.tempUnit];
@@ -123,6 +124,7 @@ export function measuresFor(units: Units): Measures {
       spoken: [`${rain.spoken[0]} per hour`, `${rain.spoken[1]} per hour`],
     },
     snow: SNOW[units.distanceUnit],
+    timeFormat: units.timeFormat,
   };
 }
 

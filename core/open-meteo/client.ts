@@ -60,7 +60,7 @@ export interface CallOptions {
 export interface OpenMeteo {
   forecast: (spot: Coordinates, options?: CallOptions) => Promise<Snapshot>;
   airQuality: (spot: Coordinates, options?: CallOptions) => Promise<AirQuality>;
-  search: (text: string, options?: CallOptions) => Promise<Locality[]>;
+  search: (text: string, options?: CallOptions & { language?: string }) => Promise<Locality[]>;
   /** One request for many coordinates, with a reply for each, in order. Each costs one call. */
   batch: (
     endpoint: Exclude<Endpoint, 'search'>,
@@ -146,8 +146,10 @@ export function createOpenMeteo({
       };
     },
 
-    search: (text, options) =>
-      call('search', { name: normalizeSearch(text), count: 10 }, searchSchema, options),
+    search(text, { language, ...options } = {}) {
+      const query = { name: normalizeSearch(text), count: 10, ...(language && { language }) };
+      return call('search', query, searchSchema, options);
+    },
 
     async batch(endpoint, spots, query, options) {
       const replies = await call(endpoint, { ...locate(spots), ...query }, repliesSchema, options);

@@ -23,6 +23,8 @@ export interface Conditions extends Values<StateField> {
   time: number;
   /** True when the values come from the forecast, because the current reading is too old. */
   estimated: boolean;
+  /** The holes in the current reading that the forecast has filled. */
+  filled: readonly StateField[];
 }
 
 /** The hour that starts at `time`: the air at its start, and what falls during it. */
@@ -56,9 +58,26 @@ export function valueAt({ hourly }: Snapshot, field: StateField, instant: number
 
 export function conditionsAt(snapshot: Snapshot, now: number): Conditions {
   const { current } = snapshot;
-  if (current && !isOutdated(current.time, now)) return { ...current, estimated: false };
-  const values = byField(STATE_FIELDS, (field) => valueAt(snapshot, field, now));
-  return { ...values, time: now, estimated: true };
+  if (!current || isOutdated(current.time, now)) {
+    const values = byField(STATE_FIELDS, (field) => valueAt(snapshot, field, now));
+    return { ...values, time: now, estimated: true, filled: [] };
+  }
+  const values = byField(STATE_FIELDS, (field) => current[field] ?? valueAt(snapshot, field, now));
+  const filled = STATE_FIELDS.filter((field) => values[field] !== current[field]);
+  return { ...values, time: current.time, estimated: false, filled };
+}
+
+/** Whether a value comes from the forecast, and is to be marked so. */
+export function isEstimated({ estimated, filled }: Conditions, field: StateField): boolean {
+  return estimated || filled.includes(field);
+}
+
+/** The rain of the next few hours, for each quarter of an hour from its `time` on. */
+export function quartersOf({ quarters }: Snapshot): { time: number; mmPerHour: Value }[] {
+  return quarters.time.map((end, row) => {
+    const mm = quarters.precipMm[row] ?? null;
+    return { time: end - HOUR / 4, mmPerHour: mm === null ? null : 4 * mm };
+  });
 }
 
 function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Hour[] {

@@ -1,4 +1,4 @@
-import { onlineManager, useQuery } from '@tanstack/react-query';
+import { onlineManager, useQueries, useQuery } from '@tanstack/react-query';
 
 import { type Coordinates, sharesWeather } from '@/core/geo';
 import { type Failure, RequestError } from '@/core/http';
@@ -12,6 +12,7 @@ import { type Snapshot, snapshotSchema } from '@/core/weather/snapshot';
 import { openMeteo } from './backend';
 import { useNow } from './clock';
 import { notify } from './notices';
+import { usePlaceName } from './places';
 import { createWeatherCache, type WeatherCache } from './weather-cache';
 
 const RETRY_EVERY = 2 * MINUTE;
@@ -76,6 +77,7 @@ function useFeed<Data>(
   { urgent, cachedOnly }: WeatherOptions = {},
 ): Weather<Data> {
   const now = useNow();
+  const name = usePlaceName(place);
   const cached = useQuery(feed.cache.query(place.id));
   const entry = cached.data && !isExpired(cached.data.fetchedAt, now) ? cached.data : null;
   const moved = entry !== null && !sharesWeather(entry.origin, place);
@@ -101,7 +103,7 @@ function useFeed<Data>(
 
   return {
     data: entry?.data ?? null,
-    name: moved ? entry.origin.name : place.name,
+    name: moved ? entry.origin.name : name,
     stale,
     loading: cached.isPending || update.isFetching,
     problem: update.isPaused ? 'offline' : problemOf(update.error),
@@ -120,4 +122,11 @@ export function useForecast(place: Place, options?: WeatherOptions): Weather<Sna
 
 export function useAirQuality(place: Place, options?: WeatherOptions): Weather<AirQuality> {
   return useFeed(AIR, place, options);
+}
+
+/** What is cached for each place, in order. Nothing is fetched. */
+export function useCachedForecasts(places: readonly Place[]): (Snapshot | null)[] {
+  const now = useNow();
+  const entries = useQueries({ queries: places.map(({ id }) => forecastCache.query(id)) });
+  return entries.map(({ data }) => (data && !isExpired(data.fetchedAt, now) ? data.data : null));
 }

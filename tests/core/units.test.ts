@@ -32,7 +32,11 @@ test('halves round away from zero', () => {
 });
 
 test('every measure converts back, and shows the nearest number without a minus zero', () => {
-  const measures = anyUnits.chain((units) => fc.constantFrom(...Object.values(measuresFor(units))));
+  const measures = anyUnits.chain((units) =>
+    fc.constantFrom(
+      ...Object.values(measuresFor(units)).filter((each) => typeof each === 'object'),
+    ),
+  );
   fc.assert(
     fc.property(fc.double({ min: -100, max: 1e5, noNaN: true }), measures, (value, measure) => {
       const exact = fromMetric(value, measure);
