@@ -28,8 +28,7 @@ function show(places: Place[]): void {
 }
 
 function allPlaces(): Place[] {
-  const { saved, current } = usePlaceStore.getState();
-  return current ? [current, ...saved] : saved;
+  return listed(usePlaceStore.getState(), true);
 }
 
 export const placesRestored: Promise<void> = readEntries(KEY_PREFIX, placeSchema).then(show, () =>
@@ -107,15 +106,22 @@ export function movePlace(from: number, to: number): void {
   putPlaces(...renumbered);
 }
 
+function listed({ saved, current }: Places, showsCurrent: boolean): Place[] {
+  return current && showsCurrent ? [current, ...saved] : saved;
+}
+
 /** The places that the user sees: the current location first, if it is on and allowed. */
+export function visiblePlaces(): Place[] {
+  const wanted = useSettings.getState().useCurrentLocation;
+  return listed(usePlaceStore.getState(), wanted && !useSession.getState().locationDenied);
+}
+
+/** As `visiblePlaces`, for components. */
 export function usePlaces(): Place[] {
-  const { saved, current } = usePlaceStore();
+  const places = usePlaceStore();
   const wanted = useSettings((settings) => settings.useCurrentLocation);
   const denied = useSession((session) => session.locationDenied);
-  return useMemo(
-    () => (current && wanted && !denied ? [current, ...saved] : saved),
-    [current, wanted, denied, saved],
-  );
+  return useMemo(() => listed(places, wanted && !denied), [places, wanted, denied]);
 }
 
 export function usePlace(id: string | null | undefined): Place | undefined {
@@ -130,7 +136,5 @@ export function useSelectedPlace(): Place | undefined {
 
 /** The name to show for a place, with its region where the user has another of that name. */
 export function usePlaceName(place: Locality): string {
-  return usePlaceStore(({ saved, current }) =>
-    distinctName(place, current ? [current, ...saved] : saved),
-  );
+  return usePlaceStore((places) => distinctName(place, listed(places, true)));
 }

@@ -69,14 +69,23 @@ async function renewPosition(attempt: Attempt): Promise<LocateOutcome> {
   return 'found';
 }
 
-let latestAttempt: Attempt | undefined;
+let latest: Promise<LocateOutcome> | undefined;
 
-async function locate(attempt: Attempt): Promise<LocateOutcome> {
-  latestAttempt = attempt;
-  const outcome = await renewPosition(attempt).catch((): LocateOutcome => 'unavailable');
-  if (outcome === 'found' || attempt === latestAttempt)
-    useIsPositionOld.setState(outcome !== 'found');
-  return outcome;
+function locate(attempt: Attempt): Promise<LocateOutcome> {
+  const own: Promise<LocateOutcome> = renewPosition(attempt)
+    .catch((): LocateOutcome => 'unavailable')
+    .then((outcome) => {
+      // An older attempt's failure says nothing of the position that a newer one found.
+      if (outcome === 'found' || own === latest) useIsPositionOld.setState(outcome !== 'found');
+      return outcome;
+    });
+  latest = own;
+  return own;
+}
+
+/** Waits for the latest attempt to find the user, if one is under way. */
+export async function positionSettled(): Promise<void> {
+  await latest;
 }
 
 /** Asks for permission if need be, then switches the current location on and selects it. */

@@ -1,4 +1,5 @@
 import type { Place } from '@/core/places';
+import { conditionsByRadar } from '@/core/radar/present';
 import { format, speak } from '@/core/units';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
@@ -9,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '@/state/clock';
 import { useIsPositionOld } from '@/state/location/locate';
+import { useFreshRadar } from '@/state/radar/queries';
 import { useMeasures } from '@/state/settings';
 import { useAirQuality, useForecast } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
@@ -30,13 +32,14 @@ export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): R
   const now = useNow();
   const { temperature } = useMeasures();
   const forecast = useForecast(place, { cachedOnly: !visible });
+  const radar = useFreshRadar(place, false);
   const air = useAirQuality(place, { cachedOnly: !visible }).data;
   const {
     tempC = null,
     code = null,
     isDay,
     estimated,
-  } = forecast.data ? conditionsAt(forecast.data, now) : {};
+  } = forecast.data ? conditionsByRadar(conditionsAt(forecast.data, now), radar, now) : {};
   const usAqi = air && airAt(air, now).usAqi;
   const waiting = !forecast.data && !forecast.problem;
   const condition = waiting
