@@ -1,197 +1,82 @@
 /** The answer to "should I leave now?", in one sentence. */
 
-import { formatClock, HOUR, MINUTE, SECOND } from '../time';
-import { conditionOf } from '../weather/codes';
-import { hoursFrom } from '../weather/forecast';
+import { type Clock, SECOND } from '../time';
+import { type Measure, measuresFor, METRIC } from '../units';
 import type { Snapshot } from '../weather/snapshot';
-import { HEAVY_RAIN_MM_PER_HOUR } from '../weather/thresholds';
 
 import type { PointSeries } from './api';
-import {
-  forecastSamples,
-  freshRadarSamples,
-  intensityOf,
-  knownFrom,
-  type KnownSample,
-  RAIN_MM_PER_HOUR,
-  type Sample,
-  TRACE_MM_PER_HOUR,
-} from './rain';
+import { type Outlook, outlookOf } from './outlook';
+import { forecastSamples, freshRadarSamples } from './rain';
+import { type Falls, fallsAt, isNamedFalling } from './sentence-falls';
+import { type Phrases, phrasesFor } from './sentence-phrases';
+import { spellsInWords, type Words, wordsFor } from './sentence-words';
 
-const HORIZON = 2 * HOUR;
+const MOST_FACTS = 2;
 
-/** With less than this known ahead, there is nothing worth saying. */
-const LEAST_KNOWN = 10 * MINUTE;
-
-/** The arrival is doubted by this share of the time since the scan, each way. */
-const TIMING_DOUBT = 0.22;
-const LIKELY = 0.5;
-const NEAR_MISS = 0.3;
-
-const TRACE_WORDS = { Rain: 'Drizzle possible', Snow: 'Flurries possible' };
+export interface SentenceContext {
+  /** The place's forecast, which says whether it is rain, snow or freezing rain. */
+  snapshot: Snapshot | null;
+  clock: Clock;
+  rainRate: Measure;
+}
 
 export interface RainSentence {
   headline: string;
   detail: string | null;
-  falls: 'rain' | 'snow' | null;
-  basis: 'radar' | 'model';
+  /** Headline and detail for a screen reader, without abbreviations. */
+  spoken: string;
+  /** Every spell in turn: the graph, for a screen reader. */
+  summary: string;
+  /** The firm window that the words give for the first rain, in minutes from now. */
+  arrival: { from: number; to: number } | null;
+  /** How long the words promise dry weather; 0 for no promise. */
+  dryMinutes: number;
+  /** Null when the words name nothing that is likely to fall. */
+  falls: Falls | null;
+  basis: Outlook['basis'];
 }
 
-interface Spell {
-  samples: KnownSample[];
-  start: number;
-  /** Null when it lasts beyond what is known. */
-  end: number | null;
+const capital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+function factsOf({ facts }: Words): string[] {
+  return facts.flatMap((fact) => (fact ? capital(fact) : [])).slice(0, MOST_FACTS);
 }
 
-interface Situation {
-  known: KnownSample[];
-  now: number;
-  scanTime: number;
-  clock: (instant: number) => string;
-  noun: 'Rain' | 'Snow';
-}
+export function sentenceOf(outlook: Outlook, context: SentenceContext): RainSentence {
+  const { basis, now, spells } = outlook;
+  const wet = spells.find(({ kind }) => kind === 'wet');
+  const falling = wet ?? spells.find(({ kind }) => kind === 'drizzle');
+  const isFine = basis === 'model' && !falling && isNamedFalling(context.snapshot, now);
+  const first = falling ?? spells.find(({ kind }) => kind === 'possible');
+  const falls = fallsAt(context.snapshot, Math.max(now, first?.start ?? now));
 
-type Words = [headline: string, detail: string | null];
-
-const toFives = (span: number): number => 5 * Math.round(span / MINUTE / 5);
-const about = (span: number): string => `about ${Math.max(5, toFives(span))} min`;
-const peakOf = ({ samples }: Spell): number =>
-  Math.max(...samples.map(({ mmPerHour }) => mmPerHour));
-const isHeavy = ({ mmPerHour }: KnownSample): boolean => mmPerHour >= HEAVY_RAIN_MM_PER_HOUR;
-
-/** A lone wet frame is a speck, and a lone dry one no break. */
-function firstSpell(
-  known: KnownSample[],
-  all: readonly Sample[],
-  ignoreSpecks: boolean,
-): Spell | null {
-  const offset = all.findIndex(({ time }) => time === known[0]?.time);
-  const wet = (index: number): boolean => (all[offset + index]?.mmPerHour ?? 0) >= RAIN_MM_PER_HOUR;
-  const counts = (index: number): boolean =>
-    wet(index) && (!ignoreSpecks || wet(index - 1) || wet(index + 1));
-  const from = known.findIndex((_, index) => counts(index));
-  const first = known[from];
-  if (!first) return null;
-  const to = known.findIndex((_, index) => index > from && !wet(index) && !wet(index + 1));
+  const wordsIn = (say: Phrases): Words =>
+    isFine ? { headline: `${say.nouns.fine} likely now`, facts: [] } : wordsFor(outlook, say);
+  const words = wordsIn(phrasesFor(context, falls, now, 'text'));
+  const aloud = phrasesFor(context, falls, now, 'spoken');
+  const spoken = wordsIn(aloud);
   return {
-    samples: known.slice(from, to < 0 ? undefined : to),
-    start: first.time,
-    end: known[to]?.time ?? null,
+    headline: capital(words.headline),
+    detail: factsOf(words).join(' · ') || null,
+    spoken: [capital(spoken.headline), ...factsOf(spoken)].join('. '),
+    summary: capital(isFine ? spoken.headline : spellsInWords(outlook, aloud).join(', then ')),
+    arrival: words.arrival ?? null,
+    dryMinutes: words.dryMinutes ?? 0,
+    falls: falling || isFine ? falls : null,
+    basis,
   };
 }
 
-function underWay(spell: Spell, { known, now, clock, noun }: Situation): Words {
-  const [present] = spell.samples;
-  const what = `${intensityOf(present?.mmPerHour ?? 0)} ${noun.toLowerCase()}`;
-  const lasting = `until at least ${clock(known.at(-1)?.time ?? now)}`;
-  const ending = spell.end === null ? null : `in ${about(spell.end - now)}`;
-  const heavy = present !== undefined && isHeavy(present);
-  const turn = spell.samples.find((sample) => isHeavy(sample) !== heavy);
-
-  if (heavy && turn) {
-    return [
-      `${what}, easing in ${about(turn.time - now)}`,
-      ending ? `Ending ${ending}` : `Lasting ${lasting}`,
-    ];
-  }
-  return [
-    ending ? `${what}, ending ${ending}` : `${what} ${lasting}`,
-    turn ? `Turning heavy in ${about(turn.time - now)}` : null,
-  ];
-}
-
-function onItsWay(spell: Spell, { known, now, scanTime, noun }: Situation): Words {
-  const doubt = Math.max(5 * MINUTE, TIMING_DOUBT * (spell.start - scanTime));
-  const [soonest, latest] = [
-    toFives(spell.start - now - doubt),
-    toFives(spell.start - now + doubt),
-  ];
-  const sure = spell.samples.some(({ chance }) => (chance ?? 1) >= LIKELY);
-  const when = soonest > 0 ? `in ${soonest}–${latest} min` : `within ${latest} min`;
-  const traceNow = (known[0]?.mmPerHour ?? 0) >= TRACE_MM_PER_HOUR;
-  const before = traceNow ? ` · ${TRACE_WORDS[noun]} now` : '';
-  const length = (spell.end ?? known.at(-1)?.time ?? spell.start) - spell.start;
-  const duration =
-    spell.end === null ? `at least ${Math.max(5, toFives(length))} min` : about(length);
-  return [
-    `${noun} ${sure ? '' : 'possible '}${when}`,
-    `${intensityOf(peakOf(spell))}, for ${duration}${before}`,
-  ];
-}
-
-/** A model knows the quarter hour at best. */
-function modelled(spell: Spell, { known, clock, noun }: Situation): Words {
-  const when = spell.start === known[0]?.time ? 'now' : `around ${clock(spell.start)}`;
-  const until = spell.end === null ? '' : `, until about ${clock(spell.end)}`;
-  return [`${noun} likely ${when}`, intensityOf(peakOf(spell)) + until];
-}
-
-function dry({ known, clock, noun, now }: Situation): { words: Words; trace: boolean } {
-  const traces = known.map(({ mmPerHour }) => mmPerHour >= TRACE_MM_PER_HOUR);
-  const trace = known.find((_, index) => traces[index] && (index === 0 || traces[index + 1]));
-  if (trace) {
-    const from = trace === known[0] ? null : `From about ${clock(trace.time)}`;
-    return { words: [TRACE_WORDS[noun], from], trace: true };
-  }
-  const close = known.find(({ chance }) => (chance ?? 0) >= NEAR_MISS);
-  const headline = `No ${noun.toLowerCase()} expected until ${clock(known.at(-1)?.time ?? now)}`;
-  return {
-    words: [headline, close ? `A shower passes close around ${clock(close.time)}` : null],
-    trace: false,
-  };
-}
-
-function snowsAround(snapshot: Snapshot | null, instant: number): boolean {
-  const [hour] = snapshot ? hoursFrom(snapshot, instant, 1) : [];
-  if (!hour) return false;
-  const { sky } = conditionOf(hour.code);
-  // Radar can see a shower that the forecast lacks. In a hard frost, that is snow too.
-  return sky === 'snow' || (hour.snowCm ?? 0) > 0 || (sky !== 'rain' && (hour.tempC ?? 0) < -2);
-}
-
-export interface RainData {
-  point: PointSeries | undefined;
-  snapshot: Snapshot | null;
-  zone: string;
-}
-
-/** From fresh radar where there is any, else from the place's forecast. Null when neither knows. */
+/** @deprecated `outlookOf`, then `sentenceOf`. */
 export function rainSentence(
-  { point, snapshot, zone }: RainData,
+  data: { point: PointSeries | undefined; snapshot: Snapshot | null; zone: string },
   now: number,
 ): RainSentence | null {
-  const candidates = [
-    { basis: 'radar', samples: freshRadarSamples(point, now), from: now },
-    // The quarter under way started up to 15 minutes ago.
-    {
-      basis: 'model',
-      samples: snapshot ? forecastSamples(snapshot) : [],
-      from: now - 7.4 * MINUTE,
-    },
-  ] as const;
-
-  for (const { basis, samples, from } of candidates) {
-    const known = knownFrom(samples, from).filter(({ time }) => time <= now + HORIZON);
-    if ((known.at(-1)?.time ?? 0) - now < LEAST_KNOWN) continue;
-
-    const spell = firstSpell(known, samples, basis === 'radar');
-    const falls = snowsAround(snapshot, spell?.start ?? now) ? 'snow' : 'rain';
-    const situation: Situation = {
-      known,
-      now,
-      scanTime: (point?.scanTime ?? 0) * SECOND,
-      clock: (instant) => formatClock(instant, zone),
-      noun: falls === 'snow' ? 'Snow' : 'Rain',
-    };
-    if (!spell) {
-      const { words, trace } = dry(situation);
-      return { headline: words[0], detail: words[1], falls: trace ? falls : null, basis };
-    }
-    const word =
-      basis === 'model' ? modelled : spell.start === known[0]?.time ? underWay : onItsWay;
-    const [headline, detail] = word(spell, situation);
-    return { headline, detail, falls, basis };
-  }
-  return null;
+  const { point, snapshot, zone } = data;
+  const scanTime = (point?.scanTime ?? 0) * SECOND;
+  const outlook =
+    outlookOf({ basis: 'radar', samples: freshRadarSamples(point, now), scanTime }, now) ??
+    (snapshot && outlookOf({ basis: 'model', samples: forecastSamples(snapshot), scanTime }, now));
+  const { rainRate } = measuresFor(METRIC);
+  return outlook && sentenceOf(outlook, { snapshot, clock: { zone, timeFormat: '24h' }, rainRate });
 }

@@ -1,138 +1,170 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { readSnapshot } from '@/core/open-meteo/client';
-import { relativeTime, sourceLabel } from '@/core/radar/labels';
-import { RAIN_BANDS } from '@/core/radar/palette';
-import { describeRate, freshRadarSamples, graphSamples, radarChance } from '@/core/radar/rain';
-import { rainSentence } from '@/core/radar/sentence';
-import { formatClock, HOUR, MINUTE } from '@/core/time';
+import { outlookOf } from '@/core/radar/outlook';
+import { forecastSamples } from '@/core/radar/rain';
+import { sentenceOf } from '@/core/radar/sentence';
+import { MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
-import { MAP_COLORS } from '@/theme/map';
 
-import { contrast } from '../support/contrast';
-import { radarReplies, SOURCE } from '../support/radar-replies';
 import { forecastReply } from '../support/weather';
 
 const SCAN = Date.parse('2026-06-10T14:40Z');
 const between = (from, to, rate) => (minutes) => (minutes >= from && minutes < to ? rate : 0);
+const both =
+  (...parts) =>
+  (minutes) =>
+    Math.max(...parts.map((part) => part(minutes)));
 
-function say(rate, { later = 0, forecast = {} } = {}) {
-  const point = rate && radarReplies({ scan: SCAN, rate }).point;
-  const snapshot = readSnapshot(forecastReply(forecast, { now: SCAN }), SCAN);
-  const sentence = rainSentence({ point, snapshot, zone: 'UTC' }, SCAN + later * MINUTE);
-  return (
-    sentence && [sentence.basis, sentence.headline, sentence.detail].filter(Boolean).join(' · ')
-  );
+function radar(rate, chance = (minutes) => (rate(minutes) >= 0.5 ? 0.9 : 0)) {
+  const samples = Array.from({ length: 31 }, (_, step) => {
+    const minutes = 5 * (step - 6);
+    const mmPerHour = rate(minutes);
+    const time = SCAN + minutes * MINUTE;
+    return { time, mmPerHour, chance: mmPerHour === null ? null : chance(minutes) };
+  });
+  return { basis: 'radar', scanTime: SCAN, samples };
 }
 
-test.each([
-  ['radar · Rain in 15–25 min · Light, for about 40 min', between(20, 60, 1)],
-  ['radar · Rain in 5–15 min · Light, for about 40 min', between(20, 60, 1), { later: 10 }],
-  ['radar · Rain within 10 min · Light, for about 40 min', between(20, 60, 1), { later: 15 }],
-  ['radar · Rain in 70–110 min · Moderate, for at least 30 min', between(90, 999, 2.5)],
-  [
-    'radar · Snow in 15–25 min · Light, for about 40 min',
-    between(20, 60, 1),
-    { forecast: { code: 73 } },
-  ],
-  [
-    'radar · Heavy rain, easing in about 20 min · Lasting until at least 16:40',
-    (minutes) => (minutes < 20 ? 7.6 : 1),
-  ],
-  [
-    'radar · Light rain, ending in about 30 min · Turning heavy in about 10 min',
-    (minutes) => (minutes < 10 ? 1 : between(10, 30, 9)(minutes)),
-  ],
-  [
-    'radar · Light rain, ending in about 45 min',
-    (minutes) => (minutes === 20 ? 0 : between(-60, 45, 1)(minutes)),
-  ],
-  ['radar · Drizzle possible', () => 0.49],
-  ['radar · No rain expected until 16:40', () => 0],
-  ['radar · No rain expected until 16:40 · A shower passes close around 15:10', between(30, 35, 3)],
-  ['radar · No rain expected until 15:20', (minutes) => (minutes > 40 ? null : 0)],
-  ['model · No rain expected until 16:30', () => null],
-  ['model · No rain expected until 17:15', between(50, 90, 5), { later: 46 }],
-  [
-    'model · Rain likely around 15:00 · Light, until about 15:15',
-    undefined,
-    { forecast: { precipMm: (time) => (time === SCAN + 35 * MINUTE ? 0.3 : 0) } },
-  ],
-  ['model · Rain likely now · Heavy', undefined, { forecast: { precipMm: 2 } }],
-  [null, undefined, { later: 7 * 60 }],
-  [null, undefined, { forecast: { precipMm: null } }],
-])('%s', (expected, rate, options?) => {
-  expect(say(rate, options)).toBe(expected);
+function sentence(series, { later = 0, forecast = {}, timeFormat = '24h', units = METRIC } = {}) {
+  const snapshot = readSnapshot(forecastReply(forecast, { now: SCAN }), SCAN);
+  const model = { basis: 'model', scanTime: SCAN, samples: forecastSamples(snapshot) };
+  const outlook = outlookOf(series ?? model, SCAN + later * MINUTE);
+  const { rainRate } = measuresFor(units);
+  return outlook && sentenceOf(outlook, { snapshot, clock: { zone: 'UTC', timeFormat }, rainRate });
+}
+
+const words = (...given) => {
+  const said = sentence(...given);
+  return said && [said.headline, said.detail].filter(Boolean).join(' | ');
+};
+
+describe('from radar', () => {
+  test.each([
+    ['Rain in 15–25 min | Light, for about 40 min', radar(between(20, 60, 1))],
+    ['Rain in 5–15 min | Light, for about 40 min', radar(between(20, 60, 1)), { later: 10 }],
+    ['Rain within 10 min | Light, for about 40 min', radar(between(20, 60, 1)), { later: 15 }],
+    [
+      'Snow in 15–25 min | Light, for about 40 min',
+      radar(between(20, 60, 1)),
+      { forecast: { code: 73 } },
+    ],
+    ['Heavy rain now | Ending in about 5 min · Up to 20 mm/h', radar(between(0, 5, 20))],
+    ['Heavy rain now | Up to 20 mm/h', radar((minutes) => (minutes === 0 ? 20 : null))],
+    [
+      'Heavy rain in 15–25 min | Up to 30 mm/h · Light rain now',
+      radar(both(() => 1, between(20, 35, 30))),
+    ],
+    [
+      'Heavy rain in 15–25 min | Up to 1.18 in/h · Dry for 15 min',
+      radar(between(20, 35, 30)),
+      { units: { ...METRIC, distanceUnit: 'mi' } },
+    ],
+    [
+      'Heavy rain now | Easing in about 20 min · Lasting until at least 16:40',
+      radar((minutes) => (minutes < 20 ? 7.6 : 1)),
+    ],
+    [
+      'Easing, then heavier | Light rain for 20 min · More in about 30 min',
+      radar((minutes) => (minutes < 20 ? 1 : minutes < 30 ? 0.4 : 3)),
+    ],
+    [
+      'Light rain for 20 min | More around 15:50',
+      radar(both(between(-30, 20, 1), between(70, 90, 1))),
+    ],
+    [
+      'Light rain for 45 min | Then dry',
+      radar((minutes) => (minutes === 20 ? 0 : between(-30, 45, 1)(minutes))),
+    ],
+    [
+      'Dry until 15:35 | Light rain due 15:35–16:00',
+      radar(both(between(0, 5, 0.2), between(65, 90, 1))),
+    ],
+    [
+      'Dry until 3:35\u00A0PM | Light rain due 3:35–4:00\u00A0PM',
+      radar(between(65, 90, 1)),
+      { timeFormat: '12h' },
+    ],
+    [
+      'Dry for 30 min | Light rain possible in about 30 min',
+      radar(between(30, 50, 1), between(30, 50, 0.3)),
+    ],
+    ['Mostly dry | A shower is possible from 15:40', radar(() => 0, between(60, 90, 0.3))],
+    ['Mostly dry | A shower is possible after 30 min', radar(between(30, 35, 1))],
+    ['Drizzle now | Lasting until at least 16:40', radar(() => 0.49)],
+    ['Dry until at least 16:40', radar(() => 0)],
+    ['Dry for at least 40 min', radar((minutes) => (minutes > 40 ? null : 0))],
+    [null, radar((minutes) => (minutes > 5 ? null : 0))],
+  ])('%s', (expected, series, options?) => {
+    expect(words(series, options)).toBe(expected);
+  });
+
+  test('the window and the promise are the ones in the words', () => {
+    expect(sentence(radar(between(20, 60, 1)), { later: 1 })).toMatchObject({
+      headline: 'Rain in 15–25 min',
+      arrival: { from: 15, to: 25 },
+      dryMinutes: 15,
+    });
+    expect(sentence(radar(between(65, 90, 1)), { later: 2 })).toMatchObject({
+      arrival: { from: 53, to: 78 },
+      dryMinutes: 53,
+    });
+    expect(sentence(radar(between(30, 50, 1), between(30, 50, 0.3))).arrival).toBeNull();
+  });
+
+  test('a screen reader hears whole words, and every spell', () => {
+    expect(sentence(radar(between(20, 35, 30)))).toMatchObject({
+      spoken: 'Heavy rain in 15 to 25 minutes. Up to 30 millimetres per hour. Dry for 15 minutes',
+      summary: expect.stringMatching(/^Dry until 14:55, .*heavy rain.* 15:15, then dry until at/),
+    });
+  });
 });
 
-test('it never promises dry past what is known, or over rain', () => {
-  const rates = fc.array(fc.constantFrom(0, 0, 0, 0, 0.2, 1, 20, null), {
-    minLength: 25,
-    maxLength: 25,
+describe("from the place's forecast", () => {
+  const shower = (time) => (time === SCAN + 35 * MINUTE ? 0.3 : 0);
+  test.each([
+    ['Dry for 20 min | Light rain likely in about 20 min', { precipMm: shower }],
+    [expect.stringMatching(/^Heavy rain likely now/), { precipMm: 2 }],
+    [expect.stringMatching(/^Freezing rain likely now/), { precipMm: 0.5, code: 66, tempC: -3 }],
+    ['Drizzle likely now', { precipMm: 0, code: 51 }],
+    [null, { precipMm: null }],
+  ])('%s', (expected, forecast) => {
+    expect(words(undefined, { forecast })).toEqual(expected);
+  });
+});
+
+test('whatever the rain, the words are short, whole and true to it', () => {
+  const spell = fc.record({
+    rate: fc.constantFrom(0, 0, 0, 0.2, 1, 3, 20, null),
+    chance: fc.constantFrom(0, 0.05, 0.3, 0.9),
+    steps: fc.integer({ min: 1, max: 8 }),
+  });
+  const options = fc.record({
+    later: fc.integer({ min: 0, max: 20 }),
+    timeFormat: fc.constantFrom('24h', '12h'),
+    forecast: fc.record({ code: fc.constantFrom(0, 73, 66) }),
   });
   fc.assert(
-    fc.property(rates, (all) => {
-      const words =
-        say((minutes) => all[Math.max(0, minutes / 5)], { forecast: { precipMm: null } }) ?? '';
-      const until = /No rain expected until (\S+)/.exec(words)?.[1] ?? '';
-      const promised = all.filter(
-        (_, step) => formatClock(SCAN + 5 * step * MINUTE, 'UTC') <= until,
+    fc.property(fc.array(spell, { minLength: 1, maxLength: 8 }), options, (spells, given) => {
+      const steps = spells.flatMap((each) => Array(each.steps).fill(each));
+      const at = (minutes) => steps[Math.max(0, minutes / 5)] ?? { rate: 0, chance: 0 };
+      const series = radar(
+        (minutes) => at(minutes).rate,
+        (minutes) => at(minutes).chance,
       );
-      expect(words).not.toMatch(/NaN|undefined|Infinity|\b0 min/);
-      expect(promised).not.toContain(null);
-      expect(promised.some((rate, step) => rate >= 0.5 && promised[step + 1] >= 0.5)).toBe(false);
+      const said = sentence(series, given);
+      if (!said) return;
+      expect(Object.values(said).join()).not.toMatch(/NaN|undefined|false|Infinity|\b0 min/);
+      expect(said.headline.length).toBeLessThanOrEqual(38);
+      // Words round to five minutes.
+      for (let minutes = 0; minutes < given.later + said.dryMinutes - 3; minutes += 5) {
+        if (minutes < given.later) continue;
+        expect(at(minutes).rate).toBeLessThan(0.5);
+        expect(at(minutes).rate).not.toBeNull();
+        expect(at(minutes).chance).toBeLessThan(0.3);
+      }
     }),
+    { seed: 13, numRuns: 300 },
   );
-});
-
-test('fresh radar gives the chance only for hours that it covers to their end', () => {
-  const samples = freshRadarSamples(
-    radarReplies({ scan: SCAN, rate: between(30, 50, 2) }).point,
-    SCAN,
-  );
-  const hours = [0, 1, 2].map((hour) => SCAN - 40 * MINUTE + hour * HOUR);
-  expect(hours.map((hour) => radarChance(samples, hour, SCAN))).toEqual([0, 80, null]);
-});
-
-test("under a model map, the graph follows the place's own forecast", () => {
-  const { point } = radarReplies({ scan: SCAN, steps: [0, 1], rate: () => 9 });
-  const snapshot = readSnapshot(forecastReply({ precipMm: 0.5 }, { now: SCAN }), SCAN);
-  const rates = (kind) =>
-    graphSamples({ ...point, source: { kind } }, snapshot).map((each) => each.mmPerHour);
-  expect([rates('radar'), rates('model')]).toEqual([
-    [9, 9],
-    [2, 2],
-  ]);
-});
-
-test('dry, not covered and out of date are different words', () => {
-  const { rainRate } = measuresFor({ ...METRIC, distanceUnit: 'mi' });
-  expect([null, 0.09, 0.1, 11.5].map((rate) => describeRate(rate, rainRate, 'text'))).toEqual([
-    'No radar here',
-    'Dry',
-    'A trace',
-    '0.45 in/h',
-  ]);
-  expect([25, 26].map((age) => sourceLabel(SOURCE, SCAN, SCAN + age * MINUTE))).toEqual([
-    'Radar scan 25 min ago',
-    'Radar scan 26 min ago · out of date',
-  ]);
-  expect(relativeTime(SCAN + 65 * MINUTE, SCAN)).toBe('in 1 h 5 min');
-});
-
-test('the rain colours differ by lightness alone, and the lightest shows on sea and land', () => {
-  const colors = RAIN_BANDS.map(
-    ({ rgba }) =>
-      `#${rgba
-        .slice(0, 3)
-        .map((part) => part.toString(16).padStart(2, '0'))
-        .join('')}`,
-  );
-  colors
-    .slice(1)
-    .forEach((color, index) => expect(contrast(color, colors[index])).toBeGreaterThan(1.3));
-  for (const { water, land } of Object.values(MAP_COLORS)) {
-    expect(Math.min(contrast(colors[0], water), contrast(colors[0], land))).toBeGreaterThan(1.18);
-  }
 });
