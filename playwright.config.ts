@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LAUNCH_OPTIONS, PHONE } from './tests/support/browser';
+import { LAUNCH_OPTIONS, LOCALE, PHONE } from './tests/support/browser';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -9,5 +9,5 @@ export default defineConfig({
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: LAUNCH_OPTIONS, viewport: PHONE, serviceWorkers: 'block' },
+  use: { launchOptions: LAUNCH_OPTIONS, viewport: PHONE, locale: LOCALE, serviceWorkers: 'block' },
 });

@@ -5,6 +5,8 @@ import type { Page } from '@playwright/test';
 
 import type { Locality } from '@/core/places';
 
+import { storageOf } from './storage';
+
 const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
   ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
 );
@@ -16,19 +18,18 @@ export const LAUNCH_OPTIONS = {
 
 export const PHONE = { width: 390, height: 844 };
 
-/** Fills storage before the first launch, as earlier use would have. Ids are `p0`, `p1` and so on. */
-export async function seed(page: Page, places: Locality[], stored: Record<string, object> = {}) {
-  const saved = places.map((place, order) => [
-    `place:p${order}`,
-    { ...place, id: `p${order}`, order, isCurrent: false, alertsEnabled: true, createdAt: '' },
-  ]);
-  const entries = { session: { onboarded: true }, ...Object.fromEntries(saved), ...stored };
-  await page.addInitScript((entries) => {
-    if (localStorage.length > 0) return;
-    for (const [key, data] of Object.entries(entries)) {
-      localStorage.setItem(key, JSON.stringify({ version: 1, data }));
-    }
-  }, entries);
+/** A new install takes its units from the region, and this one is metric. */
+export const LOCALE = 'en-IE';
+
+/** Fills storage before the first launch. */
+export async function seed(page: Page, places: Locality[], stored?: Record<string, object>) {
+  await page.addInitScript(
+    (entries) => {
+      if (localStorage.length > 0) return;
+      for (const [key, value] of entries) localStorage.setItem(key, value);
+    },
+    storageOf(places, stored),
+  );
 }
 
 /** As the browser's own text size setting does. */
