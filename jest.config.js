@@ -6,7 +6,9 @@ const UNBUILT = [
   '@react-native',
   '@?expo',
   '@backpackapp-io',
+  '@mapbox',
   '@maplibre',
+  'pbf',
   'standard-navigation',
   'phosphor-react-native',
   'd3-',
@@ -32,7 +34,7 @@ export default {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     moduleNameMapper: {
-      '\\.(geojson|pbf|pmtiles|txt)$': '<rootDir>/../tests/screens/support/asset.ts',
+      '\\.(bin|geojson|pbf|pmtiles|txt)$': '<rootDir>/../tests/screens/support/asset.ts',
       // As Metro resolves it. The compiled copy has lost its worklets.
       'handler/ReanimatedSwipeable$':
         '<rootDir>/../node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',

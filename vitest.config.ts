@@ -8,9 +8,18 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ['tests/{core,theme,server}/**/*.test.ts'],
     setupFiles: 'tests/support/seed.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'node', include: ['tests/{core,theme,server}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'phones', include: ['tests/phones/*.test.ts'], testTimeout: 120_000 },
+      },
+    ],
   },
 });

@@ -6,7 +6,10 @@ import path from 'node:path';
 import { filesUnder } from './files';
 
 const RUNNERS = [
-  { command: ['vitest/vitest.mjs', 'run'], tests: /^tests\/(core|theme|server)\/.*\.test\.ts$/ },
+  {
+    command: ['vitest/vitest.mjs', 'run', '--project=node'],
+    tests: /^tests\/(core|theme|server)\/.*\.test\.ts$/,
+  },
   { command: ['jest/bin/jest.js'], tests: /^tests\/screens\/.*\.test\.tsx?$/ },
 ];
 

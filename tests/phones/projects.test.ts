@@ -1,0 +1,84 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { expo } from '../../scripts/expo';
+import { filesUnder } from '../../scripts/files';
+import { bundleFile } from '../../scripts/phone-bundles';
+import { scratchFolder } from '../support/process';
+
+import { PLATFORMS } from './host/device';
+
+const LARGEST_BYTECODE = 7e6;
+const LARGEST_FIRST_LOAD = 1100e3;
+
+const COMPILERS = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+const scratch = scratchFolder();
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+function expectSize(file: string, limit: number) {
+  const { size } = statSync(file);
+  console.log(`${path.basename(file)}: ${size} bytes`);
+  expect(size).toBeLessThanOrEqual(limit);
+}
+
+// Hermes' compiler isn't built for Arm Linux.
+test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(PLATFORMS)(
+  'Hermes compiles the %s bundle, within its size',
+  (platform) => {
+    const bytecode = path.join(scratch, `${platform}.hbc`);
+    const compiler = `node_modules/hermes-compiler/hermesc/${COMPILERS[process.platform]}`;
+    const options = ['-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecode];
+    execFileSync(compiler, [...options, bundleFile(platform)]);
+    expectSize(bytecode, LARGEST_BYTECODE);
+  },
+);
+
+test("the web twin's first load is within its size", () => {
+  const entry = filesUnder('dist/web').filter((file) => /\/(entry|index)-\w+\.js\.gz$/.test(file));
+  expect(entry).not.toEqual([]);
+  for (const file of entry) expectSize(file, LARGEST_FIRST_LOAD);
+});
+
+describe('the generated native projects', () => {
+  const read = (file: string) => readFileSync(path.join(scratch, file), 'utf8');
+  const found = (file: string, pattern: RegExp) =>
+    [...read(file).matchAll(pattern)].map(([, name]) => name).sort();
+  const PLIST = 'ios/WeatherForecastAlerts/Info.plist';
+
+  // On a copy, as generating would replace a developer's own projects.
+  beforeAll(() => {
+    for (const name of ['app.json', 'package.json', 'assets']) {
+      cpSync(path.join('mobile', name), path.join(scratch, name), { recursive: true });
+    }
+    symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'), 'junction');
+    expo(['prebuild', '--no-install'], scratch);
+  });
+
+  test('leave our own files as they are', () => {
+    for (const name of ['app.json', 'package.json']) {
+      expect(read(name)).toBe(readFileSync(path.join('mobile', name), 'utf8'));
+    }
+  });
+
+  test('use scenes, without which iOS 27 stops an app at launch', () => {
+    expect(read(PLIST)).toContain('UIApplicationSceneManifest');
+  });
+
+  test('ask only for the permissions in use', () => {
+    expect(found('android/app/src/main/AndroidManifest.xml', /permission\.(\w+)"\s*\/>/g)).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+    expect(found(PLIST, /NS(\w+)UsageDescription/g)).toEqual(['LocationWhenInUse']);
+  });
+});
