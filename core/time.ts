@@ -108,6 +108,11 @@ export function startOfDate(date: string, zone: string): number {
   return Math.min(...candidates.filter((instant) => localDate(instant, zone) >= date));
 }
 
+/** From a date's first instant to the next date's. */
+export function spanOfDate(date: string, zone: string): [start: number, end: number] {
+  return [startOfDate(date, zone), startOfDate(addDays(date, 1), zone)];
+}
+
 /** `Saturday` */
 export function weekdayName(date: string): string {
   return WEEKDAYS[new Date(date).getUTCDay()] ?? '';

@@ -24,6 +24,8 @@ export interface Measure {
   decimals?: number;
   /** From this shown size on, decimals are noise. */
   wholeFrom?: number;
+  /** Where none and a little are different things, too little to show reads `<0.01`. */
+  showsTraces?: boolean;
   /** A finer unit, for stored values too small to show in this one. */
   fine?: Measure & { below: number };
 }
@@ -79,18 +81,44 @@ const DISTANCE: Record<Units['distanceUnit'], Measure> = {
 
 /** From millimetres. */
 const RAIN: Record<Units['distanceUnit'], Measure> = {
-  km: { symbol: 'mm', spoken: ['millimetre', 'millimetres'], factor: 1, ...TENTHS_BELOW_TEN },
-  mi: { symbol: 'in', spoken: ['inch', 'inches'], factor: 1 / 25.4, decimals: 2 },
+  km: {
+    symbol: 'mm',
+    spoken: ['millimetre', 'millimetres'],
+    factor: 1,
+    ...TENTHS_BELOW_TEN,
+    showsTraces: true,
+  },
+  mi: {
+    symbol: 'in',
+    spoken: ['inch', 'inches'],
+    factor: 1 / 25.4,
+    decimals: 2,
+    showsTraces: true,
+  },
 };
 
 /** From centimetres. */
 const SNOW: Record<Units['distanceUnit'], Measure> = {
-  km: { symbol: 'cm', spoken: ['centimetre', 'centimetres'], factor: 1, ...TENTHS_BELOW_TEN },
-  mi: { symbol: 'in', spoken: ['inch', 'inches'], factor: 1 / 2.54, decimals: 1 },
+  km: {
+    symbol: 'cm',
+    spoken: ['centimetre', 'centimetres'],
+    factor: 1,
+    ...TENTHS_BELOW_TEN,
+    showsTraces: true,
+  },
+  mi: {
+    symbol: 'in',
+    spoken: ['inch', 'inches'],
+    factor: 1 / 2.54,
+    decimals: 1,
+    showsTraces: true,
+  },
 };
 
 export const PERCENT: Measure = { symbol: '%', spoken: ['percent', 'percent'], factor: 1 };
 export const INDEX: Measure = { symbol: '', spoken: ['', ''], factor: 1 };
+/** In μg/m³, which the air card says once for all its pollutants. */
+export const CONCENTRATION: Measure = { ...INDEX, ...TENTHS_BELOW_TEN, showsTraces: true };
 
 export type Measures = Record<
   | 'temperature'
@@ -158,8 +186,10 @@ export function amount(metric: number, measure: Measure): Amount {
   const exact = fromMetric(metric, measure);
   const places = Math.abs(round(exact, decimals)) >= wholeFrom ? 0 : decimals;
   const value = round(exact, places);
-  const size = Math.abs(value).toFixed(value === 0 ? 0 : places);
-  const digits = value < 0 ? `−${size}` : size;
+  const isTrace = measure.showsTraces && value === 0 && exact > 0;
+  const size = Math.abs(isTrace ? 10 ** -places : value).toFixed(value || isTrace ? places : 0);
+  const [sign, spokenSign] = isTrace ? ['<', 'under '] : value < 0 ? ['−', 'minus '] : ['', ''];
+  const digits = sign + size;
   const name = measure.spoken[size === '1' ? 0 : 1];
   return {
     value,
@@ -167,7 +197,7 @@ export function amount(metric: number, measure: Measure): Amount {
     digits,
     symbol,
     text: /^[a-z]/.test(symbol) ? `${digits} ${symbol}` : digits + symbol,
-    spoken: `${value < 0 ? 'minus ' : ''}${size} ${name}`.trim(),
+    spoken: `${spokenSign}${size} ${name}`.trim(),
   };
 }
 

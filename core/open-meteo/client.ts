@@ -15,17 +15,12 @@ import {
 
 import { type Access, type Endpoint, endpointUrl, type Query } from './endpoints';
 import { withWait } from './limits';
-import {
-  dateOf,
-  readColumns,
-  readCurrent,
-  type Reply,
-  replySchema,
-  unreadable,
-  zoneOf,
-} from './reply';
+import { type Reply, replySchema, unreadable } from './reply';
 import { normalizeSearch, searchSchema } from './search';
+import { readAirQuality, readSnapshot } from './snapshot';
 import { AIR_VARIABLES, DAY_VARIABLES, HOUR_VARIABLES, variableList } from './variables';
+
+export { readSnapshot };
 
 /** The provider runs one request of a caller, queues four and refuses the next. */
 const CONCURRENCY = 4;
@@ -39,6 +34,9 @@ export const FORECAST_QUERY: Query = {
   timeformat: 'unixtime',
   past_days: 1,
   forecast_days: 10,
+  // The days' own hours stop short of the midnight that holds the last hour's rain.
+  past_hours: 2 * 24,
+  forecast_hours: 10 * 24 + 2,
   past_minutely_15: 8,
   forecast_minutely_15: 24,
 };
@@ -96,20 +94,6 @@ function locate(spots: readonly Coordinates[]): Query {
   };
 }
 
-export function readSnapshot(reply: Reply, fetchedAt: number): Snapshot {
-  const hourly = readColumns(reply, 'hourly', HOUR_VARIABLES, HOUR_FIELDS);
-  if (hourly.time.length === 0) throw unreadable('it has no hourly forecast');
-  const { time: dayStarts, ...days } = readColumns(reply, 'daily', DAY_VARIABLES, DAY_FIELDS);
-  return {
-    fetchedAt,
-    zone: zoneOf(reply),
-    current: readCurrent(reply, HOUR_VARIABLES, STATE_FIELDS),
-    hourly,
-    quarters: readColumns(reply, 'minutely_15', HOUR_VARIABLES, QUARTER_FIELDS),
-    daily: { date: dayStarts.map((start) => dateOf(start, reply)), ...days },
-  };
-}
-
 export function createOpenMeteo({
   access = () => ({}),
   fetch,
@@ -138,12 +122,7 @@ export function createOpenMeteo({
 
     async airQuality(spot, options) {
       const query = { ...locate([spot]), ...AIR_QUERY };
-      const reply = await call('airQuality', query, replySchema, options);
-      return {
-        fetchedAt: now(),
-        current: readCurrent(reply, AIR_VARIABLES, AIR_FIELDS),
-        hourly: readColumns(reply, 'hourly', AIR_VARIABLES, AIR_FIELDS),
-      };
+      return readAirQuality(await call('airQuality', query, replySchema, options), now());
     },
 
     search(text, { language, ...options } = {}) {

@@ -4,9 +4,16 @@ import { z } from 'zod';
 
 import { RequestError } from '../http';
 import { fixedZone, isKnownZone, SECOND } from '../time';
-import { byField, type Columns, type Value, type Values } from '../weather/snapshot';
+import {
+  byField,
+  type Columns,
+  QUARTER_FIELDS,
+  type Value,
+  type Values,
+} from '../weather/snapshot';
 
-import type { Variable } from './variables';
+import { correctHours, correctQuarters } from './stamps';
+import { HOUR_VARIABLES, type Variable } from './variables';
 
 const YEAR_3000 = 32_503_680_000;
 const TIME_VARIABLES = ['sunrise', 'sunset'];
@@ -73,7 +80,7 @@ function cellReader(
   return (cell) => (typeof cell === 'number' ? cell : null);
 }
 
-/** A variable that is absent or cut short reads as missing values. */
+/** With the provider's own stamps. A variable that is absent or cut short has missing values. */
 export function readColumns<Field extends string>(
   reply: Reply,
   name: Section,
@@ -87,6 +94,24 @@ export function readColumns<Field extends string>(
     return time.map((_, row) => read(cells?.[row]));
   });
   return { time, ...columns };
+}
+
+/** Each row at its true time, with the weather of the hour that starts then. */
+export function readHours<Field extends string>(
+  reply: Reply,
+  variables: Record<Field, Variable>,
+  fields: readonly Field[],
+): Columns<Field> {
+  const stamped = readColumns(reply, 'hourly', variables, fields);
+  return correctHours(stamped, fields, reply.utc_offset_seconds * SECOND);
+}
+
+/** What falls in the 15 minutes from each time. Ask for the hourly sums too. */
+export function readQuarters(reply: Reply): Columns<'precipMm'> {
+  return correctQuarters(
+    readColumns(reply, 'minutely_15', HOUR_VARIABLES, QUARTER_FIELDS),
+    readHours(reply, HOUR_VARIABLES, QUARTER_FIELDS),
+  );
 }
 
 export function readCurrent<Field extends string>(

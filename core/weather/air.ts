@@ -44,8 +44,9 @@ export interface AirNow extends Values<AirField> {
 
 export function airAt({ current, hourly, fetchedAt }: AirQuality, now: number): AirNow {
   // The provider stamps `current` with the start of its hour, so its age counts from the fetch.
-  const estimated = isOutdated(fetchedAt, now);
-  if (current && !estimated) return { ...current, estimated };
+  const reading = isOutdated(fetchedAt, now) ? null : current;
   const row = rowAt(hourly.time, now, HOUR);
-  return { ...byField(AIR_FIELDS, (field) => hourly[field][row] ?? null), estimated };
+  const values = byField(AIR_FIELDS, (field) => reading?.[field] ?? hourly[field][row] ?? null);
+  const isForecast = (field: AirField): boolean => values[field] !== (reading?.[field] ?? null);
+  return { ...values, estimated: AIR_FIELDS.some(isForecast) };
 }

@@ -36,8 +36,9 @@ const CONDITIONS: Record<number, Condition> = {
   85: { label: 'Snow showers', sky: 'snow' },
   86: { label: 'Heavy snow showers', sky: 'snow' },
   95: { label: 'Thunderstorm', sky: 'thunder' },
-  96: { label: 'Thunderstorm with hail', sky: 'thunder' },
-  99: { label: 'Thunderstorm with heavy hail', sky: 'thunder' },
+  // Only central Europe's model means hail by 96. The others mean a strong storm, and never say 99.
+  96: { label: 'Strong thunderstorm', sky: 'thunder' },
+  99: { label: 'Thunderstorm with hail', sky: 'thunder' },
 };
 
 const UNKNOWN: Condition = { label: 'Unavailable', sky: 'unknown' };

@@ -1,13 +1,13 @@
 /** Reads a snapshot as of a given instant, so that "now" moves on while the data stands still. */
 
 import { lerp } from '../numbers';
-import { DAY, HOUR, localDate } from '../time';
+import { DAY, HOUR, localDate, spanOfDate } from '../time';
 
 import {
   byField,
   DAY_FIELDS,
   type DayField,
-  FALL_FIELDS,
+  HOUR_FIELDS,
   type HourField,
   type Snapshot,
   STATE_FIELDS,
@@ -16,8 +16,8 @@ import {
   type Values,
 } from './snapshot';
 
-/** Halfway between two codes or bearings is not a value of either. */
-const STEPPED: readonly StateField[] = ['code', 'isDay', 'windDirDeg'];
+/** These hold for their hour: halfway between two codes or bearings is neither. */
+const STEPPED: readonly StateField[] = ['code', 'gustKmh', 'isDay', 'windDirDeg'];
 
 export interface Conditions extends Values<StateField> {
   time: number;
@@ -27,7 +27,7 @@ export interface Conditions extends Values<StateField> {
   filled: readonly StateField[];
 }
 
-/** The hour that starts at `time`: the air at its start, and what falls during it. */
+/** The hour that starts at `time`: the air at its start, and its weather, gusts and rain. */
 export interface Hour extends Values<HourField> {
   time: number;
 }
@@ -74,22 +74,15 @@ export function isEstimated({ estimated, filled }: Conditions, field: StateField
 
 /** The rain of the next few hours, for each quarter of an hour from its `time` on. */
 export function quartersOf({ quarters }: Snapshot): { time: number; mmPerHour: Value }[] {
-  return quarters.time.map((end, row) => {
+  return quarters.time.map((time, row) => {
     const mm = quarters.precipMm[row] ?? null;
-    return { time: end - HOUR / 4, mmPerHour: mm === null ? null : 4 * mm };
+    return { time, mmPerHour: mm === null ? null : 4 * mm };
   });
 }
 
 function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Hour[] {
   return hourly.time.flatMap((time, row) =>
-    wanted(time)
-      ? {
-          time,
-          ...byField(STATE_FIELDS, (field) => hourly[field][row] ?? null),
-          // The provider stamps a sum with the end of its hour.
-          ...byField(FALL_FIELDS, (field) => hourly[field][row + 1] ?? null),
-        }
-      : [],
+    wanted(time) ? { time, ...byField(HOUR_FIELDS, (field) => hourly[field][row] ?? null) } : [],
   );
 }
 
@@ -100,19 +93,34 @@ export function hoursFrom(snapshot: Snapshot, now: number, count: number): Hour[
 
 /** The hours of a local date: 23 or 25 when the clocks change. */
 export function hoursOn(snapshot: Snapshot, date: string): Hour[] {
-  const noon = Date.parse(date) + DAY / 2;
-  return hoursWhere(
-    snapshot,
-    (time) => Math.abs(time - noon) < 2 * DAY && localDate(time, snapshot.zone) === date,
-  );
+  const [start, end] = spanOfDate(date, snapshot.zone);
+  return hoursWhere(snapshot, (time) => time >= start && time < end);
+}
+
+/** Every day that the snapshot has, past ones too. */
+export function allDays({ daily }: Snapshot): Day[] {
+  return daily.date.map((date, row) => ({
+    date,
+    ...byField(DAY_FIELDS, (field) => daily[field][row] ?? null),
+  }));
+}
+
+/** The present lies between the hours, so it can pass their high or low. */
+function includePresent(day: Day, { tempC }: Conditions): Day {
+  if (tempC === null) return day;
+  return {
+    ...day,
+    minC: day.minC === null ? null : Math.min(day.minC, tempC),
+    maxC: day.maxC === null ? null : Math.max(day.maxC, tempC),
+  };
 }
 
 /** Today and the days after it. */
-export function daysFrom({ daily, zone }: Snapshot, now: number): Day[] {
-  const today = localDate(now, zone);
-  return daily.date.flatMap((date, row) =>
-    date >= today ? { date, ...byField(DAY_FIELDS, (field) => daily[field][row] ?? null) } : [],
-  );
+export function daysFrom(snapshot: Snapshot, now: number): Day[] {
+  const today = localDate(now, snapshot.zone);
+  return allDays(snapshot)
+    .filter(({ date }) => date >= today)
+    .map((day) => (day.date === today ? includePresent(day, conditionsAt(snapshot, now)) : day));
 }
 
 export function todayAt(snapshot: Snapshot, now: number): Day | undefined {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isKnownZone } from '../time';
 
-/** What the air is doing at one instant. `gustKmh` is the peak of the hour before it. */
+/** What the air is doing. The current reading and every hour have these. */
 export const STATE_FIELDS = [
   'tempC',
   'feelsC',
@@ -18,10 +18,11 @@ export const STATE_FIELDS = [
   'isDay',
 ] as const;
 
-/** What fell in the period that ends at the row's time. */
-export const FALL_FIELDS = ['precipMm', 'precipProbPct', 'snowCm'] as const;
+export const HOUR_FIELDS = [...STATE_FIELDS, 'precipMm', 'precipProbPct', 'snowCm'] as const;
 
-export const HOUR_FIELDS = [...STATE_FIELDS, ...FALL_FIELDS] as const;
+/** These tell of the whole hour that starts at a row's time. The others tell of that instant. */
+export const PERIOD_FIELDS = ['code', 'gustKmh', 'precipMm', 'precipProbPct', 'snowCm'] as const;
+
 export const QUARTER_FIELDS = ['precipMm'] as const;
 export const DAY_FIELDS = [
   'minC',
@@ -63,7 +64,7 @@ export const snapshotSchema = z.object({
   zone: z.string().refine(isKnownZone),
   current: z.object({ time: z.number(), ...byField(STATE_FIELDS, () => valueSchema) }).nullable(),
   hourly: z.object({ time: timesSchema, ...byField(HOUR_FIELDS, () => columnSchema) }),
-  /** Every 15 minutes, for the next few hours. */
+  /** What falls in the 15 minutes from each time, for the next few hours. */
   quarters: z.object({ time: timesSchema, ...byField(QUARTER_FIELDS, () => columnSchema) }),
   daily: z.object({ date: z.array(z.iso.date()), ...byField(DAY_FIELDS, () => columnSchema) }),
 });

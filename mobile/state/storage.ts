@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import { notify } from './notices';
 
-/** To change a stored shape, raise this and upgrade the older versions in `decode`. */
-const FORMAT_VERSION = 1;
+/** Format 2 changed only the cached weather. An entry of format 1 is upgraded as it is read. */
+const FORMAT_VERSION = 2;
 
 /** Entries under this prefix can be fetched again, so they give way when storage is full. */
 export const CACHE_PREFIX = 'cache:';
@@ -17,10 +17,17 @@ const cachedSchema = z.object({ fetchedAt: z.number() });
 /** One at a time, so that a retried write can't land on top of a newer one. */
 const writes = new PQueue({ concurrency: 1 });
 
-function decode<Data>(text: string | null, schema: z.ZodType<Data>): Data | null {
+type Upgrade<Data> = (first: Data) => Data;
+
+function decode<Data>(
+  text: string | null,
+  schema: z.ZodType<Data>,
+  upgrade: Upgrade<Data> = (first) => first,
+): Data | null {
   if (text === null) return null;
   try {
     const { version, data } = JSON.parse(text);
+    if (version === 1) return upgrade(schema.parse(data));
     return version === FORMAT_VERSION ? schema.parse(data) : null;
   } catch {
     return null;
@@ -32,8 +39,12 @@ async function keysUnder(prefix: string): Promise<string[]> {
 }
 
 /** Null when the entry is absent or unreadable. */
-export async function readEntry<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null> {
-  return decode(await AsyncStorage.getItem(key).catch(() => null), schema);
+export async function readEntry<Data>(
+  key: string,
+  schema: z.ZodType<Data>,
+  upgrade?: Upgrade<Data>,
+): Promise<Data | null> {
+  return decode(await AsyncStorage.getItem(key).catch(() => null), schema, upgrade);
 }
 
 /** The readable entries whose keys start with the prefix. */

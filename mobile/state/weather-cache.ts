@@ -27,6 +27,7 @@ export interface WeatherCache<Data> {
 export function createWeatherCache<Data extends { fetchedAt: number }>(
   kind: string,
   schema: z.ZodType<Data>,
+  upgrade: (first: CacheEntry<Data>) => Data,
 ): WeatherCache<Data> {
   const entrySchema = z.object({ fetchedAt: z.number(), origin: originSchema, data: schema });
   const storageKey = (placeId: string): string => `${CACHE_PREFIX}${kind}:${placeId}`;
@@ -34,7 +35,11 @@ export function createWeatherCache<Data extends { fetchedAt: number }>(
   const query: WeatherCache<Data>['query'] = (placeId) =>
     queryOptions<CacheEntry<Data> | null>({
       queryKey: [QUERY_ROOT, kind, placeId],
-      queryFn: () => readEntry(storageKey(placeId), entrySchema),
+      queryFn: () =>
+        readEntry(storageKey(placeId), entrySchema, (first) => ({
+          ...first,
+          data: upgrade(first),
+        })),
       staleTime: Infinity,
       networkMode: 'always',
     });

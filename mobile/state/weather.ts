@@ -14,6 +14,7 @@ import { useNow } from './clock';
 import { notify } from './notices';
 import { usePlaceName } from './places';
 import { createWeatherCache, type WeatherCache } from './weather-cache';
+import { upgradeAirQuality, upgradeSnapshot } from './weather-upgrade';
 
 const RETRY_EVERY = 2 * MINUTE;
 
@@ -23,7 +24,7 @@ interface Feed<Data> {
   fetch: (spot: Coordinates, options: CallOptions) => Promise<Data>;
 }
 
-export const forecastCache = createWeatherCache('forecast', snapshotSchema);
+export const forecastCache = createWeatherCache('forecast', snapshotSchema, upgradeSnapshot);
 
 const FORECAST: Feed<Snapshot> = {
   name: 'forecast',
@@ -33,7 +34,7 @@ const FORECAST: Feed<Snapshot> = {
 
 const AIR: Feed<AirQuality> = {
   name: 'air',
-  cache: createWeatherCache('air', airQualitySchema),
+  cache: createWeatherCache('air', airQualitySchema, upgradeAirQuality),
   fetch: openMeteo.airQuality,
 };
 

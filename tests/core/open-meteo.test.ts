@@ -4,10 +4,10 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { RequestError } from '@/core/http';
 import { createOpenMeteo } from '@/core/open-meteo/client';
 import { endpointUrl } from '@/core/open-meteo/endpoints';
-import { formatClock } from '@/core/time';
+import { HOUR, localTime } from '@/core/time';
 import { snapshotSchema } from '@/core/weather/snapshot';
 
-import { forecastReply, PORTO } from '../support/weather';
+import { emptyReply, forecastReply, PORTO } from '../support/weather';
 
 const answering = (body: unknown, status = 200) =>
   createOpenMeteo({
@@ -18,7 +18,7 @@ const answering = (body: unknown, status = 200) =>
 const berlin = (offset: number, daily: object) => ({
   utc_offset_seconds: offset,
   timezone: 'Europe/Berlin',
-  hourly: { time: [0] },
+  hourly: { time: [0], temperature_2m: [5] },
   daily,
 });
 
@@ -34,12 +34,12 @@ test("a daily stamp is dated by the reply's offset, not by the zone", async () =
 test('a label after a clock change is shown by the new clock', async () => {
   const reply = berlin(3600, { time: ['2026-03-29'], sunrise: ['2026-03-29T06:50'] });
   const { daily, zone } = await answering(reply).forecast(PORTO);
-  expect(formatClock(daily.sunrise[0], zone)).toBe('07:50');
+  expect(localTime(daily.sunrise[0], zone)).toBe('07:50');
 });
 
 test("a zone that this device doesn't know falls back on the reply's offset", async () => {
-  const reply = { ...berlin(19_800, undefined), timezone: 'Asia/Brand_New' };
-  expect(formatClock(0, (await answering(reply).forecast(PORTO)).zone)).toBe('05:30');
+  const reply = { ...berlin(19_800, { time: [0] }), timezone: 'Asia/Brand_New' };
+  expect(localTime(0, (await answering(reply).forecast(PORTO)).zone)).toBe('05:30');
 });
 
 test('a null stays a null, and spoils nothing else', async () => {
@@ -59,6 +59,41 @@ test.each([
     failure,
     message: expect.stringMatching(message),
   });
+});
+
+test.each([
+  ['Minutely API request limit exceeded.', '2026-06-10T09:21Z'],
+  ['Hourly API request limit exceeded.', '2026-06-10T10:00Z'],
+  ['Daily API request limit exceeded.', '2026-06-11T00:00Z'],
+])('"%s" lasts until %s', async (reason, reset) => {
+  vi.useFakeTimers({ now: Date.parse('2026-06-10T09:20:30Z'), toFake: ['Date'] });
+  await expect(answering({ error: true, reason }, 429).forecast(PORTO)).rejects.toMatchObject({
+    failure: 'limited',
+    retryAt: Date.parse(reset),
+  });
+});
+
+test.each([
+  ['120', Date.parse('2026-06-10T09:02Z')],
+  ['Wed, 10 Jun 2026 11:00:00 GMT', Date.parse('2026-06-10T11:00Z')],
+  ['soon', undefined],
+])("a proxy's Retry-After of %j is kept", async (wait, retryAt) => {
+  vi.useFakeTimers({ now: Date.parse('2026-06-10T09:00Z'), toFake: ['Date'] });
+  const fetch = async () => new Response('{}', { status: 429, headers: { 'Retry-After': wait } });
+  await expect(createOpenMeteo({ fetch }).forecast(PORTO)).rejects.toMatchObject({ retryAt });
+});
+
+test.each([
+  ['is all null', () => emptyReply(), /no hourly forecast/],
+  ['has no hours', () => ({ ...forecastReply(), hourly: undefined }), /no hourly forecast/],
+  ['has no days', () => ({ ...forecastReply(), daily: undefined }), /no daily forecast/],
+  [
+    'knows only the past',
+    () => emptyReply({ tempC: (time) => (time < Date.now() - 2 * HOUR ? 5 : null) }),
+    /no hourly/,
+  ],
+])('a forecast that %s is an error', async (_, reply, message) => {
+  await expect(answering(reply()).forecast(PORTO)).rejects.toThrow(message);
 });
 
 test('any damage to a reply gives a storable snapshot or a clear error', async () => {

@@ -21,6 +21,10 @@ test.each([
   [9940, 'distance', {}, '9.9 km', '9.9 kilometres'],
   [9960, 'distance', {}, '10 km', '10 kilometres'],
   [7.6, 'rainRate', { distanceUnit: 'mi' }, '0.30 in/h', '0.30 inches per hour'],
+  [0.1, 'rain', { distanceUnit: 'mi' }, '<0.01 in', 'under 0.01 inches'],
+  [0.04, 'rain', {}, '<0.1 mm', 'under 0.1 millimetres'],
+  [0.1, 'snow', { distanceUnit: 'mi' }, '<0.1 in', 'under 0.1 inches'],
+  [0, 'rain', { distanceUnit: 'mi' }, '0 in', '0 inches'],
   [null, 'rain', {}, '–', 'unavailable'],
 ])('%s as %s in %o is %s', (value, quantity, units, text, spoken) => {
   const measure = measuresFor({ ...METRIC, ...units })[quantity];
@@ -43,7 +47,17 @@ test('every measure converts back, and shows the nearest number without a minus 
       const shown = amount(value, measure);
       expect(toMetric(exact, measure)).toBeCloseTo(value, 6);
       expect(Math.abs(fromMetric(shown.metric, measure) - exact)).toBeLessThan(0.50001);
-      expect(shown.digits).toMatch(/^(?!−0(\.0*)?$)−?\d+(\.\d+)?$/);
+      expect(shown.digits).toMatch(/^(?!−0(\.0*)?$)[−<]?\d+(\.\d+)?$/);
+    }),
+  );
+});
+
+test('rain or snow reads as none in one unit only if it does in all', () => {
+  const quantity = fc.constantFrom('rain', 'rainRate', 'snow');
+  const hundredths = fc.nat(50).map((count) => count / 100);
+  fc.assert(
+    fc.property(hundredths, quantity, anyUnits, (value, name, units) => {
+      expect(amount(value, measuresFor(units)[name]).digits === '0').toBe(value === 0);
     }),
   );
 });

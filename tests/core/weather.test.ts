@@ -1,13 +1,20 @@
 import { expect, test } from 'vitest';
 
-import { readSnapshot } from '@/core/open-meteo/client';
-import { DAY, formatClock, HOUR, MINUTE } from '@/core/time';
-import { aqiBand } from '@/core/weather/air';
+import { readAirQuality, readSnapshot } from '@/core/open-meteo/snapshot';
+import { DAY, HOUR, MINUTE } from '@/core/time';
+import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
-import { conditionsAt, daylightOf, daysFrom, hoursFrom, hoursOn } from '@/core/weather/forecast';
+import {
+  conditionsAt,
+  daylightOf,
+  daysFrom,
+  hoursFrom,
+  hoursOn,
+  isEstimated,
+} from '@/core/weather/forecast';
 import { isExpired, isFresh } from '@/core/weather/freshness';
 
-import { forecastReply } from '../support/weather';
+import { airReply, forecastReply } from '../support/weather';
 
 const NINE = Date.parse('2026-06-10T09:00Z');
 const snapshotOf = (script = {}, now = NINE, zone = 'UTC') =>
@@ -31,10 +38,36 @@ test.each([0, 1, 59])('%i minutes past the hour, 48 hours start with the one und
   expect(hours[0].time).toBe(NINE);
 });
 
-test('rain stamped 15:00 belongs to the hour from 14:00', () => {
-  const snapshot = snapshotOf({ precipMm: (time) => (time === NINE + 6 * HOUR ? 2 : 0) });
-  const wet = hoursFrom(snapshot, NINE, 24).filter((hour) => hour.precipMm);
-  expect(wet.map((hour) => formatClock(hour.time, 'UTC'))).toEqual(['14:00']);
+test('a hole in the current reading is filled from its hour, and only that is marked', () => {
+  const reply = forecastReply({ uv: 4 }, { now: NINE });
+  reply.current.uv_index = null;
+  const conditions = conditionsAt(readSnapshot(reply, NINE), NINE);
+  expect(conditions.uv).toBe(4);
+  expect([isEstimated(conditions, 'uv'), isEstimated(conditions, 'tempC')]).toEqual([true, false]);
+});
+
+test('a hole in the current air quality is filled from its hour, and marked', () => {
+  const reply = airReply(60, NINE);
+  expect(airAt(readAirQuality(reply, NINE), NINE)).toMatchObject({ usAqi: 60, estimated: false });
+  reply.current.us_aqi = null;
+  expect(airAt(readAirQuality(reply, NINE), NINE)).toMatchObject({ usAqi: 60, estimated: true });
+});
+
+test.each([
+  [8.4, { minC: 8.4, maxC: 20 }],
+  [20.6, { minC: 20, maxC: 20.6 }],
+])("%d° between the hours is within today's high and low", (tempC, range) => {
+  const now = NINE + 15 * MINUTE;
+  const snapshot = snapshotOf({ tempC: (time) => (time === now ? tempC : 20) }, now);
+  expect(daysFrom(snapshot, now).slice(0, 2)).toMatchObject([range, { minC: 20, maxC: 20 }]);
+});
+
+test('only the code that means hail everywhere says so', () => {
+  expect([95, 96, 99].map((code) => /hail/.test(conditionOf(code).label))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
 
 test.each([

@@ -16,7 +16,7 @@ export const PORTO = city('Porto', 'Porto', 'Portugal', 41.15, -8.61, 'Europe/Li
 export const TOKYO = city('Tokyo', 'Tokyo', 'Japan', 35.69, 139.69, 'Asia/Tokyo');
 export const UTRECHT = city('Utrecht', 'Utrecht', 'Netherlands', 52.09, 5.12, 'Europe/Amsterdam');
 
-/** A constant, or a value for each instant. */
+/** A constant, or a value for each instant. Codes, gusts and rain are of the hour before it. */
 export type Script = Partial<Record<HourField, Value | ((time: number) => Value)>>;
 
 const MILD: Required<Script> = {
@@ -40,10 +40,10 @@ const MILD: Required<Script> = {
 const steps = (start: number, step: number, length: number) =>
   Array.from({ length }, (_, index) => start + index * step);
 
-function section(times: number[], variables, script) {
+function section(times: number[], variables, script, lag = 0) {
   const columns = Object.entries(script).map(([field, value]) => [
     variables[field][0],
-    times.map((time) => (typeof value === 'function' ? value(time) : value)),
+    times.map((time) => (typeof value === 'function' ? value(time + lag) : value)),
   ]);
   return { time: times.map((time) => time / 1000), ...Object.fromEntries(columns) };
 }
@@ -56,7 +56,9 @@ function current(time: number, variables, script) {
 /** A provider's reply with steady, mild weather, except for what the script says. */
 export function forecastReply(script: Script = {}, { now = Date.now(), zone = 'UTC' } = {}) {
   const offset = offsetAt(now, zone);
-  const yesterday = Math.floor((now + offset) / DAY) * DAY - offset - DAY;
+  // In a half-hour zone the provider labels each hour's weather with the local full hour.
+  const lag = offset % HOUR;
+  const yesterday = Math.floor((now + offset - lag) / DAY) * DAY - offset - DAY;
   const quarter = Math.floor(now / (15 * MINUTE)) * 15 * MINUTE;
   const weather = { ...MILD, ...script };
   return {
@@ -66,7 +68,7 @@ export function forecastReply(script: Script = {}, { now = Date.now(), zone = 'U
     minutely_15: section(steps(quarter - 2 * HOUR, 15 * MINUTE, 32), HOUR_VARIABLES, {
       precipMm: weather.precipMm,
     }),
-    hourly: section(steps(yesterday, HOUR, 11 * 24), HOUR_VARIABLES, weather),
+    hourly: section(steps(yesterday, HOUR, 11 * 24 + 2), HOUR_VARIABLES, weather, lag),
     daily: section(steps(yesterday, DAY, 11), DAY_VARIABLES, {
       minC: 13,
       maxC: 21,
@@ -79,6 +81,12 @@ export function forecastReply(script: Script = {}, { now = Date.now(), zone = 'U
       sunset: (day: number) => (day + 19 * HOUR) / 1000,
     }),
   };
+}
+
+/** What the provider sends when its model has failed: only the calculated values. */
+export function emptyReply(script: Script = {}) {
+  const nulls = Object.fromEntries(Object.keys(MILD).map((field) => [field, null]));
+  return forecastReply({ ...nulls, isDay: 1, ...script });
 }
 
 export function airReply(usAqi: Value = 32, now = Date.now()) {
