@@ -5,8 +5,9 @@ import { readPackageFile, write } from './files';
 import { readTowns } from './geonames';
 
 const SMALLEST_TOWN = 4000;
+const SMALLEST_WITH_ALIASES = 100_000;
 
-const towns = readTowns().filter((town) => town.population >= SMALLEST_TOWN);
+const towns = readTowns().filter((town) => !town.isDistrict && town.population >= SMALLEST_TOWN);
 const table = (row: (town: (typeof towns)[number]) => unknown[]): string =>
   towns.map((town) => row(town).join('\t')).join('\n');
 
@@ -24,6 +25,9 @@ write(
     town.lat,
     town.lon,
     town.zone,
+    town.countryCode,
+    town.regionCode,
+    town.population >= SMALLEST_WITH_ALIASES ? town.aliases : '',
   ]),
 );
 write(

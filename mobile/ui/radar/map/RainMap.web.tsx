@@ -9,7 +9,7 @@ import {
 
 import { useTheme } from '../../kit/theme';
 
-import type { RainMapProps } from './plan';
+import { type RainMapProps, RETRY_MAP_MS } from './plan';
 import type { WebMap } from './web-map';
 
 export function RainMap({ ref, ...props }: RainMapProps): ReactNode {
@@ -19,12 +19,27 @@ export function RainMap({ ref, ...props }: RainMapProps): ReactNode {
   const latest = useEffectEvent(() => scene);
 
   useEffect(() => {
-    import('./web-map')
-      .then(({ createWebMap }) => {
-        if (container.current) map.current = createWebMap(container.current, latest());
-      })
-      .catch(() => latest().onEvent({ type: 'mapFailed' }));
-    return () => map.current?.remove();
+    let retry: ReturnType<typeof setTimeout>;
+    const fail = (): void => latest().onEvent({ type: 'mapFailed' });
+    const open = (): void => {
+      import('./web-map')
+        .then(
+          ({ createWebMap }) => {
+            if (container.current) map.current = createWebMap(container.current, latest());
+          },
+          () => {
+            fail();
+            if (container.current) retry = setTimeout(open, RETRY_MAP_MS);
+          },
+        )
+        // No second try would bring WebGL.
+        .catch(fail);
+    };
+    open();
+    return () => {
+      clearTimeout(retry);
+      map.current?.remove();
+    };
   }, []);
 
   useLayoutEffect(() => map.current?.update(scene));

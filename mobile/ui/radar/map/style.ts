@@ -13,17 +13,16 @@ import type { Scheme } from '@/theme/colors';
 import { MAP_COLORS, RAIN_OPACITY } from '@/theme/map';
 
 import { FONT_STACK, type MapFiles } from './files';
+import { MARKS_SOURCE, NO_MARKS } from './marks';
 
-export const ZOOM = { min: 3, opening: 5.9, max: 9.5 };
 export const TILE_SIZE = 256;
-export const CAMERA_MS = 400;
 
 /** Rain lies under this layer, so that coasts, borders and names stay readable through it. */
 export const ABOVE_RAIN = 'coast';
 
 const ofKind = (kind: string): ExpressionSpecification => ['==', ['get', 'kind'], kind];
 
-export function baseLayers(scheme: Scheme): LayerSpecification[] {
+function baseLayers(scheme: Scheme): LayerSpecification[] {
   const colors = MAP_COLORS[scheme];
   const line = (kind: string, color: string, width: number, opacity = 1): LayerSpecification => ({
     id: `${kind}-line`,
@@ -72,15 +71,16 @@ export function baseLayers(scheme: Scheme): LayerSpecification[] {
   ];
 }
 
-export function baseStyle(scheme: Scheme, { land, details, glyphs }: MapFiles): StyleSpecification {
+export function mapStyle(scheme: Scheme, { land, details, glyphs }: MapFiles): StyleSpecification {
   return {
     version: 8,
     glyphs,
     sources: {
       land: { type: 'geojson', data: land, maxzoom: 8 },
       details: { type: 'geojson', data: details, maxzoom: 8 },
+      [MARKS_SOURCE]: { type: 'geojson', data: NO_MARKS },
     },
-    layers: baseLayers(scheme),
+    layers: [...baseLayers(scheme), ...markLayers(scheme)],
   };
 }
 
@@ -93,11 +93,7 @@ export function rainPaint(visible: boolean): RasterLayerSpecification['paint'] {
   };
 }
 
-export const MARKS_SOURCE = 'marks';
-
-export function markLayers(
-  scheme: Scheme,
-): (CircleLayerSpecification | SymbolLayerSpecification)[] {
+function markLayers(scheme: Scheme): (CircleLayerSpecification | SymbolLayerSpecification)[] {
   const { pin, halo } = MAP_COLORS[scheme];
   const circle = (
     id: string,
@@ -118,17 +114,21 @@ export function markLayers(
   });
   return [
     circle('saved', 'saved', dot(4.5, halo, pin)),
-    circle('probe', 'probe', { ...dot(9, halo, pin), 'circle-opacity': 0 }),
+    circle('spot', 'spot', { ...dot(9, halo, pin), 'circle-opacity': 0 }),
     circle('pin-glow', 'pin', { 'circle-radius': 15, 'circle-color': pin, 'circle-opacity': 0.18 }),
     circle('pin', 'pin', dot(5.5, pin, halo)),
-    // Names give way to symbols but not to circles, so an unseen one keeps them off the pin.
     {
-      id: 'pin-room',
+      id: 'mark-names',
       type: 'symbol',
       source: MARKS_SOURCE,
-      filter: ofKind('pin'),
-      layout: { 'text-field': 'o', 'text-font': [FONT_STACK], 'text-size': 6, 'text-padding': 0 },
-      paint: { 'text-opacity': 0 },
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': [FONT_STACK],
+        'text-size': 14,
+        'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+        'text-radial-offset': 1,
+      },
+      paint: { 'text-color': pin, 'text-halo-color': halo, 'text-halo-width': 1.5 },
     },
   ];
 }

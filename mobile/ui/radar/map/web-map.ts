@@ -6,21 +6,12 @@ import { Map as MapLibre, setWorkerCount, setWorkerUrl } from 'maplibre-gl';
 
 import type { Scheme } from '@/theme/colors';
 
+import { Failures } from './failures';
 import { GLYPHS, SHAPES } from './files';
+import { MARKS_SOURCE } from './marks';
 import type { MapControls, RainMapProps } from './plan';
-import {
-  ABOVE_RAIN,
-  baseLayers,
-  baseStyle,
-  CAMERA_MS,
-  markLayers,
-  MARKS_SOURCE,
-  rainPaint,
-  TILE_SIZE,
-  ZOOM,
-} from './style';
-
-const RETRY_AFTER_MS = 1000;
+import { ABOVE_RAIN, mapStyle, rainPaint, TILE_SIZE } from './style';
+import { CAMERA_MS, closestZoom, openingView, setMapView, WORLD_ZOOM } from './view';
 
 export type Scene = Omit<RainMapProps, 'ref'> & { scheme: Scheme };
 
@@ -31,27 +22,27 @@ export interface WebMap extends MapControls {
 
 const address = (asset: number): string => new URL(Asset.fromModule(asset).uri, location.href).href;
 
+const files = {
+  land: address(SHAPES.land),
+  details: address(SHAPES.details),
+  glyphs: 'glyphs://{fontstack}/{range}',
+};
+
 function openMap(container: HTMLElement, { start, scheme, marks }: Scene): MapLibre {
   setWorkerUrl('/generated/maplibre-gl-worker.mjs');
   // One for each of the base map's two files.
   setWorkerCount(2);
-  const files = {
-    land: address(SHAPES.land),
-    details: address(SHAPES.details),
-    glyphs: 'glyphs://{fontstack}/{range}',
-  };
-  const style = baseStyle(scheme, files);
+  const style = mapStyle(scheme, files);
   const map = new MapLibre({
     container,
     style: {
       ...style,
       sources: { ...style.sources, [MARKS_SOURCE]: { type: 'geojson', data: marks } },
-      layers: [...style.layers, ...markLayers(scheme)],
     },
     center: [start.lon, start.lat],
-    zoom: ZOOM.opening,
-    minZoom: ZOOM.min,
-    maxZoom: ZOOM.max,
+    zoom: openingView(start).zoom,
+    minZoom: WORLD_ZOOM,
+    maxZoom: closestZoom(start),
     // The browser's cache keeps tiles as small files, rather than as textures.
     maxTileCacheSize: 0,
     attributionControl: false,
@@ -78,10 +69,12 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
   const map = openMap(container, first);
   let scene = first;
   let drawn: Scene | undefined;
-  /** The map calls a source loaded before its first tile, and when its tiles failed, too. */
-  const progress = new Map<string, 'waiting' | 'arriving' | 'failed'>();
+  /** The map calls a source loaded before its first tile. */
+  const progress = new Map<string, 'waiting' | 'arriving'>();
+  const failures = new Failures();
 
   function draw(before: Scene): void {
+    failures.keep(scene.layers);
     for (const id of progress.keys()) {
       if (scene.layers.some((layer) => layer.id === id)) continue;
       map.removeLayer(id).removeSource(id);
@@ -103,28 +96,38 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     if (scene.marks !== before.marks)
       void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(scene.marks);
     if (scene.scheme !== before.scheme) {
-      for (const { id, paint = {} } of [...baseLayers(scene.scheme), ...markLayers(scene.scheme)]) {
+      for (const { id, paint = {} } of mapStyle(scene.scheme, files).layers) {
         for (const [name, value] of Object.entries(paint))
           map.setPaintProperty(id, name as never, value as never);
       }
     }
+    if (scene.start.lat !== before.start.lat) map.setMaxZoom(closestZoom(scene.start));
+    if (scene.label) map.getCanvas().ariaLabel = scene.label;
     drawn = scene;
     map.triggerRepaint();
   }
 
-  map.once('style.load', () => draw(first));
+  function followCamera(): void {
+    const { lat, lng } = map.getCenter();
+    setMapView({ lat, lon: lng, zoom: map.getZoom() });
+  }
+
+  map.once('style.load', () => {
+    draw(first);
+    followCamera();
+    scene.onEvent({ type: 'mapReady' });
+  });
+  map.on('move', followCamera);
   map.on('sourcedata', ({ sourceId, tile }) => {
     if (tile && progress.get(sourceId) === 'waiting') progress.set(sourceId, 'arriving');
   });
   map.on('error', (event) => {
-    const layer = scene.layers.find(({ id }) => 'sourceId' in event && id === event.sourceId);
-    if (!layer || progress.get(layer.id) === 'failed') return;
-    progress.set(layer.id, 'failed');
-    setTimeout(() => scene.onEvent({ type: 'failed', tiles: [layer.tiles] }), RETRY_AFTER_MS);
+    if ('sourceId' in event) failures.note(String(event.sourceId), scene);
   });
   map.on('render', () => {
     const loaded = scene.layers.filter(
-      ({ id, ready }) => !ready && progress.get(id) === 'arriving' && map.isSourceLoaded(id),
+      ({ id, ready }) =>
+        !ready && progress.get(id) === 'arriving' && !failures.has(id) && map.isSourceLoaded(id),
     );
     if (loaded.length > 0)
       scene.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
@@ -140,8 +143,14 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
       if (drawn) draw(drawn);
     },
     zoomBy: (levels) => void map.zoomTo(map.getZoom() + levels, { duration: CAMERA_MS }),
-    flyTo: ({ lat, lon }) =>
-      void map.flyTo({ center: [lon, lat], zoom: ZOOM.opening, duration: CAMERA_MS }),
-    remove: () => map.remove(),
+    flyTo(center) {
+      const { lon, lat, zoom } = openingView(center);
+      map.flyTo({ center: [lon, lat], zoom, duration: CAMERA_MS });
+    },
+    remove() {
+      failures.keep([]);
+      setMapView(null);
+      map.remove();
+    },
   };
 }

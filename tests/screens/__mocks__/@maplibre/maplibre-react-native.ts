@@ -13,3 +13,11 @@ export function Camera({ ref, ...props }) {
   useImperativeHandle(ref, () => camera);
   return createElement('MLCamera', props);
 }
+
+/** Like the real one, it holds a single handler. Tests call `LogManager.handler` to log a line. */
+export const LogManager = {
+  handler: (_log) => false,
+  onLog(handler) {
+    LogManager.handler = handler;
+  },
+};

@@ -1,0 +1,24 @@
+/** What the map's bundled glyphs can write. */
+
+/** Each range of characters that is bundled, named as the map asks for it. */
+export const GLYPH_RANGES = ['0-255', '256-511'] as const;
+
+const WRITABLE = /^[ -~\u00a1-\u017e]*$/;
+const APOSTROPHES = /[\u02bb\u02bc\u2018\u2019]/g;
+const DASHES = /[\u2010-\u2015]/g;
+const ACCENTS = /[\u0300-\u036f]/g;
+
+/** Letters beyond the glyphs that have a near twin, or no plain form beneath their accents. */
+const TWINS: Record<string, string> = { ș: 'ş', Ș: 'Ş', ț: 'ţ', Ț: 'Ţ', ə: 'ä', Ə: 'Ä' };
+
+/**
+ * The name with as many of its accents as the glyphs have, or null in another script. A phone's
+ * map that misses a glyph never finishes drawing.
+ */
+export function letter(name: string): string | null {
+  const plain = name.normalize('NFC').replace(APOSTROPHES, "'").replace(DASHES, '-');
+  const lettered = Array.from(plain.replace(/\s/g, ' '), (sign) =>
+    WRITABLE.test(sign) ? sign : (TWINS[sign] ?? sign.normalize('NFD').replace(ACCENTS, '')),
+  ).join('');
+  return WRITABLE.test(lettered) ? lettered : null;
+}

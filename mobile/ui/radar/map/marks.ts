@@ -1,0 +1,58 @@
+/** What the user has put on the map: the pin, the saved places, a tapped spot and the rain's way. */
+
+import type { Feature, FeatureCollection, Point } from 'geojson';
+
+import { kmPerPoint } from '@/core/base-map';
+import { type Coordinates, nearestWithin } from '@/core/geo';
+import { letter } from '@/core/lettering';
+import type { Place } from '@/core/places';
+
+const TAP_RADIUS_POINTS = 22;
+
+export const MARKS_SOURCE = 'marks';
+
+export type MarkKind = 'pin' | 'saved' | 'spot' | 'motion';
+
+export type Marks = FeatureCollection<Point>;
+
+export const NO_MARKS: Marks = { type: 'FeatureCollection', features: [] };
+
+export interface Motion {
+  /** Where the rain is going, in degrees clockwise from north. */
+  toward: number;
+  kmh: number;
+}
+
+type Spot = Coordinates & { name?: string };
+
+function mark(kind: MarkKind, { lon, lat }: Coordinates, details: object): Feature<Point> {
+  return {
+    type: 'Feature',
+    properties: { kind, ...details },
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+  };
+}
+
+/** The motion's arrow points at the tapped spot, or else at the selected place's pin. */
+export function marksOf(
+  places: Place[],
+  selected: Place,
+  spot: Spot | null,
+  motion: Motion | null = null,
+): Marks {
+  const named = (kind: MarkKind, at: Spot): Feature<Point> =>
+    mark(kind, at, { name: letter(at.name ?? '') ?? '' });
+  return {
+    type: 'FeatureCollection',
+    features: [
+      ...places.map((place) => named(place.id === selected.id ? 'pin' : 'saved', place)),
+      ...(spot ? [named('spot', spot)] : []),
+      ...(motion ? [mark('motion', spot ?? selected, motion)] : []),
+    ],
+  };
+}
+
+/** The nearest place under a finger. */
+export function tappedPlace(places: Place[], spot: Coordinates, zoom: number): Place | undefined {
+  return nearestWithin(places, spot, TAP_RADIUS_POINTS * kmPerPoint(zoom, spot.lat));
+}
