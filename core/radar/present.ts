@@ -9,6 +9,7 @@ import { conditionOf } from '../weather/codes';
 import type { Conditions, Hour } from '../weather/forecast';
 import type { Value } from '../weather/snapshot';
 
+import { outlookOf } from './outlook';
 import {
   intensityOf,
   knownFrom,
@@ -28,6 +29,8 @@ const CODES = {
   freezingRain: { Trace: 56, Light: 66, Moderate: 66, Heavy: 67 },
   snow: { Trace: 71, Light: 71, Moderate: 73, Heavy: 75 },
 };
+
+const LEAST_RATE = { dry: 0, possible: 0, drizzle: TRACE_MM_PER_HOUR, wet: RAIN_MM_PER_HOUR };
 
 type Forecast = Pick<Conditions, 'code' | 'tempC'>;
 
@@ -52,11 +55,14 @@ export function conditionsByRadar(
   radar: RainSeries | null,
   now: number,
 ): Conditions {
-  const rate = (radar && sampleAt(radar.samples, now)?.mmPerHour) ?? null;
-  return rate === null ? conditions : { ...conditions, code: codeFor(rate, conditions) };
+  const outlook = radar && outlookOf(radar, now);
+  if (!outlook) return conditions;
+  // The words bridge a lone dry frame, and so does the sky.
+  const rate = Math.max(outlook.rateNow, LEAST_RATE[outlook.spells[0].kind]);
+  return { ...conditions, code: codeFor(rate, conditions) };
 }
 
-/** An hour's code and chance, where the radar sees all that is left of it. */
+/** The code, amount and chance for what is left of an hour, where the radar sees all of that. */
 export function hourByRadar(hour: Hour, radar: RainSeries | null, now: number): Hour {
   const end = hour.time + HOUR;
   if (!radar || end <= now || hour.time > (radar.samples.at(-1)?.time ?? 0)) return hour;
@@ -64,9 +70,12 @@ export function hourByRadar(hour: Hour, radar: RainSeries | null, now: number): 
     ({ time }) => time <= end,
   );
   if (!sampleAt(known, end)) return hour;
+  const rates = known.map(({ mmPerHour }) => (mmPerHour < TRACE_MM_PER_HOUR ? 0 : mmPerHour));
+  const mean = rates.reduce((sum, rate) => sum + rate) / rates.length;
   return {
     ...hour,
-    code: codeFor(Math.max(...known.map(({ mmPerHour }) => mmPerHour)), hour),
+    code: codeFor(Math.max(...rates), hour),
+    precipMm: (mean * (end - Math.max(hour.time, now))) / HOUR,
     precipProbPct: round(100 * Math.max(...known.map(({ chance }) => chance ?? 0))),
   };
 }

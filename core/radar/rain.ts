@@ -4,6 +4,7 @@ import { nearestIndex } from '../lists';
 import { classify, round, type Scale } from '../numbers';
 import { HOUR, MINUTE, SECOND } from '../time';
 import { amount, type Measure } from '../units';
+import { quartersOf } from '../weather/forecast';
 import type { Snapshot } from '../weather/snapshot';
 import { HEAVY_RAIN_MM_PER_HOUR } from '../weather/thresholds';
 
@@ -14,7 +15,6 @@ export const TRACE_MM_PER_HOUR = 0.1;
 /** From here it is called rain. */
 export const RAIN_MM_PER_HOUR = 0.5;
 
-const QUARTER = 15 * MINUTE;
 /** An older scan gives no nowcast. */
 export const OLDEST_USABLE_SCAN = 45 * MINUTE;
 
@@ -55,16 +55,9 @@ export function freshRadarSamples(point: PointSeries | undefined, now: number): 
   return point?.source?.kind !== 'model' && age <= OLDEST_USABLE_SCAN ? samplesOf(point) : [];
 }
 
-/** Each sum covers the quarter before its stamp, and stands here at that quarter's start. */
-export function forecastSamples({ quarters }: Snapshot): Sample[] {
-  return quarters.time.map((end, row) => {
-    const sum = quarters.precipMm[row] ?? null;
-    return {
-      time: end - QUARTER,
-      mmPerHour: sum === null ? null : (sum * HOUR) / QUARTER,
-      chance: null,
-    };
-  });
+/** Each sample stands at the start of its quarter of an hour. */
+export function forecastSamples(snapshot: Snapshot): Sample[] {
+  return quartersOf(snapshot).map((quarter) => ({ ...quarter, chance: null }));
 }
 
 /**
