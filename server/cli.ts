@@ -44,12 +44,15 @@ program
   .command('nowcast')
   .description("forecast from a folder's newest radar frame")
   .argument('<folder>', 'an event folder, or a folder of radar composites')
-  .requiredOption('--out <dir>', 'where to write the forecast frames')
-  .option('--minutes <n>', 'how far ahead', parseMinutes, 60)
-  .action(async (folder: string, options: { out: string; minutes: number }) => {
-    const { nowcastFolder } = await import('./radar/commands/nowcast');
-    console.log(`Wrote ${await nowcastFolder({ folder, ...options })} frames to ${options.out}`);
-  });
+  .option('--out <dir>', 'where to write the forecast frames')
+  .option('--minutes <n>', 'how far ahead --out reaches', parseMinutes, 60)
+  .option('--at <lat,lon>', 'a point to word the next two hours for; may be repeated', addPoint)
+  .action(
+    async (folder: string, options: { out?: string; minutes: number; at?: Coordinates[] }) => {
+      const { runNowcast } = await import('./radar/commands/nowcast');
+      console.log(await runNowcast({ folder, ...options }));
+    },
+  );
 
 program
   .command('inspect')

@@ -16,6 +16,8 @@ const MOST_FACTS = 2;
 export interface SentenceContext {
   /** The place's forecast, which says whether it is rain, snow or freezing rain. */
   snapshot: Snapshot | null;
+  /** The forecast is a neighbouring place's, and doesn't say whether anything falls here. */
+  nearby?: boolean;
   clock: Clock;
   rainRate: Measure;
 }
@@ -46,7 +48,8 @@ export function sentenceOf(outlook: Outlook, context: SentenceContext): RainSent
   const { basis, now, spells } = outlook;
   const wet = spells.find(({ kind }) => kind === 'wet');
   const falling = wet ?? spells.find(({ kind }) => kind === 'drizzle');
-  const isFine = basis === 'model' && !falling && isNamedFalling(context.snapshot, now);
+  const isFine =
+    basis === 'model' && !falling && !context.nearby && isNamedFalling(context.snapshot, now);
   const first = falling ?? spells.find(({ kind }) => kind === 'possible');
   const falls = fallsAt(context.snapshot, Math.max(now, first?.start ?? now));
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { readSnapshot } from '@/core/open-meteo/client';
+import { readSnapshot } from '@/core/open-meteo/snapshot';
 import { outlookOf } from '@/core/radar/outlook';
 import { forecastSamples } from '@/core/radar/rain';
 import { sentenceOf } from '@/core/radar/sentence';

@@ -28,6 +28,8 @@ const eventSchema = z
     /** Indices of the frames that scored forecasts start from. */
     starts: z.array(z.int()).default([]),
     credit: z.string().optional(),
+    /** The scan that a forecast's frames were made from. A recording has none. */
+    forecastFrom: z.string().optional(),
   })
   .refine(({ width, height }) => width * height <= MAX_CELLS, 'its grid is too large');
 
