@@ -58,11 +58,18 @@ export const placesSchema = z.object({ places: z.array(watchedPlaceSchema).max(M
 /** Asks for the pending alerts, and confirms those that have been shown. */
 export const collectSchema = z.object({ shown: z.array(id).max(1000) });
 
-export const noticeSchema = z.object({ id, placeId: id, title: z.string(), body: z.string() });
+/** What a notification is about. Release 0.1.0 sent only the place's id. */
+export const subjectSchema = z.object({
+  placeId: id,
+  placeName: z.string().optional(),
+  category: z.enum(CATEGORIES).optional(),
+});
+
+export const noticeSchema = subjectSchema.extend({ id, title: z.string(), body: z.string() });
 
 export const collectionSchema = z.object({
   alerts: z.array(noticeSchema),
-  /** The places that the provider's quota leaves out. */
+  /** The places that get no forecast, as when the provider's quota is full. */
   unwatched: z.array(id),
   /** Whether alerts reach this phone through its system's own channel. */
   pushed: z.boolean(),
@@ -71,6 +78,7 @@ export const collectionSchema = z.object({
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 export type WatchedPlace = z.infer<typeof watchedPlaceSchema>;
 export type AlertPrefs = z.infer<typeof alertPrefsSchema>;
+export type AlertSubject = z.infer<typeof subjectSchema>;
 export type AlertNotice = z.infer<typeof noticeSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
 

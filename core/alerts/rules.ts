@@ -1,5 +1,5 @@
 import { round } from '../numbers';
-import { DAY, formatClock, HOUR } from '../time';
+import { DAY, localTime, HOUR } from '../time';
 import type { Value, Values } from '../weather/snapshot';
 import {
   DANGEROUS_COLD_C,
@@ -15,7 +15,7 @@ export const LOOK_AHEAD_HOURS = 12;
 
 const QUIET_AFTER_ALERT = 6 * HOUR;
 
-/** Forecasts shift from run to run. Weather that starts this soon after a spell is that spell. */
+/** Forecasts shift from run to run. Weather that starts this near a spell is that spell. */
 const SAME_SPELL_WITHIN = 2 * HOUR;
 
 /** A row of the hourly forecast, as the provider stamps it. */
@@ -79,35 +79,42 @@ export function findSpells(category: Category, hours: readonly AlertHour[], now:
   return spells;
 }
 
-/** The last alert for the same install, place and category. */
-export interface LastAlert {
+/** An alert that reached the phone, for the same area and category. */
+export interface PastAlert {
   sentAt: number;
+  start: number;
   end: number;
 }
 
-export interface Decision {
-  announce?: Spell;
-  /** The spell of the last alert, where the forecast now has it lasting longer. */
-  prolonged?: Spell;
+function hasAnnounced({ sentAt, start, end }: PastAlert, spell: Spell, now: number): boolean {
+  return (
+    now - sentAt < DAY &&
+    spell.start >= start - SAME_SPELL_WITHIN &&
+    spell.start <= end + SAME_SPELL_WITHIN
+  );
 }
 
-export function decide(
+/** The first spell that is news, unless the last alert is too recent for another. */
+export function spellToAnnounce(
   spells: readonly Spell[],
-  last: LastAlert | undefined,
+  past: readonly PastAlert[],
   now: number,
-): Decision {
-  if (!last || now - last.sentAt >= DAY) return { announce: spells[0] };
-  const isKnown = (spell: Spell): boolean => spell.start <= last.end + SAME_SPELL_WITHIN;
-  return {
-    announce:
-      now - last.sentAt >= QUIET_AFTER_ALERT ? spells.find((spell) => !isKnown(spell)) : undefined,
-    prolonged: spells.find((spell) => isKnown(spell) && spell.end > last.end),
-  };
+): Spell | undefined {
+  if (past.some(({ sentAt }) => now - sentAt < QUIET_AFTER_ALERT)) return undefined;
+  return spells.find((spell) => !past.some((alert) => hasAnnounced(alert, spell, now)));
 }
 
-export function isQuiet({ quietStart, quietEnd, zone }: AlertPrefs, now: number): boolean {
+/** When an alert's weather ends, which a newer forecast may put later. */
+export function latestEnd(alert: PastAlert, spells: readonly Spell[], now: number): number {
+  const announced = spells.filter((spell) => hasAnnounced(alert, spell, now));
+  return Math.max(alert.end, ...announced.map(({ end }) => end));
+}
+
+type QuietHours = Pick<AlertPrefs, 'quietStart' | 'quietEnd' | 'zone'>;
+
+export function isQuiet({ quietStart, quietEnd, zone }: QuietHours, now: number): boolean {
   if (quietStart === null || quietEnd === null) return false;
-  const clock = formatClock(now, zone);
+  const clock = localTime(now, zone);
   return quietStart <= quietEnd
     ? clock >= quietStart && clock < quietEnd
     : clock >= quietStart || clock < quietEnd;

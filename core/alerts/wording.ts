@@ -1,4 +1,4 @@
-import { formatMoment, offsetAt } from '../time';
+import { formatDayAndTime, offsetAt } from '../time';
 import { format, INDEX, type Measures, measuresFor } from '../units';
 
 import type { AlertPrefs, Category } from './api';
@@ -13,7 +13,8 @@ export const CATEGORY_NAMES: Record<Category, string> = {
   poorAir: 'Poor air quality',
 };
 
-const HAIL_CODE = 96;
+/** Outside central Europe, the provider's 96 means a strong storm, with or without hail. */
+const HAIL_CODE = 99;
 
 const HOW_BAD: Record<Category, (severity: number, measures: Measures) => string> = {
   heavyRain: (mm, { rain }) => `Up to ${format(mm, rain)} an hour`,
@@ -39,10 +40,11 @@ export function wordWarning(
   now: number,
 ): { title: string; body: string } {
   const elsewhere = offsetAt(start, zone) !== offsetAt(start, prefs.zone);
+  const clock = { zone, timeFormat: prefs.units.timeFormat };
   const when =
     start <= now
       ? 'from now'
-      : `from ${formatMoment(start, now, zone)}${elsewhere ? ' local time' : ''}`;
+      : `from ${formatDayAndTime(start, now, clock)}${elsewhere ? ' local time' : ''}`;
   return {
     title: `${CATEGORY_NAMES[category]} · ${placeName}`,
     body: `${HOW_BAD[category](severity, measuresFor(prefs.units))}, ${when}.`,

@@ -1,10 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { PgBoss } from 'pg-boss';
 
+import { SECOND } from '@/core/time';
+
 import type { Context } from '../service';
 
 import type { Channels } from './channels';
 import type { Connection } from './database/connection';
+import { causeOf } from './database/faults';
 import { pushPending } from './deliver';
 import { evaluate, type Run, RUN_EVERY_MINUTES } from './evaluate';
 import { createForecaster } from './forecasts';
@@ -12,9 +15,13 @@ import { AlertStore } from './store';
 
 const RETRY_SECONDS = 120;
 
+/** For the jobs under way. What they leave undone is taken up after the next start. */
+const STOP_WITHIN = 5 * SECOND;
+
 type Job = Run | 'push';
 
 export interface Engine {
+  connection: Connection;
   store: AlertStore;
   /** Has the installs that changed looked at soon. */
   catchUp: () => Promise<void>;
@@ -33,15 +40,24 @@ export async function startEngine(
   const fetchForecasts = createForecaster(context, stopping.signal);
   const boss = new PgBoss(connection.jobs);
   const report = (error: Error): void => {
-    // A query's error quotes its values. Its cause doesn't.
-    const { message } = error.cause instanceof Error ? error.cause : error;
-    if (!stopping.signal.aborted) log.error(`An alert job failed: ${message}`);
+    if (!stopping.signal.aborted) log.error(`An alert job failed: ${causeOf(error)}`);
   };
   boss.on('error', report);
+
+  let leftOut = 0;
+  /** After each regular run, and as soon as it becomes so. */
+  async function warnOfFullQuota(run: Run): Promise<void> {
+    const { wanted, watched } = await store.coverage();
+    if (wanted > watched && (run === 'regular' || leftOut === 0)) {
+      log.warn(`The quota is full: ALERT_CALLS_PER_DAY pays for ${watched} of ${wanted} areas.`);
+    }
+    leftOut = wanted - watched;
+  }
 
   async function check(run: Run): Promise<void> {
     const complete = await evaluate(run, store, fetchForecasts, context).catch(report);
     await boss.send('push');
+    await warnOfFullQuota(run);
     if (complete) return;
     log.warn('Some places could not be checked for alerts. They are tried again shortly.');
     await boss.send('catchUp', null, { startAfter: RETRY_SECONDS, singletonKey: 'retry' });
@@ -50,28 +66,34 @@ export async function startEngine(
   const work: Record<Job, () => Promise<void>> = {
     regular: () => check('regular').then(() => store.purge(context.now())),
     catchUp: () => check('catchUp'),
-    push: () => pushPending(store, channels, context.now(), log),
-  };
-
-  await boss.start();
-  // One waiting job of a kind is enough, and a job cut off by a crash must not block the next.
-  for (const job of Object.keys(work))
-    await boss.createQueue(job, { policy: 'short', deleteAfterSeconds: 3600 });
-  for (const [job, perform] of Object.entries(work)) {
-    await boss.work(job, { pollingIntervalSeconds: 1 }, () => perform().catch(report));
-  }
-  await boss.schedule('regular', `*/${RUN_EVERY_MINUTES} * * * *`);
-  await boss.schedule('push', '* * * * *');
-
-  const catchUp = async (): Promise<void> => void (await boss.send('catchUp'));
-  await catchUp();
-  return {
-    store,
-    catchUp,
-    async stop() {
-      stopping.abort();
-      await boss.stop();
-      await connection.close();
+    async push() {
+      if (!(await pushPending(store, channels, context.now(), log))) await boss.send('push');
     },
   };
+
+  const catchUp = async (): Promise<void> => void (await boss.send('catchUp'));
+
+  async function stop(): Promise<void> {
+    stopping.abort();
+    // It records its own end, which a failed database can't take.
+    await boss.stop({ timeout: STOP_WITHIN }).catch(report);
+    await connection.close();
+  }
+
+  try {
+    await boss.start();
+    // One waiting job of a kind is enough, and a job cut off by a crash must not block the next.
+    for (const job of Object.keys(work))
+      await boss.createQueue(job, { policy: 'short', deleteAfterSeconds: 3600 });
+    for (const [job, perform] of Object.entries(work)) {
+      await boss.work(job, { pollingIntervalSeconds: 1 }, () => perform().catch(report));
+    }
+    await boss.schedule('regular', `*/${RUN_EVERY_MINUTES} * * * *`);
+    await boss.schedule('push', '* * * * *');
+    await catchUp();
+  } catch (error) {
+    await stop();
+    throw new Error(connection.fault() ?? causeOf(error as Error));
+  }
+  return { connection, store, catchUp, stop };
 }

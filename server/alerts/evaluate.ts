@@ -1,20 +1,19 @@
-import { createHash } from 'node:crypto';
-
-import { CATEGORIES, type WatchedPlace } from '@/core/alerts/api';
-import { decide, findSpells, isQuiet } from '@/core/alerts/rules';
+import type { WatchedPlace } from '@/core/alerts/api';
 import { chunks } from '@/core/lists';
 import { DAY, MINUTE } from '@/core/time';
 
 import type { Context } from '../service';
 
-import type { AlertEvent, Install, NewAlertEvent } from './database/schema';
+import type { AlertEvent, Install } from './database/schema';
 import type { Feed, FetchForecasts, Forecasts } from './forecasts';
+import { type ForecastOf, review } from './review';
 import type { AlertStore } from './store';
-import { cellOf, chooseCells, distinctPlaces } from './watchlist';
+import { cellOf, distinctPlaces, rankCells } from './watchlist';
 
 export const RUN_EVERY_MINUTES = 30;
 
-const RUNS_PER_DAY = DAY / (RUN_EVERY_MINUTES * MINUTE);
+const RUN_EVERY = RUN_EVERY_MINUTES * MINUTE;
+const RUNS_PER_DAY = DAY / RUN_EVERY;
 const CALLS_PER_CELL = 2;
 
 /** The share of the quota for runs between the regular ones, which no install can overdraw. */
@@ -25,41 +24,31 @@ const INSTALLS_AT_ONCE = 500;
 /** A regular run takes every install. A catch-up takes those that changed, or were missed. */
 export type Run = 'regular' | 'catchUp';
 
-const topicOf = (installKey: string, placeId: string, category: string): string =>
-  `${installKey} ${placeId} ${category}`;
+const callsPerRun = (perDay: number): number => (perDay * (1 - CATCH_UP_SHARE)) / RUNS_PER_DAY;
 
-/** Follows from the alert before it, so that two backends which see the same weather write one row. */
-function eventId(topic: string, last: AlertEvent | undefined): string {
-  return createHash('sha256').update(`${topic} ${last?.id}`).digest('hex').slice(0, 32);
+/** The calls that may be spent by now. However a regular run fares, the later ones keep theirs. */
+function allowanceOf(run: Run, perDay: number, now: number): number {
+  const runsSoFar = Math.floor((now % DAY) / RUN_EVERY) + 1;
+  return Math.floor(run === 'regular' ? callsPerRun(perDay) * runsSoFar : perDay * CATCH_UP_SHARE);
 }
 
-function eventsFor(
-  { key, prefs }: Install,
-  place: WatchedPlace,
-  forecasts: Record<Feed, Forecasts>,
-  history: Map<string, AlertEvent>,
+async function reviewAll(
+  installs: Install[],
+  store: AlertStore,
+  forecastOf: ForecastOf,
   now: number,
-): NewAlertEvent[] {
-  return CATEGORIES.flatMap((category) => {
-    const forecast = forecasts[category === 'poorAir' ? 'airQuality' : 'forecast'].get(
-      cellOf(place),
-    );
-    if (!prefs?.categories[category] || typeof forecast !== 'object') return [];
-    const topic = topicOf(key, place.id, category);
-    const last = history.get(topic);
-    // An alert that lapsed without reaching the phone has told nobody anything.
-    const heard = last && (last.deliveredAt !== null || last.end > now) ? last : undefined;
-    const { announce, prolonged } = decide(findSpells(category, forecast.hours, now), heard, now);
-
-    if (announce && !isQuiet(prefs, now)) {
-      const subject = { installKey: key, placeId: place.id, category, zone: forecast.zone };
-      return { id: eventId(topic, last), ...subject, ...announce, sentAt: now };
-    }
-    return last && prolonged ? { ...last, end: prolonged.end } : [];
-  });
+): Promise<void> {
+  const events = new Map<string, AlertEvent[]>(installs.map(({ key }) => [key, []]));
+  for (const event of await store.eventsOf([...events.keys()]))
+    events.get(event.installKey)?.push(event);
+  const reviews = installs.map((install) =>
+    review(install, events.get(install.key) ?? [], forecastOf, now),
+  );
+  await store.withdraw(reviews.flatMap(({ withdrawn }) => withdrawn));
+  await store.record(reviews.flatMap(({ changed }) => changed));
 }
 
-/** Records the alerts that are due. False when some forecasts couldn't be had. */
+/** Brings the waiting alerts up to date. False when some forecasts couldn't be had. */
 export async function evaluate(
   run: Run,
   store: AlertStore,
@@ -68,54 +57,46 @@ export async function evaluate(
 ): Promise<boolean> {
   const now = context.now();
   const perDay = context.settings.ALERT_CALLS_PER_DAY;
-  const watchers = (await store.enabledInstalls()).map((install) => ({
-    install,
-    places: distinctPlaces(install),
-  }));
-  const affordable = Math.floor((perDay * (1 - CATCH_UP_SHARE)) / RUNS_PER_DAY / CALLS_PER_CELL);
-  const chosen = chooseCells(
-    watchers.map(({ places }) => places),
-    affordable,
-  );
+  const everyone = await store.enabledInstalls();
+  const wanted = rankCells(everyone, now);
+  const watched = new Map(wanted.slice(0, Math.floor(callsPerRun(perDay) / CALLS_PER_CELL)));
+  await store.saveCoverage({ wanted: wanted.length, watched: watched.size });
 
-  const due = watchers.filter(
-    ({ install: { checkedAt, seenAt } }) =>
-      run === 'regular' || checkedAt <= seenAt || now - checkedAt > RUN_EVERY_MINUTES * MINUTE,
+  const due = everyone.filter(
+    ({ checkedAt, changedAt }) =>
+      run === 'regular' || checkedAt <= changedAt || now - checkedAt > RUN_EVERY,
   );
-  const allowance = Math.floor(perDay * (run === 'regular' ? 1 - CATCH_UP_SHARE : CATCH_UP_SHARE));
   let complete = true;
-  const fetchFor = async (feed: Feed, needing: typeof due): Promise<Forecasts> => {
-    const needed = new Set(needing.flatMap(({ places }) => places.map(cellOf)));
-    const cells = [...chosen].filter(([cell]) => needed.has(cell));
+  const fetchFor = async (feed: Feed, needing: Install[]): Promise<Forecasts> => {
+    const needed = new Set(needing.flatMap(distinctPlaces).map(cellOf));
+    const cells = [...watched].filter(([cell]) => needed.has(cell));
     const found = await fetchForecasts(feed, cells, (calls) =>
-      store.spend(run, calls, allowance, now),
+      store.spend(run, calls, allowanceOf(run, perDay, now), now),
     );
     complete &&= cells.every(([cell]) => found.has(cell));
     return found;
   };
-  const forecasts = {
-    forecast: await fetchFor('forecast', due),
-    airQuality: await fetchFor(
-      'airQuality',
-      due.filter(({ install }) => install.prefs?.categories.poorAir),
-    ),
-  };
+  const weather = await fetchFor('forecast', due);
+  const air = await fetchFor(
+    'airQuality',
+    due.filter(({ prefs }) => prefs?.categories.poorAir),
+  );
 
+  const forecastOf: ForecastOf = (place, category) => {
+    const found = (category === 'poorAir' ? air : weather).get(cellOf(place));
+    return found === 'refused' ? undefined : found;
+  };
   const isUnwatched = (place: WatchedPlace): boolean =>
-    !chosen.has(cellOf(place)) || forecasts.forecast.get(cellOf(place)) === 'refused';
+    !watched.has(cellOf(place)) || weather.get(cellOf(place)) === 'refused';
   for (const part of chunks(due, INSTALLS_AT_ONCE)) {
-    const past = await store.eventsOf(part.map(({ install }) => install.key));
-    const history = new Map(
-      past.map((event) => [topicOf(event.installKey, event.placeId, event.category), event]),
-    );
-    const events = part.flatMap(({ install, places }) =>
-      places.flatMap((place) => eventsFor(install, place, forecasts, history, now)),
-    );
-    // A place that is listed twice would give the same event twice.
-    await store.record([...new Map(events.map((event) => [event.id, event])).values()]);
-    const checks = part.map(({ install, places }) => ({
+    // Fetching can take minutes, in which an app may have changed its places.
+    const installs = await store.enabledInstalls(part.map(({ key }) => key));
+    await reviewAll(installs, store, forecastOf, now);
+    const checks = installs.map((install) => ({
       key: install.key,
-      unwatched: places.filter(isUnwatched).map(({ id }) => id),
+      unwatched: distinctPlaces(install)
+        .filter(isUnwatched)
+        .map(({ id }) => id),
     }));
     // Left as they were, these installs stay due for the next catch-up.
     await store.markChecked(checks, complete ? now : null);

@@ -4,17 +4,21 @@ import { type AlertHour, LOOK_AHEAD_HOURS } from '@/core/alerts/rules';
 import type { Coordinates } from '@/core/geo';
 import { RequestError } from '@/core/http';
 import { chunks } from '@/core/lists';
-import { readColumns, type Reply, zoneOf } from '@/core/open-meteo/reply';
+import { readColumns, type Reply, unreadable, zoneOf } from '@/core/open-meteo/reply';
 import { AIR_VARIABLES, HOUR_VARIABLES, variableList } from '@/core/open-meteo/variables';
 import { MINUTE } from '@/core/time';
 import { byField } from '@/core/weather/snapshot';
 
 import type { Context } from '../service';
 
+import type { Cell } from './watchlist';
+
 const BATCH = 100;
 
 /** Shorter than the time between runs, so that each run has a new forecast. */
 const REUSED_FOR = 20 * MINUTE;
+
+const LONGEST_PAUSE = 8 * MINUTE;
 
 const VARIABLES = { ...HOUR_VARIABLES, ...AIR_VARIABLES };
 const FIELDS = {
@@ -32,11 +36,11 @@ export interface CellForecast {
 /** `refused` lasts, as for a bad coordinate. A cell that is absent is worth another try. */
 export type Forecasts = Map<string, CellForecast | 'refused'>;
 
-type Cell = [key: string, spot: Coordinates];
-
 function read(feed: Feed, reply: Reply): CellForecast {
   const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[feed];
   const columns = readColumns(reply, 'hourly', VARIABLES, fields);
+  if (fields.every((field) => columns[field].every((value) => value === null)))
+    throw unreadable('it has no values');
   const hours = columns.time.map((time, row) => ({
     time,
     ...byField(fields, (field) => columns[field][row] ?? null),
@@ -44,72 +48,102 @@ function read(feed: Feed, reply: Reply): CellForecast {
   return { zone: zoneOf(reply), hours };
 }
 
-export type FetchForecasts = (
-  feed: Feed,
-  cells: Cell[],
-  spend: (calls: number) => Promise<boolean>,
-) => Promise<Forecasts>;
+/** Takes calls from the quota, if it has that many left. */
+type Spend = (calls: number) => Promise<boolean>;
 
-export function createForecaster(
-  { openMeteo, settings, now }: Context,
-  signal: AbortSignal,
-): FetchForecasts {
-  const perMinute = settings.ALERT_CALLS_PER_MINUTE;
-  let recent = {
-    since: -Infinity,
-    forecast: new Map() as Forecasts,
-    airQuality: new Map() as Forecasts,
-  };
+export type FetchForecasts = (feed: Feed, cells: Cell[], spend: Spend) => Promise<Forecasts>;
+
+/** Waits until the minute's share of the provider's calls allows this many more. */
+function createPacer(perMinute: number, signal: AbortSignal): (calls: number) => Promise<void> {
   let minute = { start: -Infinity, calls: 0 };
-
-  async function pace(calls: number): Promise<void> {
+  return async (calls) => {
     const left = minute.start + MINUTE - performance.now();
     if (left > 0 && minute.calls + calls > perMinute) await sleep(left, null, { signal });
     if (left <= 0 || minute.calls + calls > perMinute)
       minute = { start: performance.now(), calls: 0 };
     minute.calls += calls;
-  }
+  };
+}
 
-  return async (feed, cells, spend) => {
-    if (Math.abs(now() - recent.since) > REUSED_FOR)
-      recent = { since: now(), forecast: new Map(), airQuality: new Map() };
-    const known = recent[feed];
+const mayBeOneCoordinate = (error: unknown): boolean =>
+  error instanceof RequestError && (error.failure === 'malformed' || error.status === 400);
+
+export function createForecaster(
+  { openMeteo, settings, now }: Context,
+  signal: AbortSignal,
+): FetchForecasts {
+  const pace = createPacer(settings.ALERT_CALLS_PER_MINUTE, signal);
+  const batchSize = Math.min(BATCH, settings.ALERT_CALLS_PER_MINUTE);
+
+  function fetcherFor(feed: Feed): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
     const query = {
       hourly: variableList(VARIABLES, FIELDS[feed]),
       forecast_hours: LOOK_AHEAD_HOURS + 2,
       timezone: 'auto',
       timeformat: 'unixtime',
     };
+    let recent = { since: -Infinity, known: new Map() as Forecasts };
+    let outage: { failures: number; until: number } | undefined;
+    /** One call for a cell that has worked tells a bad coordinate from a provider in trouble. */
+    let probe: Cell = ['', { lat: 0, lon: 0 }];
+    /** They have spoilt a batch before, so they are asked for alone. */
+    const suspects = new Set<string>();
 
-    /** False when the provider is in trouble, and further batches would fare no better. */
-    async function fetchBatch(batch: Cell[]): Promise<boolean> {
-      if (!(await spend(batch.length))) return true;
-      await pace(batch.length);
-      try {
-        const replies = await openMeteo.batch(
-          feed,
-          batch.map(([, spot]) => spot),
-          query,
-          { signal },
-        );
-        batch.forEach(([key], index) => known.set(key, read(feed, replies[index]!)));
-        return true;
-      } catch (error) {
-        if (!(error instanceof RequestError)) throw error;
-        if (error.failure !== 'malformed' && error.status !== 400) return false;
-        // One bad coordinate spoils its whole batch, so halve it until that one stands alone.
-        if (batch.length === 1) known.set(batch[0]![0], 'refused');
-        else
-          for (const half of chunks(batch, Math.ceil(batch.length / 2)))
-            if (!(await fetchBatch(half))) return false;
+    return async (cells, spend) => {
+      if (Math.abs(now() - recent.since) > REUSED_FOR) recent = { since: now(), known: new Map() };
+      const { known } = recent;
+
+      /** False when the quota can't pay for it. */
+      async function ask(batch: Cell[]): Promise<boolean> {
+        if (!(await spend(batch.length))) return false;
+        await pace(batch.length);
+        const spots = batch.map(([, spot]) => spot);
+        const replies = await openMeteo.batch(feed, spots, query, { signal });
+        batch.forEach((cell, index) => {
+          known.set(cell[0], read(feed, replies[index]!));
+          suspects.delete(cell[0]);
+          probe = cell;
+        });
+        outage = undefined;
         return true;
       }
-    }
 
-    const missing = cells.filter(([key]) => !known.has(key));
-    for (const batch of chunks(missing, Math.min(BATCH, perMinute))) {
-      if (!(await fetchBatch(batch))) break;
-    }
-    return known;
-  };
+      /** One bad coordinate spoils its whole batch, so halve it until that one stands alone. */
+      async function askOrHalve(batch: Cell[]): Promise<void> {
+        try {
+          await ask(batch);
+        } catch (error) {
+          if (!mayBeOneCoordinate(error)) throw error;
+          if (!(await ask([probe]))) return;
+          if (batch.length > 1) {
+            for (const half of chunks(batch, Math.ceil(batch.length / 2))) await askOrHalve(half);
+          } else {
+            known.set(batch[0]![0], 'refused');
+            suspects.add(batch[0]![0]);
+          }
+        }
+      }
+
+      const missing = cells.filter(([key]) => !known.has(key));
+      if (missing.length === 0 || (outage && now() < outage.until)) return known;
+      const together = missing.filter(([key]) => !suspects.has(key));
+      const alone = missing.filter(([key]) => suspects.has(key));
+      try {
+        if (outage && !(await ask([probe]))) return known;
+        for (const batch of [...chunks(together, batchSize), ...chunks(alone, 1)])
+          await askOrHalve(batch);
+      } catch (error) {
+        if (!(error instanceof RequestError)) throw error;
+        const failures = (outage?.failures ?? 0) + 1;
+        const pause = Math.min(MINUTE * 2 ** (failures - 1), LONGEST_PAUSE);
+        outage = { failures, until: Math.max(now() + pause, error.retryAt ?? 0) };
+        // In case the probe itself has gone bad.
+        probe = missing[failures % missing.length]!;
+      }
+      return known;
+    };
+  }
+
+  const fetchers = { forecast: fetcherFor('forecast'), airQuality: fetcherFor('airQuality') };
+  return (feed, cells, spend) => fetchers[feed](cells, spend);
 }

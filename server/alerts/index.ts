@@ -1,44 +1,60 @@
+import { HttpError } from '../http-error';
 import type { StartService } from '../service';
 
 import { openChannels } from './channels';
 import { hasEmbeddedDatabase, lockDataDir, openEmbedded } from './database/embedded';
+import { causeOf } from './database/faults';
 import { connectPostgres } from './database/postgres';
 import { type Engine, startEngine } from './engine';
 import { addAlertRoutes } from './routes';
+import { supervise, type Supervisor } from './supervisor';
+
+const NOTHING_WATCHED = { lastRun: null, areas: { wanted: 0, watched: 0 }, quotaFull: false };
+
+async function healthOf({ store, connection }: Engine): Promise<object> {
+  const [lastRun, areas] = await Promise.all([store.lastCheck(), store.coverage()]).catch(
+    (error: Error) => Promise.reject(new Error(connection.fault() ?? causeOf(error))),
+  );
+  if (connection.fault()) throw new Error(connection.fault());
+  return {
+    lastRun: lastRun ? new Date(lastRun).toISOString() : null,
+    areas,
+    quotaFull: areas.wanted > areas.watched,
+  };
+}
 
 export const startAlerts: StartService = async (app, context) => {
   const { DATABASE_URL, DATA_DIR } = context.settings;
   const channels = openChannels(context);
   const unlock = DATABASE_URL ? undefined : await lockDataDir(DATA_DIR);
+  const hasDatabase = (): boolean => DATABASE_URL !== undefined || hasEmbeddedDatabase(DATA_DIR);
 
-  let running: Promise<Engine> | undefined;
+  async function start(): Promise<Engine> {
+    const connection = await (DATABASE_URL
+      ? connectPostgres(DATABASE_URL)
+      : openEmbedded(DATA_DIR));
+    return startEngine(connection, channels, context, app.log);
+  }
+
+  let supervisor: Supervisor | undefined;
   const engine = (): Promise<Engine> =>
-    (running ??= (DATABASE_URL ? connectPostgres(DATABASE_URL) : openEmbedded(DATA_DIR))
-      .then((connection) => startEngine(connection, channels, context, app.log))
-      .catch((error: unknown) => {
-        running = undefined;
-        throw error;
-      }));
-  const started = async (): Promise<Engine | undefined> => running?.catch(() => undefined);
+    (supervisor ??= supervise(start, (error) => app.log.error(causeOf(error)))).engine();
 
   app.addHook('onClose', async () => {
-    await (await started())?.stop();
+    await supervisor?.stop();
     await unlock?.();
   });
 
   // The embedded database is heavy: it is made for the first install, and nothing waits for it to open.
   if (DATABASE_URL) await engine();
-  else if (hasEmbeddedDatabase(DATA_DIR)) {
-    engine().catch((error: Error) =>
-      app.log.error(`The database can't be opened: ${error.message}`),
-    );
-  }
+  else if (hasDatabase()) engine().catch(() => {});
 
-  addAlertRoutes(app, engine, channels, context.now);
-  return {
-    async health() {
-      const lastRun = await (await started())?.store.lastCheck();
-      return { lastRun: lastRun ? new Date(lastRun).toISOString() : null };
-    },
-  };
+  const unavailable = new HttpError(503, 'Alerts are unavailable just now.');
+  addAlertRoutes(
+    app,
+    () => engine().catch(() => Promise.reject(unavailable)),
+    channels,
+    context.now,
+  );
+  return { health: async () => (hasDatabase() ? healthOf(await engine()) : NOTHING_WATCHED) };
 };

@@ -1,22 +1,36 @@
 /** Every query of the alert service. */
 
-import { and, eq, gt, inArray, isNotNull, isNull, lt, lte, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { AlertPrefs, DeviceToken, WatchedPlace } from '@/core/alerts/api';
 import { chunks } from '@/core/lists';
-import { DAY } from '@/core/time';
+import { DAY, HOUR } from '@/core/time';
 
 import type { Database } from './database/connection';
 import {
   type AlertEvent,
   alertEvents,
+  type Coverage,
+  coverage,
   type Install,
   installs,
-  type NewAlertEvent,
   quota,
 } from './database/schema';
 
-const EVENTS_KEPT = 7 * DAY;
+/** The rules look back no further, and an event says where its user was. */
+const EVENTS_KEPT = DAY;
 
 /** A phone that gets pushes has no reason to call, so this is long. */
 const SILENT_INSTALLS_KEPT = 365 * DAY;
@@ -36,29 +50,40 @@ export class AlertStore {
   async saveInstall(key: string, change: InstallChange, now: number): Promise<void> {
     const prefs = change.prefs ? sql`excluded.prefs` : installs.prefs;
     const places = change.places ? sql`excluded.places` : installs.places;
+    const times = { seenAt: now, changedAt: now };
     await this.db
       .insert(installs)
-      .values({ key, createdAt: now, seenAt: now, ...change })
+      .values({ key, createdAt: now, ...times, ...change })
       .onConflictDoUpdate({
         target: installs.key,
         set: {
           ...change,
-          seenAt: now,
+          ...times,
           places: sql`case when ${prefs}->>'enabled' = 'false' then '[]'::jsonb else ${places} end`,
         },
       });
+    if (change.prefs?.enabled !== false) return;
+    const own = eq(alertEvents.installKey, key);
+    await this.db.delete(alertEvents).where(and(own, isNull(alertEvents.deliveredAt)));
+    await this.db.update(alertEvents).set({ spot: null }).where(own);
+  }
+
+  /** An open app calls twice a minute, which is not worth a write each time. */
+  async markSeen({ key, seenAt }: Install, now: number): Promise<void> {
+    if (now - seenAt < HOUR) return;
+    await this.db.update(installs).set({ seenAt: now }).where(eq(installs.key, key));
   }
 
   async findInstall(key: string): Promise<Install | undefined> {
     return (await this.db.select().from(installs).where(eq(installs.key, key)))[0];
   }
 
-  /** Oldest first. */
-  enabledInstalls(): Promise<Install[]> {
+  /** All of them, or those of the given keys. Oldest first. */
+  enabledInstalls(keys?: string[]): Promise<Install[]> {
     return this.db
       .select()
       .from(installs)
-      .where(sql`${installs.prefs}->>'enabled' = 'true'`)
+      .where(and(sql`${installs.prefs}->>'enabled' = 'true'`, keys && inArray(installs.key, keys)))
       .orderBy(installs.createdAt, installs.key);
   }
 
@@ -84,25 +109,35 @@ export class AlertStore {
       .where(and(eq(installs.key, key), sql`${installs.token}->>'value' = ${token.value}`));
   }
 
-  /** Oldest first. */
   eventsOf(keys: string[]): Promise<AlertEvent[]> {
-    return this.db
-      .select()
-      .from(alertEvents)
-      .where(inArray(alertEvents.installKey, keys))
-      .orderBy(alertEvents.sentAt);
+    return this.db.select().from(alertEvents).where(inArray(alertEvents.installKey, keys));
   }
 
-  /** An event that exists already can only grow longer. */
-  async record(events: NewAlertEvent[]): Promise<void> {
+  /** Adds events or rewrites them, except for one that has been delivered since it was read. */
+  async record(events: AlertEvent[]): Promise<void> {
     for (const part of chunks(events, ROWS_PER_STATEMENT)) {
       await this.db
         .insert(alertEvents)
         .values(part)
         .onConflictDoUpdate({
           target: alertEvents.id,
-          set: { end: sql`greatest(${alertEvents.end}, excluded.window_end)` },
+          set: {
+            placeId: sql`excluded.place_id`,
+            spot: sql`excluded.spot`,
+            start: sql`excluded.window_start`,
+            end: sql`excluded.window_end`,
+            severity: sql`excluded.severity`,
+          },
+          setWhere: sql`${alertEvents.deliveredAt} is not distinct from excluded.delivered_at`,
         });
+    }
+  }
+
+  async withdraw(ids: string[]): Promise<void> {
+    for (const part of chunks(ids, ROWS_PER_STATEMENT)) {
+      await this.db
+        .delete(alertEvents)
+        .where(and(inArray(alertEvents.id, part), isNull(alertEvents.deliveredAt)));
     }
   }
 
@@ -118,14 +153,28 @@ export class AlertStore {
       .orderBy(alertEvents.start);
   }
 
-  pendingPushes(now: number): Promise<{ event: AlertEvent; install: Install }[]> {
+  private static isPushDue(key: string | typeof installs.key, now: number): SQL | undefined {
+    const own = eq(alertEvents.installKey, key);
+    return and(own, AlertStore.isPending(now), lte(alertEvents.nextTryAt, now));
+  }
+
+  /** Without their places, which can be a megabyte. */
+  installsToPush(now: number): Promise<Pick<Install, 'key' | 'token' | 'prefs'>[]> {
+    const { key, token, prefs } = installs;
+    const due = this.db.select().from(alertEvents).where(AlertStore.isPushDue(key, now));
     return this.db
-      .select({ event: alertEvents, install: installs })
+      .select({ key, token, prefs })
+      .from(installs)
+      .where(and(isNotNull(token), exists(due)));
+  }
+
+  duePushes(key: string, now: number, most: number): Promise<AlertEvent[]> {
+    return this.db
+      .select()
       .from(alertEvents)
-      .innerJoin(installs, eq(installs.key, alertEvents.installKey))
-      .where(
-        and(AlertStore.isPending(now), lte(alertEvents.nextTryAt, now), isNotNull(installs.token)),
-      );
+      .where(AlertStore.isPushDue(key, now))
+      .orderBy(alertEvents.attempts, alertEvents.start)
+      .limit(most);
   }
 
   /** True for the one backend that gets to make this attempt. */
@@ -175,6 +224,19 @@ export class AlertStore {
     return spent.length > 0;
   }
 
+  async saveCoverage(cells: Coverage): Promise<void> {
+    await this.db
+      .insert(coverage)
+      .values(cells)
+      .onConflictDoUpdate({ target: coverage.id, set: cells });
+  }
+
+  async coverage(): Promise<Coverage> {
+    const { wanted, watched } = coverage;
+    const [row] = await this.db.select({ wanted, watched }).from(coverage);
+    return row ?? { wanted: 0, watched: 0 };
+  }
+
   async lastCheck(): Promise<number | null> {
     const [row] = await this.db
       .select({ at: sql`max(${installs.checkedAt})`.mapWith(Number) })
@@ -183,7 +245,8 @@ export class AlertStore {
   }
 
   async purge(now: number): Promise<void> {
-    await this.db.delete(alertEvents).where(lt(alertEvents.end, now - EVENTS_KEPT));
+    const lastOfUse = sql`greatest(${alertEvents.end}, ${alertEvents.sentAt})`;
+    await this.db.delete(alertEvents).where(lt(lastOfUse, now - EVENTS_KEPT));
     await this.db.delete(installs).where(lt(installs.seenAt, now - SILENT_INSTALLS_KEPT));
   }
 }

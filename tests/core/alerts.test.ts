@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { decide, findSpells, isQuiet } from '@/core/alerts/rules';
+import { findSpells, isQuiet, spellToAnnounce } from '@/core/alerts/rules';
 import { wordWarning } from '@/core/alerts/wording';
-import { formatClock, HOUR, MINUTE } from '@/core/time';
+import { localTime, HOUR, MINUTE } from '@/core/time';
 
 import { PREFS } from '../support/alerts';
 
@@ -39,16 +39,22 @@ test('rain counts in the hour before its stamp, within the next twelve', () => {
 
 test('new weather waits out six hours, and the same weather a day', () => {
   const announced = (spells, hoursAgo) =>
-    decide(spells, { sentAt: NOW - hoursAgo * HOUR, end: NOW + HOUR }, NOW).announce;
+    spellToAnnounce(spells, [{ sentAt: NOW - hoursAgo * HOUR, ...spell(0, 1) }], NOW);
   expect(announced([spell(8, 9)], 5.99)).toBeUndefined();
   expect(announced([spell(0, 1), spell(8, 9)], 6)).toEqual(spell(8, 9));
   expect(announced([spell(2, 3)], 23.9)).toBeUndefined();
   expect(announced([spell(0, 3)], 24)).toEqual(spell(0, 3));
 });
 
+test('weather is news when it starts over two hours before the announced time', () => {
+  const past = [{ sentAt: NOW - 6 * HOUR, ...spell(3, 4) }];
+  expect(spellToAnnounce([spell(1, 2)], past, NOW)).toBeUndefined();
+  expect(spellToAnnounce([spell(0, 4)], past, NOW)).toEqual(spell(0, 4));
+});
+
 test('quiet hours hold from their start up to their end, across midnight too', () => {
   const minutes = fc.integer({ min: 0, max: 1439 });
-  const clock = (minute) => formatClock(minute * MINUTE, 'UTC');
+  const clock = (minute) => localTime(minute * MINUTE, 'UTC');
   fc.assert(
     fc.property(minutes, minutes, minutes, (start, length, since) => {
       const prefs = {

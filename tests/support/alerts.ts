@@ -24,6 +24,10 @@ export const watched = (name: string, lat: number, lon: number, isCurrent = fals
   isCurrent,
 });
 
+/** Places that share no weather. */
+export const spread = (count: number) =>
+  Array.from({ length: count }, (_, n) => watched(`P${n}`, Math.floor(n / 100) / 4, (n % 100) / 4));
+
 /** One install's side of the API. */
 export function installAt(backend: { url: string }, id: string = randomUUID()) {
   async function call(method: string, name: string, body: object) {

@@ -37,7 +37,7 @@ export function createApns({ url, key, keyId, teamId, topic }: ApnsOptions): Cha
     return session;
   }
 
-  return async (token, { id, placeId, title, body }, expiresAt) => {
+  return async (token, { id, title, body, ...subject }, expiresAt) => {
     const headers = {
       ':method': 'POST',
       ':path': `/3/device/${token}`,
@@ -53,7 +53,7 @@ export function createApns({ url, key, keyId, teamId, topic }: ApnsOptions): Cha
     const request = used.request(headers, { signal: AbortSignal.timeout(TIMEOUT) });
     // expo-notifications hands the app only what stands under `body`.
     request.end(
-      JSON.stringify({ aps: { alert: { title, body }, sound: 'default' }, body: { placeId } }),
+      JSON.stringify({ aps: { alert: { title, body }, sound: 'default' }, body: subject }),
     );
 
     const [{ ':status': status }] = await once(request, 'response').catch((error: Error) => {

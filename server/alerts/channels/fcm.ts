@@ -40,20 +40,22 @@ export function createFcm({ url, key, projectId, email, tokenUrl, now }: FcmOpti
     return reply.access_token;
   });
 
-  return async (token, { id, placeId, title, body }, expiresAt) => {
+  return async (token, { id, title, body, ...subject }, expiresAt) => {
     const message = {
       token,
       android: {
         priority: 'HIGH',
         ttl: `${Math.max(0, Math.round((expiresAt - now()) / SECOND))}s`,
+        // An open app drops a message without this. The tag makes a retry replace it.
+        notification: { title, body, channel_id: ANDROID_CHANNEL, tag: id },
       },
-      // The shape that expo-notifications shows with the app closed. The tag makes a retry replace it.
+      // What expo-notifications reads in an open app, and after a tap.
       data: {
         title,
         message: body,
         channelId: ANDROID_CHANNEL,
         tag: id,
-        body: JSON.stringify({ placeId }),
+        body: JSON.stringify(subject),
       },
     };
     const response = await fetch(`${url}/v1/projects/${projectId}/messages:send`, {

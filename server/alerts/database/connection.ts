@@ -13,6 +13,10 @@ export interface Connection {
   db: Database;
   /** How pg-boss reaches the same database. */
   jobs: ConstructorOptions;
+  /** What is known to be wrong with its files, and the way out. */
+  fault: () => string | undefined;
+  /** Resolves when it can serve no more, and must be opened anew. */
+  lost: Promise<Error>;
   close: () => Promise<void>;
 }
 

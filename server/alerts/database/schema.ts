@@ -3,6 +3,7 @@
 import { bigint, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import type { AlertPrefs, Category, DeviceToken, WatchedPlace } from '@/core/alerts/api';
+import type { Coordinates } from '@/core/geo';
 
 const INSTANT = { mode: 'number' } as const;
 
@@ -14,8 +15,9 @@ export const installs = pgTable('installs', {
   places: jsonb('places').$type<WatchedPlace[]>().notNull().default([]),
   unwatched: jsonb('unwatched').$type<string[]>().notNull().default([]),
   createdAt: bigint('created_at', INSTANT).notNull(),
-  /** When the app last sent anything. */
+  /** When the app last called, to within an hour. */
   seenAt: bigint('seen_at', INSTANT).notNull(),
+  changedAt: bigint('changed_at', INSTANT).notNull().default(0),
   checkedAt: bigint('checked_at', INSTANT).notNull().default(0),
 });
 
@@ -27,6 +29,8 @@ export const alertEvents = pgTable(
       .notNull()
       .references(() => installs.key, { onDelete: 'cascade' }),
     placeId: text('place_id').notNull(),
+    /** The middle of its area. Null from release 0.1.0, and once alerts have been switched off. */
+    spot: jsonb('spot').$type<Coordinates>(),
     category: text('category').$type<Category>().notNull(),
     start: bigint('window_start', INSTANT).notNull(),
     end: bigint('window_end', INSTANT).notNull(),
@@ -48,6 +52,13 @@ export const quota = pgTable('quota', {
   calls: integer('calls').notNull(),
 });
 
+/** One row: how many forecast cells the last run was asked for, and how many the quota paid for. */
+export const coverage = pgTable('coverage', {
+  id: integer('id').primaryKey().default(1),
+  wanted: integer('wanted').notNull(),
+  watched: integer('watched').notNull(),
+});
+
+export type Coverage = Omit<typeof coverage.$inferSelect, 'id'>;
 export type Install = typeof installs.$inferSelect;
 export type AlertEvent = typeof alertEvents.$inferSelect;
-export type NewAlertEvent = typeof alertEvents.$inferInsert;

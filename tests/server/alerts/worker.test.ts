@@ -1,154 +1,43 @@
-import { readFileSync, rmSync } from 'node:fs';
-
-import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY, HOUR, MINUTE } from '@/core/time';
-import { openChannels } from '@/server/alerts/channels';
-import { openEmbedded } from '@/server/alerts/database/embedded';
-import { pushPending } from '@/server/alerts/deliver';
-import { evaluate } from '@/server/alerts/evaluate';
-import { createForecaster } from '@/server/alerts/forecasts';
-import { addAlertRoutes } from '@/server/alerts/routes';
-import { AlertStore } from '@/server/alerts/store';
-import { createBackend } from '@/server/app';
-import { readSettings } from '@/server/settings';
+import { byField } from '@/core/weather/snapshot';
 
-import { CALM, installAt, PREFS, watched } from '../../support/alerts';
-import { scratchFolder } from '../../support/process';
-import { startPushServices } from '../../support/push-services';
-import { startStandIn } from '../../support/stand-in';
+import { CALM, installAt, PREFS, spread, watched } from '../../support/alerts';
 
-const NOON = Date.parse('2026-01-10T12:00Z');
-const PORTO = watched('Porto', 41.15, -8.61);
-const TOKYO = watched('Tokyo', 35.69, 139.69);
+import {
+  backend,
+  clock,
+  NOON,
+  PORTO,
+  provider,
+  push,
+  pushRound,
+  rainAt,
+  registered,
+  run,
+  start,
+  store,
+  titles,
+  TOKYO,
+} from './support/worker';
 
-const folder = scratchFolder();
-const [provider, push, connection] = await Promise.all([
-  startStandIn(),
-  startPushServices(folder),
-  openEmbedded(folder),
-]);
-const store = new AlertStore(connection.db);
-let now = NOON;
-let backend;
+const NO_AIR = { categories: { ...PREFS.categories, poorAir: false } };
 
-/** The real routes, store and jobs, with the test in the scheduler's place. */
-async function start(env = {}) {
-  await backend?.app.close();
-  const alerts = async (app, context) => {
-    addAlertRoutes(
-      app,
-      async () => ({ store, catchUp: async () => {} }),
-      openChannels(context),
-      context.now,
-    );
-    return { health: () => ({}) };
-  };
-  const settings = readSettings({ OPEN_METEO_URL: provider.url, ...push.env, ...env });
-  backend = await createBackend({ settings, services: { alerts }, now: () => now });
-  backend.url = await backend.app.listen({ host: '127.0.0.1', port: 0 });
+const spotsOf = (url: URL) => url.searchParams.get('latitude').split(',').length;
+const callsMade = () => provider.requests.reduce((sum, url) => sum + spotsOf(url), 0);
+
+/** Those hours of the UTC day as the scheduler runs them, retries included. */
+async function day(fromHour: number, toHour: number, setWeather = () => {}) {
+  setWeather();
+  for (let hour = fromHour; hour < toHour; hour += 0.5) {
+    clock.now = NOON + (hour - 12) * HOUR;
+    let complete = await run();
+    for (let retry = 0; !complete && retry < 14; retry++)
+      complete = await run(2 * MINUTE, 'catchUp');
+  }
 }
-
-async function run(after = 0) {
-  now += after;
-  const { context, app } = backend;
-  const complete = await evaluate(
-    'regular',
-    store,
-    createForecaster(context, new AbortController().signal),
-    context,
-  );
-  await pushPending(store, openChannels(context), now, app.log);
-  return complete;
-}
-
-/** Collects and confirms, as the app does. */
-async function titles(install) {
-  const { alerts } = await install.collect();
-  await install.collect(alerts.map(({ id }) => id));
-  return alerts.map(({ title }) => title);
-}
-
-async function registered(places = [PORTO], prefs = {}, token = null) {
-  const install = installAt(backend);
-  await install.register(places, prefs, token);
-  return install;
-}
-
-function rainAt(...hoursAfterNoon: number[]) {
-  provider.script.values = (time) => ({
-    ...CALM,
-    precipMm: hoursAfterNoon.includes((time - NOON) / HOUR) ? 10 : 0,
-  });
-}
-
-beforeEach(async () => {
-  now = NOON;
-  Object.assign(provider, { script: { now: () => now }, requests: [] });
-  Object.assign(push, { received: [], replies: [] });
-  rainAt(3);
-  await connection.db.execute(sql`truncate installs, quota cascade`);
-  await start();
-});
-
-afterAll(async () => {
-  await Promise.all([backend.app.close(), provider.close(), connection.close()]);
-  rmSync(folder, { recursive: true });
-});
-
-describe('the rules', () => {
-  test('rain that moves from 18:00 to 19:00 to 17:00 is announced once', async () => {
-    const install = await registered();
-    const heard = [];
-    for (const hour of [7, 8, 6]) {
-      rainAt(hour);
-      await run(30 * MINUTE);
-      heard.push(...(await titles(install)));
-    }
-    expect(heard).toEqual(['Heavy rain · Porto']);
-  });
-
-  test('a cold spell of days is announced once a day', async () => {
-    provider.script.values = () => ({ ...CALM, feelsC: -20 });
-    const install = await registered();
-    const heardAt = [];
-    for (let hour = 0; hour <= 50; hour += 2) {
-      await run(hour && 2 * HOUR);
-      if ((await titles(install)).length > 0) heardAt.push(hour);
-    }
-    expect(heardAt).toEqual([0, 24, 48]);
-  });
-
-  test('the current location beside a saved place gives one alert, from one forecast', async () => {
-    const install = await registered([watched('Here', 41.16, -8.62, true), PORTO]);
-    await registered([watched('Ribeira', 41.14, -8.61)]);
-    await run();
-    expect(await titles(install)).toEqual(['Heavy rain · Porto']);
-    expect(provider.requests[0].searchParams.get('latitude')).toMatch(/^41\.1\d$/);
-  });
-
-  test("quiet hours go by the phone's clock, and hold a warning until they end", async () => {
-    rainAt(21);
-    const install = await registered([TOKYO], { quietStart: '22:00', quietEnd: '07:00' });
-    await run(11 * HOUR);
-    expect(await titles(install)).toEqual([]);
-    await run(8 * HOUR);
-    expect(await titles(install)).toEqual(['Heavy rain · Tokyo']);
-  });
-
-  test('quiet hours, and a category switched off, also hold back a recorded alert', async () => {
-    const install = await registered();
-    await run();
-    await install.put('prefs', { ...PREFS, quietStart: '11:00', quietEnd: '13:00' });
-    expect(await titles(install)).toEqual([]);
-    await install.put('prefs', { ...PREFS, categories: { ...PREFS.categories, heavyRain: false } });
-    expect(await titles(install)).toEqual([]);
-    await install.put('prefs', PREFS);
-    expect(await titles(install)).toHaveLength(1);
-  });
-});
 
 describe('the provider', () => {
   test('one bad coordinate and failing air quality cost nobody else an alert', async () => {
@@ -168,7 +57,7 @@ describe('the provider', () => {
     const greedy = await registered(
       Array.from({ length: 3000 }, (_, n) => watched(`P${n}`, n / 40, n / 20)),
     );
-    now += MINUTE;
+    clock.now += MINUTE;
     const modest = await registered([PORTO, TOKYO]);
     await run();
     expect(await titles(modest)).toHaveLength(2);
@@ -176,11 +65,70 @@ describe('the provider', () => {
   });
 
   test("the day's quota is never overdrawn", async () => {
-    expect([await store.spend('a', 6, 10, now), await store.spend('a', 5, 10, now)]).toEqual([
-      true,
-      false,
-    ]);
-    expect(await store.spend('a', 5, 10, now + DAY)).toBe(true);
+    expect([
+      await store.spend('a', 6, 10, clock.now),
+      await store.spend('a', 5, 10, clock.now),
+    ]).toEqual([true, false]);
+    expect(await store.spend('a', 5, 10, clock.now + DAY)).toBe(true);
+  });
+
+  test.each([
+    ['HTML', () => ({ body: '<html>Down for maintenance</html>' })],
+    ['400s', () => ({ status: 400, body: { error: true, reason: 'Bad key' } })],
+    ['500s', () => ({ status: 500 })],
+    ['nulls', () => void (provider.script.values = () => byField(Object.keys(CALM), () => null))],
+  ])('three hours of %s leave the quota for the evening storm', async (_junk, intercept) => {
+    const install = await registered(spread(46));
+    await day(0, 12, () => rainAt());
+    provider.script.intercept = intercept;
+    provider.requests = [];
+    await day(12, 15);
+    expect(callsMade()).toBeLessThan(46 * 2 * 6);
+    expect((await install.collect()).unwatched).toEqual([]);
+
+    provider.script.intercept = undefined;
+    await day(15, 23.5, () => rainAt());
+    await day(23.5, 24, () => rainAt(14));
+    expect(await titles(install)).toHaveLength(46);
+  });
+
+  test("replies that break off when they are long never spend the later runs' calls", async () => {
+    const install = await registered(spread(46));
+    provider.script.intercept = (url) => (spotsOf(url) > 2 ? { body: '[{"lat' } : undefined);
+    await day(0, 6, () => rainAt());
+    provider.script.intercept = undefined;
+    await day(6, 23.5);
+    await day(23.5, 24, () => rainAt(14));
+    expect(await titles(install)).toHaveLength(46);
+  });
+
+  test('a bad coordinate is searched for once, and costs no more than a good one after that', async () => {
+    provider.script.intercept = ({ search }) =>
+      search.includes('13.13') ? { body: '[{"latitude":nan}]' } : undefined;
+    await registered([...spread(40), watched('Bad', 13.13, 0)], NO_AIR);
+    await run();
+    provider.requests = [];
+    expect(await run(30 * MINUTE)).toBe(true);
+    expect(callsMade()).toBe(42);
+  });
+
+  test.each([2, 30])('installs that are silent for %i days give way to a new one', async (days) => {
+    for (const place of spread(46)) await registered([place]);
+    clock.now += days * DAY;
+    rainAt(days * 24 + 3);
+    const active = await registered();
+    await run();
+    expect(await titles(active)).toEqual(['Heavy rain · Porto']);
+    expect(await store.coverage()).toEqual({ wanted: 47, watched: 46 });
+  });
+
+  test("collecting is a sign of life, and puts all of an install's places before a silent one's", async () => {
+    const [silent, active] = [await registered([TOKYO]), await registered(spread(46))];
+    clock.now += 8 * DAY;
+    await active.collect();
+    await run();
+    expect((await active.collect()).unwatched).toEqual([]);
+    expect((await silent.collect()).unwatched).toEqual(['Tokyo']);
   });
 });
 
@@ -220,7 +168,7 @@ describe('pushes', () => {
       data: {
         title: 'Heavy rain · Porto',
         channelId: 'weather-alerts',
-        body: '{"placeId":"Porto"}',
+        body: '{"placeId":"Porto","placeName":"Porto","category":"heavyRain"}',
       },
     });
   });
@@ -240,6 +188,31 @@ describe('pushes', () => {
       });
     },
   );
+
+  test('FCM gets a notification, since an open Android app drops bare data', async () => {
+    const install = await registered([PORTO], {}, { channel: 'fcm', value: 'a:b' });
+    await run();
+    await run(30 * MINUTE);
+    const [{ android, data }, ...repeats] = push.received.map(({ body }) => body.message);
+    expect(android.notification).toEqual({
+      title: 'Heavy rain · Porto',
+      body: 'Up to 10 mm an hour, from 14:00.',
+      channel_id: 'weather-alerts',
+      tag: data.tag,
+    });
+    expect([...repeats, ...(await titles(install))]).toEqual([]);
+  });
+
+  test("one install's many pushes go out in turns, and keep no other waiting", async () => {
+    await start({ ALERT_CALLS_PER_DAY: '1000000' });
+    await registered(spread(150), NO_AIR, { channel: 'apns', value: 'many' });
+    await registered([PORTO], NO_AIR, { channel: 'apns', value: 'one' });
+    const sentTo = (token) => push.received.filter(({ path }) => path.endsWith(token)).length;
+    await run();
+    expect([sentTo('many'), sentTo('one')]).toEqual([100, 1]);
+    expect(await pushRound()).toBe(true);
+    expect([sentTo('many'), sentTo('one')]).toEqual([150, 1]);
+  });
 
   test('half a set of credentials stops the start', async () => {
     await expect(start({ APNS_TOPIC: '' })).rejects.toThrow('must be set together');
@@ -262,7 +235,7 @@ describe('the API', () => {
     await install.put('places', { places: [TOKYO] });
     await install.put('prefs', PREFS);
     expect(await store.enabledInstalls()).toMatchObject([{ places: [] }]);
-    await store.purge(now + 366 * DAY);
+    await store.purge(clock.now + 366 * DAY);
     expect(await store.enabledInstalls()).toEqual([]);
   });
 
@@ -299,20 +272,5 @@ describe('the API', () => {
       ),
     );
     expect(await run()).toBe(true);
-  });
-
-  test("the first release's rows still open", async () => {
-    for (const statement of readFileSync('tests/fixtures/database-1.sql', 'utf8').split(/;\n/)) {
-      await connection.db.execute(sql.raw(statement));
-    }
-    const { alerts } = await installAt(backend, '11111111-1111-4111-8111-111111111111').collect();
-    expect(alerts).toEqual([
-      {
-        id: 'first',
-        placeId: 'porto',
-        title: 'Heavy rain · Porto',
-        body: 'Up to 0.39 in an hour, from 14:00.',
-      },
-    ]);
   });
 });

@@ -1,0 +1,100 @@
+/** Works out, from the newest forecast, which alerts should be waiting for an install. */
+
+import { createHash } from 'node:crypto';
+
+import { CATEGORIES, type Category, type WatchedPlace } from '@/core/alerts/api';
+import { findSpells, latestEnd, type Spell, spellToAnnounce } from '@/core/alerts/rules';
+
+import { EventsByArea } from './areas';
+import type { AlertEvent, Install } from './database/schema';
+import type { CellForecast } from './forecasts';
+import { distinctPlaces } from './watchlist';
+
+/** Undefined where there is none to be had just now. */
+export type ForecastOf = (place: WatchedPlace, category: Category) => CellForecast | undefined;
+
+export interface Review {
+  /** New alerts, waiting ones as the forecast now has them, and delivered ones that last longer. */
+  changed: AlertEvent[];
+  /** The ids of the waiting alerts that are no longer true or wanted. */
+  withdrawn: string[];
+}
+
+/** Two backends that see the same weather after the same alerts write one row. */
+function eventId(
+  key: string,
+  category: Category,
+  place: WatchedPlace,
+  spell: Spell,
+  past: AlertEvent[],
+): string {
+  const cause = [
+    key,
+    category,
+    place.lat,
+    place.lon,
+    spell.start,
+    ...past.map(({ id }) => id).sort(),
+  ];
+  return createHash('sha256').update(cause.join()).digest('hex').slice(0, 32);
+}
+
+export function review(
+  install: Install,
+  events: AlertEvent[],
+  forecastOf: ForecastOf,
+  now: number,
+): Review {
+  const places = distinctPlaces(install);
+  // An alert that lapsed without reaching the phone has told nobody anything.
+  const isWaiting = ({ deliveredAt, end }: AlertEvent): boolean =>
+    deliveredAt === null && end > now;
+  const changed = new Map<string, AlertEvent>();
+  const upheld = new Set<string>();
+
+  for (const category of CATEGORIES.filter((name) => install.prefs?.categories[name])) {
+    const byArea = new EventsByArea(events.filter((event) => event.category === category));
+    for (const place of places) {
+      const forecast = forecastOf(place, category);
+      if (!forecast) {
+        // Nothing speaks against its own alert.
+        for (const { id, placeId } of byArea.about(place)) if (placeId === place.id) upheld.add(id);
+        continue;
+      }
+      const spells = findSpells(category, forecast.hours, now);
+      if (spells.length === 0) continue;
+
+      const nearby = byArea.about(place);
+      const past = nearby.filter(({ deliveredAt }) => deliveredAt !== null);
+      for (const event of past) {
+        const end = latestEnd(event, spells, now);
+        if (end > (changed.get(event.id) ?? event).end) changed.set(event.id, { ...event, end });
+      }
+
+      const spell = spellToAnnounce(spells, past, now);
+      const waiting = nearby.filter(isWaiting);
+      if (!spell || waiting.some(({ id }) => upheld.has(id))) continue;
+      // One that is waiting keeps its id: the phone may have shown it, and not said so yet.
+      const event: AlertEvent = {
+        id: eventId(install.key, category, place, spell, past),
+        installKey: install.key,
+        category,
+        zone: forecast.zone,
+        sentAt: now,
+        deliveredAt: null,
+        attempts: 0,
+        nextTryAt: 0,
+        ...waiting[0],
+        ...spell,
+        placeId: place.id,
+        spot: waiting[0]?.spot ?? { lat: place.lat, lon: place.lon },
+      };
+      byArea.add(event);
+      upheld.add(event.id);
+      changed.set(event.id, event);
+    }
+  }
+
+  const withdrawn = events.filter((event) => isWaiting(event) && !upheld.has(event.id));
+  return { changed: [...changed.values()], withdrawn: withdrawn.map(({ id }) => id) };
+}
