@@ -18,17 +18,10 @@ const QUIET_AFTER_ALERT = 6 * HOUR;
 /** Forecasts shift from run to run. Weather that starts this near a spell is that spell. */
 const SAME_SPELL_WITHIN = 2 * HOUR;
 
-/** A row of the hourly forecast, as the provider stamps it. */
+/** The forecast for the hour that starts at `time`. */
 export type AlertHour = { time: number } & Partial<
   Values<'precipMm' | 'snowCm' | 'code' | 'feelsC' | 'usAqi'>
 >;
-
-interface Rule {
-  /** The hour's severity if it triggers, else null. Greater is worse. */
-  severity: (hour: AlertHour) => Value;
-  /** Sums and weather codes tell of the hour before their stamp. */
-  looksBack?: boolean;
-}
 
 const within = (value: Value | undefined, least: number, most = Infinity): Value =>
   typeof value === 'number' && value >= least && value <= most ? value : null;
@@ -36,23 +29,14 @@ const within = (value: Value | undefined, least: number, most = Infinity): Value
 const isSnowCode = (code: Value | undefined): boolean =>
   (within(code, 71, 77) ?? within(code, 85, 86)) !== null;
 
-const RULES: Record<Category, Rule> = {
-  heavyRain: {
-    severity: ({ precipMm }) => within(precipMm, HEAVY_RAIN_MM_PER_HOUR),
-    looksBack: true,
-  },
-  thunderstorm: { severity: ({ code }) => within(code, 95, 99), looksBack: true },
-  heat: { severity: ({ feelsC }) => within(feelsC, DANGEROUS_HEAT_C) },
-  cold: {
-    severity: ({ feelsC }) =>
-      within(typeof feelsC === 'number' ? -feelsC : null, -DANGEROUS_COLD_C),
-  },
-  snow: {
-    severity: ({ code, snowCm }) =>
-      isSnowCode(code) ? within(snowCm, HEAVY_SNOW_CM_PER_HOUR) : null,
-    looksBack: true,
-  },
-  poorAir: { severity: ({ usAqi }) => within(round(usAqi ?? 0), POOR_AIR_AQI + 1) },
+/** An hour's severity if it triggers the category, else null. Greater is worse. */
+const SEVERITY: Record<Category, (hour: AlertHour) => Value> = {
+  heavyRain: ({ precipMm }) => within(precipMm, HEAVY_RAIN_MM_PER_HOUR),
+  thunderstorm: ({ code }) => within(code, 95, 99),
+  heat: ({ feelsC }) => within(feelsC, DANGEROUS_HEAT_C),
+  cold: ({ feelsC }) => within(typeof feelsC === 'number' ? -feelsC : null, -DANGEROUS_COLD_C),
+  snow: ({ code, snowCm }) => (isSnowCode(code) ? within(snowCm, HEAVY_SNOW_CM_PER_HOUR) : null),
+  poorAir: ({ usAqi }) => within(round(usAqi ?? 0), POOR_AIR_AQI + 1),
 };
 
 /** An unbroken run of hours that trigger one category. */
@@ -64,11 +48,10 @@ export interface Spell {
 
 /** The spells that are under way or begin in the next twelve hours. */
 export function findSpells(category: Category, hours: readonly AlertHour[], now: number): Spell[] {
-  const { severity: severityOf, looksBack } = RULES[category];
   const spells: Spell[] = [];
   for (const hour of hours) {
-    const start = looksBack ? hour.time - HOUR : hour.time;
-    const severity = severityOf(hour);
+    const start = hour.time;
+    const severity = SEVERITY[category](hour);
     if (severity === null || start + HOUR <= now || start >= now + LOOK_AHEAD_HOURS * HOUR)
       continue;
     const last = spells.at(-1);

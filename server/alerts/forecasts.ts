@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type AlertHour, LOOK_AHEAD_HOURS } from '@/core/alerts/rules';
-import type { Coordinates } from '@/core/geo';
 import { RequestError } from '@/core/http';
 import { chunks } from '@/core/lists';
-import { readColumns, type Reply, unreadable, zoneOf } from '@/core/open-meteo/reply';
+import { readHours, type Reply, unreadable, zoneOf } from '@/core/open-meteo/reply';
 import { AIR_VARIABLES, HOUR_VARIABLES, variableList } from '@/core/open-meteo/variables';
 import { MINUTE } from '@/core/time';
 import { byField } from '@/core/weather/snapshot';
@@ -38,7 +37,7 @@ export type Forecasts = Map<string, CellForecast | 'refused'>;
 
 function read(feed: Feed, reply: Reply): CellForecast {
   const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[feed];
-  const columns = readColumns(reply, 'hourly', VARIABLES, fields);
+  const columns = readHours(reply, VARIABLES, fields);
   if (fields.every((field) => columns[field].every((value) => value === null)))
     throw unreadable('it has no values');
   const hours = columns.time.map((time, row) => ({
@@ -78,7 +77,9 @@ export function createForecaster(
   function fetcherFor(feed: Feed): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
     const query = {
       hourly: variableList(VARIABLES, FIELDS[feed]),
-      forecast_hours: LOOK_AHEAD_HOURS + 2,
+      // Sums come with the next row, and a half-hour zone's rows lie up to an hour either way.
+      past_hours: 1,
+      forecast_hours: LOOK_AHEAD_HOURS + 3,
       timezone: 'auto',
       timeformat: 'unixtime',
     };

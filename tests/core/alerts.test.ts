@@ -32,8 +32,8 @@ test.each([
   expect(counts).toEqual([1, 0, 0]);
 });
 
-test('rain counts in the hour before its stamp, within the next twelve', () => {
-  const hours = [0, 1, 2, 12, 13].map((ahead) => ({ time: NOW + ahead * HOUR, precipMm: 10 }));
+test('hours count from the one under way, within the next twelve', () => {
+  const hours = [-1, 0, 1, 11, 12].map((ahead) => ({ time: NOW + ahead * HOUR, precipMm: 10 }));
   expect(findSpells('heavyRain', hours, NOW)).toEqual([spell(0, 2), spell(11, 12)]);
 });
 

@@ -81,6 +81,39 @@ describe('the rules', () => {
   });
 });
 
+describe('the time in an alert', () => {
+  const DELHI = watched('Delhi', 28.65, 77.23);
+  const ST_JOHNS = watched("St. John's", 47.56, -52.71);
+
+  test.each([
+    [PORTO, 3, 'from 14:00'],
+    [DELHI, 3, 'from 19:30 local time'],
+    [ST_JOHNS, 3, 'from 10:30 local time'],
+    [DELHI, 1, 'from now'],
+    [ST_JOHNS, 1, 'from now'],
+    [DELHI, 13, 'from Sun 05:30 local time'],
+    [ST_JOHNS, 13, 'from 20:30 local time'],
+  ])('is true in a zone with or without a half hour (%#)', async (place, hour, when) => {
+    rainAt(hour);
+    const install = await registered([place]);
+    for (const after of [10, 30]) {
+      await run(after * MINUTE);
+      expect(await bodies(install)).toEqual([`Up to 10 mm an hour, ${when}.`]);
+    }
+  });
+
+  test('follows the 12-hour clock, and stays on 24 for an app that names none', async () => {
+    const { timeFormat: _unknown, ...units } = PREFS.units;
+    const older = await registered([PORTO], { units });
+    const newer = await registered([PORTO], { units: { ...units, timeFormat: '12h' } });
+    await run();
+    expect([...(await bodies(older)), ...(await bodies(newer))]).toEqual([
+      'Up to 10 mm an hour, from 14:00.',
+      'Up to 10 mm an hour, from 2:00\u00a0PM.',
+    ]);
+  });
+});
+
 describe('an alert belongs to its area', () => {
   test("Porto's waiting alert doesn't follow the user to dry Lisbon", async () => {
     rain((hour, { lat }) => hour === 3 && lat > 41);
