@@ -97,7 +97,7 @@ export function createRenderer(engine: Engine, device: Device) {
 
   engine.global.__nativeComponentRegistry__hasComponent = () => true;
   engine.global.RN$LegacyInterop_UIManager_getConstants = () => ({});
-  engine.global.RN$LegacyInterop_UIManager_getConstantsForViewManager = () => null;
+  engine.global.RN$LegacyInterop_UIManager_getConstantsForViewManager = () => undefined;
   engine.global.nativeFabricUIManager = lenient({
     ...measurements,
     createNode: (tag: number, type: string, _root: number, props: object, handle: object) =>
