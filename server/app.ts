@@ -13,13 +13,18 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { BackendConfig } from '@/core/backend';
 import { createOpenMeteo } from '@/core/open-meteo/client';
-import { type Access, ENDPOINTS } from '@/core/open-meteo/endpoints';
+import { type Access, type Endpoint, ENDPOINTS, endpointUrl } from '@/core/open-meteo/endpoints';
+import { SECOND } from '@/core/time';
 
 import { standIn } from './demo/stand-in';
+import { addHealthRoute } from './health';
 import { HttpError } from './http-error';
-import { proxy } from './proxy';
+import { fetchWithLogin, hasLogin } from './logins';
+import { startProxy } from './proxy';
 import type { Context, Service, StartService } from './service';
 import type { Settings } from './settings';
+import { openFolderStore } from './store/folder';
+import { openPostgresStore } from './store/postgres';
 import { serveWebApp } from './web-app';
 
 /** Where the stand-in or the proxy answers in Open-Meteo's place. */
@@ -30,6 +35,7 @@ export interface BackendOptions {
   services: Record<string, StartService>;
   demo?: boolean;
   now?: () => number;
+  announce?: Context['announce'];
   logger?: FastifyServerOptions['logger'];
 }
 
@@ -38,13 +44,23 @@ export interface Backend {
   context: Context;
 }
 
-async function secure(app: FastifyInstance, settings: Settings): Promise<void> {
-  const providers = settings.OPEN_METEO_URL
-    ? [settings.OPEN_METEO_URL]
-    : Object.values(ENDPOINTS).map(({ host }) => `https://${host}`);
-  const origins = [...providers, settings.PUBLIC_URL ?? []]
-    .flat()
-    .map((url) => new URL(url).origin);
+function accessOf(settings: Settings): Access {
+  const { OPEN_METEO_URL, GEOCODING_URL, OPEN_METEO_API_KEY } = settings;
+  return { baseUrl: OPEN_METEO_URL, geocodingUrl: GEOCODING_URL, apiKey: OPEN_METEO_API_KEY };
+}
+
+/** Apps may be told an access that has no secret. With one, they go through the proxy. */
+function hasSecret({ baseUrl, geocodingUrl, apiKey }: Access): boolean {
+  return apiKey !== undefined || [baseUrl, geocodingUrl].some((url) => url && hasLogin(url));
+}
+
+function addressesOf(access: Access): string[] {
+  return (Object.keys(ENDPOINTS) as Endpoint[]).map((name) => endpointUrl(name, {}, access));
+}
+
+/** `reachable` names the addresses beyond this backend that the web app may call. */
+async function secure(app: FastifyInstance, reachable: string[]): Promise<void> {
+  const origins = new Set(reachable.map((url) => new URL(url).origin));
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -65,6 +81,7 @@ export async function createBackend({
   services,
   demo = false,
   now = () => Date.now(),
+  announce = () => undefined,
   logger = false,
 }: BackendOptions): Promise<Backend> {
   const app = Fastify({
@@ -77,6 +94,9 @@ export async function createBackend({
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const status = error.statusCode ?? 500;
+    if (error instanceof HttpError && error.retryAt !== undefined) {
+      reply.header('retry-after', Math.max(0, Math.ceil((error.retryAt - now()) / SECOND)));
+    }
     if (status < 500 || error instanceof HttpError) {
       return reply.code(status).send({ message: error.message });
     }
@@ -85,28 +105,42 @@ export async function createBackend({
     request.log.error(`${request.routeOptions.url} failed: ${message}`);
     return reply.code(500).send({ message: 'Internal error' });
   });
-  await secure(app, settings);
+
+  const provider = accessOf(settings);
+  const isProxied = !demo && hasSecret(provider);
+  const isDirect = !demo && !isProxied;
+  await secure(app, (isDirect ? addressesOf(provider) : []).concat(settings.PUBLIC_URL ?? []));
   await app.register(compress, { encodings: ['gzip'] });
 
   const access = (): Access =>
-    demo
-      ? { baseUrl: app.listeningOrigin + OPEN_METEO_PATH }
-      : { baseUrl: settings.OPEN_METEO_URL, apiKey: settings.OPEN_METEO_API_KEY };
-  const openMeteo = createOpenMeteo({ access, now });
+    demo ? { baseUrl: app.listeningOrigin + OPEN_METEO_PATH } : provider;
+  const openMeteo = createOpenMeteo({ access, fetch: fetchWithLogin, now });
   const DATA_DIR = demo ? path.join(settings.DATA_DIR, 'demo') : settings.DATA_DIR;
   const DATABASE_URL = demo ? undefined : settings.DATABASE_URL;
-  const context = { settings: { ...settings, DATA_DIR, DATABASE_URL }, demo, openMeteo, now };
+  const storeContext = { now, warn: (line: string) => app.log.warn(line) };
+  const sharedStore = DATABASE_URL ? openPostgresStore(DATABASE_URL, storeContext) : undefined;
+  app.addHook('onClose', async () => sharedStore?.close());
+  const store = sharedStore ?? (await openFolderStore(path.join(DATA_DIR, 'cache'), storeContext));
+  const context: Context = {
+    settings: { ...settings, DATA_DIR, DATABASE_URL },
+    demo,
+    openMeteo,
+    store,
+    sharedStore,
+    now,
+    announce,
+  };
 
-  const proxied = settings.OPEN_METEO_API_KEY !== undefined;
-  if (demo) await app.register(standIn, { prefix: OPEN_METEO_PATH, now });
-  else if (proxied) await app.register(proxy, { prefix: OPEN_METEO_PATH, openMeteo });
   const config: BackendConfig = {
     demo,
-    openMeteoUrl: demo || proxied ? OPEN_METEO_PATH : (settings.OPEN_METEO_URL ?? null),
+    openMeteoUrl: isDirect ? (provider.baseUrl ?? null) : OPEN_METEO_PATH,
+    geocodingUrl: isDirect ? provider.geocodingUrl : undefined,
   };
   app.get('/config', async () => config);
+  if (demo) await app.register(standIn, { prefix: OPEN_METEO_PATH, now });
 
   const running = new Map<string, Service>();
+  if (isProxied) running.set('proxy', startProxy(app, context, OPEN_METEO_PATH));
   try {
     for (const [name, start] of Object.entries(services)) {
       running.set(name, await start(app, context));
@@ -115,10 +149,8 @@ export async function createBackend({
     await app.close();
     throw error;
   }
-  app.get('/health', async () => {
-    const parts = [...running].map(async ([name, service]) => [name, await service.health()]);
-    return { status: 'ok', ...Object.fromEntries(await Promise.all(parts)) };
-  });
+  if (sharedStore) running.set('cache', { health: () => sharedStore.check().then(() => ({})) });
+  addHealthRoute(app, running);
 
   await serveWebApp(app);
   return { app, context };

@@ -3,6 +3,8 @@ export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
+    /** The instant from which it is worth asking again. */
+    readonly retryAt?: number,
   ) {
     super(message);
   }

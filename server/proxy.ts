@@ -1,59 +1,97 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { RequestError } from '@/core/http';
-import { AIR_QUERY, FORECAST_QUERY, type OpenMeteo } from '@/core/open-meteo/client';
+import { AIR_QUERY, FORECAST_QUERY } from '@/core/open-meteo/client';
 import { type Endpoint, ENDPOINTS, type Query } from '@/core/open-meteo/endpoints';
-import { MINUTE } from '@/core/time';
+import { DAY, MINUTE } from '@/core/time';
 
+import { createBudget, mayHaveCounted } from './budget';
 import { HttpError, perMinute } from './http-error';
+import type { Context, Service } from './service';
 
 const CALLS_PER_MINUTE = 240;
+/** A day's heavy use of a few places. */
+const BASIC_CALLS = 500;
+const VARIABLES_PER_CALL = 10;
 
 const spot = z.object({
   latitude: z.coerce.number().min(-90).max(90),
   longitude: z.coerce.number().min(-180).max(180),
 });
 
+const search = z.object({
+  name: z.string().max(200),
+  language: z
+    .string()
+    .regex(/^[a-z]{2,3}$/)
+    .optional(),
+});
+
 /** Callers choose only the place or the name, so nobody can spend the key on other queries. */
 const QUERIES: Record<Endpoint, z.ZodType<Query>> = {
   forecast: spot.transform((where) => ({ ...where, ...FORECAST_QUERY })),
   airQuality: spot.transform((where) => ({ ...where, ...AIR_QUERY })),
-  search: z.object({ name: z.string().max(200) }).transform(({ name }) => ({ name, count: 10 })),
+  search: search.transform((words) => ({ ...words, count: 10 })),
 };
 
-/** Passes the app's three calls on to the paid hosts, so that the key stays here. */
-export async function proxy(
-  app: FastifyInstance,
-  options: { openMeteo: OpenMeteo },
-): Promise<void> {
-  const cache = new LRUCache<string, string, { endpoint: Endpoint; query: Query }>({
+interface Request {
+  endpoint: Endpoint;
+  query: Query;
+  caller: string;
+}
+
+/** What the provider bills for a request of up to 14 days. */
+function callsFor({ current, minutely_15, hourly, daily }: Query): number {
+  const variables = [current, minutely_15, hourly, daily].filter(Boolean).join().split(',');
+  return Math.max(1, variables.length / VARIABLES_PER_CALL);
+}
+
+/** Passes the app's three calls on under `prefix`, so that the key or the login stays here. */
+export function startProxy(app: FastifyInstance, context: Context, prefix: string): Service {
+  const { openMeteo, settings, store, now } = context;
+  const limits = { perDay: settings.PROXY_CALLS_PER_DAY, basicCalls: BASIC_CALLS };
+  const budget = createBudget('proxy', limits, store, now);
+
+  async function ask({ endpoint, query, caller }: Request): Promise<string> {
+    const refund = await budget.take(caller, callsFor(query));
+    if (!refund) {
+      const tomorrow = (Math.floor(now() / DAY) + 1) * DAY;
+      throw new HttpError(429, "Today's weather calls are spent.", tomorrow);
+    }
+    try {
+      const reply = await openMeteo.call(endpoint, query, z.looseObject({}), { urgent: true });
+      return JSON.stringify(reply);
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      if (!mayHaveCounted(error)) await refund();
+      // The provider's own words could quote the key.
+      const status = error.failure === 'limited' ? 429 : 502;
+      throw new HttpError(status, `The weather provider failed: ${error.failure}`, error.retryAt);
+    }
+  }
+
+  const cache = new LRUCache<string, string, Request>({
     ttl: 5 * MINUTE,
     maxSize: 32e6,
     sizeCalculation: (body) => body.length,
-    fetchMethod: async (_key, _stale, { context: { endpoint, query } }) =>
-      JSON.stringify(
-        await options.openMeteo.call(endpoint, query, z.looseObject({}), { urgent: true }),
-      ),
+    fetchMethod: (_key, _stale, { context: request }) => ask(request),
   });
 
   for (const endpoint of Object.keys(ENDPOINTS) as Endpoint[]) {
-    const route = {
+    const path = prefix + ENDPOINTS[endpoint].path;
+    const options = {
       schema: { querystring: QUERIES[endpoint] },
       config: perMinute(CALLS_PER_MINUTE),
     };
-    app.get<{ Querystring: Query }>(ENDPOINTS[endpoint].path, route, async ({ query }, reply) => {
-      try {
-        const key = endpoint + JSON.stringify(query);
-        const body = await cache.fetch(key, { context: { endpoint, query } });
-        return await reply.type('application/json').send(body);
-      } catch (error) {
-        if (!(error instanceof RequestError)) throw error;
-        // The provider's own words could quote the key.
-        const status = error.failure === 'limited' ? 429 : 502;
-        throw new HttpError(status, `The weather provider failed: ${error.failure}`);
-      }
+    app.get<{ Querystring: Query }>(path, options, async ({ query, ip }, reply) => {
+      const request = { endpoint, query, caller: normalizeIP(ip) };
+      const body = await cache.fetch(endpoint + JSON.stringify(query), { context: request });
+      return reply.type('application/json').send(body);
     });
   }
+
+  return { health: async () => ({ callsToday: await budget.callsToday() }) };
 }

@@ -10,13 +10,17 @@ export type Query = Record<string, string | number>;
 export interface Access {
   /** One address that replaces all three hosts. */
   baseUrl?: string | null;
+  /** Replaces the search host alone, since a self-hosted Open-Meteo has no search. */
+  geocodingUrl?: string | null;
   /** Selects the paid hosts. */
   apiKey?: string;
 }
 
-export function endpointUrl(endpoint: Endpoint, query: Query, { baseUrl, apiKey }: Access): string {
+export function endpointUrl(endpoint: Endpoint, query: Query, access: Access): string {
+  const { baseUrl, geocodingUrl, apiKey } = access;
   const { host, path } = ENDPOINTS[endpoint];
-  const base = baseUrl ?? `https://${apiKey ? 'customer-' : ''}${host}`;
+  const named = endpoint === 'search' ? (geocodingUrl ?? baseUrl) : baseUrl;
+  const base = named ?? `https://${apiKey ? 'customer-' : ''}${host}`;
   const pairs = Object.entries(apiKey ? { ...query, apikey: apiKey } : query);
   const search = new URLSearchParams(pairs.map(([name, value]) => [name, String(value)]));
   return `${base}${path}?${search.toString().replaceAll('%2C', ',')}`;

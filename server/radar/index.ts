@@ -4,12 +4,13 @@ import { MINUTE } from '@/core/time';
 import type { StartService } from '../service';
 
 import { createFrameCache } from './frames/cache';
-import { createTiles } from './frames/tiles';
+import { createCatalog } from './frames/catalog';
+import { createTileDrawer } from './frames/tiles';
 import { isoSeconds } from './readers/event-folder';
 import { addRadarRoutes } from './routes';
 import { addTileRoute } from './routes/tiles';
 import { startSources } from './sources';
-import type { FixedSource } from './sources/source';
+import { type FixedSource, isStale } from './sources/source';
 import { createWorkers } from './workers';
 
 function sourceHealth({ name, newest, timeline }: FixedSource, now: number): object {
@@ -18,32 +19,32 @@ function sourceHealth({ name, newest, timeline }: FixedSource, now: number): obj
     name,
     newestScan: time === undefined ? null : isoSeconds(time),
     ageMinutes: time === undefined ? null : round((now - time) / MINUTE, 1),
-    stale: timeline()?.isStale ?? true,
+    stale: isStale(timeline()?.past ?? [], now),
   };
 }
 
 export const startRadar: StartService = async (app, context) => {
-  const { now, settings } = context;
+  const { now, settings, sharedStore, announce } = context;
   const workers = createWorkers();
   const frameCache = createFrameCache(now);
-  const sources = await startSources(context, { workers, frameCache, now, log: app.log }).catch(
-    async (error: unknown) => {
-      await workers.close();
-      throw error;
-    },
-  );
+  const sourceContext = { workers, frameCache, now, announce, log: app.log };
+  const sources = await startSources(context, sourceContext).catch(async (error: unknown) => {
+    await workers.close();
+    throw error;
+  });
   app.addHook('onClose', async () => {
     sources.stop();
     await workers.close();
   });
 
-  addRadarRoutes(app, sources, settings.PUBLIC_URL);
-  addTileRoute(app, frameCache, createTiles(workers));
+  const catalog = createCatalog(frameCache, sharedStore, now);
+  addRadarRoutes(app, sources, catalog, settings.PUBLIC_URL);
+  addTileRoute(app, catalog, createTileDrawer(workers.draw));
 
   return {
-    health: () => ({
+    health: async () => ({
       feeds: sources.fixedSources.map((fixedSource) => sourceHealth(fixedSource, now())),
-      modelCallsToday: sources.modelCallsToday(),
+      modelCallsToday: await sources.modelCallsToday(),
     }),
   };
 };

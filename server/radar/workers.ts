@@ -91,7 +91,7 @@ export function createWorkers(readTimeout = READ_TIMEOUT): Workers {
     readFile: (job) => read('readFile', job),
     probeFile: (job) => read('probeFile', job),
     readEventFrame: (job) => read('readEventFrame', job),
-    forecast: (job) => computers.run('forecast', job),
+    makeForecast: (job) => computers.run('makeForecast', job),
     scanDemo: (job) => computers.run('scanDemo', job),
     draw: (job) => painters.run('draw', job),
     async close() {

@@ -1,30 +1,18 @@
-/** Every frame whose path still works, whichever source made it. */
-
-import { createHash } from 'node:crypto';
+/** The frames in this backend's memory, whichever source made them. */
 
 import { LRUCache } from 'lru-cache';
 
 import { MINUTE } from '@/core/time';
 
-import type { Grid } from '../grid/geometry';
 import { MEGABYTE } from '../limits';
 
-import type { FrameImage } from './image';
-import { TILE_STYLE } from './tiles/colours';
+import type { RainFrame } from './frame';
 
 /** A phone goes on playing the list that it has, so paths outlive their place in it. */
-const GRACE = 30 * MINUTE;
+export const GRACE = 30 * MINUTE;
 const CAPACITY = 448 * MEGABYTE;
-/** The objects around a frame's bytes. */
-const FRAME_OVERHEAD = 4096;
-
-export interface RainFrame {
-  /** A hash of everything that decides the frame's tiles. */
-  id: string;
-  time: number;
-  grid: Grid;
-  image: FrameImage;
-}
+/** The objects around the arrays. */
+const OVERHEAD = 4096;
 
 export interface FrameCache {
   /** Says when the frames leave their list. A later call replaces an earlier one. */
@@ -32,17 +20,21 @@ export interface FrameCache {
   find: (id: string) => RainFrame | undefined;
 }
 
-export function makeFrame(time: number, grid: Grid, image: FrameImage): RainFrame {
-  const content = JSON.stringify([TILE_STYLE, grid.proj, grid.corners, time, image.digest]);
-  const id = createHash('sha256').update(content).digest('hex').slice(0, 20);
-  return { id, time, grid, image };
+function arrayBytes(value: unknown): number {
+  if (ArrayBuffer.isView(value)) return value.byteLength;
+  if (typeof value !== 'object' || value === null) return 0;
+  return Object.values(value).reduce((bytes: number, part) => bytes + arrayBytes(part), 0);
+}
+
+/** About how much memory a frame or a list takes. */
+export function sizeOf(value: object): number {
+  return arrayBytes(value) + OVERHEAD;
 }
 
 export function createFrameCache(now: () => number): FrameCache {
   const kept = new LRUCache<string, { frame: RainFrame; until: number }>({
     maxSize: CAPACITY,
-    sizeCalculation: ({ frame }) =>
-      frame.image.levels.reduce((bytes, { data }) => bytes + data.length, FRAME_OVERHEAD),
+    sizeCalculation: ({ frame }) => sizeOf(frame),
   });
   let sweptAt = now();
 
@@ -55,11 +47,7 @@ export function createFrameCache(now: () => number): FrameCache {
   return {
     keep(frames, listedUntil) {
       sweep();
-      for (const { id, time, grid, image } of frames) {
-        // Only what tiles need, so that a scan's exact cells go when its source drops them.
-        const frame = { id, time, grid, image };
-        kept.set(id, { frame, until: listedUntil(frame) + GRACE });
-      }
+      for (const frame of frames) kept.set(frame.id, { frame, until: listedUntil(frame) + GRACE });
     },
     find(id) {
       const entry = kept.get(id);

@@ -8,7 +8,7 @@ import { HEAVY_RAIN_MM_PER_HOUR } from '@/core/weather/thresholds';
 
 import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
-export const UNKNOWN = 255;
+export const NO_DATA_CODE = 255;
 
 const GROWTH = 1.05;
 /** Anything fainter is far below the first colour, and would only cost space. */
@@ -26,7 +26,7 @@ const FLOORS = ((): number[] => {
 })();
 
 /** Indexed by a cell's value. */
-export const CODE_OF = new Uint8Array(NO_DATA + 1).fill(UNKNOWN);
+export const CODE_OF = new Uint8Array(NO_DATA + 1).fill(NO_DATA_CODE);
 FLOORS.forEach((floor, code) => CODE_OF.fill(code, floor, FLOORS[code + 1] ?? NO_DATA));
 
 export const HEAVY = CODE_OF[toUnits(HEAVY_RAIN_MM_PER_HOUR)]!;

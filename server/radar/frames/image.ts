@@ -6,9 +6,9 @@ import { constants } from 'node:zlib';
 import { NO_DATA } from '../grid/cells';
 import type { Geometry } from '../grid/geometry';
 
-import { CODE_OF, HEAVY, UNKNOWN } from './codes';
+import { CODE_OF, HEAVY, NO_DATA_CODE } from './codes';
 import {
-  BLOCK,
+  BLOCK_SIDE,
   type Block,
   type Blocks,
   blocksAcross,
@@ -31,7 +31,7 @@ export interface StoredScan {
 
 type Size = Pick<Geometry, 'width' | 'height'>;
 
-const HALF = BLOCK / 2;
+const HALF = BLOCK_SIDE / 2;
 const QUICK = { level: 1, strategy: constants.Z_RLE };
 
 function encodeBlock(block: Block<Uint16Array>): Block<Uint8Array> {
@@ -45,24 +45,24 @@ function encodeBlock(block: Block<Uint16Array>): Block<Uint8Array> {
 function merge(a: number, b: number, c: number, d: number): number {
   const most = Math.max(a, b, c, d);
   if (most < HEAVY) return (a + b + c + d + 2) >> 2;
-  if (most !== UNKNOWN) return most;
-  const known = [a, b, c, d].filter((code) => code !== UNKNOWN);
+  if (most !== NO_DATA_CODE) return most;
+  const known = [a, b, c, d].filter((code) => code !== NO_DATA_CODE);
   const strongest = Math.max(...known);
-  return known.length > 1 || strongest >= HEAVY ? strongest : UNKNOWN;
+  return known.length > 1 || strongest >= HEAVY ? strongest : NO_DATA_CODE;
 }
 
 function shrinkInto(target: Uint8Array, corner: number, block: Block<Uint8Array>): void {
   for (let row = 0; row < HALF; row++) {
-    let to = corner + row * BLOCK;
+    let to = corner + row * BLOCK_SIDE;
     if (typeof block === 'number') {
       target.fill(block, to, to + HALF);
       continue;
     }
-    for (let from = 2 * row * BLOCK, end = from + BLOCK; from < end; from += 2) {
+    for (let from = 2 * row * BLOCK_SIDE, end = from + BLOCK_SIDE; from < end; from += 2) {
       const a = block[from]!;
       const b = block[from + 1]!;
-      const c = block[from + BLOCK]!;
-      const d = block[from + BLOCK + 1]!;
+      const c = block[from + BLOCK_SIDE]!;
+      const d = block[from + BLOCK_SIDE + 1]!;
       target[to++] = a === b && a === c && a === d ? a : merge(a, b, c, d);
     }
   }
@@ -71,7 +71,7 @@ function shrinkInto(target: Uint8Array, corner: number, block: Block<Uint8Array>
 function halve({ width, height, blocks }: Blocks<Uint8Array>): Blocks<Uint8Array> {
   const [columns, rows] = [blocksAcross(width), blocksAcross(height)];
   const blockAt = (across: number, down: number): Block<Uint8Array> =>
-    across < columns && down < rows ? blocks[down * columns + across]! : UNKNOWN;
+    across < columns && down < rows ? blocks[down * columns + across]! : NO_DATA_CODE;
 
   const halved: Block<Uint8Array>[] = [];
   for (let down = 0; down < rows; down += 2) {
@@ -81,9 +81,9 @@ function halve({ width, height, blocks }: Blocks<Uint8Array>): Blocks<Uint8Array
         halved.push(quarters[0]!);
         continue;
       }
-      const block = new Uint8Array(BLOCK * BLOCK);
+      const block = new Uint8Array(BLOCK_SIDE * BLOCK_SIDE);
       quarters.forEach((quarter, at) =>
-        shrinkInto(block, (at >> 1) * HALF * BLOCK + (at & 1) * HALF, quarter),
+        shrinkInto(block, (at >> 1) * HALF * BLOCK_SIDE + (at & 1) * HALF, quarter),
       );
       halved.push(block);
     }

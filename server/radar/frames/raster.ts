@@ -5,7 +5,7 @@
 
 import { deflateRawSync, inflateRawSync, type ZlibOptions } from 'node:zlib';
 
-export const BLOCK = 128;
+export const BLOCK_SIDE = 128;
 
 type Cells = Uint8Array | Uint16Array;
 
@@ -31,7 +31,7 @@ export interface Raster {
 const UNIFORM_BYTES = 2;
 
 export function blocksAcross(cells: number): number {
-  return Math.ceil(cells / BLOCK);
+  return Math.ceil(cells / BLOCK_SIDE);
 }
 
 /** Copies each block into one scratch array, which `keep` has to copy or convert. */
@@ -41,18 +41,21 @@ export function cutBlocks<Of extends Cells>(
   padding: number,
   keep: (block: Block<Uint16Array>) => Block<Of>,
 ): Blocks<Of> {
-  const scratch = new Uint16Array(BLOCK * BLOCK);
+  const scratch = new Uint16Array(BLOCK_SIDE * BLOCK_SIDE);
   const bytes = Buffer.from(scratch.buffer);
   // A block is uniform when it equals itself moved along by one cell.
   const [head, tail] = [bytes.subarray(0, -2), bytes.subarray(2)];
   const blocks: Block<Of>[] = [];
-  for (let top = 0; top < height; top += BLOCK) {
-    for (let left = 0; left < width; left += BLOCK) {
-      const [rows, columns] = [Math.min(BLOCK, height - top), Math.min(BLOCK, width - left)];
-      if (rows < BLOCK || columns < BLOCK) scratch.fill(padding);
+  for (let top = 0; top < height; top += BLOCK_SIDE) {
+    for (let left = 0; left < width; left += BLOCK_SIDE) {
+      const [rows, columns] = [
+        Math.min(BLOCK_SIDE, height - top),
+        Math.min(BLOCK_SIDE, width - left),
+      ];
+      if (rows < BLOCK_SIDE || columns < BLOCK_SIDE) scratch.fill(padding);
       for (let row = 0; row < rows; row++) {
         const from = (top + row) * width + left;
-        scratch.set(cells.subarray(from, from + columns), row * BLOCK);
+        scratch.set(cells.subarray(from, from + columns), row * BLOCK_SIDE);
       }
       blocks.push(keep(head.equals(tail) ? scratch[0]! : scratch));
     }
@@ -80,9 +83,9 @@ export function storedBlock(raster: Raster, across: number, down: number): Block
 
 export function inflateBlock(stored: Block<Uint8Array>): Block {
   if (typeof stored === 'number') return stored;
-  const bytes = inflateRawSync(stored, { chunkSize: 2 * BLOCK * BLOCK + 64 });
-  const isBytes = bytes.length === BLOCK * BLOCK;
-  return isBytes ? bytes : new Uint16Array(bytes.buffer, bytes.byteOffset, BLOCK * BLOCK);
+  const bytes = inflateRawSync(stored, { chunkSize: 2 * BLOCK_SIDE * BLOCK_SIDE + 64 });
+  const isBytes = bytes.length === BLOCK_SIDE * BLOCK_SIDE;
+  return isBytes ? bytes : new Uint16Array(bytes.buffer, bytes.byteOffset, BLOCK_SIDE * BLOCK_SIDE);
 }
 
 /** Copies a block into a grid, taking every `stride`th row and column, as far as they fit. */
@@ -93,10 +96,10 @@ export function pasteBlock(
   top: number,
   stride = 1,
 ): void {
-  const rows = Math.min(BLOCK / stride, cells.length / width - top);
-  const columns = Math.min(BLOCK / stride, width - left);
+  const rows = Math.min(BLOCK_SIDE / stride, cells.length / width - top);
+  const columns = Math.min(BLOCK_SIDE / stride, width - left);
   for (let row = 0; row < rows; row++) {
-    const [from, to] = [row * stride * BLOCK, (top + row) * width + left];
+    const [from, to] = [row * stride * BLOCK_SIDE, (top + row) * width + left];
     if (typeof block === 'number') cells.fill(block, to, to + columns);
     else if (stride === 1) cells.set(block.subarray(from, from + columns), to);
     else for (let at = 0; at < columns; at++) cells[to + at] = block[from + at * stride]!;
@@ -106,7 +109,7 @@ export function pasteBlock(
 export function unpackCells(raster: Raster, stride = 1): Uint16Array {
   const width = Math.ceil(raster.width / stride);
   const cells = new Uint16Array(width * Math.ceil(raster.height / stride));
-  const side = BLOCK / stride;
+  const side = BLOCK_SIDE / stride;
   for (let down = 0; down < blocksAcross(raster.height); down++) {
     for (let across = 0; across < blocksAcross(raster.width); across++) {
       const block = inflateBlock(storedBlock(raster, across, down));
@@ -121,10 +124,12 @@ export function cellReader(raster: Raster): (col: number, row: number) => number
   const inflated = new Map<number, Block>();
   return (col, row) => {
     if (!(col >= 0 && col < raster.width && row >= 0 && row < raster.height)) return undefined;
-    const [across, down] = [Math.floor(col / BLOCK), Math.floor(row / BLOCK)];
+    const [across, down] = [Math.floor(col / BLOCK_SIDE), Math.floor(row / BLOCK_SIDE)];
     const key = down * raster.width + across;
     const block = inflated.get(key) ?? inflateBlock(storedBlock(raster, across, down));
     inflated.set(key, block);
-    return typeof block === 'number' ? block : block[(row % BLOCK) * BLOCK + (col % BLOCK)];
+    return typeof block === 'number'
+      ? block
+      : block[(row % BLOCK_SIDE) * BLOCK_SIDE + (col % BLOCK_SIDE)];
   };
 }

@@ -2,14 +2,14 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { Coordinates } from '@/core/geo';
-import type { Frame, FrameList, PointSeries } from '@/core/radar/api';
+import { type FramesReply, framesReplySchema, pointReplySchema } from '@/core/radar/api';
 
 import { HttpError, perMinute } from '../../http-error';
-import type { RainFrame } from '../frames/cache';
+import type { Catalog } from '../frames/catalog';
+import type { RainFrame } from '../frames/frame';
 import type { Sources } from '../sources';
 
-import { seriesAt, toSeconds } from './series';
+import { rainAt } from './series';
 import { TILES_PATH } from './tiles';
 
 const RATE_LIMITED = { config: perMinute(600) };
@@ -21,38 +21,54 @@ function degrees(name: string, limit: number): z.ZodType<number> {
 }
 
 const spotSchema = z.object({ lat: degrees('lat', 90), lon: degrees('lon', 180) });
+const onlySchema = z.literal('radar', { error: 'only must be "radar".' }).optional();
+const listSchema = z.hex({ error: 'list must be the id of a frame list.' }).min(1).optional();
 
-function parseSpot(query: unknown): Coordinates {
-  const spot = spotSchema.safeParse(query);
-  if (!spot.success) throw new HttpError(400, spot.error.issues[0]!.message);
-  return spot.data;
+type Query = Partial<Record<'lat' | 'lon' | 'only' | 'list', unknown>>;
+
+function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new HttpError(400, result.error.issues[0]!.message);
+  return result.data;
 }
 
-function listed({ time, id }: RainFrame): Frame {
-  return { time: toSeconds(time), path: TILES_PATH + id };
+function listed({ time, id }: RainFrame): FramesReply['past'][number] {
+  return { time, path: TILES_PATH + id };
 }
 
-export function addRadarRoutes(app: FastifyInstance, sources: Sources, publicUrl?: string): void {
-  app.get<{ Querystring: Partial<Record<keyof Coordinates, unknown>> }>(
-    '/radar/frames',
-    RATE_LIMITED,
-    async ({ query, ip, protocol, host }, reply): Promise<FrameList> => {
-      const spot = (query.lat ?? query.lon) === undefined ? undefined : parseSpot(query);
-      const { timeline, unavailable } = await sources.forMap(spot, normalizeIP(ip));
-      reply.header('cache-control', 'no-store');
-      return {
-        host: publicUrl ?? `${protocol}://${host}`,
-        past: timeline?.past.map(listed) ?? [],
-        nowcast: timeline?.nowcast.map(listed) ?? [],
-        source: timeline?.source ?? null,
-        unavailable,
-      };
-    },
-  );
-
-  app.get('/radar/point', RATE_LIMITED, async ({ query }, reply): Promise<PointSeries> => {
-    const spot = parseSpot(query);
+export function addRadarRoutes(
+  app: FastifyInstance,
+  sources: Sources,
+  catalog: Catalog,
+  publicUrl?: string,
+): void {
+  app.get<{ Querystring: Query }>('/radar/frames', RATE_LIMITED, async (request, reply) => {
+    const { query, ip, protocol, host } = request;
+    const spot = (query.lat ?? query.lon) === undefined ? undefined : parse(spotSchema, query);
+    const isRadarOnly = parse(onlySchema, query.only) !== undefined;
+    const { timeline, unavailable } = await (spot && !isRadarOnly
+      ? sources.withNewModel(spot, normalizeIP(ip))
+      : sources.radarOnly(spot));
     reply.header('cache-control', 'no-store');
-    return seriesAt(await sources.forPoint(spot), spot);
+    return framesReplySchema.encode({
+      id: timeline && (await catalog.register(timeline)),
+      host: publicUrl ?? `${protocol}://${host}`,
+      past: timeline?.past.map(listed) ?? [],
+      nowcast: timeline?.nowcast.map(listed) ?? [],
+      unavailable,
+      ...rainAt(timeline, spot),
+    });
+  });
+
+  app.get<{ Querystring: Query }>('/radar/point', RATE_LIMITED, async ({ query }, reply) => {
+    const spot = parse(spotSchema, query);
+    const list = parse(listSchema, query.list);
+    reply.header('cache-control', 'no-store');
+    const timeline = list
+      ? await catalog.findTimeline(list)
+      : (await sources.withCachedModel(spot)).timeline;
+    if (timeline === undefined)
+      throw new HttpError(410, 'That frame list is gone. Ask for it again.');
+    return pointReplySchema.encode(rainAt(timeline, spot));
   });
 }

@@ -4,24 +4,25 @@ import { statSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import type { Coordinates } from '@/core/geo';
-import type { FrameList } from '@/core/radar/api';
 import { SECOND } from '@/core/time';
 
 import type { Context } from '../../service';
 import { SetupError } from '../../settings';
-import { UNKNOWN } from '../frames/codes';
-import { cellReader } from '../frames/raster';
+import type { Timeline } from '../frames/frame';
+import { rateAt } from '../frames/rate';
+import type { Grid } from '../grid/geometry';
 
 import { createDemo } from './demo';
 import { startFeed } from './feed';
 import { folderListing, type Listing, webListing } from './feed/listing';
 import { createModel } from './model';
+import type { Unavailable } from './model/supply';
 import { startReplay } from './replay';
 import { openRecording, type Recording } from './replay/recording';
-import { reasonOf, type FixedSource, type Timeline, type SourceContext } from './source';
+import { type FixedSource, isStale, reasonOf, type SourceContext } from './source';
 
 /** Just after the start, a request waits this long for the feeds before it turns to the model. */
-const FIRST_SCANS_WAIT = 8 * SECOND;
+const FIRST_SCANS_WAIT = 7 * SECOND;
 /** One radar missing one scan doesn't hand its area to another source. */
 const COVERAGE_SCANS = 2;
 /** Where the demo rains when no point is asked for: Utrecht. */
@@ -29,16 +30,18 @@ const DEMO_SPOT = { lat: 52.09, lon: 5.12 };
 
 export interface Choice {
   timeline: Timeline | null;
-  unavailable?: FrameList['unavailable'];
+  unavailable?: Unavailable;
 }
 
 export interface Sources {
   fixedSources: FixedSource[];
-  modelCallsToday: () => number;
-  /** For the map. It may fetch a model map, on the caller's budget. */
-  forMap: (spot: Coordinates | undefined, caller: string) => Promise<Choice>;
-  /** Never fetches. */
-  forPoint: (spot: Coordinates) => Promise<Timeline | null>;
+  modelCallsToday: () => Promise<number>;
+  /** Without a spot, the first radar. */
+  radarOnly: (spot: Coordinates | undefined) => Promise<Choice>;
+  /** Where no radar sees the spot, a model map that is at hand. */
+  withCachedModel: (spot: Coordinates) => Promise<Choice>;
+  /** Where no radar sees the spot, a model map, fetched on the caller's budget if need be. */
+  withNewModel: (spot: Coordinates, caller: string) => Promise<Choice>;
   stop: () => void;
 }
 
@@ -54,36 +57,42 @@ function listingOf(feed: string, index: number, stopped: AbortSignal): Listing {
   throw new SetupError(`RADAR_FEEDS must list folders or http(s) addresses: ${which} is neither.`);
 }
 
-async function recordingOf(folder: string, tools: SourceContext): Promise<Recording> {
+async function recordingOf(folder: string, sourceContext: SourceContext): Promise<Recording> {
   if (!isFolder(folder)) throw new SetupError(`RADAR_REPLAY must be a folder: ${folder} is not.`);
-  return openRecording(folder, tools).catch((error: unknown) => {
+  return openRecording(folder, sourceContext).catch((error: unknown) => {
     throw new SetupError(`RADAR_REPLAY can't be played: ${reasonOf(error)}.`);
   });
 }
 
-function covers({ grid, past, isStale }: Timeline, spot: Coordinates): boolean {
-  const cell = grid.cellAt(spot);
-  if (!cell || isStale) return false;
-  return past
-    .slice(-COVERAGE_SCANS)
-    .some(({ image }) => cellReader(image.levels[0])(cell.col, cell.row) !== UNKNOWN);
+function gridOf({ past }: Timeline): Grid {
+  return past[0]!.grid;
 }
 
-function cellArea({ grid: { cellKm } }: Timeline): number {
-  return cellKm.x * cellKm.y;
+function sees({ past }: Timeline, spot: Coordinates): boolean {
+  return past.slice(-COVERAGE_SCANS).some((frame) => rateAt(frame, spot) !== null);
 }
 
-export async function startSources(context: Context, tools: SourceContext): Promise<Sources> {
+function cellArea(timeline: Timeline): number {
+  const { x, y } = gridOf(timeline).cellKm;
+  return x * y;
+}
+
+export async function startSources(
+  context: Context,
+  sourceContext: SourceContext,
+): Promise<Sources> {
   const { RADAR_FEEDS, RADAR_REPLAY } = context.settings;
   const stopping = new AbortController();
   const listings = RADAR_FEEDS.map((feed, index) => listingOf(feed, index, stopping.signal));
-  const recording = RADAR_REPLAY ? await recordingOf(RADAR_REPLAY, tools) : undefined;
-  const model = await createModel(context, tools);
-  const demo = context.demo ? createDemo(tools) : undefined;
+  const recording = RADAR_REPLAY ? await recordingOf(RADAR_REPLAY, sourceContext) : undefined;
+  const model = createModel(context, sourceContext);
+  const demo = context.demo ? createDemo(sourceContext) : undefined;
 
-  const replays = recording ? [startReplay(recording, tools)] : [];
+  const replays = recording ? [startReplay(recording, sourceContext)] : [];
   await Promise.all(replays.map(({ ready }) => ready));
-  const feeds = listings.map((listing, index) => startFeed(`feed ${index + 1}`, listing, tools));
+  const feeds = listings.map((listing, index) =>
+    startFeed(`feed ${index + 1}`, listing, sourceContext),
+  );
   const fixedSources = [...feeds, ...replays];
   const firstScans = Promise.race([
     Promise.all(feeds.map(({ ready }) => ready)),
@@ -98,11 +107,11 @@ export async function startSources(context: Context, tools: SourceContext): Prom
   /** The finest radar that sees the spot, then the stand-in for radar, then one that is near. */
   async function choose(
     spot: Coordinates,
-    askModel: () => Promise<Timeline | Choice['unavailable'] | null>,
+    askModel: () => Promise<Timeline | Unavailable | null>,
   ): Promise<Choice> {
-    const near = (await radars()).filter(({ grid }) => grid.cellAt(spot));
+    const near = (await radars()).filter((timeline) => gridOf(timeline).cellAt(spot));
     const [best] = near
-      .filter((timeline) => covers(timeline, spot))
+      .filter((timeline) => !isStale(timeline.past, context.now()) && sees(timeline, spot))
       .sort((a, b) => cellArea(a) - cellArea(b));
     const found = best ?? (await (demo ? demo(spot) : askModel()));
     if (found && typeof found !== 'string') return { timeline: found };
@@ -112,11 +121,12 @@ export async function startSources(context: Context, tools: SourceContext): Prom
   return {
     fixedSources,
     modelCallsToday: model.callsToday,
-    async forMap(spot, caller) {
-      if (spot) return choose(spot, () => model.fetch(spot, caller));
+    async radarOnly(spot) {
+      if (spot) return choose(spot, async () => null);
       return { timeline: (await radars())[0] ?? (await demo?.(DEMO_SPOT)) ?? null };
     },
-    forPoint: async (spot) => (await choose(spot, () => model.cached(spot))).timeline,
+    withCachedModel: (spot) => choose(spot, () => model.cached(spot)),
+    withNewModel: (spot, caller) => choose(spot, () => model.fetch(spot, caller)),
     stop() {
       fixedSources.forEach((fixedSource) => fixedSource.stop());
       stopping.abort();

@@ -1,31 +1,17 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { RadarSource } from '@/core/radar/api';
+import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
 import { HOUR } from '@/core/time';
 
-import type { RainFrame, FrameCache } from '../frames/cache';
-import type { Raster } from '../frames/raster';
+import type { FrameCache } from '../frames/cache';
+import type { Timeline } from '../frames/frame';
 import { maxZoomOf } from '../frames/tiles/plan';
 import { boundsOf, type Grid } from '../grid/geometry';
 import type { Workers } from '../workers';
 
 /** How far a timeline reaches back, and ahead. */
 export const REACH = 2 * HOUR;
-
-export interface PastFrame extends RainFrame {
-  /** A real scan keeps its cells as they came. */
-  exact?: Raster;
-}
-
-/** What every source gives: frames on one grid, oldest first. */
-export interface Timeline {
-  source: RadarSource;
-  grid: Grid;
-  past: PastFrame[];
-  nowcast: RainFrame[];
-  /** Too old to forecast from. */
-  isStale: boolean;
-}
 
 /** A feed or a replay: one fixed area, kept up to date in the background. */
 export interface FixedSource {
@@ -45,6 +31,13 @@ export interface SourceContext {
   frameCache: FrameCache;
   now: () => number;
   log: Pick<FastifyBaseLogger, 'warn'>;
+  /** Prints a line for whoever started the backend. */
+  announce: (line: string) => void;
+}
+
+/** True if the newest of the scans is too old to forecast from. */
+export function isStale(scans: readonly { time: number }[], now: number): boolean {
+  return now - (scans.at(-1)?.time ?? -Infinity) > OLDEST_USABLE_SCAN;
 }
 
 export function describeSource(

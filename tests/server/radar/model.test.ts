@@ -5,8 +5,12 @@ import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { distanceKm } from '@/core/geo';
+import { requestJson } from '@/core/http';
+import { createOpenMeteo } from '@/core/open-meteo/client';
+import { framesReplySchema } from '@/core/radar/api';
 import { DAY, HOUR, MINUTE } from '@/core/time';
-import { createBudget } from '@/server/radar/sources/model/budget';
+import { quartersOf } from '@/core/weather/forecast';
+import { QUARTER } from '@/server/radar/sources/model/rates';
 import { regionCentre } from '@/server/radar/sources/region';
 import { startStandIn } from '@/tests/support/stand-in';
 import { forecastReply } from '@/tests/support/weather';
@@ -15,7 +19,11 @@ import { NOON, startBackend, tempFolder } from './support/backend';
 import { CLEAR, legendColour } from './support/tiles';
 
 const PORTO = { lat: 41.15, lon: -8.61 };
+/** The lattice without its corners, and the place itself. */
+const MAP_CALLS = 97;
 const elsewhere = (index: number) => ({ lat: 0, lon: 10 * index });
+
+const spotsIn = (url: URL) => url.searchParams.get('latitude').split(',');
 
 /** A millimetre each quarter of an hour is 4 mm/h. */
 async function startModel(env = {}, values = () => ({ precipMm: 1 })) {
@@ -25,14 +33,13 @@ async function startModel(env = {}, values = () => ({ precipMm: 1 })) {
   standIn.script = { now: () => clock.now, values };
   const DATA_DIR = tempFolder();
   const start = () => startBackend({ OPEN_METEO_URL: standIn.url, DATA_DIR, ...env }, { clock });
-  const calls = () =>
-    standIn.requests.flatMap((url) => url.searchParams.get('latitude').split(',')).length;
+  const calls = () => standIn.requests.flatMap(spotsIn).length;
   return { ...(await start()), restart: start, standIn, calls, DATA_DIR };
 }
 
 describe('the model map', () => {
   it.each([PORTO, { lat: -16.8, lon: 179.99 }, { lat: 78.2, lon: 15.6 }])(
-    'shows two hours either way at $lat, $lon for 100 calls',
+    'shows two hours either way at $lat, $lon for under 100 calls',
     async (spot) => {
       const { frames, point, colourAt, calls } = await startModel();
       const { past, nowcast, source } = await frames(spot);
@@ -46,7 +53,7 @@ describe('the model map', () => {
       const { series } = await point(spot);
       expect(series.map(({ time }) => time)).toEqual(times);
       expect(series[0].mmPerHour).toBeCloseTo(4, 0);
-      expect(calls()).toBe(100);
+      expect(calls()).toBe(MAP_CALLS);
     },
   );
 
@@ -72,17 +79,66 @@ describe('the model map', () => {
       minutely_15,
       hourly: { time: hourly.time, precipitation: hourly.precipitation },
     };
-    standIn.script.intercept = () => ({ body: Array(100).fill(reply) });
+    standIn.script.intercept = (url) => ({ body: spotsIn(url).map(() => reply) });
     await frames(PORTO);
     const { series } = await point(PORTO);
     expect(series.map(({ mmPerHour }) => mmPerHour)).toEqual(Array(17).fill(0.1));
   });
 
-  it('is fetched only for a frame list with a point', async () => {
-    const { frames, point, calls } = await startModel();
-    expect(await frames()).toMatchObject({ past: [], nowcast: [], source: null });
-    expect(await point(PORTO)).toEqual({ series: [], source: null });
+  it.each([
+    { lat: 1.29, lon: 103.85 },
+    { lat: 22.57, lon: 88.36 },
+  ])("has the place's own forecast at the pin in every frame, at $lat, $lon", async (place) => {
+    const { frames, colourAt, standIn, clock } = await startModel({}, (time, spot) => ({
+      precipMm: distanceKm(spot, place) < 1 ? [11.3, 0, 0.2, 1.9, 0][(time / QUARTER) % 5] : 0.4,
+    }));
+    const { past, nowcast, series, source } = await frames(place);
+    const app = createOpenMeteo({ access: () => ({ baseUrl: standIn.url }), now: () => clock.now });
+    const own = quartersOf(await app.forecast(place));
+    const compared = [...past, ...nowcast].flatMap((frame, index) => {
+      const quarter = own.find(({ time }) => time === frame.time * 1000);
+      return quarter ? { ...frame, said: series[index].mmPerHour, rate: quarter.mmPerHour } : [];
+    });
+    expect(compared.length).toBeGreaterThan(13);
+    expect(new Set(compared.map(({ rate }) => rate)).size).toBeGreaterThan(2);
+    for (const { path, said, rate } of compared) {
+      expect(said).toBeCloseTo(rate);
+      for (const zoom of [5, 7, source.maxZoom]) {
+        expect(await colourAt(path, place, zoom)).toEqual(legendColour(rate));
+      }
+    }
+  });
+
+  it("renews the place's own forecast after 15 minutes, for one call", async () => {
+    const { frames, standIn, clock, calls } = await startModel();
+    await frames(PORTO);
+    standIn.script.values = () => ({ precipMm: 5 });
+    clock.now += 14 * MINUTE;
+    expect((await frames(PORTO)).series[8].mmPerHour).toBe(4);
+    clock.now += MINUTE;
+    expect((await frames(PORTO)).series[8].mmPerHour).toBe(20);
+    expect(calls()).toBe(MAP_CALLS + 1);
+  });
+
+  it('is fetched only for a frame list with a point that does not ask for radar alone', async () => {
+    const { frames, point, calls, get } = await startModel();
+    const none = { id: null, past: [], nowcast: [], series: [], source: null };
+    const radarOnly = async () =>
+      (await get('/radar/frames?lat=41.15&lon=-8.61&only=radar')).json();
+    expect(await frames()).toMatchObject(none);
+    expect(await point(PORTO)).toEqual({ series: [], source: null, motion: null });
+    expect(await radarOnly()).toMatchObject(none);
     expect(calls()).toBe(0);
+    await frames(PORTO);
+    expect(await radarOnly()).toMatchObject(none);
+  });
+
+  it('is reported as unavailable while the provider hangs, before the app gives up', async () => {
+    const { app, standIn } = await startModel();
+    standIn.script.intercept = () => ({ delayMs: HOUR });
+    const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    const reply = await requestJson(`${url}/radar/frames?lat=1&lon=2`, framesReplySchema);
+    expect(reply.unavailable).toBe('provider');
   });
 
   it('starts no worker thread until a tile is asked for', async () => {
@@ -97,22 +153,22 @@ describe('the model map', () => {
 
   it('is shared by neighbours, and kept for three hours and across restarts', async () => {
     const { frames, restart, clock, calls } = await startModel();
-    const [first, near] = await Promise.all([frames(PORTO), frames({ lat: 41.2, lon: -8.6 })]);
-    expect(near).toEqual(first);
+    const [first] = await Promise.all([frames(PORTO), frames({ lat: 41.2, lon: -8.6 })]);
+    expect(calls()).toBe(MAP_CALLS + 1);
     const later = await restart();
     expect(await later.frames(PORTO)).toEqual(first);
     clock.now += 3 * HOUR - MINUTE;
     expect((await later.frames(PORTO)).nowcast).toHaveLength(8);
-    expect(calls()).toBe(100);
+    expect(calls()).toBe(MAP_CALLS + 3);
     clock.now += MINUTE;
     await later.frames(PORTO);
-    expect(calls()).toBe(200);
+    expect(calls()).toBe(2 * MAP_CALLS + 2);
   });
 
   it('is fetched again when its saved copy is damaged', async () => {
     const { frames, restart, DATA_DIR } = await startModel();
     const first = await frames(PORTO);
-    const folder = path.join(DATA_DIR, 'radar-model');
+    const folder = path.join(DATA_DIR, 'cache');
     for (const name of readdirSync(folder)) writeFileSync(path.join(folder, name), '{"quar');
     expect(await (await restart()).frames(PORTO)).toEqual(first);
   });
@@ -134,7 +190,7 @@ describe('the model map', () => {
   it('can be given a finer lattice', async () => {
     const { frames, calls } = await startModel({ RADAR_MODEL_POINTS: '225' });
     expect((await frames(PORTO)).past).toHaveLength(9);
-    expect(calls()).toBe(225);
+    expect(calls()).toBe(222);
   });
 
   it('is centred near any point on Earth', () => {
@@ -170,27 +226,40 @@ describe('the budget', () => {
   });
 
   it("isn't spent by an outage", async () => {
-    const { frames, standIn } = await startModel({ RADAR_MODEL_CALLS_PER_DAY: '100' });
+    const { frames, standIn, clock } = await startModel({ RADAR_MODEL_CALLS_PER_DAY: '100' });
     standIn.script.intercept = () => ({ status: 502 });
     expect((await frames(PORTO)).unavailable).toBe('provider');
     standIn.script.intercept = undefined;
+    clock.now += MINUTE;
     expect((await frames(PORTO)).past).toHaveLength(9);
   });
 
-  it('never passes its limits, or gives one caller over half a day', () => {
-    const requests = fc.array(fc.tuple(fc.nat(3), fc.nat(40_000)), { minLength: 200 });
-    fc.assert(
-      fc.property(requests, (requests) => {
-        let now = NOON;
-        const budget = createBudget({ perDay: 4000, perMinute: 400 }, () => now);
-        const granted = requests.flatMap(([caller, pause]) => {
-          now += pause;
-          return budget.take(`${caller}`, 100) ? { caller, minute: Math.floor(now / MINUTE) } : [];
-        });
-        const most = (key: string) =>
-          Math.max(...granted.map((a) => granted.filter((b) => a[key] === b[key]).length));
-        return granted.length <= 40 && most('minute') <= 4 && most('caller') <= 20;
-      }),
-    );
+  it.each([
+    { spoilt: 'every reply', fewestSpots: 1, mostCalls: 50, backIn: MINUTE },
+    { spoilt: 'replies for many spots', fewestSpots: 2, mostCalls: 600, backIn: 15 * MINUTE },
+  ])('outlasts 40 minutes of junk in $spoilt', async ({ fewestSpots, mostCalls, backIn }) => {
+    const { frames, standIn, clock, calls, get } = await startModel();
+    standIn.script.intercept = (url) =>
+      spotsIn(url).length >= fewestSpots ? { body: '[{"latitude":nan' } : undefined;
+    for (const end = clock.now + 40 * MINUTE; clock.now < end; clock.now += MINUTE / 4) {
+      expect((await frames(PORTO)).unavailable).toBe('provider');
+    }
+    expect(calls()).toBeLessThan(mostCalls);
+    expect((await get('/health')).json().radar.modelCallsToday).toBe(calls());
+    standIn.script.intercept = undefined;
+    clock.now += backIn;
+    expect((await frames(PORTO)).past).toHaveLength(9);
+  });
+
+  it('waits for as long as a provider over its limit asks', async () => {
+    const { frames, standIn, clock, calls } = await startModel();
+    const reason = 'Hourly API request limit exceeded.';
+    standIn.script.intercept = () => ({ status: 429, body: { error: true, reason } });
+    await frames(PORTO);
+    standIn.script.intercept = undefined;
+    clock.now += 50 * MINUTE;
+    expect([(await frames(PORTO)).unavailable, calls()]).toEqual(['provider', 1]);
+    clock.now += 10 * MINUTE;
+    expect((await frames(PORTO)).past).toHaveLength(9);
   });
 });

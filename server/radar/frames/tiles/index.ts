@@ -1,10 +1,9 @@
 import { LRUCache } from 'lru-cache';
 
 import { MEGABYTE } from '../../limits';
-import type { Workers } from '../../workers';
-import type { RainFrame } from '../cache';
-import { UNKNOWN } from '../codes';
-import { BLOCK, storedBlock } from '../raster';
+import { NO_DATA_CODE } from '../codes';
+import type { RainFrame } from '../frame';
+import { BLOCK_SIDE, storedBlock } from '../raster';
 
 import { encodeTile, paintUniform, type TileJob } from './paint';
 import { planTile, type TileAddress, type TilePlan } from './plan';
@@ -14,11 +13,7 @@ const CACHE_BYTES = 64 * MEGABYTE;
 const TILE_OVERHEAD = 512;
 const PLANS = 2000;
 
-export interface Tiles {
-  draw: (frame: RainFrame, address: TileAddress) => Promise<Buffer>;
-  /** By the end of its address: `id/z/x/y.png`. */
-  cached: (name: string) => Buffer | undefined;
-}
+export type DrawTile = (frame: RainFrame, address: TileAddress) => Promise<Buffer>;
 
 export function jobFor({ image }: RainFrame, plan: TilePlan): TileJob {
   const { across, down, columns, rows } = plan.window;
@@ -33,14 +28,15 @@ export function jobFor({ image }: RainFrame, plan: TilePlan): TileJob {
 
 /** The code that fills the whole tile, if the blocks show that without being inflated. */
 function uniformCode({ plan: { window, mesh }, blocks }: TileJob): number | undefined {
-  const [first = UNKNOWN] = blocks;
+  const [first = NO_DATA_CODE] = blocks;
   if (typeof first !== 'number' || blocks.some((block) => block !== first)) return undefined;
   const isInside = (position: number, at: number): boolean =>
-    position >= 0 && position <= (at % 2 ? window.rows : window.columns) * BLOCK;
-  return first === UNKNOWN || mesh.every(isInside) ? first : undefined;
+    position >= 0 && position <= (at % 2 ? window.rows : window.columns) * BLOCK_SIDE;
+  return first === NO_DATA_CODE || mesh.every(isInside) ? first : undefined;
 }
 
-export function createTiles(workers: Workers): Tiles {
+/** Draws each tile once. `paint` turns a job into a PNG, off the main thread. */
+export function createTileDrawer(paint: (job: TileJob) => Promise<Uint8Array>): DrawTile {
   const drawn = new LRUCache<string, Buffer>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (png) => png.length + TILE_OVERHEAD,
@@ -59,14 +55,14 @@ export function createTiles(workers: Workers): Tiles {
   async function render(job: TileJob): Promise<Buffer> {
     const code = uniformCode(job);
     // The copy drops the spare room that the encoder leaves behind the bytes.
-    if (code === undefined) return Buffer.from((await workers.draw(job)).slice().buffer);
+    if (code === undefined) return Buffer.from((await paint(job)).slice().buffer);
     const png = uniform.get(code) ?? Buffer.from(encodeTile(paintUniform(code)));
     uniform.set(code, png);
     return png;
   }
 
-  async function draw(frame: RainFrame, address: TileAddress): Promise<Buffer> {
-    const name = `${frame.id}/${address.z}/${address.x}/${address.y}.png`;
+  return async (frame, address) => {
+    const name = `${frame.id}/${address.z}/${address.x}/${address.y}`;
     const known = drawn.get(name) ?? drawing.get(name);
     if (known) return known;
     const pending = render(jobFor(frame, planFor(frame, address)));
@@ -74,7 +70,5 @@ export function createTiles(workers: Workers): Tiles {
     const png = await pending.finally(() => drawing.delete(name));
     drawn.set(name, png);
     return png;
-  }
-
-  return { draw, cached: (name) => drawn.get(name) };
+  };
 }

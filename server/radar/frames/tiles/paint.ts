@@ -2,8 +2,8 @@ import { encode } from 'fast-png';
 
 import { clamp, lerp } from '@/core/numbers';
 
-import { UNKNOWN } from '../codes';
-import { BLOCK, type Block, inflateBlock, pasteBlock } from '../raster';
+import { NO_DATA_CODE } from '../codes';
+import { BLOCK_SIDE, type Block, inflateBlock, pasteBlock } from '../raster';
 
 import { CLEAR, COLOUR_OF, PALETTE, STRIPE } from './colours';
 import { MESH_NODES, MESH_STEP, TILE_SIZE, type TilePlan } from './plan';
@@ -34,11 +34,16 @@ function hatch(x: number, y: number): number {
 
 /** The window's cells inside a border of no data, so that every cell has four neighbours. */
 function assemble({ plan: { window }, blocks }: TileJob): Cells {
-  const width = window.columns * BLOCK + 2;
-  const cells = new Uint8Array(width * (window.rows * BLOCK + 2)).fill(UNKNOWN);
+  const width = window.columns * BLOCK_SIDE + 2;
+  const cells = new Uint8Array(width * (window.rows * BLOCK_SIDE + 2)).fill(NO_DATA_CODE);
   blocks.forEach((block, index) => {
     const [across, down] = [index % window.columns, Math.floor(index / window.columns)];
-    pasteBlock(inflateBlock(block), { cells, width }, across * BLOCK + 1, down * BLOCK + 1);
+    pasteBlock(
+      inflateBlock(block),
+      { cells, width },
+      across * BLOCK_SIDE + 1,
+      down * BLOCK_SIDE + 1,
+    );
   });
   return { cells, width };
 }
@@ -57,7 +62,7 @@ function blendWeights(pixelSpan: number): Uint16Array {
 
 /** Beside unknown cells there is nothing to blend with, so the nearest cell stands. */
 function blend(a: number, b: number, c: number, d: number, east: number, south: number): number {
-  if (a === UNKNOWN || b === UNKNOWN || c === UNKNOWN || d === UNKNOWN) {
+  if (a === NO_DATA_CODE || b === NO_DATA_CODE || c === NO_DATA_CODE || d === NO_DATA_CODE) {
     return south < 128 ? (east < 128 ? a : b) : east < 128 ? c : d;
   }
   const upper = (a << 8) + (b - a) * east;
@@ -81,7 +86,7 @@ function sampleRow(
     for (const end = x + MESH_STEP; x < end; x++) {
       const left = col >> 16;
       const top = row >> 16;
-      if (left < 0 || left >= lastCol || top < 0 || top >= lastRow) codes[x] = UNKNOWN;
+      if (left < 0 || left >= lastCol || top < 0 || top >= lastRow) codes[x] = NO_DATA_CODE;
       else {
         const at = top * width + left;
         const a = cells[at]!;
@@ -107,7 +112,7 @@ function colourRows(codesOf: (y: number) => Uint8Array): Uint8Array {
     const codes = codesOf(y);
     for (let x = 0; x < codes.length; x++) {
       const code = codes[x]!;
-      pixels[at++] = code === UNKNOWN ? hatch(x, y) : colours[code]!;
+      pixels[at++] = code === NO_DATA_CODE ? hatch(x, y) : colours[code]!;
     }
   }
   return pixels;

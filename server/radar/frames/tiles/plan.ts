@@ -4,7 +4,7 @@ import { type Coordinates, radians } from '@/core/geo';
 import { clamp } from '@/core/numbers';
 
 import type { Grid } from '../../grid/geometry';
-import { BLOCK, blocksAcross } from '../raster';
+import { BLOCK_SIDE, blocksAcross } from '../raster';
 
 export const TILE_SIZE = 256;
 /** Positions are projected every so many pixels, and interpolated between. */
@@ -58,8 +58,8 @@ export function tileCoordinates({ z, x, y }: TileAddress): Coordinates {
 
 function blockRange(positions: number[], cells: number): [first: number, count: number] {
   const known = positions.filter(Number.isFinite);
-  const first = Math.max(0, Math.floor((Math.min(...known) - 1) / BLOCK));
-  const end = Math.min(blocksAcross(cells), Math.ceil((Math.max(...known) + 1) / BLOCK));
+  const first = Math.max(0, Math.floor((Math.min(...known) - 1) / BLOCK_SIDE));
+  const end = Math.min(blocksAcross(cells), Math.ceil((Math.max(...known) + 1) / BLOCK_SIDE));
   return end > first ? [first, end - first] : [0, 0];
 }
 
@@ -82,8 +82,8 @@ export function planTile(grid: Grid, { z, x, y }: TileAddress): TilePlan {
 
   const mesh = new Float32Array(2 * nodes.length);
   nodes.forEach((_, node) => {
-    mesh[2 * node] = cols[node]! - across * BLOCK;
-    mesh[2 * node + 1] = rows[node]! - down * BLOCK;
+    mesh[2 * node] = cols[node]! - across * BLOCK_SIDE;
+    mesh[2 * node + 1] = rows[node]! - down * BLOCK_SIDE;
   });
   const window = { across, down, columns: columnCount, rows: rowCount };
   return { level, window, mesh, pixelSpan: span / shrink };

@@ -1,153 +1,76 @@
-/** Modelled rain for wherever no radar reaches, fetched on demand and shared by neighbours. */
+/** Modelled rain for wherever no radar reaches: a lattice that neighbours share, true at the pin. */
 
-import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { LRUCache } from 'lru-cache';
-import PQueue from 'p-queue';
 
 import type { Coordinates } from '@/core/geo';
-import { RequestError } from '@/core/http';
-import type { FrameList } from '@/core/radar/api';
-import { HOUR, MINUTE } from '@/core/time';
+import { MINUTE, SECOND } from '@/core/time';
 
 import type { Context } from '../../../service';
-import { makeFrame, type RainFrame } from '../../frames/cache';
-import { makeFrameImage } from '../../frames/image';
-import { createGrid, type Grid } from '../../grid/geometry';
+import { idOf, makeFrame, type RainFrame, type Timeline } from '../../frames/frame';
+import { storeScan } from '../../frames/image';
 import { toCells } from '../../readers/composite';
-import { regionCentre, regionKey, squareAround } from '../region';
-import { describeSource, REACH, type Timeline, type SourceContext } from '../source';
+import { describeSource, REACH, type SourceContext } from '../source';
 
-import { createBudget, spendingSchema } from './budget';
-import { openJsonFolder } from './json-folder';
-import { fetchLattice, type Lattice, latticeSchema, QUARTER, smoothRates } from './lattice';
+import { rainField } from './field';
+import type { Lattice } from './lattice';
+import { QUARTER } from './rates';
+import { createSupply, type Forecasts, type Unavailable } from './supply';
 
-const SPACING_KM = 100;
-const SIDE_KM = 400;
-const CELLS = 100;
-const FRESH_FOR = 3 * HOUR;
-/** Past its freshness, a map still serves when no new one can be had. */
-const USABLE_FOR = 6 * HOUR;
-const MOST_MAPS = 200;
-const SPENDING_FILE = 'spending';
-
-type Unavailable = NonNullable<FrameList['unavailable']>;
-
-interface RainMap {
-  grid: Grid;
-  lattice: Lattice;
-  frames: Map<number, RainFrame>;
-}
+/** The app gives up after 10 s, and would then blame the connection. The download goes on. */
+const PATIENCE = 6 * SECOND;
+const MOST_FRAMES = 4000;
+const ABOUT = { kind: 'model', credit: 'Open-Meteo', stepMinutes: QUARTER / MINUTE } as const;
 
 export interface Model {
   /** Never calls the provider. */
   cached: (spot: Coordinates) => Promise<Timeline | null>;
   fetch: (spot: Coordinates, caller: string) => Promise<Timeline | Unavailable>;
-  callsToday: () => number;
+  callsToday: () => Promise<number>;
 }
 
-export async function createModel(
-  { settings, openMeteo }: Context,
-  tools: SourceContext,
-): Promise<Model> {
-  const { frameCache, now, log } = tools;
-  const side = Math.floor(Math.sqrt(settings.RADAR_MODEL_POINTS));
-  const disk = openJsonFolder(path.join(settings.DATA_DIR, 'radar-model'));
-  const writes = new PQueue({ concurrency: 1 });
-  const budget = createBudget(
-    {
-      perDay: settings.RADAR_MODEL_CALLS_PER_DAY,
-      perMinute: settings.RADAR_MODEL_CALLS_PER_MINUTE,
-    },
-    now,
-    await disk.read(SPENDING_FILE, spendingSchema),
-  );
-  const maps = new LRUCache<string, RainMap>({ max: MOST_MAPS });
-  const fetching = new Map<string, Promise<RainMap | Unavailable>>();
+export function createModel(context: Context, { frameCache, now, log }: SourceContext): Model {
+  const supply = createSupply(context, log);
+  const made = new LRUCache<string, RainFrame>({ max: MOST_FRAMES });
 
-  const gridAround = (centre: Coordinates): Grid =>
-    createGrid(squareAround(centre, SIDE_KM, CELLS));
-  const ageOf = ({ lattice }: RainMap): number => Math.abs(now() - lattice.fetchedAt);
-
-  function save(name: string, value: unknown): Promise<void> {
-    return writes
-      .add(() => disk.write(name, value))
-      .catch((error: NodeJS.ErrnoException) => log.warn(`Radar model: not saved: ${error.code}`));
+  function frameFor(
+    spot: Coordinates,
+    { grid, lattice, own }: Forecasts,
+    { time, rates }: Lattice['quarters'][number],
+  ): RainFrame {
+    const mmPerHour = own?.rates.get(time) ?? null;
+    const ownRate = mmPerHour === null ? undefined : { ...grid.locate(spot), mmPerHour };
+    const key = idOf(grid.key, lattice.fetchedAt, time, ownRate);
+    const frame =
+      made.get(key) ??
+      makeFrame(storeScan(time, toCells(rainField(rates, grid, ownRate)), grid), grid);
+    made.set(key, frame);
+    return frame;
   }
 
-  function hold(centre: Coordinates, lattice: Lattice): RainMap {
-    const map = { grid: gridAround(centre), lattice, frames: new Map() };
-    maps.set(regionKey(centre), map);
-    return map;
-  }
-
-  async function find(centre: Coordinates): Promise<RainMap | undefined> {
-    const key = regionKey(centre);
-    const saved = maps.has(key) ? undefined : await disk.read(key, latticeSchema);
-    const map = maps.get(key) ?? (saved && hold(centre, saved));
-    return map && ageOf(map) < USABLE_FOR ? map : undefined;
-  }
-
-  async function download(centre: Coordinates, caller: string): Promise<RainMap | Unavailable> {
-    const refund = budget.take(caller, side * side);
-    if (!refund) return 'budget';
-    try {
-      const lattice = await fetchLattice(openMeteo, gridAround(centre), side, now());
-      await save(regionKey(centre), lattice);
-      return hold(centre, lattice);
-    } catch (error) {
-      if (!(error instanceof RequestError)) throw error;
-      // The provider may well have counted a request that it answered slowly or badly.
-      if (error.failure !== 'timeout' && error.failure !== 'malformed') refund();
-      // Its own words can quote the coordinates.
-      log.warn(`Radar model: no map from Open-Meteo (${error.failure})`);
-      return 'provider';
-    } finally {
-      await save(SPENDING_FILE, budget.today());
-    }
-  }
-
-  function timelineOf({ grid, lattice, frames }: RainMap): Timeline {
+  async function cached(spot: Coordinates): Promise<Timeline | null> {
+    const forecasts = await supply.find(spot);
+    if (!forecasts) return null;
     const present = Math.floor(now() / QUARTER) * QUARTER;
-    const listed = lattice.quarters
+    const frames = forecasts.lattice.quarters
       .filter(({ time }) => Math.abs(time - present) <= REACH)
-      .map(({ time, rates }) => {
-        const frame =
-          frames.get(time) ??
-          makeFrame(time, grid, makeFrameImage(toCells(smoothRates(rates, CELLS)), grid));
-        frames.set(time, frame);
-        return frame;
-      });
-    frameCache.keep(listed, ({ time }) => time + REACH + QUARTER);
-    const about = { kind: 'model', credit: 'Open-Meteo', stepMinutes: QUARTER / MINUTE } as const;
+      .map((quarter) => frameFor(spot, forecasts, quarter));
+    frameCache.keep(frames, () => present + QUARTER);
     return {
-      source: describeSource(grid, about),
-      grid,
-      past: listed.filter(({ time }) => time <= present),
-      nowcast: listed.filter(({ time }) => time > present),
-      isStale: false,
+      source: describeSource(forecasts.grid, ABOUT),
+      past: frames.filter(({ time }) => time <= present),
+      nowcast: frames.filter(({ time }) => time > present),
     };
   }
 
   return {
-    async cached(spot) {
-      const map = await find(regionCentre(spot, SPACING_KM));
-      return map ? timelineOf(map) : null;
-    },
-
+    cached,
+    callsToday: supply.callsToday,
     async fetch(spot, caller) {
-      const centre = regionCentre(spot, SPACING_KM);
-      const known = await find(centre);
-      if (known && ageOf(known) < FRESH_FOR) return timelineOf(known);
-      const key = regionKey(centre);
-      const pending =
-        fetching.get(key) ?? download(centre, caller).finally(() => fetching.delete(key));
-      fetching.set(key, pending);
-      const result = await pending;
-      if (typeof result !== 'string') return timelineOf(result);
-      return known ? timelineOf(known) : result;
+      const late = delay(PATIENCE, 'provider' as const, { ref: false });
+      const unavailable = await Promise.race([supply.renew(spot, caller), late]);
+      return (await cached(spot)) ?? unavailable ?? 'provider';
     },
-
-    callsToday: () => budget.today().calls,
   };
 }
