@@ -3,8 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: {
     alias: [
-      { find: /^@\/(?=core|server)/, replacement: `${import.meta.dirname}/` },
-      { find: '@', replacement: `${import.meta.dirname}/mobile` },
+      { find: /^@\/(?=state|theme|ui)/, replacement: `${import.meta.dirname}/mobile/` },
+      { find: '@', replacement: import.meta.dirname },
     ],
   },
   test: {
