@@ -5,8 +5,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { launch, press, returnToApp, wait } from './support/launch';
 import { network } from './support/network';
 
-jest.mock('@/state/assets', () => ({
-  readAsset: async () => 'Tokyo\t35.69\t139.69\nPorto\t41.15\t-8.61',
+// The names come from the map's archive, which these tests don't wait for.
+jest.mock('@/state/towns', () => ({
+  townName: async ({ lon }) => (lon < 0 ? 'Porto' : 'Near Tokyo'),
 }));
 
 function system(

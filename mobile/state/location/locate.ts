@@ -1,18 +1,16 @@
-import { type Coordinates, distanceKm } from '@/core/geo';
-import { deviceZone, SECOND } from '@/core/time';
-import { nameOfPosition } from '@/core/towns';
 import * as Location from 'expo-location';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import towns from '@/assets/generated/towns.txt';
+import { type Coordinates, distanceKm } from '@/core/geo';
+import { deviceZone, SECOND } from '@/core/time';
 
-import { readAsset } from '../assets';
 import { notify } from '../notices';
 import { reserveSelection, setCurrentPlace, usePlaceStore } from '../places';
 import { useIsForeground } from '../queries';
 import { useSession } from '../session';
 import { changeSettings, useSettings } from '../settings';
+import { townName } from '../towns';
 
 const FIX_TIMEOUT = 15 * SECOND;
 
@@ -63,7 +61,7 @@ async function renewPosition(attempt: Attempt): Promise<LocateOutcome> {
   const position = await fix(attempt);
   const { current } = usePlaceStore.getState();
   if (!current || distanceKm(current, position) > NOTICEABLE_MOVE_KM) {
-    const name = nameOfPosition(position, await readAsset(towns).catch(() => ''));
+    const name = (await townName(position)) ?? 'Current location';
     setCurrentPlace({ ...position, name, admin1: null, country: '', timezone: deviceZone() });
   }
   return 'found';
