@@ -35,7 +35,7 @@ test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(PLATF
   (platform) => {
     const bytecode = path.join(scratch, `${platform}.hbc`);
     const compiler = `node_modules/hermes-compiler/hermesc/${COMPILERS[process.platform]}`;
-    const options = ['-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecode];
+    const options = ['-w', '-O', '-emit-binary', '-out', bytecode];
     execFileSync(compiler, [...options, bundleFile(platform)]);
     expectSize(bytecode, LARGEST_BYTECODE);
   },
@@ -79,6 +79,10 @@ describe('the generated native projects', () => {
       'INTERNET',
       'VIBRATE',
     ]);
-    expect(found(PLIST, /NS(\w+)UsageDescription/g)).toEqual(['LocationWhenInUse']);
+    // The development client's local network is taken out again by a step of a release build.
+    expect(found(PLIST, /NS(\w+)UsageDescription/g)).toEqual(['LocalNetwork', 'LocationWhenInUse']);
+    expect(read('ios/WeatherForecastAlerts.xcodeproj/project.pbxproj')).toContain(
+      'Strip Local Network Keys',
+    );
   });
 });

@@ -25,8 +25,8 @@ function centreTile(map: View, source: View) {
 export const rainSources = (map: View) =>
   descendants([map]).filter(({ type }) => type === 'MLRNRasterSource');
 
-export const opacityOf = (source: View): number =>
-  source.children[0].props.reactStyle.rasterOpacity.stylevalue.value;
+const isShown = (source: View): boolean =>
+  source.children[0].props.reactStyle.rasterOpacity.stylevalue.value !== 0;
 
 export type MapStandIn = ReturnType<typeof createMap>;
 
@@ -75,7 +75,7 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
     for (const source of sources) if (!tiles.has(source.tag)) void load(map, source);
 
     const isLoading = ({ tag }: View) => tiles.get(tag) === 'loading';
-    const state = `${map.tag} ${sources.map((source) => [source.tag, isLoading(source), opacityOf(source)])}`;
+    const state = `${map.tag} ${sources.map((source) => [source.tag, isLoading(source), isShown(source)])}`;
     if (state === drawn) return;
     drawn = state;
     const isPartial = sources.some(isLoading);
@@ -100,7 +100,7 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
     /** The address and the picture of the rain on screen. The picture is missing until it has come. */
     shown() {
       const map = current();
-      const source = map && rainSources(map).find((each) => opacityOf(each) > 0);
+      const source = map && rainSources(map).find(isShown);
       const tile = source && tiles.get(source.tag);
       return {
         address: source?.props.tiles[0],
