@@ -1,8 +1,9 @@
-import { moved } from '@/core/lists';
-import { distinctName, findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { create } from 'zustand';
+
+import { moved } from '@/core/lists';
+import { distinctName, findDuplicate, type Locality, type Place, placeSchema } from '@/core/places';
 
 import { notify } from './notices';
 import { useSession } from './session';

@@ -1,6 +1,7 @@
+import { create } from 'zustand';
+
 import { findDuplicate, type Place } from '@/core/places';
 import { SECOND } from '@/core/time';
-import { create } from 'zustand';
 
 import { putPlaces, removePlace, usePlaceStore } from './places';
 

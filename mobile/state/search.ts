@@ -1,11 +1,12 @@
-import { findPlaces } from '@/core/open-meteo/rewording';
-import { foldName, MIN_SEARCH_LENGTH, normalizeSearch } from '@/core/open-meteo/search';
-import type { Locality } from '@/core/places';
-import { HOUR } from '@/core/time';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
+
+import { findPlaces } from '@/core/open-meteo/rewording';
+import { foldName, MIN_SEARCH_LENGTH, normalizeSearch } from '@/core/open-meteo/search';
+import type { Locality } from '@/core/places';
+import { HOUR } from '@/core/time';
 
 import { openMeteo } from './backend';
 import { useIsOnline } from './queries';

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { savePlace } from '@/state/places';
 
@@ -71,6 +72,15 @@ test('undo lasts five seconds, and the last deletion leads to Search', async () 
 
   await press('Search a city');
   expect(app.getPathname()).toBe('/search');
+});
+
+test('VoiceOver, which has no live regions, is told of a deletion', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  await open();
+  await press('Edit');
+  await press('Delete Porto');
+  const spoken = announce.mock.calls.map(([text]) => text);
+  expect(spoken).toEqual(Platform.OS === 'ios' ? ['Porto deleted'] : []);
 });
 
 test('a screen reader moves a place', async () => {

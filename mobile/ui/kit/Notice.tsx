@@ -6,6 +6,7 @@ import { SPACE } from '@/theme/metrics';
 import { Card } from './Card';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   glyph: Glyph;
@@ -17,6 +18,7 @@ interface NoticeProps {
 
 /** The card for an empty or failed screen. */
 export function Notice({ glyph, title, message, children }: NoticeProps): ReactNode {
+  useAnnouncement(title);
   return (
     <Card style={styles.notice} aria-live="polite">
       <Icon glyph={glyph} size={40} color="accent" weight="duotone" />

@@ -1,9 +1,9 @@
-import type { Place } from '@/core/places';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { Place } from '@/core/places';
 import { movePlace, usePlaceName } from '@/state/places';
 import { removeWithUndo, useRemovals } from '@/state/removals';
 import { RADIUS, SPACE } from '@/theme/metrics';

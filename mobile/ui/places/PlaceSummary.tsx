@@ -1,13 +1,13 @@
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import type { Place } from '@/core/places';
 import { conditionsByRadar } from '@/core/radar/present';
 import { format, speak } from '@/core/units';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
 import { conditionsAt } from '@/core/weather/forecast';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { useNow } from '@/state/clock';
 import { useIsPositionOld } from '@/state/location/locate';
 import { useFreshRadar } from '@/state/radar/queries';

@@ -8,17 +8,20 @@ import { Button } from '../kit/Button';
 import { layout, useTabBarRoom } from '../kit/layout';
 import { Text } from '../kit/Text';
 import { themedStyles } from '../kit/theme';
+import { useAnnouncement } from '../kit/use-announcement';
 
 export function UndoBar(): ReactNode {
   const styles = useStyles();
   const removed = useRemovals((removals) => removals.removed);
   const what = removed.length > 1 ? `${removed.length} places` : removed[0]?.name;
+  const message = what && `${what} deleted`;
+  useAnnouncement(message);
   return (
     <View aria-live="polite" style={[layout.column, styles.dock, { bottom: useTabBarRoom() }]}>
-      {what !== undefined && (
+      {message !== undefined && (
         <View style={styles.bar}>
           <Text variant="label" style={layout.fill}>
-            {what} deleted
+            {message}
           </Text>
           <Button
             label="Undo"

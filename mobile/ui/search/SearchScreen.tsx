@@ -1,10 +1,10 @@
-import { type Locality, regionOf } from '@/core/places';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, KeyboardAvoidingView, TextInput, View } from 'react-native';
 
+import { type Locality, regionOf } from '@/core/places';
 import { savePlace } from '@/state/places';
 import { useSearch } from '@/state/search';
 import { RADIUS, SPACE } from '@/theme/metrics';
