@@ -55,25 +55,19 @@ export async function requestJson<Reply>(
   schema: z.ZodType<Reply>,
   { fetch: send = fetch, signal, ...init }: JsonRequest = {},
 ): Promise<Reply> {
-  // React Native lacks AbortSignal.any and AbortSignal.timeout.
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, TIMEOUT);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
-
+  const timeout = AbortSignal.timeout(TIMEOUT);
   let response: Response;
   let body: unknown;
   try {
-    response = await send(url, { ...init, signal: controller.signal });
+    response = await send(url, {
+      ...init,
+      signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+    });
     body = parseJson(await response.text());
   } catch {
-    throw controller.signal.aborted && !signal?.aborted
+    throw timeout.aborted
       ? new RequestError('timeout', `No reply within ${TIMEOUT / SECOND} s`)
       : new RequestError('unreachable', 'The server could not be reached');
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
   }
 
   if (!response.ok) throw refusal(response, body);

@@ -171,3 +171,10 @@ export function formatDayAndTime(instant: number, now: number, clock: Clock): st
   if (daysAway === 0) return time;
   return `${daysAway < WEEKDAYS.length ? shortWeekday(date) : formatDate(date)} ${time}`;
 }
+
+/** `a minute`, `40 minutes` or `15 hours`, rounded up so that the wait is over by then. */
+export function formatWait(wait: number): string {
+  const minutes = Math.ceil(wait / MINUTE);
+  if (minutes <= 1) return 'a minute';
+  return minutes <= 90 ? `${minutes} minutes` : `${Math.ceil(wait / HOUR)} hours`;
+}

@@ -2,8 +2,7 @@
 
 import { HOUR, SECOND, spanOfDate } from '../time';
 import { AIR_FIELDS, type AirQuality } from '../weather/air';
-import { summarizeDay } from '../weather/days';
-import { allDays, hoursOn } from '../weather/forecast';
+import { summarizeDays } from '../weather/days';
 import {
   byField,
   type Columns,
@@ -56,12 +55,7 @@ function trimToDays(snapshot: Snapshot): Snapshot {
 export function correctSnapshot(stamped: Snapshot, utcOffset: number): Snapshot {
   const hourly = correctHours(stamped.hourly, HOUR_FIELDS, utcOffset);
   const quarters = correctQuarters(stamped.quarters, hourly);
-  const snapshot = trimToDays({ ...stamped, hourly, quarters });
-  const days = allDays(snapshot).map((day) =>
-    summarizeDay(day, hoursOn(snapshot, day.date), snapshot.zone),
-  );
-  const figures = byField(DAY_FIELDS, (field) => days.map((day) => day[field]));
-  return { ...snapshot, daily: { ...snapshot.daily, ...figures } };
+  return summarizeDays(trimToDays({ ...stamped, hourly, quarters }));
 }
 
 export function readSnapshot(reply: Reply, fetchedAt: number): Snapshot {

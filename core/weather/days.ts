@@ -1,8 +1,17 @@
-import { round } from '../numbers';
-import { HOUR, spanOfDate } from '../time';
+/** Keeps each day's figures in step with the hours that it shows. */
 
-import type { Day, Hour } from './forecast';
-import type { DayField, HourField } from './snapshot';
+import { round } from '../numbers';
+import { HOUR, localDate, spanOfDate } from '../time';
+
+import { allDays, type Day, type Hour, hoursOn } from './forecast';
+import {
+  byField,
+  DAY_FIELDS,
+  type DayField,
+  HOUR_FIELDS,
+  type HourField,
+  type Snapshot,
+} from './snapshot';
 
 const total = (...sums: number[]): number =>
   round(
@@ -25,8 +34,9 @@ const FIGURES: [DayField, HourField, (...values: number[]) => number][] = [
  * A day with the figures of its own hours. Where hours are missing, the figure that it came with
  * stays, unless the hours that are there go beyond it.
  */
-export function summarizeDay(day: Day, hours: readonly Hour[], zone: string): Day {
-  const [start, end] = spanOfDate(day.date, zone);
+function summarizeDay(day: Day, snapshot: Snapshot): Day {
+  const hours = hoursOn(snapshot, day.date);
+  const [start, end] = spanOfDate(day.date, snapshot.zone);
   const summary = { ...day };
   for (const [figure, field, combine] of FIGURES) {
     const values = hours.flatMap((hour) => hour[field] ?? []);
@@ -37,4 +47,23 @@ export function summarizeDay(day: Day, hours: readonly Hour[], zone: string): Da
     }
   }
   return summary;
+}
+
+export function summarizeDays(snapshot: Snapshot, dates = snapshot.daily.date): Snapshot {
+  const days = allDays(snapshot).map((day) =>
+    dates.includes(day.date) ? summarizeDay(day, snapshot) : day,
+  );
+  const figures = byField(DAY_FIELDS, (field) => days.map((day) => day[field]));
+  return { ...snapshot, daily: { ...snapshot.daily, ...figures } };
+}
+
+/** The snapshot with some of its hours replaced, and their days summed up again. */
+export function reviseHours(snapshot: Snapshot, hours: readonly Hour[]): Snapshot {
+  const { hourly, zone } = snapshot;
+  const revised = hourly.time.map((time) => hours.find((hour) => hour.time === time));
+  const columns = byField(HOUR_FIELDS, (field) =>
+    revised.map((hour, row) => (hour ? hour[field] : (hourly[field][row] ?? null))),
+  );
+  const dates = hours.map(({ time }) => localDate(time, zone));
+  return summarizeDays({ ...snapshot, hourly: { ...hourly, ...columns } }, dates);
 }

@@ -115,17 +115,26 @@ function includePresent(day: Day, { tempC }: Conditions): Day {
   };
 }
 
+/** Every day that the snapshot has, as it stands at the present. */
+function daysAsOf(snapshot: Snapshot, now: number): Day[] {
+  const today = localDate(now, snapshot.zone);
+  return allDays(snapshot).map((day) =>
+    day.date === today ? includePresent(day, conditionsAt(snapshot, now)) : day,
+  );
+}
+
 /** Today and the days after it. */
 export function daysFrom(snapshot: Snapshot, now: number): Day[] {
   const today = localDate(now, snapshot.zone);
-  return allDays(snapshot)
-    .filter(({ date }) => date >= today)
-    .map((day) => (day.date === today ? includePresent(day, conditionsAt(snapshot, now)) : day));
+  return daysAsOf(snapshot, now).filter(({ date }) => date >= today);
+}
+
+export function dayOn(snapshot: Snapshot, date: string, now: number): Day | undefined {
+  return daysAsOf(snapshot, now).find((day) => day.date === date);
 }
 
 export function todayAt(snapshot: Snapshot, now: number): Day | undefined {
-  const today = localDate(now, snapshot.zone);
-  return daysFrom(snapshot, now).find((day) => day.date === today);
+  return dayOn(snapshot, localDate(now, snapshot.zone), now);
 }
 
 export type Daylight =

@@ -1,11 +1,14 @@
+import { regionalUnits } from '@/core/regional-units';
+import type { Clock } from '@/core/time';
+import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
+import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Clock } from '@/core/time';
-import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
 
 import { createPersistedStore } from './persisted-store';
+import { hasEntries } from './storage';
 
 const settingsSchema = unitsSchema.extend({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
@@ -19,6 +22,17 @@ export const useSettings = createPersistedStore('settings', settingsSchema);
 export function changeSettings(changes: Partial<Settings>): void {
   useSettings.setState(changes);
 }
+
+/**
+ * A new install starts with its region's units, which are then stored like any choice. One that is
+ * in use may have no stored settings, and keeps the metric units that it has been showing.
+ */
+export const settingsReady: Promise<void> = Promise.all([
+  hasEntries('settings', 'session', 'place:'),
+  useSettings.restored,
+]).then(([inUse]) => {
+  if (!inUse) changeSettings(regionalUnits(getLocales()[0]));
+});
 
 export function unitsOf(settings: Settings): Units {
   const { tempUnit, windUnit, pressureUnit, distanceUnit, timeFormat } = settings;

@@ -1,11 +1,11 @@
+import { SECOND } from '@/core/time';
 import { useEffect, useState } from 'react';
 
-import { SECOND } from '@/core/time';
 
 import { refreshConfig } from './backend';
 import { placesRestored } from './places';
 import { useSession } from './session';
-import { useSettings } from './settings';
+import { settingsReady } from './settings';
 import { purgeExpiredWeather } from './weather-cache';
 
 /** The purge reads the whole cache, so it waits until the first screen is long since up. */
@@ -17,7 +17,7 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     void refreshConfig();
-    void Promise.all([useSettings.restored, useSession.restored, placesRestored]).then(() =>
+    void Promise.all([settingsReady, useSession.restored, placesRestored]).then(() =>
       setReady(true),
     );
     const purge = setTimeout(purgeExpiredWeather, PURGE_DELAY);

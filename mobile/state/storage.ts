@@ -47,6 +47,14 @@ export async function readEntry<Data>(
   return decode(await AsyncStorage.getItem(key).catch(() => null), schema, upgrade);
 }
 
+/** Whether any key starts with one of the prefixes. Storage that won't say is taken to have one. */
+export function hasEntries(...prefixes: string[]): Promise<boolean> {
+  return Promise.all(prefixes.map(keysUnder)).then(
+    (found) => found.flat().length > 0,
+    () => true,
+  );
+}
+
 /** The readable entries whose keys start with the prefix. */
 export async function readEntries<Data>(prefix: string, schema: z.ZodType<Data>): Promise<Data[]> {
   const entries = await AsyncStorage.multiGet(await keysUnder(prefix));

@@ -1,13 +1,12 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
-import { z } from 'zod';
 
 import type { Place } from '@/core/places';
 import { isExpired } from '@/core/weather/freshness';
+import { z } from 'zod';
 
 import { queryClient } from './queries';
 import { CACHE_PREFIX, dropCached, readEntry, writeEntry } from './storage';
 
-const QUERY_ROOT = 'cached-weather';
+const QUERY_ROOT = 'weather';
 
 const originSchema = z.object({ name: z.string(), lat: z.number(), lon: z.number() });
 
@@ -18,10 +17,13 @@ export interface CacheEntry<Data> {
   data: Data;
 }
 
+/** One kind of weather in storage, with an entry for each place. */
 export interface WeatherCache<Data> {
-  /** A place's entry: read from storage once, then kept up to date by `put`. */
-  query: (placeId: string) => UseQueryOptions<CacheEntry<Data> | null>;
-  put: (place: Place, data: Data) => void;
+  /** Followed by a place's id, the key of the query that holds its entry. */
+  queryKey: readonly string[];
+  /** Starts a place's query off with its stored entry, or with null. */
+  restore: (placeId: string) => Promise<void>;
+  save: (place: Place, data: Data) => CacheEntry<Data>;
 }
 
 export function createWeatherCache<Data extends { fetchedAt: number }>(
@@ -31,25 +33,26 @@ export function createWeatherCache<Data extends { fetchedAt: number }>(
 ): WeatherCache<Data> {
   const entrySchema = z.object({ fetchedAt: z.number(), origin: originSchema, data: schema });
   const storageKey = (placeId: string): string => `${CACHE_PREFIX}${kind}:${placeId}`;
-
-  const query: WeatherCache<Data>['query'] = (placeId) =>
-    queryOptions<CacheEntry<Data> | null>({
-      queryKey: [QUERY_ROOT, kind, placeId],
-      queryFn: () =>
-        readEntry(storageKey(placeId), entrySchema, (first) => ({
-          ...first,
-          data: upgrade(first),
-        })),
-      staleTime: Infinity,
-      networkMode: 'always',
-    });
+  const queryKey = [QUERY_ROOT, kind];
 
   return {
-    query,
-    put({ id, name, lat, lon }, data) {
+    queryKey,
+
+    async restore(placeId) {
+      const key = [...queryKey, placeId];
+      const isEmpty = (): boolean => queryClient.getQueryData(key) === undefined;
+      if (!isEmpty()) return;
+      const stored = await readEntry(storageKey(placeId), entrySchema, (first) => ({
+        ...first,
+        data: upgrade(first),
+      }));
+      if (isEmpty()) queryClient.setQueryData(key, stored);
+    },
+
+    save({ id, name, lat, lon }, data) {
       const entry = { fetchedAt: data.fetchedAt, origin: { name, lat, lon }, data };
-      queryClient.setQueryData(query(id).queryKey, entry);
       void writeEntry(storageKey(id), entry);
+      return entry;
     },
   };
 }

@@ -1,42 +1,28 @@
-import { onlineManager, useQueries, useQuery } from '@tanstack/react-query';
-
 import { type Coordinates, sharesWeather } from '@/core/geo';
 import { type Failure, RequestError } from '@/core/http';
-import type { CallOptions } from '@/core/open-meteo/client';
-import { type Place, sharedCoordinates } from '@/core/places';
+import type { Place } from '@/core/places';
 import { MINUTE } from '@/core/time';
-import { type AirQuality, airQualitySchema } from '@/core/weather/air';
-import { isExpired, isFresh } from '@/core/weather/freshness';
-import { type Snapshot, snapshotSchema } from '@/core/weather/snapshot';
+import type { AirQuality } from '@/core/weather/air';
+import { isFresh } from '@/core/weather/freshness';
+import type { Snapshot } from '@/core/weather/snapshot';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
-import { openMeteo } from './backend';
 import { useNow } from './clock';
-import { notify } from './notices';
 import { usePlaceName } from './places';
-import { createWeatherCache, type WeatherCache } from './weather-cache';
-import { upgradeAirQuality, upgradeSnapshot } from './weather-upgrade';
+import { useIsOnline } from './queries';
+import {
+  AIR,
+  type Feed,
+  FORECAST,
+  type Held,
+  refreshWeather,
+  retryAtOf,
+  unexpired,
+  weatherQuery,
+} from './weather-queries';
 
 const RETRY_EVERY = 2 * MINUTE;
-
-interface Feed<Data> {
-  name: string;
-  cache: WeatherCache<Data>;
-  fetch: (spot: Coordinates, options: CallOptions) => Promise<Data>;
-}
-
-export const forecastCache = createWeatherCache('forecast', snapshotSchema, upgradeSnapshot);
-
-const FORECAST: Feed<Snapshot> = {
-  name: 'forecast',
-  cache: forecastCache,
-  fetch: openMeteo.forecast,
-};
-
-const AIR: Feed<AirQuality> = {
-  name: 'air',
-  cache: createWeatherCache('air', airQualitySchema, upgradeAirQuality),
-  fetch: openMeteo.airQuality,
-};
 
 export type Problem = Failure | 'offline';
 
@@ -45,11 +31,17 @@ export interface Weather<Data> {
   data: Data | null;
   /** The name that goes with `data`: the old one, after a move, until the new weather is in. */
   name: string;
-  stale: boolean;
+  /** Where `name` is. */
+  spot: Coordinates;
+  /** True when `data` can't be kept up to date: offline, or stale with nothing on its way. */
+  behind: boolean;
   /** True while storage or the provider is being asked. */
   loading: boolean;
   /** Why the last attempt to fetch came to nothing. */
   problem: Problem | null;
+  /** When the provider will take requests again, if it has said. */
+  retryAt: number | null;
+  /** Fetches both the forecast and the air. */
   refresh: () => Promise<void>;
 }
 
@@ -60,12 +52,8 @@ export interface WeatherOptions {
   cachedOnly?: boolean;
 }
 
-/** The feeds whose last request failed. An outage is announced when the first one joins. */
-const failing = new Set<string>();
-
-function announceOutage(feed: string): void {
-  if (failing.size === 0) notify("Couldn't update the weather. Showing the last forecast.");
-  failing.add(feed);
+function isStale(held: Held<unknown>, place: Place, now: number): boolean {
+  return !held || !sharesWeather(held.origin, place) || !isFresh(held.fetchedAt, now);
 }
 
 function problemOf(error: Error | null): Problem | null {
@@ -78,42 +66,36 @@ function useFeed<Data>(
   { urgent, cachedOnly }: WeatherOptions = {},
 ): Weather<Data> {
   const now = useNow();
+  const online = useIsOnline();
   const name = usePlaceName(place);
-  const cached = useQuery(feed.cache.query(place.id));
-  const entry = cached.data && !isExpired(cached.data.fetchedAt, now) ? cached.data : null;
-  const moved = entry !== null && !sharesWeather(entry.origin, place);
-  const stale = entry === null || moved || !isFresh(entry.fetchedAt, now);
-  const spot = sharedCoordinates(place);
-
-  // This query only keeps the cache filled. It runs for as long as the entry is stale.
-  const update = useQuery({
-    queryKey: ['weather-update', feed.name, place.id, spot],
-    enabled: cached.isSuccess && stale && !cachedOnly,
+  const { data, error, isEnabled, isFetching, isPaused, refetch } = useQuery({
+    ...weatherQuery(feed, place, urgent),
+    enabled: ({ state }) =>
+      !cachedOnly &&
+      state.data !== undefined &&
+      isStale(state.data, place, now) &&
+      now >= (retryAtOf(state.error) ?? now),
     refetchInterval: RETRY_EVERY,
-    queryFn: async ({ signal }) => {
-      try {
-        feed.cache.put(place, await feed.fetch(spot, { signal, urgent }));
-        failing.delete(feed.name);
-        return null;
-      } catch (error) {
-        if (entry && !signal.aborted) announceOutage(feed.name);
-        throw error;
-      }
-    },
   });
 
+  // The library sees the weather age. It doesn't act on an entry that is stale as it comes in.
+  useEffect(() => {
+    if (data === undefined) void feed.restore(place.id);
+    else if (isEnabled) void refetch({ cancelRefetch: false });
+  }, [feed, place, data, isEnabled, refetch]);
+
+  const entry = unexpired(data, now);
+  const loading = data === undefined || isFetching || (isEnabled && !isPaused && !error);
+  const left = entry && !sharesWeather(entry.origin, place) ? entry.origin : null;
   return {
     data: entry?.data ?? null,
-    name: moved ? entry.origin.name : name,
-    stale,
-    loading: cached.isPending || update.isFetching,
-    problem: update.isPaused ? 'offline' : problemOf(update.error),
-    async refresh() {
-      if (!onlineManager.isOnline()) return notify("You're offline.");
-      // Someone who asks again is owed an answer again.
-      failing.clear();
-      await update.refetch({ cancelRefetch: false });
-    },
+    name: left?.name ?? name,
+    spot: left ?? place,
+    behind: entry !== null && (!online || (isStale(entry, place, now) && !loading)),
+    loading,
+    problem: isPaused ? 'offline' : problemOf(error),
+    retryAt: retryAtOf(error),
+    refresh: () => refreshWeather(place),
   };
 }
 
@@ -121,13 +103,35 @@ export function useForecast(place: Place, options?: WeatherOptions): Weather<Sna
   return useFeed(FORECAST, place, options);
 }
 
+/** It stands under the forecast's name, so after a move it is withheld while the two differ. */
 export function useAirQuality(place: Place, options?: WeatherOptions): Weather<AirQuality> {
-  return useFeed(AIR, place, options);
+  const { name, spot } = useForecast(place, { ...options, cachedOnly: true });
+  const air = useFeed(AIR, place, options);
+  return { ...air, name, spot, data: sharesWeather(air.spot, spot) ? air.data : null };
+}
+
+function heldOf(results: { data?: Held<Snapshot> }[]): Held<Snapshot>[] {
+  return results.map(({ data }) => data ?? null);
 }
 
 /** What is cached for each place, in order. Nothing is fetched. */
 export function useCachedForecasts(places: readonly Place[]): (Snapshot | null)[] {
   const now = useNow();
-  const entries = useQueries({ queries: places.map(({ id }) => forecastCache.query(id)) });
-  return entries.map(({ data }) => (data && !isExpired(data.fetchedAt, now) ? data.data : null));
+  const queries = useMemo(
+    () => places.map((place) => ({ ...weatherQuery(FORECAST, place), enabled: false })),
+    [places],
+  );
+  const held = useQueries({ queries, combine: heldOf });
+  useEffect(() => {
+    for (const { id } of places) void FORECAST.restore(id);
+  }, [places]);
+  return useMemo(() => held.map((entry) => unexpired(entry, now)?.data ?? null), [held, now]);
 }
+
+/** @deprecated `useCachedForecasts` */
+export const forecastCache = {
+  query: (id: string): UseQueryOptions<Held<Snapshot>> => ({
+    queryKey: [...FORECAST.queryKey, id],
+    enabled: false,
+  }),
+};

@@ -139,16 +139,21 @@ test('four requests run at once, and an urgent one goes next', async () => {
   expect(started).toEqual([...'abcdfe']);
 });
 
-test('a request is given up after 10 seconds', async () => {
-  vi.useFakeTimers();
-  const failed = vi.fn();
-  const hang = (_, { signal }) => new Promise((_, reject) => (signal.onabort = reject));
-  createOpenMeteo({ fetch: hang }).forecast(PORTO).catch(failed);
-
-  await vi.advanceTimersByTimeAsync(9999);
-  expect(failed).not.toHaveBeenCalled();
-  await vi.advanceTimersByTimeAsync(1);
-  expect(failed.mock.calls[0][0].failure).toBe('timeout');
+test.each([
+  ['after 10 seconds', 'timeout'],
+  ['when its caller leaves', 'unreachable'],
+])('a request is given up %s', async (_, failure) => {
+  // Node's own timeout signal ignores faked timers.
+  const [timeout, caller] = [new AbortController(), new AbortController()];
+  const timeoutAfter = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
+  const hang = (_, { signal }) =>
+    new Promise((_, reject) => {
+      signal.onabort = reject;
+      (failure === 'timeout' ? timeout : caller).abort();
+    });
+  const request = createOpenMeteo({ fetch: hang }).forecast(PORTO, { signal: caller.signal });
+  await expect(request).rejects.toMatchObject({ failure });
+  expect(timeoutAfter).toHaveBeenLastCalledWith(10_000);
 });
 
 test('a search is sent as text, however it was typed', async () => {

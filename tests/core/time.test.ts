@@ -5,9 +5,13 @@ import {
   addDays,
   dayName,
   fixedZone,
-  formatClock,
+  localTime,
   formatDate,
-  formatMoment,
+  DAY,
+  formatDayAndTime,
+  formatHour,
+  formatTime,
+  formatWait,
   HOUR,
   isKnownZone,
   localDate,
@@ -34,14 +38,14 @@ test.each([
   ['2026-03-29T01:00Z', 'Europe/Berlin', '03:00'],
   ['2026-12-31T10:00Z', 'Pacific/Kiritimati', '00:00'],
 ])('%s in %s is %s', (instant, zone, clock) => {
-  expect(formatClock(at(instant), zone)).toBe(clock);
+  expect(localTime(at(instant), zone)).toBe(clock);
 });
 
 test('dates and clocks agree with Intl in every zone', () => {
   fc.assert(
     fc.property(instants, zones, (instant, timeZone) => {
       const expected = new Date(instant).toLocaleString('sv-SE', { timeZone }).slice(0, 16);
-      expect(`${localDate(instant, timeZone)} ${formatClock(instant, timeZone)}`).toBe(expected);
+      expect(`${localDate(instant, timeZone)} ${localTime(instant, timeZone)}`).toBe(expected);
     }),
   );
 });
@@ -73,9 +77,51 @@ test('a fixed zone keeps its offset', () => {
 
 test('moments and days are named from today', () => {
   const now = at('2026-06-10T09:00Z');
-  expect(formatMoment(now - HOUR, now, 'UTC')).toBe('08:00');
-  expect(formatMoment(now - 10 * HOUR, now, 'UTC')).toBe('Tue 23:00');
+  const clock = { zone: 'UTC', timeFormat: '24h' };
+  expect(
+    [HOUR, 10 * HOUR, 6 * DAY, 7 * DAY - HOUR].map((ago) =>
+      formatDayAndTime(now - ago, now, clock),
+    ),
+  ).toEqual(['08:00', 'Tue 23:00', 'Thu 09:00', '3 June 10:00']);
   expect(
     [-2, -1, 0, 1, 2].map((days) => dayName(addDays('2026-06-10', days), '2026-06-10')),
   ).toEqual(['Monday', 'Yesterday', 'Today', 'Tomorrow', 'Friday']);
+});
+
+test('the 12-hour clock agrees with Intl in every zone', () => {
+  const examples = ['00:00', '11:59', '12:00', '23:59'].map((time) => [
+    at(`2026-06-10T${time}Z`),
+    'UTC',
+  ]);
+  fc.assert(
+    fc.property(instants, zones, (instant, zone) => {
+      const expected = new Date(instant).toLocaleTimeString('en-US', {
+        timeZone: zone,
+        timeStyle: 'short',
+      });
+      expect(formatTime(instant, { zone, timeFormat: '12h' })).toBe(
+        expected.replace(/\s/, '\u00A0'),
+      );
+    }),
+    { examples },
+  );
+});
+
+test.each([
+  ['UTC', '24h', '14:00'],
+  ['UTC', '12h', '2\u00A0PM'],
+  ['Asia/Kolkata', '12h', '7:30\u00A0PM'],
+])('an hour in %s by the %s clock is %s', (zone, timeFormat, words) => {
+  expect(formatHour(at('2026-06-10T14:00Z'), { zone, timeFormat })).toBe(words);
+});
+
+test('a wait is rounded up', () => {
+  expect([0.2, 1, 1.1, 90, 91, 1440].map((minutes) => formatWait(minutes * MINUTE))).toEqual([
+    'a minute',
+    'a minute',
+    '2 minutes',
+    '90 minutes',
+    '2 hours',
+    '24 hours',
+  ]);
 });

@@ -7,9 +7,10 @@ import { DAY, HOUR, MINUTE } from '@/core/time';
 import { setCurrentPlace } from '@/state/places';
 import { queryClient } from '@/state/queries';
 
-import { airReply, forecastReply, PORTO, TOKYO, UTRECHT } from '../support/weather';
+import { airReply, emptyReply, forecastReply, PORTO, TOKYO, UTRECHT } from '../support/weather';
 
-import { launch, wait } from './support/launch';
+import './support/abort-signal';
+import { launch, press, wait } from './support/launch';
 import { network } from './support/network';
 
 const TOAST = /Couldn't update the weather/;
@@ -49,11 +50,29 @@ test('the sky follows the condition and the time of day', async () => {
   expect(screen.getByTestId('sky-thunder-night')).toBeOnTheScreen();
 });
 
-test('failed air quality spoils nothing else', async () => {
-  network.answer('/v1/air-quality', outage);
-  await launch();
-  expect(temperature()).toHaveTextContent('20°');
-  expect(within(screen.getByTestId('air-quality')).getByText('Unavailable')).toBeOnTheScreen();
+describe('when only the air quality fails', () => {
+  const card = () => within(screen.getByTestId('air-quality'));
+
+  test('only its card says so, and its Retry recovers', async () => {
+    network.answer('/v1/air-quality', outage);
+    await launch();
+    expect(temperature()).toHaveTextContent('20°');
+    expect(card().getByText('Unavailable')).toBeOnTheScreen();
+
+    network.answer('/v1/air-quality', () => airReply());
+    await press('Retry air quality');
+    expect(card().getByText('Good')).toBeOnTheScreen();
+    expect(card().queryByText(/Couldn't/)).toBeNull();
+  });
+
+  test('the cached air stays, without a toast', async () => {
+    await launch();
+    network.answer('/v1/air-quality', outage);
+    await pullToRefresh();
+    expect(card().getByText('Good')).toBeOnTheScreen();
+    expect(card().getByText(/Couldn't update the air quality/)).toBeOnTheScreen();
+    expect(screen.queryByText(TOAST)).toBeNull();
+  });
 });
 
 describe('the cache', () => {
@@ -107,6 +126,13 @@ describe('the cache', () => {
     expect(screen.getAllByTestId('day')).toHaveLength(8);
   });
 
+  test('dates an update from the same weekday of last week', async () => {
+    await launch();
+    act(() => onlineManager.setOnline(false));
+    await relaunchAfter(7 * DAY - HOUR);
+    expect(screen.getByText('Updated 10 June 09:00 · offline')).toBeOnTheScreen();
+  });
+
   test('is not shown after eight days, and the place loads again on reconnecting', async () => {
     await launch();
     act(() => onlineManager.setOnline(false));
@@ -130,6 +156,7 @@ describe('when the provider fails', () => {
     ['is down', outage, /having trouble/],
     ['limits us', () => new Response('{"error":true}', { status: 429 }), /too many requests/],
     ['sends junk', () => new Response('{"latitude":nan'), /unreadable/],
+    ['sends only nulls', () => emptyReply(), /unreadable/],
     ['hangs', () => new Promise(() => {}), /took too long/],
   ])('because it %s, the error card says so and Retry recovers', async (_, answer, reason) => {
     network.answer('/v1/forecast', answer);
@@ -141,6 +168,61 @@ describe('when the provider fails', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     await wait();
     expect(temperature()).toHaveTextContent('20°');
+  });
+
+  test('Retry fetches the air too', async () => {
+    network.answer('/v1/forecast', outage);
+    network.answer('/v1/air-quality', outage);
+    await launch();
+    network.answer('/v1/forecast', () => forecastReply());
+    network.answer('/v1/air-quality', () => airReply(160));
+    await press('Retry');
+    expect(screen.getByText('Unhealthy')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['only nulls', () => emptyReply()],
+    ['no days', () => ({ ...forecastReply({ tempC: 25 }), daily: undefined })],
+  ])('by sending %s, the cache stays, with a toast', async (_, answer) => {
+    await launch();
+    network.answer('/v1/forecast', answer);
+    await relaunchAfter(20 * MINUTE);
+    expect(screen.getByText(TOAST)).toBeOnTheScreen();
+    expect(temperature()).toHaveTextContent('20°');
+    expect(screen.getByText('Updated 09:00 · offline')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Hourly', '40 minutes', 40 * MINUTE],
+    ['Daily', '15 hours', 14 * HOUR + 40 * MINUTE],
+  ])('with its %s limit, the wait of %s is told and kept', async (limit, words, length) => {
+    const reason = `${limit} API request limit exceeded.`;
+    network.answer('/v1/forecast', () => new Response(JSON.stringify({ reason }), { status: 429 }));
+    jest.setSystemTime(Date.now() + 20 * MINUTE);
+    await launch();
+    expect(screen.getByText(new RegExp(`Try again in ${words}`))).toBeOnTheScreen();
+
+    network.answer('/v1/forecast', () => forecastReply());
+    jest.setSystemTime(Date.now() + length - 5 * MINUTE);
+    await wait(4 * MINUTE);
+    expect(forecastCalls()).toHaveLength(1);
+    await wait(MINUTE);
+    await wait();
+    expect(temperature()).toHaveTextContent('20°');
+  });
+
+  test('a second outage has its own toast', async () => {
+    await launch();
+    for (const answer of [outage, () => forecastReply(), outage]) {
+      network.answer('/v1/forecast', answer);
+      await wait(5000);
+      expect(screen.queryByText(TOAST)).toBeNull();
+      jest.setSystemTime(Date.now() + 20 * MINUTE);
+      const calls = forecastCalls().length;
+      while (forecastCalls().length === calls) await wait(2000);
+      await wait();
+    }
+    expect(screen.getByText(TOAST)).toBeOnTheScreen();
   });
 
   test('the cached weather stays, with one toast for the whole outage', async () => {
@@ -215,4 +297,31 @@ test('after a move, the old weather keeps the old name until the new is in', asy
   await pullToRefresh();
   expect(screen.getByText('Tokyo')).toBeOnTheScreen();
   expect(screen.getAllByTestId('hour')[1]).toHaveTextContent(/^19:00/);
+});
+
+test.each([
+  ['/v1/air-quality', 'Tokyo'],
+  ['/v1/forecast', 'Porto'],
+])("after a move with %s down, %s doesn't show the other town's air", async (path, name) => {
+  setCurrentPlace(PORTO);
+  await launch({ places: [], settings: { useCurrentLocation: true } });
+  network.answer(path, outage);
+  act(() => void setCurrentPlace(TOKYO));
+  await wait();
+  await wait();
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  expect(screen.queryByTestId('aqi-badge')).toBeNull();
+});
+
+test("a move while the old spot's weather is on its way fetches the new spot's next", async () => {
+  network.answer('/v1/forecast', async () => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return forecastReply();
+  });
+  setCurrentPlace(PORTO);
+  await launch({ places: [], settings: { useCurrentLocation: true } });
+  act(() => void setCurrentPlace(TOKYO));
+  for (let second = 0; second < 3; second++) await wait(1000);
+  expect(screen.getByRole('heading', { name: 'Tokyo' })).toBeOnTheScreen();
+  expect(forecastCalls()).toHaveLength(2);
 });

@@ -1,15 +1,16 @@
+
+import { type Clock, formatDate, formatTime, weekdayName } from '@/core/time';
+import { DASH, format, INDEX, PERCENT } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
+import { type Day, daylightOf, dayOn, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { useLocalSearchParams } from 'expo-router';
 import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { formatClock, formatDate, weekdayName } from '@/core/time';
-import { DASH, format, INDEX, PERCENT } from '@/core/units';
-import { conditionOf } from '@/core/weather/codes';
-import { type Day, daylightOf, daysFrom, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
-import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
-import { useMeasures } from '@/state/settings';
+import { useClock, useMeasures } from '@/state/settings';
 
 import { ForecastPage } from '../forecast/ForecastPage';
 import { HourRows } from '../forecast/HourRows';
@@ -21,25 +22,26 @@ import { NotFoundScreen } from '../shell/NotFoundScreen';
 
 type Figure = [label: string, value: string];
 
-function sunFigures(day: Day, zone: string): Figure[] {
+function sunFigures(day: Day, clock: Clock): Figure[] {
   const daylight = daylightOf(day);
   if (daylight.kind === 'unknown') return [['Sun', DASH]];
   if (daylight.kind !== 'normal') return [['Sun', POLAR_WORDS[daylight.kind]]];
   return [
-    ['Sunrise', formatClock(daylight.sunrise, zone)],
-    ['Sunset', formatClock(daylight.sunset, zone)],
+    ['Sunrise', formatTime(daylight.sunrise, clock)],
+    ['Sunset', formatTime(daylight.sunset, clock)],
   ];
 }
 
 function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): ReactNode {
   const { temperature, rain, wind } = useMeasures();
-  const day = daysFrom(snapshot, useNow()).find((each) => each.date === date);
+  const clock = useClock(snapshot.zone);
+  const day = dayOn(snapshot, date, useNow());
   if (!day) {
     return (
       <Notice
         glyph={CalendarXIcon}
         title="No forecast for this day"
-        message="The forecast covers today and the nine days after it."
+        message="The forecast reaches from yesterday to nine days ahead."
       />
     );
   }
@@ -52,7 +54,7 @@ function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): Re
     ['Chance of precipitation', format(day.precipProbMaxPct, PERCENT)],
     ['Strongest wind', format(day.windMaxKmh, wind)],
     ['Highest UV index', format(day.uvMax, INDEX)],
-    ...sunFigures(day, snapshot.zone),
+    ...sunFigures(day, clock),
   ];
   return (
     <>

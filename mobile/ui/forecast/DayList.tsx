@@ -1,12 +1,14 @@
-import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import type { Place } from '@/core/places';
 import { dayName, formatDate, localDate, shortWeekday } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Day, daysFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
@@ -20,15 +22,20 @@ import { Touchable } from '../kit/Touchable';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
 import { RangeBar } from './RangeBar';
+import { useRadarHours } from './use-radar-hours';
 
 const DAYS = 10;
 
 interface DayListProps {
-  placeId: string;
+  place: Place;
   snapshot: Snapshot;
 }
 
-export const DayList = memo(function DayList({ placeId, snapshot }: DayListProps): ReactNode {
+export const DayList = memo(function DayList({
+  place,
+  snapshot: forecast,
+}: DayListProps): ReactNode {
+  const snapshot = useRadarHours(place, forecast);
   const now = useNow();
   const today = localDate(now, snapshot.zone);
   const days = daysFrom(snapshot, now).slice(0, DAYS);
@@ -45,7 +52,7 @@ export const DayList = memo(function DayList({ placeId, snapshot }: DayListProps
             day={day}
             today={today}
             span={span}
-            onPress={() => router.push(`/day/${placeId}/${day.date}`)}
+            onPress={() => router.push(`/day/${place.id}/${day.date}`)}
           />
         ))}
       </Rows>

@@ -1,8 +1,9 @@
+import type { Place } from '@/core/places';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { Place } from '@/core/places';
-import type { Snapshot } from '@/core/weather/snapshot';
+
 import { usePlace } from '@/state/places';
 import { useForecast } from '@/state/weather';
 
@@ -11,6 +12,8 @@ import { NotFoundScreen } from '../shell/NotFoundScreen';
 
 import { ForecastPending } from './ForecastPending';
 import { ProviderCredit } from './ProviderCredit';
+import { UpdatedChip } from './UpdatedChip';
+import { useRadarHours } from './use-radar-hours';
 
 interface ForecastPageProps {
   title: string;
@@ -28,8 +31,24 @@ function KnownPlace({ place, title, children }: ForecastPageProps & { place: Pla
   const forecast = useForecast(place, { urgent: true });
   return (
     <Page title={title} subtitle={forecast.name}>
-      {forecast.data ? children(forecast.data) : <ForecastPending forecast={forecast} />}
+      <UpdatedChip forecast={forecast} />
+      {forecast.data ? (
+        <WithRadar place={place} snapshot={forecast.data}>
+          {children}
+        </WithRadar>
+      ) : (
+        <ForecastPending forecast={forecast} />
+      )}
       <ProviderCredit />
     </Page>
   );
+}
+
+interface WithRadarProps extends Pick<ForecastPageProps, 'children'> {
+  place: Place;
+  snapshot: Snapshot;
+}
+
+function WithRadar({ place, snapshot, children }: WithRadarProps): ReactNode {
+  return children(useRadarHours(place, snapshot));
 }

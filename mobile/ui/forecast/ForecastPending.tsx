@@ -2,7 +2,8 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { Problem, Weather } from '@/state/weather';
+import { useNow } from '@/state/clock';
+import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';
@@ -11,25 +12,18 @@ import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 
-const EXPLANATIONS: Record<Problem, string> = {
-  offline: "You're offline. The forecast will load when you reconnect.",
-  unreachable: "The weather service can't be reached. Check your connection.",
-  timeout: 'The weather service took too long to answer.',
-  limited: 'The weather service has had too many requests. Try again in a minute.',
-  refused: 'The weather service refused the request.',
-  down: 'The weather service is having trouble.',
-  malformed: "The weather service's answer was unreadable.",
-};
+import { explainProblem } from './explain-problem';
 
 /** Stands in for a forecast that isn't there: a spinner, or the reason with Retry. */
 export function ForecastPending({ forecast }: { forecast: Weather<unknown> }): ReactNode {
+  const now = useNow();
   const { colors } = useTheme();
   if (forecast.problem && !forecast.loading) {
     return (
       <Notice
         glyph={CloudSlashIcon}
         title="Couldn't load the weather"
-        message={EXPLANATIONS[forecast.problem]}
+        message={explainProblem(forecast.problem, forecast.retryAt, now)}
       >
         <Button label="Retry" onPress={forecast.refresh} />
       </Notice>

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { formatClock } from '@/core/time';
+import { formatHour } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import type { Hour } from '@/core/weather/forecast';
-import { useMeasures } from '@/state/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useClock, useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
 
 import { Rows } from '../kit/Row';
@@ -13,17 +14,22 @@ import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
+const DIGIT_WIDTH = 9;
+
 export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): ReactNode {
   const { temperature, rain, wind } = useMeasures();
+  const clock = useClock(zone);
   const { fontScale } = useTheme();
   const column = (points: number): object => ({ minWidth: points * fontScale });
+  const timeWidth =
+    Math.max(...hours.map(({ time }) => formatHour(time, clock).length)) * DIGIT_WIDTH;
 
   return (
     <Rows>
       {hours.map((hour) => {
-        const clock = formatClock(hour.time, zone);
+        const time = formatHour(hour.time, clock);
         const spoken = [
-          clock,
+          time,
           conditionOf(hour.code).label,
           speak(hour.tempC, temperature),
           `precipitation ${speak(hour.precipProbPct, PERCENT)}, ${speak(hour.precipMm, rain)}`,
@@ -38,8 +44,8 @@ export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): Reac
             aria-label={spoken.join(', ')}
             style={styles.row}
           >
-            <Text variant="label" color="muted" style={column(44)}>
-              {clock}
+            <Text variant="label" color="muted" style={column(timeWidth)}>
+              {time}
             </Text>
             <WeatherGlyph code={hour.code} isDay={hour.isDay} />
             <Text variant="figure" style={column(40)}>

@@ -1,17 +1,19 @@
-import { router } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+
+import type { Place } from '@/core/places';
+import { conditionsByRadar } from '@/core/radar/present';
+import { formatHour } from '@/core/time';
+import { format, PERCENT, speak } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
+import { type Conditions, conditionsAt, type Hour, hoursFrom } from '@/core/weather/forecast';
+import type { Snapshot } from '@/core/weather/snapshot';
+import { router, useIsFocused } from 'expo-router';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import type { Place } from '@/core/places';
-import { radarChance, type Sample } from '@/core/radar/rain';
-import { formatClock } from '@/core/time';
-import { format, PERCENT, speak } from '@/core/units';
-import { conditionOf } from '@/core/weather/codes';
-import { conditionsAt, type Hour, hoursFrom } from '@/core/weather/forecast';
-import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
-import { useMeasures } from '@/state/settings';
+import { useFreshRadar } from '@/state/radar/queries';
+import { useClock, useMeasures } from '@/state/settings';
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 import { Card } from '../kit/Card';
@@ -20,17 +22,28 @@ import { themedStyles } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
+import { useRadarHours } from './use-radar-hours';
+
 const HOURS = 24;
 const CELL_WIDTH = 60;
 
 interface HourStripProps {
   place: Place;
   snapshot: Snapshot;
-  /** Where fresh radar covers an hour, its chance replaces the forecast's. */
-  radar: Sample[];
 }
 
-export function HourStrip(props: HourStripProps): ReactNode {
+export function HourStrip({ place, snapshot: forecast }: HourStripProps): ReactNode {
+  const snapshot = useRadarHours(place, forecast);
+  const now = useNow();
+  const radar = useFreshRadar(place, useIsFocused());
+  const present = useMemo(
+    () => conditionsByRadar(conditionsAt(forecast, now), radar, now),
+    [forecast, radar, now],
+  );
+  const props = useMemo(
+    () => ({ placeId: place.id, snapshot, present }),
+    [place.id, snapshot, present],
+  );
   const styles = useStyles();
   const { width } = useWindowDimensions();
   // The hours out of sight can follow a frame later.
@@ -51,27 +64,35 @@ export function HourStrip(props: HourStripProps): ReactNode {
   );
 }
 
+interface HourCellsProps {
+  placeId: string;
+  snapshot: Snapshot;
+  /** What the header shows. */
+  present: Conditions;
+  from: number;
+  to: number;
+}
+
 const HourCells = memo(function HourCells({
-  place,
+  placeId,
   snapshot,
-  radar,
+  present: { tempC, code, isDay },
   from,
   to,
-}: HourStripProps & { from: number; to: number }): ReactNode {
+}: HourCellsProps): ReactNode {
   const now = useNow();
-  const { tempC, code, isDay } = conditionsAt(snapshot, now);
+  const clock = useClock(snapshot.zone);
   return hoursFrom(snapshot, now, to)
     .slice(from)
     .map((hour, index) => {
       const current = hour.time <= now;
-      const precipProbPct = radarChance(radar, hour.time, now) ?? hour.precipProbPct;
       return (
         <HourCell
           key={index}
-          hour={{ ...hour, precipProbPct, ...(current && { tempC, code, isDay }) }}
-          label={current ? 'Now' : formatClock(hour.time, snapshot.zone)}
+          hour={current ? { ...hour, tempC, code, isDay } : hour}
+          label={current ? 'Now' : formatHour(hour.time, clock)}
           current={current}
-          onPress={() => router.push(`/hourly/${place.id}`)}
+          onPress={() => router.push(`/hourly/${placeId}`)}
         />
       );
     });

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMoment } from '@/core/time';
 import { format, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Conditions, todayAt } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useIsDemo } from '@/state/backend';
 import { useNow } from '@/state/clock';
-import { useIsOnline } from '@/state/queries';
 import { useMeasures } from '@/state/settings';
 import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
 
+import { UpdatedChip } from '../forecast/UpdatedChip';
 import { Chip } from '../kit/Chip';
 import { Text } from '../kit/Text';
 
@@ -22,11 +21,8 @@ interface HeaderProps {
 }
 
 export function Header({ forecast, conditions }: HeaderProps): ReactNode {
-  const now = useNow();
-  const online = useIsOnline();
   const demo = useIsDemo();
-  const { data: snapshot, name, stale, loading } = forecast;
-  const behind = snapshot !== null && (!online || (stale && !loading));
+  const { data: snapshot, name } = forecast;
 
   return (
     <View style={styles.header}>
@@ -34,11 +30,9 @@ export function Header({ forecast, conditions }: HeaderProps): ReactNode {
         {name}
       </Text>
       {snapshot && conditions && <Summary snapshot={snapshot} conditions={conditions} />}
-      {(behind || demo) && (
+      {(forecast.behind || demo) && (
         <View style={styles.chips}>
-          {behind && (
-            <Chip>{`Updated ${formatMoment(snapshot.fetchedAt, now, snapshot.zone)} · offline`}</Chip>
-          )}
+          <UpdatedChip forecast={forecast} />
           {demo && <Chip>Demo data</Chip>}
         </View>
       )}

@@ -1,10 +1,10 @@
+
+import { type Place, sharedCoordinates } from '@/core/places';
+import { rainSentence } from '@/core/radar/sentence';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
-import { type Place, sharedCoordinates } from '@/core/places';
-import { freshRadarSamples } from '@/core/radar/rain';
-import { rainSentence } from '@/core/radar/sentence';
-import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
 import { usePointSeries } from '@/state/radar/queries';
 
@@ -25,7 +25,7 @@ export const NextHours = memo(function NextHours({
   return (
     <>
       {sentence && <RainCard sentence={sentence} />}
-      <HourStrip place={place} snapshot={snapshot} radar={freshRadarSamples(point, now)} />
+      <HourStrip place={place} snapshot={snapshot} />
     </>
   );
 });

@@ -33,7 +33,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
   const { data: snapshot, name } = forecast;
   // The days are below the fold, so they can follow a frame later.
   const later = useDeferredValue(
-    useMemo(() => snapshot && { placeId: place.id, snapshot }, [place.id, snapshot]),
+    useMemo(() => snapshot && { place, snapshot }, [place, snapshot]),
     null,
   );
   const conditions = snapshot && conditionsAt(snapshot, now);
@@ -41,7 +41,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
   return (
     <SkyScroll
       conditions={conditions}
-      onRefresh={() => Promise.all([forecast.refresh(), air.refresh()])}
+      onRefresh={forecast.refresh}
       header={<Header forecast={forecast} conditions={conditions} />}
       horizon={
         snapshot ? (
@@ -54,7 +54,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
       {snapshot && (
         <>
           <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
-          {later && <DayList placeId={later.placeId} snapshot={later.snapshot} />}
+          {later && <DayList place={later.place} snapshot={later.snapshot} />}
           <AirCard air={air} />
           {FOOTER}
         </>

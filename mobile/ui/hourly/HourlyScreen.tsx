@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
 
 import { momentAt } from '@/core/readings/moment';
+import { dayName, formatDate, localDate } from '@/core/time';
 import { hoursFrom } from '@/core/weather/forecast';
+import type { ReactNode } from 'react';
+
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 
 import { ForecastPage } from '../forecast/ForecastPage';
 import { HourRows } from '../forecast/HourRows';
+import { Section } from '../kit/Card';
 
 import { HourlyChart } from './HourlyChart';
 
@@ -19,10 +22,18 @@ export function HourlyScreen(): ReactNode {
     <ForecastPage title={`Next ${HOURS} hours`}>
       {(snapshot) => {
         const hours = hoursFrom(snapshot, now, HOURS);
+        const dateOf = (time: number): string => localDate(time, snapshot.zone);
         return (
           <>
             <HourlyChart hours={hours} present={momentAt(snapshot, now, measures)} />
-            <HourRows hours={hours} zone={snapshot.zone} />
+            {[...new Set(hours.map(({ time }) => dateOf(time)))].map((date) => (
+              <Section key={date} title={`${dayName(date, dateOf(now))} ${formatDate(date)}`}>
+                <HourRows
+                  hours={hours.filter(({ time }) => dateOf(time) === date)}
+                  zone={snapshot.zone}
+                />
+              </Section>
+            ))}
           </>
         );
       }}
