@@ -6,24 +6,33 @@ import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { forecastAt } from '../frames/forecast';
 import type { RainFrame, Timeline } from '../frames/frame';
-import { rateAt } from '../frames/rate';
+import { fitToTiles, rateAt } from '../frames/rate';
 
 type Rain = Pick<PointReply, 'series' | 'motion'>;
 
-/** A model's rate comes with no chance of its own. */
-function modelSample(frame: RainFrame, spot: Coordinates): RainSample {
-  return { time: frame.time, mmPerHour: rateAt(frame, spot), chance: null };
+function fitted(sample: RainSample, frame: RainFrame, spot: Coordinates): RainSample {
+  const { mmPerHour } = sample;
+  return mmPerHour === null ? sample : { ...sample, mmPerHour: fitToTiles(mmPerHour, frame, spot) };
+}
+
+/** A rate without a chance, which is all that the model gives. */
+function plainSample(frame: RainFrame, spot: Coordinates): RainSample {
+  const rate = rateAt(frame, spot);
+  return fitted({ time: frame.time, mmPerHour: rate, chance: null }, frame, spot);
 }
 
 /** A scan is certain. */
 function scanSample(frame: RainFrame, spot: Coordinates): RainSample {
-  const mmPerHour = rateAt(frame, spot);
-  const chance = mmPerHour === null ? null : Number(mmPerHour >= RAIN_MM_PER_HOUR);
-  return { time: frame.time, mmPerHour, chance };
+  const { time, mmPerHour } = plainSample(frame, spot);
+  return {
+    time,
+    mmPerHour,
+    chance: mmPerHour === null ? null : Number(mmPerHour >= RAIN_MM_PER_HOUR),
+  };
 }
 
 function modelRain({ past, nowcast }: Timeline, spot: Coordinates): Rain {
-  return { series: [...past, ...nowcast].map((frame) => modelSample(frame, spot)), motion: null };
+  return { series: [...past, ...nowcast].map((frame) => plainSample(frame, spot)), motion: null };
 }
 
 function radarRain({ past, nowcast, forecast }: Timeline, spot: Coordinates): Rain {
@@ -31,7 +40,8 @@ function radarRain({ past, nowcast, forecast }: Timeline, spot: Coordinates): Ra
   if (!forecast || !nowcast[0]) return { series: seen, motion: null };
   const steps = nowcast.map(({ time, image, odds }) => ({ time, image, ...odds! }));
   const { samples, motion } = forecastAt({ ...forecast, steps }, nowcast[0].grid, spot);
-  return { series: [...seen, ...samples], motion };
+  const ahead = samples.map((sample, step) => fitted(sample, nowcast[step]!, spot));
+  return { series: [...seen, ...ahead], motion };
 }
 
 export function rainAt(timeline: Timeline | null, spot: Coordinates | undefined): PointReply {

@@ -6,7 +6,7 @@ import { HOUR } from '@/core/time';
 
 import type { FrameCache } from '../frames/cache';
 import type { Timeline } from '../frames/frame';
-import { maxZoomOf } from '../frames/tiles/plan';
+import { MAX_ZOOM } from '../frames/tiles/plan';
 import { boundsOf, type Grid } from '../grid/geometry';
 import type { Workers } from '../workers';
 
@@ -44,7 +44,7 @@ export function describeSource(
   grid: Grid,
   about: Pick<RadarSource, 'kind' | 'credit' | 'stepMinutes'>,
 ): RadarSource {
-  return { ...about, bounds: boundsOf(grid), maxZoom: maxZoomOf(grid) };
+  return { ...about, bounds: boundsOf(grid), maxZoom: MAX_ZOOM };
 }
 
 /** One bounded line, since it can quote a provider's file or reply. */

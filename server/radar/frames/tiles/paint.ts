@@ -1,10 +1,11 @@
 import { encode } from 'fast-png';
 
-import { clamp, lerp } from '@/core/numbers';
+import { lerp } from '@/core/numbers';
 
 import { NO_DATA_CODE } from '../codes';
 import { BLOCK_SIDE, type Block, inflateBlock, pasteBlock } from '../raster';
 
+import { blend, blendWeight, WEIGHT_STEPS } from './blend';
 import { CLEAR, COLOUR_OF, PALETTE, STRIPE } from './colours';
 import { MESH_NODES, MESH_STEP, TILE_SIZE, type TilePlan } from './plan';
 
@@ -22,11 +23,8 @@ interface Cells {
 /** The period divides the tile's size, so the stripes run on across tiles. */
 const STRIPE_PERIOD = 16;
 const STRIPE_WIDTH = 2;
-/** Positions are whole numbers of 1/65536 cell, and weights of 1/256. */
+/** Positions are whole numbers of 1/65536 cell. */
 const ONE_CELL = 1 << 16;
-const WEIGHT_STEPS = 256;
-/** In cells. It allows for a grid that is turned or stretched against the map. */
-const FLAT_MARGIN = 0.04;
 
 function hatch(x: number, y: number): number {
   return (x + y) % STRIPE_PERIOD < STRIPE_WIDTH ? STRIPE : CLEAR;
@@ -46,28 +44,6 @@ function assemble({ plan: { window }, blocks }: TileJob): Cells {
     );
   });
   return { cells, width };
-}
-
-/**
- * How much the farther of two cells counts, along the way between their centres. It is flat for a
- * pixel around each centre, so that every cell shows its own value, however sharp a peak it is.
- */
-function blendWeights(pixelSpan: number): Uint16Array {
-  const flat = Math.min(0.499, pixelSpan / 2 + FLAT_MARGIN);
-  return Uint16Array.from({ length: WEIGHT_STEPS }, (_, step) => {
-    const share = ((step + 0.5) / WEIGHT_STEPS - flat) / (1 - 2 * flat);
-    return Math.round(clamp(share, 0, 1) * WEIGHT_STEPS);
-  });
-}
-
-/** Beside unknown cells there is nothing to blend with, so the nearest cell stands. */
-function blend(a: number, b: number, c: number, d: number, east: number, south: number): number {
-  if (a === NO_DATA_CODE || b === NO_DATA_CODE || c === NO_DATA_CODE || d === NO_DATA_CODE) {
-    return south < 128 ? (east < 128 ? a : b) : east < 128 ? c : d;
-  }
-  const upper = (a << 8) + (b - a) * east;
-  const lower = (c << 8) + (d - c) * east;
-  return ((upper << 8) + (lower - upper) * south + 0x8000) >> 16;
 }
 
 /** Fills a row of pixels with coded rates. `line` holds the positions of its mesh nodes. */
@@ -121,7 +97,9 @@ function colourRows(codesOf: (y: number) => Uint8Array): Uint8Array {
 export function paintTile(job: TileJob): Uint8Array {
   const { mesh, pixelSpan } = job.plan;
   const cells = assemble(job);
-  const weights = blendWeights(pixelSpan);
+  const weights = Uint16Array.from({ length: WEIGHT_STEPS }, (_, step) =>
+    blendWeight(step, pixelSpan),
+  );
   const line = new Int32Array(2 * MESH_NODES);
   const codes = new Uint8Array(TILE_SIZE);
   return colourRows((y) => {

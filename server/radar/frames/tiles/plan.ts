@@ -3,7 +3,7 @@
 import { type Coordinates, radians } from '@/core/geo';
 import { clamp } from '@/core/numbers';
 
-import type { Grid } from '../../grid/geometry';
+import type { Grid, Position } from '../../grid/geometry';
 import { BLOCK_SIDE, blocksAcross } from '../raster';
 
 export const TILE_SIZE = 256;
@@ -13,8 +13,8 @@ export const MESH_NODES = TILE_SIZE / MESH_STEP + 1;
 
 const NUDGE_DEGREES = 0.01;
 const MERCATOR_LIMIT = 85;
-/** Enough for round outlines. Past it, the map enlarges tiles without downloading more. */
-const PIXELS_PER_CELL = 5;
+/** A phone then shows 15 km at most. Up to here tiles are drawn, not enlarged, and stay smooth. */
+export const MAX_ZOOM = 12;
 
 export interface TileAddress {
   z: number;
@@ -46,14 +46,31 @@ function cellsPerPixel(grid: Grid): number {
   return (Math.max(...spans) / NUDGE_DEGREES) * (360 / TILE_SIZE);
 }
 
-export function maxZoomOf(grid: Grid): number {
-  return clamp(Math.ceil(Math.log2(cellsPerPixel(grid) * PIXELS_PER_CELL)), 0, 12);
+const measured = new WeakMap<Grid, number>();
+
+function pixelSpanAt(grid: Grid, zoom: number): number {
+  const span = measured.get(grid) ?? cellsPerPixel(grid);
+  measured.set(grid, span);
+  return span / 2 ** zoom;
 }
 
 /** `x` and `y` may hold fractions of a tile. */
-export function tileCoordinates({ z, x, y }: TileAddress): Coordinates {
+function tileCoordinates({ z, x, y }: TileAddress): Coordinates {
   const lat = (Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** z))) * 180) / Math.PI;
   return { lat, lon: (x / 2 ** z) * 360 - 180 };
+}
+
+/** Where the middle of a spot's pixel lies on the grid at the deepest zoom, and the pixel's span. */
+export function finestPixelAt(
+  grid: Grid,
+  { lat, lon }: Coordinates,
+): Position & { pixelSpan: number } {
+  const middle = (share: number): number =>
+    (Math.floor(share * 2 ** MAX_ZOOM * TILE_SIZE) + 0.5) / TILE_SIZE;
+  const x = middle((lon + 180) / 360);
+  const y = middle((1 - Math.asinh(Math.tan(radians(lat))) / Math.PI) / 2);
+  const position = grid.locate(tileCoordinates({ z: MAX_ZOOM, x, y }));
+  return { ...position, pixelSpan: pixelSpanAt(grid, MAX_ZOOM) };
 }
 
 function blockRange(positions: number[], cells: number): [first: number, count: number] {
@@ -66,7 +83,7 @@ function blockRange(positions: number[], cells: number): [first: number, count: 
 export function planTile(grid: Grid, { z, x, y }: TileAddress): TilePlan {
   // One level for a whole zoom, so that tiles meet without seams. Its cells are no smaller than a
   // pixel, so that none is passed over.
-  const span = cellsPerPixel(grid) / 2 ** z;
+  const span = pixelSpanAt(grid, z);
   const coarsest = Math.ceil(Math.log2(Math.max(grid.width, grid.height)));
   const level = clamp(Math.ceil(Math.log2(span)), 0, coarsest);
   const shrink = 2 ** level;

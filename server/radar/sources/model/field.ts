@@ -4,10 +4,10 @@ import { clamp, lerp } from '@/core/numbers';
 
 import type { Grid, Position } from '../../grid/geometry';
 
-/** The place's own rate holds this far around it, which fills its pixel at every zoom in use. */
-const OWN_RATE_KM = 9;
-/** It fades out over about one step of the lattice. */
-const OWN_RATE_GONE_KM = 40;
+/** The place's own rate holds this far around it, which takes in the four cells that it lies between. */
+const OWN_RATE_KM = 6;
+/** It fades out by half a step of the lattice, where its points know better. */
+const OWN_RATE_GONE_KM = 20;
 
 export interface OwnRate extends Position {
   mmPerHour: number;
@@ -25,10 +25,10 @@ function stretchRows(values: Float32Array, length: number, size: number): Float3
       const b = values[row * length + from]!;
       const c = values[row * length + Math.min(from + 1, length - 1)]!;
       // An unknown point spoils only the stretches that it ends.
-      const [a, d] = [Math.max(from - 1, 0), Math.min(from + 2, length - 1)].map((at, end) => {
-        const value = values[row * length + at]!;
-        return Number.isNaN(value) ? (end ? c : b) : value;
-      }) as [number, number];
+      const before = values[row * length + Math.max(from - 1, 0)]!;
+      const after = values[row * length + Math.min(from + 2, length - 1)]!;
+      const a = Number.isNaN(before) ? b : before;
+      const d = Number.isNaN(after) ? c : after;
       const bend = 2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a);
       result[to * rows + row] = b + 0.5 * t * (c - a + t * bend);
     }
