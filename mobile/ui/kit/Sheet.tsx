@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,9 +10,23 @@ import { MOTION, RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { useCloseOnBack } from './close-on-back';
 import { Text } from './Text';
 import { themedStyles } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const DISMISS_DISTANCE = 90;
+const THROW_SECONDS = 0.1;
+const DOUBLE_TAP_MS = 400;
 const TIMING = { duration: MOTION.quickMs };
+
+/** Takes the second half of a double tap, which would close the sheet or press something in it. */
+function TapGuard(): ReactNode {
+  const styles = useStyles();
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return guarding && <View testID="tap-guard" style={styles.guard} />;
+}
 
 interface SheetProps {
   /** The dialog's spoken name. */
@@ -40,8 +54,9 @@ export function Sheet({ label, onClose, header, tall, children }: SheetProps): R
   const drag = Gesture.Pan()
     .activeOffsetY(SPACE.sm)
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    .onEnd(({ translationY, velocityY }, completed) => {
+      const thrown = translationY + velocityY * THROW_SECONDS;
+      if (completed && thrown > DISMISS_DISTANCE) scheduleOnRN(onClose);
       else drop.set(withTiming(0, TIMING));
     });
 
@@ -71,6 +86,7 @@ export function Sheet({ label, onClose, header, tall, children }: SheetProps): R
           </GestureDetector>
           {children}
         </Animated.View>
+        <TapGuard />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -85,6 +101,7 @@ interface SheetTitleProps {
 
 export function SheetTitle({ title, subtitle, children }: SheetTitleProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <View style={styles.titleRow}>
       <View aria-live="polite" style={styles.titles}>
@@ -102,6 +119,8 @@ export function SheetTitle({ title, subtitle, children }: SheetTitleProps): Reac
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  // Without a background, phones drop the view, and Android's gestures pass through it.
+  guard: { ...StyleSheet.absoluteFill, backgroundColor: '#00000001' },
   sheet: {
     width: '100%',
     maxWidth: SIZE.column,
