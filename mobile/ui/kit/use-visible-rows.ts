@@ -1,22 +1,26 @@
-import { useState } from 'react';
+import debounce from 'lodash/debounce';
+import { useEffect, useState } from 'react';
 import type { ViewabilityConfigCallbackPairs } from 'react-native';
 
 /** Rows that fly past in a fast scroll never count as seen. */
-const SEEN = { itemVisiblePercentThreshold: 1, minimumViewTime: 150 };
+const SEEN_AFTER_MS = 150;
 
-/** The keys of a list's rows on screen, and the list props that keep them up to date. */
+/** The ids of a list's items on screen, and the list props that keep them up to date. */
 export function useVisibleRows(): [
-  keys: ReadonlySet<string>,
+  ids: ReadonlySet<string>,
   listProps: { viewabilityConfigCallbackPairs: ViewabilityConfigCallbackPairs },
 ] {
-  const [keys, setKeys] = useState<ReadonlySet<string>>(new Set());
+  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+  // Not the list's own `minimumViewTime`: that forgets the rows when its data changes meanwhile.
+  const [see] = useState(() => debounce(setIds, SEEN_AFTER_MS));
+  useEffect(() => see.cancel, [see]);
   // A list refuses a change of these.
   const [pairs] = useState<ViewabilityConfigCallbackPairs>([
     {
-      viewabilityConfig: SEEN,
+      viewabilityConfig: { itemVisiblePercentThreshold: 1 },
       onViewableItemsChanged: ({ viewableItems }) =>
-        setKeys(new Set(viewableItems.map(({ key }) => key))),
+        see(new Set(viewableItems.map(({ item }) => item.id))),
     },
   ]);
-  return [keys, { viewabilityConfigCallbackPairs: pairs }];
+  return [ids, { viewabilityConfigCallbackPairs: pairs }];
 }
