@@ -1,26 +1,24 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
-import type { Place } from '@/core/places';
+import { distinctName, type Place } from '@/core/places';
 import { selectPlace } from '@/state/places';
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 import { themedStyles } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 
-/** Below this width, five dots would run into the button beside the pill. */
-const ROOMY_FROM = 360;
-
 interface PlaceDotsProps {
   places: Place[];
   selected: Place;
+  /** How many dots there is room for. */
+  most: number;
 }
 
 /** A window of dots around the selected place. A small dot at an end means that more follow. */
-export function PlaceDots({ places, selected }: PlaceDotsProps): ReactNode {
+export function PlaceDots({ places, selected, most }: PlaceDotsProps): ReactNode {
   const styles = useStyles();
-  const most = useWindowDimensions().width >= ROOMY_FROM ? 5 : 3;
   const centred = places.indexOf(selected) - Math.floor(most / 2);
   const first = clamp(centred, 0, Math.max(0, places.length - most));
   const last = first + most - 1;
@@ -33,7 +31,7 @@ export function PlaceDots({ places, selected }: PlaceDotsProps): ReactNode {
         return (
           <Touchable
             key={place.id}
-            aria-label={`Show ${place.name}, place ${index + 1} of ${places.length}`}
+            aria-label={`Show ${distinctName(place, places)}, place ${index + 1} of ${places.length}`}
             haptic
             onPress={() => selectPlace(place.id)}
             style={styles.target}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -15,6 +15,7 @@ import { useForecast } from '@/state/weather';
 import { MOTION } from '@/theme/metrics';
 
 import { PlacePage } from './PlacePage';
+import { HeaderWatcher } from './SkyScroll';
 
 const ENGAGE_X = 18;
 const YIELD_Y = 22;
@@ -33,6 +34,7 @@ export function PlacePager({ places, selected }: PlacePagerProps): ReactNode {
   const [slot, setSlot] = useState(0);
   const [swiping, setSwiping] = useState(false);
   const position = useSharedValue(0);
+  const watchHeader = use(HeaderWatcher);
 
   const index = places.indexOf(selected);
   const placeAt = (step: number): Place => places.at((index + step) % places.length) ?? selected;
@@ -41,6 +43,8 @@ export function PlacePager({ places, selected }: PlacePagerProps): ReactNode {
     selectPlace(placeAt(step).id);
     setSlot(slot + step);
     setSwiping(false);
+    // A page that is swiped in starts at its top.
+    if (step !== 0) watchHeader(false);
   };
 
   const swipe = Gesture.Pan()

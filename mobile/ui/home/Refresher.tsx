@@ -3,8 +3,10 @@ import { RefreshControl, type ViewProps } from 'react-native';
 
 import { useTheme } from '../kit/theme';
 
-import { TOP_PILL_ROOM } from './TopPill';
 import { useRefreshing } from './use-refreshing';
+
+/** What the refresh control takes beside the pill. */
+export const REFRESHER_ROOM: number = 0;
 
 /** On Android and the web, `ScrollView` passes itself and its style to its refresh control. */
 export interface RefresherProps extends Pick<ViewProps, 'style' | 'children'> {
@@ -19,7 +21,6 @@ export function Refresher({ onRefresh, ...scrollView }: RefresherProps): ReactNo
       refreshing={refreshing}
       onRefresh={refresh}
       tintColor={colors.onSky}
-      progressViewOffset={TOP_PILL_ROOM}
       {...scrollView}
     />
   );

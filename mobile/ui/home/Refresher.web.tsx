@@ -2,18 +2,21 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';
+import { layout } from '../kit/layout';
 
 import type { RefresherProps } from './Refresher';
 import { useRefreshing } from './use-refreshing';
 
+export const REFRESHER_ROOM: number = SIZE.touch;
+
 /** A browser has no pull to refresh. */
-export function Refresher({ onRefresh, style, children }: RefresherProps): ReactNode {
+export function Refresher({ onRefresh, children }: RefresherProps): ReactNode {
   const [refreshing, refresh] = useRefreshing(onRefresh);
   return (
-    <View style={style}>
+    <View style={layout.fill}>
       <IconButton
         label="Refresh"
         glyph={ArrowClockwiseIcon}
@@ -28,5 +31,6 @@ export function Refresher({ onRefresh, style, children }: RefresherProps): React
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', zIndex: 1, top: SPACE.sm, right: SPACE.sm },
+  // The button stands beside the pill, above what scrolls.
+  button: { position: 'absolute', zIndex: 1, top: -SIZE.touch - SPACE.sm, right: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,12 @@ import { useTheme } from '../kit/theme';
 import { Refresher } from './Refresher';
 import { TOP_PILL_ROOM } from './TopPill';
 
+/** Scrolled this far, the place's name and most of its temperature have left the screen. */
+const HEADER_GONE = 64;
+
+/** Told, as a page scrolls, whether its header is out of sight. */
+export const HeaderWatcher = createContext((_gone: boolean): void => {});
+
 interface SkyScrollProps {
   conditions: Conditions | null;
   onRefresh: () => Promise<unknown>;
@@ -24,7 +30,7 @@ interface SkyScrollProps {
   children: ReactNode;
 }
 
-/** A place's scrolling page, under the sky of its weather and time of day. */
+/** A place's page, under the sky of its weather and time of day. It scrolls below the pill. */
 export function SkyScroll({
   conditions,
   onRefresh,
@@ -35,16 +41,19 @@ export function SkyScroll({
   const { scheme, colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const tabBarRoom = useTabBarRoom();
+  const watchHeader = use(HeaderWatcher);
   const { sky } = conditionOf(conditions?.code ?? null);
   const isDay = conditions?.isDay !== 0;
   const [zenith, haze] = skyGradient(sky, isDay, scheme);
 
   return (
-    <View style={[layout.fill, { backgroundColor: zenith, paddingTop: top }]}>
+    <View style={[layout.fill, { backgroundColor: zenith, paddingTop: top + TOP_PILL_ROOM }]}>
       <View style={[styles.lowerHalf, { backgroundColor: colors.page }]} />
       <ScrollView
         style={styles.scroll}
         contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => watchHeader(nativeEvent.contentOffset.y > HEADER_GONE)}
         refreshControl={<Refresher onRefresh={onRefresh} />}
       >
         <LinearGradient testID={`sky-${sky}-${isDay ? 'day' : 'night'}`} colors={[zenith, haze]}>
@@ -71,7 +80,7 @@ const styles = StyleSheet.create({
   // Leaves sideways swipes in a browser to the pager.
   scroll: { touchAction: 'pan-y' },
   content: { flexGrow: 1 },
-  header: { paddingTop: TOP_PILL_ROOM + SPACE.xs, paddingBottom: SPACE.lg },
+  header: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   horizon: { paddingBottom: SPACE.gap },
   // Without an overlap, the sky shows through as a hairline at some pixel densities.
   seam: { marginTop: -1 },
