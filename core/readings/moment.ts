@@ -1,18 +1,35 @@
-import { formatClock, HOUR, localDate } from '../time';
-import { amount, type Measure, type Measures } from '../units';
-import { conditionsAt, type Hour, hoursFrom } from '../weather/forecast';
-import type { Snapshot, StateField, Values } from '../weather/snapshot';
+import { HOUR } from '../time';
+import type { Measures } from '../units';
+import { conditionsAt, type Hour, hoursFrom, isEstimated, valueAt } from '../weather/forecast';
+import {
+  byField,
+  type Snapshot,
+  STATE_FIELDS,
+  type StateField,
+  type Values,
+} from '../weather/snapshot';
 
-/** Further off than this, a time of day alone could be taken for today's. */
-const UNAMBIGUOUS = 12 * HOUR;
+/** How far a tile looks ahead. */
+export const AHEAD_HOURS = 24;
+
+/** The air at one time. */
+export interface Sample {
+  time: number;
+  values: Values<StateField>;
+}
+
+/** Samples in order of time: the coming hours, or one day. */
+export type Stretch = readonly Sample[];
 
 /** One instant of a place's forecast, and the manner in which to word it. */
-export interface Moment {
+export interface Moment extends Sample {
   snapshot: Snapshot;
-  time: number;
   /** False for another hour on the chart. */
   isPresent: boolean;
-  values: Values<StateField>;
+  /** When the values held. The present ones can be up to an hour old. */
+  readAt: number;
+  /** The present values that come from the forecast. */
+  estimated: readonly StateField[];
   measures: Measures;
   /** Sentences are made twice: short for the eye, and in full words for the ear. */
   voice: 'text' | 'spoken';
@@ -20,29 +37,34 @@ export interface Moment {
 
 export function momentAt(snapshot: Snapshot, now: number, measures: Measures): Moment {
   const values = conditionsAt(snapshot, now);
-  return { snapshot, time: now, isPresent: true, values, measures, voice: 'text' };
+  return {
+    snapshot,
+    time: now,
+    isPresent: true,
+    values,
+    readAt: values.time,
+    estimated: STATE_FIELDS.filter((field) => isEstimated(values, field)),
+    measures,
+    voice: 'text',
+  };
 }
 
-export function say(at: Moment, metric: number, measure: Measure): string {
-  return amount(metric, measure)[at.voice];
+/** Another time at the same place. */
+export function momentOf(present: Moment, { time, values }: Sample): Moment {
+  if (time === present.time) return present;
+  return { ...present, time, values, isPresent: false, readAt: time, estimated: [] };
 }
 
-export function sayHours(at: Moment, hours: number): string {
-  return `${hours} ${at.voice === 'text' ? 'h' : 'hours'}`;
+/** Any instant of a forecast, between its hours too. */
+export function sampleAt(snapshot: Snapshot, time: number): Sample {
+  return { time, values: byField(STATE_FIELDS, (field) => valueAt(snapshot, field, time)) };
 }
 
-/** `16:00`, or `16:00 tomorrow`. */
-export function sayTime({ snapshot: { zone }, time: now }: Moment, time: number): string {
-  const tomorrow = time - now > UNAMBIGUOUS && localDate(time, zone) !== localDate(now, zone);
-  return formatClock(time, zone) + (tomorrow ? ' tomorrow' : '');
-}
+export const aloud = (at: Moment): Moment => ({ ...at, voice: 'spoken' });
 
-/** The next whole hours. */
-export function hoursAhead({ snapshot, time }: Moment, count: number): Hour[] {
-  return hoursFrom(snapshot, time + HOUR, count);
-}
+export const sampleOf = (hour: Hour): Sample => ({ time: hour.time, values: hour });
 
-/** Whether all `count` hours have the field, as a claim about all of them needs. */
-export function isComplete(hours: Hour[], field: StateField, count: number): boolean {
-  return hours.filter((hour) => hour[field] !== null).length >= count;
+/** The present, and the hours after it. */
+export function stretchAhead(present: Moment, hours = AHEAD_HOURS): Stretch {
+  return [present, ...hoursFrom(present.snapshot, present.time + HOUR, hours).map(sampleOf)];
 }

@@ -1,48 +1,76 @@
 import { type Amount, amount } from '../units';
 
-import type { Moment } from './moment';
+import { type Line, weightiest } from './lines';
+import { aloud, type Moment, type Stretch, stretchAhead } from './moment';
 import type { Drawing, Reading } from './reading';
+import { capitalized } from './speech';
 
 /** A reading at one moment. */
 export interface Verdict {
-  /** Null when the value is missing. */
+  /** In the stored unit. Null when it is missing, as is `shown`. */
+  value: number | null;
   shown: Amount | null;
   word: string | null;
+  details: string[];
+  estimated: boolean;
 }
 
 /** Everything on a tile. */
 export interface Summary extends Verdict {
   reading: Reading;
-  line: string | null;
+  present: Moment;
+  line: Line | null;
   drawing: Drawing | null;
-  /** The whole tile as one sentence. */
+  /** The whole tile in words, a hazard first. */
   spoken: string;
 }
 
 export function verdictOf(reading: Reading, at: Moment): Verdict {
   const value = at.values[reading.field];
-  if (value === null) return { shown: null, word: 'Unavailable' };
-  return { shown: amount(value, reading.measure(at.measures)), word: reading.word(value, at) };
+  if (value === null) {
+    return { value, shown: null, word: 'Unavailable', details: [], estimated: false };
+  }
+  return {
+    value,
+    shown: amount(value, reading.measure(at.measures)),
+    word: reading.word(value, at),
+    details: reading.details?.(value, at) ?? [],
+    estimated: at.estimated.includes(reading.field),
+  };
 }
 
 export function speakVerdict(reading: Reading, at: Moment): string {
-  const { shown, word } = verdictOf(reading, { ...at, voice: 'spoken' });
-  return [shown?.spoken, word].filter(Boolean).join(', ');
+  const { shown, word, details, estimated } = verdictOf(reading, aloud(at));
+  return [shown?.spoken, word, ...details, estimated && 'estimated'].filter(Boolean).join(', ');
 }
 
-export function summarize(reading: Reading, at: Moment, estimated: boolean): Summary {
-  const value = at.values[reading.field];
-  const known = value !== null;
-  const clauses = [
-    speakVerdict(reading, at),
-    known && reading.line(value, { ...at, voice: 'spoken' }),
-    known && estimated && 'estimated',
-  ];
-  return {
-    reading,
-    ...verdictOf(reading, at),
-    line: known ? reading.line(value, at) : null,
-    drawing: known ? reading.drawing(value, at) : null,
-    spoken: `${reading.title}: ${clauses.filter(Boolean).join(', ')}.`,
-  };
+function speakTile(reading: Reading, present: Moment, ahead: Stretch): string {
+  const verdict = speakVerdict(reading, present);
+  const line = weightiest(reading.candidates(aloud(present), ahead));
+  if (line?.weight === 'hazard') return `${reading.title} warning: ${line.text}. Now ${verdict}.`;
+  return `${reading.title}: ${verdict}.${line ? ` ${line.text}.` : ''}`;
+}
+
+export function summarize(readings: readonly Reading[], present: Moment): Summary[] {
+  const ahead = stretchAhead(present);
+  return readings.map((reading) => {
+    const verdict = verdictOf(reading, present);
+    const line = weightiest(reading.candidates(present, ahead));
+    return {
+      ...verdict,
+      reading,
+      present,
+      line,
+      drawing: verdict.value === null ? null : reading.drawing(verdict.value, present, line),
+      spoken: speakTile(reading, present, ahead),
+    };
+  });
+}
+
+/** `Frost, strong gusts and fog`, or null when no tile has a hazard. */
+export function listHazards(summaries: readonly Summary[]): string | null {
+  const names = summaries.flatMap(({ line }) => (line?.weight === 'hazard' ? line.name : []));
+  const last = names.pop();
+  if (last === undefined) return null;
+  return capitalized(names.length > 0 ? `${names.join(', ')} and ${last}` : last);
 }

@@ -1,26 +1,41 @@
-import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { Place } from '@/core/places';
-import { conditionsAt } from '@/core/weather/forecast';
-import { isExpired } from '@/core/weather/freshness';
-import type { StateField } from '@/core/weather/snapshot';
+import type { Reading } from '@/core/readings/reading';
+import { conditionsAt, valueAt } from '@/core/weather/forecast';
 
-import { useNow } from './clock';
-import { forecastCache } from './weather';
+import { useCachedForecasts } from './weather';
 
-/** The places by their cached value of a field: highest first, missing last. Nothing is fetched. */
-export function useRanking(places: Place[], field: StateField): Place[] {
-  const now = useNow();
-  const entries = useQueries({ queries: places.map(({ id }) => forecastCache.query(id)) });
-  return places
-    .map((place, index) => {
-      const entry = entries[index]?.data;
-      const usable = entry && !isExpired(entry.fetchedAt, now);
-      return {
-        place,
-        value: (usable ? conditionsAt(entry.data, now)[field] : null) ?? -Number.MAX_VALUE,
-      };
-    })
-    .sort((a, b) => b.value - a.value)
-    .map(({ place }) => place);
+export interface Rank {
+  id: string;
+  place: Place;
+  /** The length of its bar, from 0 to 1. Null without a value. */
+  share: number | null;
+}
+
+/** The places by their cached reading at `time`: highest first, missing last. Nothing is fetched. */
+export function useRanking(
+  places: Place[],
+  { field, chart }: Reading,
+  now: number,
+  time: number,
+): Rank[] {
+  const snapshots = useCachedForecasts(places);
+  return useMemo(() => {
+    const values = snapshots.map(
+      (snapshot) =>
+        snapshot &&
+        (time === now ? conditionsAt(snapshot, now)[field] : valueAt(snapshot, field, time)),
+    );
+    const known = values.filter((value) => value !== null);
+    // Without a true zero, the lowest place still gets a bar.
+    const foot = chart.floor ?? Math.min(...known) - chart.leastSpan / 2;
+    const reach = Math.max(chart.leastSpan, Math.max(...known) - foot);
+    return places
+      .map((place, index) => {
+        const value = values[index] ?? null;
+        return { id: place.id, place, share: value === null ? null : (value - foot) / reach };
+      })
+      .sort((a, b) => (b.share ?? -1) - (a.share ?? -1));
+  }, [places, snapshots, field, chart, now, time]);
 }

@@ -10,6 +10,8 @@ const light = {
   wash: '#E8F7FD',
   track: '#E4E8ED',
   divider: '#0C254717',
+  /** The dark hours of a chart. */
+  night: '#F1F3F7',
   scrim: '#00000059',
 
   heading: '#0C2547',
@@ -19,6 +21,9 @@ const light = {
   high: '#BC3F3B',
   low: '#2569AA',
   danger: '#B3261E',
+  /** Hazardous weather, on a card or on `warningWash`. */
+  warning: '#9C3A06',
+  warningWash: '#FDEEDF',
   disabled: '#B4C0CE',
 
   /** Lines and fills. Text on a fill takes `button` and `onButton`. */
@@ -44,6 +49,7 @@ const dark: Colors = {
   wash: '#1F3A5C',
   track: '#29405E',
   divider: '#FFFFFF1F',
+  night: '#091C39',
   scrim: '#00000080',
 
   heading: '#FFFFFF',
@@ -53,6 +59,8 @@ const dark: Colors = {
   high: '#EE918D',
   low: '#7DB7EC',
   danger: '#FF9C94',
+  warning: '#FFC285',
+  warningWash: '#3A3340',
   disabled: '#66788F',
 
   accent: '#5FA3CE',

@@ -25,3 +25,9 @@ export function warmthTint(celsius: number, scheme: Scheme): string {
   const share = (celsius - below.celsius) / (above.celsius - below.celsius);
   return blend(below[scheme], above[scheme], share);
 }
+
+/** The same colour for a line or bar, which needs less contrast than text and can be brighter. */
+export function warmthPaint(celsius: number, scheme: Scheme): string {
+  const bright = warmthTint(celsius, 'dark');
+  return scheme === 'dark' ? bright : blend(warmthTint(celsius, 'light'), bright, 0.55);
+}

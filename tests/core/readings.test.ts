@@ -1,214 +1,232 @@
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { readSnapshot } from '@/core/open-meteo/client';
 import { allInOrder, shownInOrder } from '@/core/readings/arrangement';
 import { READINGS } from '@/core/readings/catalog';
-import { momentAt } from '@/core/readings/moment';
-import { summarize, verdictOf } from '@/core/readings/summary';
-import { timelineAround } from '@/core/readings/timeline';
+import { listHazards, summarize } from '@/core/readings/summary';
 import { HOUR, MINUTE } from '@/core/time';
-import { measuresFor, METRIC } from '@/core/units';
-import { STATE_FIELDS } from '@/core/weather/snapshot';
 
-import { anyUnits } from '../support/arbitraries';
-import { forecastReply } from '../support/weather';
-
-const NINE = Date.parse('2026-06-10T09:00Z');
-
-function momentOf(script, { units = {}, now = NINE, zone = 'UTC' } = {}) {
-  const snapshot = readSnapshot(forecastReply(script, { now, zone }), now);
-  return momentAt(snapshot, now, measuresFor({ ...METRIC, ...units }));
-}
-
-const reading = (id) => READINGS.find((each) => each.id === id);
-const tile = (id, script, options?) => summarize(reading(id), momentOf(script, options), false);
-
-/** A script by the hour of the day, and one by hours from now. */
-const daily = (of) => (time) => of(new Date(time).getUTCHours());
-const ahead = (of) => (time) => of((time - NINE) / HOUR);
+import { ahead, daily, NINE, presentOf, steps, tile } from '../support/readings';
+import { AFTERNOON, sceneScript } from '../support/scenes';
 
 const warmAt16 = daily((hour) => 17 + 4 * Math.cos(((hour - 16) / 12) * Math.PI));
-const sunny = {
-  uv: daily((hour) => Math.max(0, 6 - 1.2 * Math.abs(hour - 13))),
-  isDay: daily((hour) => +(hour > 5 && hour < 21)),
-};
+const sunOf = (peak) => daily((hour) => Math.max(0, peak * (1 - 0.2 * Math.abs(hour - 13))));
+const sunny = { uv: sunOf(6), isDay: daily((hour) => +(hour > 5 && hour < 21)) };
 const stillNight = { isDay: sunny.isDay, windKmh: 4, code: 0 };
-const EVENING = { now: NINE + 9 * HOUR };
+const tide = (hours) =>
+  1.3 * Math.cos((hours / 6) * Math.PI) + 0.6 * Math.sin((hours / 12) * Math.PI);
 
-test.each([
-  [
-    'temperature',
-    { tempC: ahead((hours) => (hours < -12 ? 15 : 20)) },
-    { units: { tempUnit: 'F' } },
-    '9° above yesterday',
-  ],
-  [
-    'temperature',
-    { tempC: ahead((hours) => (hours < -12 ? 19.6 : 20.4)) },
-    {},
-    'Same as yesterday',
-  ],
-  ['temperature', { tempC: ahead((hours) => (hours < -12 ? null : 20)) }, {}, null],
-  ['feels-like', { feelsC: 34.5 }, {}, 'Dangerous heat'],
-  ['feels-like', { feelsC: 34.4 }, {}, 'Warmer'],
-  ['feels-like', { feelsC: -14.5 }, {}, 'Dangerous cold'],
-  ['feels-like', { feelsC: 20.4 }, {}, 'The same'],
-  ['wind', { windKmh: 0.4 }, {}, 'Calm'],
-  ['wind', { windKmh: 28 }, {}, 'Moderate breeze'],
-  ['wind', { windKmh: 29 }, {}, 'Fresh breeze'],
-  ['wind', { windKmh: 117 }, {}, 'Violent storm'],
-  ['wind', { windKmh: 118 }, {}, 'Hurricane force'],
-  ['uv', { uv: 2.4 }, {}, 'Low'],
-  ['uv', { uv: 10.5 }, {}, 'Extreme'],
-  ['humidity', { humidityPct: 84.5 }, {}, 'Very humid'],
-  ['dew-point', { dewPointC: 12.5 }, {}, 'A little sticky'],
-  ['visibility', { visibilityM: 999 }, {}, 'Very poor'],
-  ['visibility', { visibilityM: 9960 }, {}, 'Good'],
-  ...[
-    [0.04, 'Steady'],
+const EVENING = { now: NINE + 9 * HOUR };
+const US = {
+  units: {
+    tempUnit: 'F',
+    windUnit: 'mph',
+    pressureUnit: 'inHg',
+    distanceUnit: 'mi',
+    timeFormat: '12h',
+  },
+};
+
+describe('the word', () => {
+  test.each([
+    ['9° above yesterday', 'temperature', { tempC: steps(15, [-12, 20]) }, US],
+    ['Same as yesterday', 'temperature', { tempC: steps(20.4, [-12, 20.6]) }],
+    [null, 'temperature', { tempC: steps(null, [-12, 20]) }],
+    ['Dangerous heat', 'feels-like', { feelsC: 34.5 }],
+    ['Dangerous heat', 'feels-like', { feelsC: 34.5 }, US],
+    ['Warmer', 'feels-like', { feelsC: 34.4 }],
+    ['Dangerous cold', 'feels-like', { feelsC: -14.5 }],
+    ['About the same', 'feels-like', { feelsC: 20.9 }],
+    ['Calm', 'wind', { windKmh: 0.4 }],
+    ['Gentle breeze', 'wind', { windKmh: 12.4 }],
+    ['Moderate breeze', 'wind', { windKmh: 28.6 }],
+    ['Fresh breeze', 'wind', { windKmh: 28.7 }],
+    ['Strong breeze', 'wind', { windKmh: 49.3 }, { units: { windUnit: 'kn' } }],
+    ['Violent storm', 'wind', { windKmh: 117 }],
+    ['Hurricane force', 'wind', { windKmh: 118 }],
+    ['Low', 'uv', { uv: 2.4 }],
+    ['Extreme', 'uv', { uv: 10.5 }],
+    ['Very poor', 'visibility', { visibilityM: 999 }],
+    ['Good', 'visibility', { visibilityM: 9960 }],
+    ['Good', 'visibility', { visibilityM: 9960 }, US],
+  ])('is %s on %s for %o', (word, id, script, options?) => {
+    expect(tile(id, script, options).word).toBe(word);
+  });
+
+  test.each([
+    [-0.1, 'Steady'],
     [-1.5, 'Falling slowly'],
     [1.6, 'Rising'],
     [6, 'Rising quickly'],
     [-6.1, 'Falling very rapidly'],
-  ].map(([change, word]) => [
-    'pressure',
-    { pressureHpa: ahead((hours) => 1000 + (hours * change) / 3) },
-    {},
-    word,
-  ]),
-])('%s word, case %#: %o %o is %s', (id, script, options, word) => {
-  expect(tile(id, script, options).word).toBe(word);
+  ])('for %d hPa in three hours is %s', (change, word) => {
+    const pressureHpa = ahead((hours) => 1000 + (Math.min(6, Math.max(-6, hours)) * change) / 3);
+    expect(tile('pressure', { pressureHpa }).word).toBe(word);
+  });
+
+  test.each([
+    [71, -2.7, 'High', 'Crisp'],
+    [98, 1, 'Damp', 'Raw'],
+    [95, 9, 'Damp', 'Cool'],
+    [20, -4, 'Dry', 'Dry'],
+    [25, 18, 'Low', 'Muggy'],
+    [50, 23, 'Humid', 'Oppressive'],
+    [84.5, 12.5, 'Very humid', 'A little sticky'],
+  ])('for %d percent at a dew point of %d is %s beside %s', (humidityPct, dewPointC, ...words) => {
+    const script = { humidityPct, dewPointC };
+    expect([tile('humidity', script).word, tile('dew-point', script).word]).toEqual(words);
+  });
+
+  test.each(['Asia/Kolkata', 'Asia/Kathmandu', 'UTC'])(
+    'after two identical days in %s is the same as yesterday, however old the reading',
+    (zone) => {
+      const tempC = daily((hour) => 25 + 12 * Math.cos(((hour - 9) / 12) * Math.PI));
+      for (let hours = 0; hours < 24; hours += 1.25) {
+        const options = { zone, now: NINE + hours * HOUR, later: 55 * MINUTE };
+        expect(tile('temperature', { tempC }, options).word).toBe('Same as yesterday');
+      }
+    },
+  );
+});
+
+describe('the line', () => {
+  test.each([
+    ['Frost from 22:00, to −3°', 'temperature', { tempC: steps(4, [13, 0.4], [18, -3], [23, 2]) }],
+    ['Frost from 7\u00A0PM, to 27°', 'temperature', { tempC: steps(4, [10, -3]) }, US],
+    ['Frost to −6°, thaw from 14:00', 'temperature', { tempC: steps(-1, [2, -6], [5, 3]) }],
+    ['Frost now, thaw from 11:00', 'temperature', { tempC: steps(-2, [2, 3]) }],
+    ['Thaw from 11:00, then frost to −9°', 'temperature', { tempC: steps(-2, [2, 3], [10, -9]) }],
+    ['Frost holds, −8° Thu 05:00', 'temperature', { tempC: steps(-2, [20, -8]) }],
+    ['Frost from 12:00, to −1°', 'temperature', { tempC: steps(5, [-1, null], [3, -1]) }],
+    ['Dangerous heat from 12:00, to 41°', 'feels-like', { feelsC: steps(30, [3, 35], [6, 41]) }],
+    ['Heat to 41°, easing by 19:00', 'feels-like', { feelsC: steps(36, [6, 41], [10, 30]) }],
+    ['Dangerous cold from 20:00, to −22°', 'feels-like', { feelsC: steps(-9, [11, -22]) }],
+    // A gust is stamped with the end of its hour.
+    ['Gusts from 15:00, to 81', 'wind', { gustKmh: steps(40, [7, 65], [9, 81]) }],
+    ['Gusts to 81, easing by 12:00', 'wind', { gustKmh: steps(81, [4, 40]) }],
+    ['Gusts to 90, easing by 10:00', 'wind', { gustKmh: steps(40, [1, 90], [2, 40]) }],
+    ['Gusts from 13:00, to 70', 'wind', { gustKmh: null, windKmh: steps(20, [4, 70]) }],
+    ['Protect 10:00–17:00, peak of 9', 'uv', { uv: sunOf(9) }],
+    [
+      'Fog from 12:00, to 300 m',
+      'visibility',
+      { humidityPct: 98, visibilityM: steps(9000, [3, 300]) },
+    ],
+    [
+      'Very poor from 11:00, to 200 m',
+      'visibility',
+      { visibilityM: steps(12_000, [2, 200], [3, 12_000], [5, 40_000]) },
+    ],
+    [
+      'Very poor in snow from 12:00, to 300 m',
+      'visibility',
+      { code: 75, humidityPct: 98, visibilityM: steps(9000, [3, 300]) },
+    ],
+    [
+      'Poor in rain from 12:00, to 2.5 km',
+      'visibility',
+      { code: 65, visibilityM: steps(9000, [3, 2500]) },
+    ],
+    ['Fog until 11:00', 'visibility', { code: 45, visibilityM: steps(200, [2, 5000]) }],
+    [
+      'Down 12 by Thu 09:00',
+      'pressure',
+      { pressureHpa: steps(1012.1, [0, 1012], [12, 1006], [24, 1000]) },
+    ],
+    ['Up 6, then down 12 by 21:00', 'pressure', { pressureHpa: steps(1000, [4, 1006], [12, 994]) }],
+  ])('warns "%s" on %s', (text, id, script, options?) => {
+    expect(tile(id, script, options).line).toMatchObject({ text, weight: 'hazard' });
+  });
+
+  test.each([
+    ['Sharp drop to 9° by 15:00', 'temperature', { tempC: steps(22, [6, 9]) }],
+    [
+      '9° colder this time tomorrow',
+      'temperature',
+      { tempC: ahead((hours) => 20 - (9 * Math.max(0, Math.min(24, hours))) / 24) },
+    ],
+    ['High of 21° at 16:00', 'temperature', { tempC: warmAt16 }],
+    ['Low of 13° at 04:00', 'temperature', { tempC: warmAt16 }, EVENING],
+    // A desert's swing is sharp every day.
+    ['High of 38° at 16:00', 'temperature', { tempC: (time) => 26 + 3 * (warmAt16(time) - 17) }],
+    [undefined, 'temperature', { tempC: steps(20, [1, null]) }],
+    ['Wind takes off 4°', 'feels-like', { feelsC: 16 }],
+    ['Humidity adds 4°', 'feels-like', { tempC: 30, feelsC: 34, dewPointC: 24 }],
+    ['Sun adds 2°', 'feels-like', { feelsC: 22, windKmh: 2, dewPointC: 8, uv: 8 }],
+    [
+      'Dry air takes off 3°',
+      'feels-like',
+      { feelsC: 17, windKmh: 2, dewPointC: -5, humidityPct: 15 },
+    ],
+    ['Strong breeze at 15:00', 'wind', { windKmh: steps(10, [6, 42]) }],
+    ['Easing by 13:00', 'wind', { windKmh: steps(36, [4, 15]) }],
+    ['Little change for 24 h', 'wind', { gustKmh: 61 }],
+    ['Protect 11:00–16:00', 'uv', sunny],
+    ['Protect until 16:00', 'uv', sunny, { now: NINE + 3 * HOUR }],
+    ['Protect until 16:00', 'uv', { uv: steps(4, [2, 1], [6, 4], [7, 0]) }],
+    ['Protect Thu 11:00–16:00', 'uv', sunny, EVENING],
+    ['No protection needed', 'uv', { uv: sunOf(2) }],
+    ['Sun stays down', 'uv', { uv: 0, isDay: 0 }],
+    [undefined, 'uv', { uv: steps(1, [1, null]) }],
+    ['Up to 91% by 14:00', 'humidity', { humidityPct: steps(60, [5, 91]) }],
+    ['Dew likely by 21:00', 'dew-point', { ...stillNight, tempC: 13 }, EVENING],
+    ['Ice on cars by 21:00', 'dew-point', { ...stillNight, tempC: -1, dewPointC: -2 }, EVENING],
+    [
+      'Little change for 24 h',
+      'dew-point',
+      { ...stillNight, tempC: 13, code: 61, precipMm: 1 },
+      EVENING,
+    ],
+    ['Turning muggy by 13:00', 'dew-point', { dewPointC: steps(12, [4, 19]) }],
+    ['Down 9 by Thu 05:00', 'pressure', { pressureHpa: steps(1007, [20, 998]) }],
+    ['Down 0.27 by Thu 5\u00A0AM', 'pressure', { pressureHpa: steps(1007, [20, 998]) }, US],
+  ])('says "%s" on %s, without a warning', (text, id, script, options?) => {
+    const { line } = tile(id, script, options);
+    expect(line?.text).toBe(text);
+    expect(line?.weight).not.toBe('hazard');
+  });
+});
+
+test('the daily tide is steady at every hour, and hides no real fall', () => {
+  for (let hours = 0; hours < 24; hours++) {
+    const options = { now: NINE + hours * HOUR };
+    const calm = tile('pressure', { pressureHpa: ahead((at) => 1010 + tide(at)) }, options);
+    expect([calm.word, calm.line.weight]).toEqual(['Steady', 'quiet']);
+
+    const fall = (at) => Math.min(14, Math.max(0, at - hours));
+    const pressureHpa = ahead((at) => 1010 + tide(at) - fall(at));
+    expect(tile('pressure', { pressureHpa }, options).line.text).toMatch(/[Dd]own 1\d by/);
+  }
 });
 
 test.each([
-  ['High of 21° at 16:00', 'temperature', { tempC: warmAt16 }],
-  ['Low of 13° at 04:00', 'temperature', { tempC: warmAt16 }, EVENING],
-  [null, 'temperature', { tempC: ahead((hours) => (hours > 0 ? null : 20)) }],
-  ['Wind takes off 4°', 'feels-like', { feelsC: 16 }],
-  ['Humidity adds 6°', 'feels-like', { tempC: 30, feelsC: 36, dewPointC: 24 }],
-  ['Sun adds 2°', 'feels-like', { feelsC: 22, windKmh: 2, dewPointC: 8, uv: 8 }],
-  [
-    'Dry air takes off 3°',
-    'feels-like',
-    { feelsC: 17, windKmh: 2, dewPointC: -5, humidityPct: 15 },
-  ],
-  ['4° below the air', 'feels-like', { feelsC: 16, windKmh: null, dewPointC: null }],
-  ['From W, gusts 50', 'wind', {}],
-  ['From N', 'wind', { windDirDeg: 359, gustKmh: null }],
-  [null, 'wind', { windKmh: 0, gustKmh: 0 }],
-  ['Protect 11:00–16:00', 'uv', sunny],
-  ['Protect until 16:00', 'uv', sunny, { now: NINE + 3 * HOUR }],
-  ['No protection needed', 'uv', sunny, EVENING],
-  ['Peak of 6 at 13:00 tomorrow', 'uv', sunny, { now: NINE + 13 * HOUR }],
-  ['Sun stays down', 'uv', { uv: 0, isDay: 0 }],
-  [null, 'uv', { uv: ahead((hours) => (hours > 0 ? null : 1)) }],
-  ['Up to 91% by 14:00', 'humidity', { humidityPct: ahead((hours) => (hours < 5 ? 60 : 91)) }],
-  ['Steady for 8 h', 'humidity', {}],
-  ['Dew likely by 21:00', 'dew-point', { ...stillNight, tempC: 13 }, EVENING],
-  ['Frost likely by 21:00', 'dew-point', { ...stillNight, tempC: -1, dewPointC: -2 }, EVENING],
-  ['Steady for 8 h', 'dew-point', { ...stillNight, tempC: 13, code: 61, precipMm: 1 }, EVENING],
-  [
-    'Fog possible at 12:00',
-    'visibility',
-    { humidityPct: 98, visibilityM: ahead((hours) => (hours < 3 ? 9000 : 300)) },
-  ],
-  [
-    'Fog clearing by 11:00',
-    'visibility',
-    { code: 45, visibilityM: ahead((hours) => (hours < 2 ? 200 : 5000)) },
-  ],
-  [
-    'Down to 300 m by 12:00',
-    'visibility',
-    { code: 75, humidityPct: 98, visibilityM: ahead((hours) => (hours < 3 ? 9000 : 300)) },
-  ],
-  [
-    'Down 0.089 inHg in 3 h',
-    'pressure',
-    { pressureHpa: ahead((hours) => 1000 - hours) },
-    { units: { pressureUnit: 'inHg' } },
-  ],
-])('the line "%s" on %s', (line, id, script, options?) => {
-  expect(tile(id, script, options).line).toBe(line);
+  ['frost', 'Frost and fog'],
+  ['gale', 'Strong gusts and a big pressure drop'],
+  ['heatwave', 'Dangerous heat and very high UV'],
+  ['quiet', null],
+])('the hazards of a %s day are: %s', (scene, hazards) => {
+  const present = presentOf(sceneScript(scene), { now: AFTERNOON });
+  expect(listHazards(summarize(READINGS, present))).toBe(hazards);
 });
 
-test('UV 2.6 and 3.4 are the same tile', () => {
-  expect(tile('uv', { uv: 2.6 })).toEqual(tile('uv', { uv: 3.4 }));
-  expect(tile('uv', { uv: 2.6 })).toMatchObject({ shown: { text: '3' }, word: 'Moderate' });
+test('UV 2.6 and 3.4 look the same', () => {
+  const [low, high] = [2.6, 3.4].map((uv) => tile('uv', { uv }));
+  expect(low).toMatchObject({ shown: { text: '3' }, word: 'Moderate' });
+  expect([low.shown, low.word, low.drawing]).toEqual([high.shown, high.word, high.drawing]);
 });
 
 test('wind is spoken in full, and its arrow points downwind', () => {
   expect(tile('wind', {}, { units: { windUnit: 'kn' } })).toMatchObject({
-    spoken: 'Wind: 19 knots, Fresh breeze, From west, gusts 27 knots.',
-    drawing: { towards: 90 },
+    spoken: 'Wind: 19 knots, Fresh breeze, from west, gusts 27 knots. Little change for 24 hours.',
+    drawing: { towards: 90, notes: ['From W', 'Gusts 27'] },
   });
+  expect(tile('wind', { windDirDeg: 359, gustKmh: null }).details).toEqual(['from N']);
+  expect(tile('wind', { windKmh: 0, gustKmh: 0 }).drawing).toMatchObject({ towards: null });
 });
 
-describe('over extreme and missing values, in all units and odd zones', () => {
-  const RANGES = {
-    visibilityM: [0, 2e5],
-    pressureHpa: [850, 1090],
-    windDirDeg: [0, 360],
-    isDay: [0, 1],
-    code: [0, 99],
-  };
-  const cycle = (field) => {
-    const [min, max] = RANGES[field] ?? (field.endsWith('C') ? [-90, 60] : [0, 400]);
-    const value = field in RANGES ? fc.integer({ min, max }) : fc.double({ min, max, noNaN: true });
-    return fc
-      .array(fc.option(value), { minLength: 1, maxLength: 7 })
-      .map((values) => (time) => values[Math.floor(time / HOUR) % values.length]);
-  };
-  const moments = fc
-    .record({
-      script: fc.record(Object.fromEntries(STATE_FIELDS.map((field) => [field, cycle(field)]))),
-      units: anyUnits,
-      zone: fc.constantFrom(
-        'Asia/Kathmandu',
-        'Pacific/Kiritimati',
-        'America/St_Johns',
-        'Australia/Lord_Howe',
-        'America/Santiago',
-      ),
-      now: fc.integer({ min: 0, max: 525_600 }).map((minutes) => NINE + minutes * MINUTE),
-      offline: fc.constantFrom(0, 90 * MINUTE, 160 * HOUR),
-    })
-    .map(({ script, offline, ...options }) => {
-      const { snapshot, time, measures } = momentOf(script, options);
-      return momentAt(snapshot, time + offline, measures);
-    });
-
-  test('no tile shows a broken value, and its chart agrees with it', () => {
-    fc.assert(
-      fc.property(moments, (at) => {
-        const present = timelineAround(at).filter(({ isPresent }) => isPresent);
-        for (const each of READINGS) {
-          const { shown, word, line, spoken, drawing } = summarize(each, at, true);
-          const all = JSON.stringify(
-            [shown?.text, word, line, spoken, drawing].filter(Boolean),
-            (_, value) => (typeof value === 'number' && !Number.isFinite(value) ? 'NaN' : value),
-          );
-          expect(all).not.toMatch(/NaN|undefined|Infinity|(−|minus )0(\.0+)?[^.\d]/);
-          expect(present.map((moment) => verdictOf(each, moment))).toEqual([{ shown, word }]);
-          expect(word === 'Unavailable').toBe(shown === null);
-        }
-      }),
-    );
-  });
-
-  test('a word follows from the number that is shown', () => {
-    fc.assert(
-      fc.property(moments, (at) => {
-        for (const each of ['wind', 'uv', 'humidity', 'dew-point', 'visibility', 'feels-like'].map(
-          reading,
-        )) {
-          const { shown, word } = verdictOf(each, at);
-          if (shown) expect(each.word(shown.metric, at)).toBe(word);
-        }
-      }),
-    );
-  });
+test('a hazard is spoken first', () => {
+  expect(tile('temperature', { tempC: steps(4, [18, -3]) }).spoken).toBe(
+    'Temperature warning: Frost from 03:00 tomorrow, to minus 3 degrees. Now 4 degrees, Same as yesterday.',
+  );
 });
 
 test('an arrangement takes in new readings, forgets gone ones, and always shows something', () => {

@@ -33,7 +33,7 @@ test('acceptance 2: in °F, 20 °C shows as 68° everywhere', async ({ page, pro
 });
 
 test('acceptance 3: in knots, 36 km/h shows as 19 kn', async ({ page, provider }) => {
-  provider.script.values = () => ({ windKmh: 36 });
+  provider.script.values = () => ({ windKmh: 36, gustKmh: 50 });
   await page.goto('/');
   await choose(page, 'knots');
   await expect(page.getByTestId('reading-wind')).toContainText('19 kn');

@@ -13,11 +13,12 @@ describe.each(['light', 'dark'] as const)('in the %s theme', (scheme) => {
   const colors = COLORS[scheme];
 
   test('every text colour reads on every ground', () => {
-    for (const ink of ['heading', 'body', 'muted', 'link', 'high', 'low', 'danger']) {
+    for (const ink of ['heading', 'body', 'muted', 'link', 'high', 'low', 'danger', 'warning']) {
       for (const ground of ['page', 'card', 'inset', 'bar', 'wash']) {
         expectReadable(colors[ink], colors[ground]);
       }
     }
+    expectReadable(colors.warning, colors.warningWash);
     expectReadable(colors.onButton, colors.button);
   });
 

@@ -1,37 +1,48 @@
-import type { Scale } from '../../numbers';
-import { amount } from '../../units';
+import { round } from '../../numbers';
 import { conditionOf } from '../../weather/codes';
-import type { Hour } from '../../weather/forecast';
-import { hoursAhead, type Moment, sayTime } from '../moment';
-import { bandOf, bandsDrawing, trendLine } from '../parts';
-import type { Band, Reading } from '../reading';
+import { sayRange } from '../days';
+import { type Line, trend } from '../lines';
+import { COMFORT, dewPointWord, MUGGY_FROM_C } from '../moisture';
+import type { Moment, Sample, Stretch } from '../moment';
+import type { Reading } from '../reading';
+import { scaleDrawing } from '../scales';
+import { knownOf } from '../series';
+import { capitalized, sayTime } from '../speech';
+import { type Limit, saySpells, spellsOf } from '../spells';
 
-const COMFORT: Scale<Band> = [
-  { from: -10, word: 'Dry', tone: 'neutral' },
-  { from: 5, word: 'Comfortable', tone: 'teal' },
-  { from: 13, word: 'A little sticky', tone: 'green' },
-  { from: 16, word: 'Sticky', tone: 'yellow' },
-  { from: 18, word: 'Muggy', tone: 'orange' },
-  { from: 21, word: 'Oppressive', tone: 'red' },
-  { from: 24, word: 'Stifling', tone: 'violet' },
-];
+import { FROST } from './temperature';
 
 const NEAR_SATURATION_C = 2;
 const STILL_KMH = 15;
+const CHANGE_C = 2;
 
-/** Moisture settles on a still, dry night under an open sky, when the air is nearly saturated. */
-function settles({ tempC, dewPointC, windKmh, precipMm, isDay, code }: Hour): boolean {
+const MUGGY: Limit = { isPast: (celsius) => round(celsius) >= MUGGY_FROM_C, worse: 'up' };
+
+/** Moisture settles on a still night under an open sky, when the air is nearly saturated. */
+function settles({ values: { tempC, dewPointC, windKmh, isDay, code } }: Sample): boolean {
   if (tempC === null || dewPointC === null || windKmh === null) return false;
   const open = ['clear', 'partlyCloudy', 'fog'].includes(conditionOf(code).sky);
-  const still = windKmh < STILL_KMH;
-  return isDay === 0 && precipMm === 0 && open && still && tempC - dewPointC <= NEAR_SATURATION_C;
+  return isDay === 0 && open && windKmh < STILL_KMH && tempC - dewPointC <= NEAR_SATURATION_C;
 }
 
-function settling(at: Moment): string | null {
-  const damp = hoursAhead(at, 12).filter(settles);
-  const frost = damp.find((hour) => Number(hour.tempC) <= 0);
-  const first = frost ?? damp[0];
-  return first ? `${frost ? 'Frost' : 'Dew'} likely by ${sayTime(at, first.time)}` : null;
+function settling(at: Moment, ahead: Stretch): Line | null {
+  const damp = ahead.slice(1).filter(settles);
+  const icy = damp.find(({ values }) => FROST.isPast(Number(values.tempC)));
+  if (icy) return { weight: 'notable', text: `Ice on cars by ${sayTime(at, icy.time)}` };
+  return damp[0] ? { weight: 'usual', text: `Dew likely by ${sayTime(at, damp[0].time)}` } : null;
+}
+
+/** Air that turns muggy, or stops being so, by more than a wobble around the limit. */
+function mugginess(at: Moment, ahead: Stretch): Line | null {
+  const present = at.values.dewPointC;
+  if (present === null) return null;
+  const focus = knownOf(ahead, 'dewPointC').find(
+    ({ value }) =>
+      MUGGY.isPast(value) !== MUGGY.isPast(present) && Math.abs(value - present) >= 2 * CHANGE_C,
+  );
+  if (!focus) return null;
+  const turn = MUGGY.isPast(present) ? 'Fresher' : 'Turning muggy';
+  return { weight: 'notable', text: `${turn} by ${sayTime(at, focus.time)}`, focus };
 }
 
 export const dewPoint: Reading = {
@@ -39,17 +50,30 @@ export const dewPoint: Reading = {
   title: 'Dew point',
   field: 'dewPointC',
   measure: (measures) => measures.temperature,
-  tinted: true,
   explanation:
     'The higher it is, the stickier the air feels. When the air cools to it, moisture settles as dew, frost or fog.',
   chart: {
-    tone: 'teal',
-    leastSpan: 8,
-    bands: COMFORT,
+    paint: 'warmth',
+    leastSpan: 6,
+    bands: [{ ...COMFORT[0], word: 'Not sticky' }, ...COMFORT.slice(1)],
     companion: { field: 'tempC', label: 'Air' },
   },
 
-  word: (value, at) => bandOf(COMFORT, value, at.measures.temperature).word,
-  line: (_value, at) => settling(at) ?? trendLine(at, 'dewPointC', at.measures.temperature, 2),
-  drawing: (value, at) => bandsDrawing(COMFORT, amount(value, at.measures.temperature).metric, 28),
+  word: (value, at) => dewPointWord(value, at.values.humidityPct),
+
+  candidates: (at, ahead) => [
+    mugginess(at, ahead),
+    settling(at, ahead),
+    trend(at, ahead, 'dewPointC', at.measures.temperature, CHANGE_C),
+  ],
+
+  drawing: (value, _at, line) =>
+    scaleDrawing({ bands: COMFORT, top: 28, ends: ['Not sticky', 'Stifling'] }, value, line),
+
+  day(at, day, extremes) {
+    const range = capitalized(sayRange(at, extremes, at.measures.temperature, CHANGE_C));
+    const spells = spellsOf(knownOf(day, 'dewPointC'), MUGGY);
+    const muggy = spells.length > 0 ? `, with muggy air ${saySpells(at, day, spells)}` : '';
+    return { text: range + muggy, hazard: false, focus: extremes.high };
+  },
 };

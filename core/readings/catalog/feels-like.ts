@@ -1,19 +1,50 @@
-import { clamp } from '../../numbers';
-import { amount } from '../../units';
+import { round } from '../../numbers';
 import { DANGEROUS_COLD_C, DANGEROUS_HEAT_C } from '../../weather/thresholds';
 import { vapourPressure } from '../../weather/vapour';
-import { type Moment, say } from '../moment';
-import { shownGap } from '../parts';
+import { sayRange } from '../days';
+import { type Line, nextTurn, trend } from '../lines';
+import type { Moment } from '../moment';
 import type { Reading } from '../reading';
+import { type Known, knownOf } from '../series';
+import { capitalized, say, sayGap } from '../speech';
+import { type Limit, saySpells, spellsOf, warning } from '../spells';
 
-/** The drawing's half width. */
-const WIDEST_GAP_C = 10;
+import { FELT_C } from './temperature';
 
 /** A cause is named when it accounts for this much of the gap. */
 const MAIN_SHARE = 0.4;
 
-function gapFromAir(value: number, { values: { tempC }, measures }: Moment): number | null {
-  return tempC === null ? null : shownGap(value, tempC, measures.temperature);
+type Danger = Limit & { name: 'heat' | 'cold' };
+
+const HEAT: Danger = {
+  name: 'heat',
+  isPast: (felt) => round(felt) >= DANGEROUS_HEAT_C,
+  worse: 'up',
+};
+const COLD: Danger = {
+  name: 'cold',
+  isPast: (felt) => round(felt) <= DANGEROUS_COLD_C,
+  worse: 'down',
+};
+const DANGERS = [HEAT, COLD];
+
+function danger(at: Moment, series: Known[], limit: Danger): Line | null {
+  const name = capitalized(limit.name);
+  const felt = ({ value }: Known): string => say(at, value, at.measures.temperature);
+  return warning(at, series, limit, {
+    name: () => `dangerous ${limit.name}`,
+    coming: (worst, start) => `Dangerous ${limit.name} from ${start}, to ${felt(worst)}`,
+    lasting: (worst, when) => `${name} holds, ${felt(worst)} ${when}`,
+    ending: (worst, end, worsens) =>
+      worsens ? `${name} to ${felt(worst)}, easing by ${end}` : `${name} easing by ${end}`,
+    returning: (worst, end) => `${name} eases by ${end}, then back to ${felt(worst)}`,
+  });
+}
+
+/** Zero where it is too small to feel. */
+function gapFromAir({ values: { feelsC, tempC } }: Moment): number | null {
+  if (feelsC === null || tempC === null) return null;
+  return round(Math.abs(feelsC - tempC), 2) < FELT_C ? 0 : feelsC - tempC;
 }
 
 /** Weighs the terms of Steadman's apparent temperature, which is what the provider computes. */
@@ -31,47 +62,56 @@ function causeOf(gap: number, { values }: Moment): string | null {
   return gap > 0 && moisture !== null && isDay === 1 && (uv ?? 0) >= 3 ? 'Sun' : null;
 }
 
+function cause(at: Moment): Line | null {
+  const gap = gapFromAir(at);
+  const name = gap && causeOf(gap, at);
+  if (!gap || !name) return null;
+  const { tempC, feelsC } = at.values;
+  const size = sayGap(at, Number(tempC), Number(feelsC), at.measures.temperature);
+  return { weight: 'usual', text: `${name} ${gap > 0 ? 'adds' : 'takes off'} ${size}` };
+}
+
 export const feelsLike: Reading = {
   id: 'feels-like',
   title: 'Feels like',
   field: 'feelsC',
   measure: (measures) => measures.temperature,
-  tinted: true,
   explanation:
     'What the air does to your skin: wind carries warmth away, while sun and humid air add to it. Dress for this number.',
   chart: {
-    tone: 'orange',
-    leastSpan: 8,
+    paint: 'warmth',
+    leastSpan: 6,
     companion: { field: 'tempC', label: 'Air' },
-    bands: [
-      { from: -Infinity, word: 'Dangerous cold', tone: 'blue' },
-      { from: DANGEROUS_COLD_C, word: '', tone: 'neutral' },
-      { from: DANGEROUS_HEAT_C, word: 'Dangerous heat', tone: 'red' },
+    zones: [
+      { limit: DANGEROUS_COLD_C, side: 'below', name: 'Dangerous cold', tone: 'violet' },
+      { limit: DANGEROUS_HEAT_C, side: 'above', name: 'Dangerous heat', tone: 'red' },
     ],
   },
 
   word(value, at) {
-    const shown = amount(value, at.measures.temperature).metric;
-    if (shown >= DANGEROUS_HEAT_C) return 'Dangerous heat';
-    if (shown <= DANGEROUS_COLD_C) return 'Dangerous cold';
-    const gap = gapFromAir(value, at);
+    const present = DANGERS.find(({ isPast }) => isPast(value));
+    if (present) return `Dangerous ${present.name}`;
+    const gap = gapFromAir(at);
     if (gap === null) return null;
-    return gap === 0 ? 'The same' : gap > 0 ? 'Warmer' : 'Cooler';
+    return gap === 0 ? 'About the same' : gap > 0 ? 'Warmer' : 'Cooler';
   },
 
-  line(value, at) {
-    const gap = gapFromAir(value, at);
-    if (gap === null) return null;
-    if (gap === 0) return 'No different from the air';
-    const size = say(at, Math.abs(gap), at.measures.temperatureGap);
-    const cause = causeOf(gap, at);
-    if (cause) return `${cause} ${gap > 0 ? 'adds' : 'takes off'} ${size}`;
-    return `${size} ${gap > 0 ? 'above' : 'below'} the air`;
-  },
+  candidates: (at, ahead) => [
+    ...DANGERS.map((limit) => danger(at, knownOf(ahead, 'feelsC'), limit)),
+    cause(at),
+    nextTurn(at, 'feelsC'),
+    trend(at, ahead, 'feelsC', at.measures.temperature, 2),
+  ],
 
-  drawing(value, at) {
-    const gap = gapFromAir(value, at);
-    if (gap === null) return null;
-    return { kind: 'gap', from: 0.5, to: 0.5 + clamp(gap / WIDEST_GAP_C, -1, 1) / 2 };
+  drawing: () => ({ kind: 'curve' }),
+
+  day(at, day, extremes) {
+    const dangers = DANGERS.flatMap((limit) => {
+      const spells = spellsOf(knownOf(day, 'feelsC'), limit);
+      return spells.length > 0 ? `with dangerous ${limit.name} ${saySpells(at, day, spells)}` : [];
+    });
+    const range = capitalized(sayRange(at, extremes, at.measures.temperature, FELT_C));
+    const focus = COLD.isPast(extremes.low.value) ? extremes.low : extremes.high;
+    return { text: [range, ...dangers].join(', '), hazard: dangers.length > 0, focus };
   },
 };

@@ -1,14 +1,12 @@
-import { clamp, type Scale } from '../../numbers';
 import { PERCENT } from '../../units';
-import { bandOf, trendLine } from '../parts';
-import type { Band, Reading } from '../reading';
+import { sayRange } from '../days';
+import { trend } from '../lines';
+import { humidityWord, SATURATION } from '../moisture';
+import type { Reading } from '../reading';
+import { scaleDrawing } from '../scales';
+import { capitalized } from '../speech';
 
-const CLASSES: Scale<Band> = [
-  { from: 0, word: 'Dry', tone: 'orange' },
-  { from: 30, word: 'Moderate', tone: 'green' },
-  { from: 60, word: 'Humid', tone: 'teal' },
-  { from: 85, word: 'Very humid', tone: 'blue' },
-];
+const CHANGE_PCT = 8;
 
 export const humidity: Reading = {
   id: 'humidity',
@@ -17,9 +15,16 @@ export const humidity: Reading = {
   measure: () => PERCENT,
   explanation:
     'How close the air is to holding all the moisture it can. It rises as the air cools, so it is usually highest at dawn.',
-  chart: { tone: 'blue', floor: 0, leastSpan: 100, bands: CLASSES },
+  chart: { paint: 'blue', floor: 0, leastSpan: 100 },
 
-  word: (value) => bandOf(CLASSES, value, PERCENT).word,
-  line: (_value, at) => trendLine(at, 'humidityPct', PERCENT, 8),
-  drawing: (value) => ({ kind: 'fill', share: clamp(value / 100, 0, 1) }),
+  word: (value, at) => humidityWord(value, at.values.dewPointC),
+  candidates: (at, ahead) => [trend(at, ahead, 'humidityPct', PERCENT, CHANGE_PCT)],
+  drawing: (value, _at, line) =>
+    scaleDrawing({ bands: SATURATION, top: 100, ends: ['Dry', 'Saturated'] }, value, line),
+
+  day: (at, _day, extremes) => ({
+    text: capitalized(sayRange(at, extremes, PERCENT, CHANGE_PCT)),
+    hazard: false,
+    focus: extremes.high,
+  }),
 };

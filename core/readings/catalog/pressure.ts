@@ -1,26 +1,67 @@
 import { classify, round, type Scale } from '../../numbers';
 import { HOUR } from '../../time';
-import { amount } from '../../units';
 import { valueAt } from '../../weather/forecast';
-import { type Moment, say, sayHours } from '../moment';
-import { pointsAround } from '../parts';
+import { type Line, steady } from '../lines';
+import type { Moment, Stretch } from '../moment';
 import type { Reading } from '../reading';
+import { best, type Known, knownOf, pairsOf } from '../series';
+import { capitalized, say, sayDigits, sayGap, sayHour, sayTime } from '../speech';
+import { tideAt } from '../tide';
 
-const TENDENCY_HOURS = 3;
-const DRAWN = 12 * HOUR;
+const TENDENCY = 3 * HOUR;
 
 /** The Met Office's words for a change in three hours, in hPa. */
 const PACE: Scale<{ from: number; adverb: string }> = [
-  { from: 0.1, adverb: ' slowly' },
+  { from: 0, adverb: ' slowly' },
   { from: 1.6, adverb: '' },
   { from: 3.6, adverb: ' quickly' },
   { from: 6.1, adverb: ' very rapidly' },
 ];
 
-function tendency(value: number, at: Moment): number | null {
-  const earlier = valueAt(at.snapshot, 'pressureHpa', at.time - TENDENCY_HOURS * HOUR);
-  if (earlier === null) return null;
-  return round(amount(value - earlier, at.measures.pressureChange).metric, 1);
+/** In hPa: over three hours for `moving`, and over up to a day for the others. */
+const LEAST = { moving: 0.6, swing: 3, notable: 6, hazard: 10 };
+
+type Level = Pick<Known, 'time' | 'value'>;
+
+/** The part of a change that the weather makes, and not the daily tide. */
+function weatherChange({ snapshot }: Moment, from: Level, to: Level): number {
+  const change = to.value - from.value;
+  const beyondTide = change - (tideAt(snapshot, to.time) - tideAt(snapshot, from.time));
+  return change * beyondTide > 0 ? round(Math.min(Math.abs(change), Math.abs(beyondTide)), 1) : 0;
+}
+
+interface Swing {
+  from: Known;
+  to: Known;
+  hPa: number;
+}
+
+/** The widest rise or fall that is more than the tide. */
+function swingOf(at: Moment, stretch: Stretch): Swing | null {
+  const size = ([from, to]: [Known, Known]): number => Math.abs(to.value - from.value);
+  const pairs = pairsOf(knownOf(stretch, 'pressureHpa')).filter(
+    (pair) => size(pair) >= LEAST.swing && weatherChange(at, ...pair) >= LEAST.swing,
+  );
+  const widest = best(pairs, size);
+  return widest ? { from: widest[0], to: widest[1], hPa: round(size(widest)) } : null;
+}
+
+function swingLine(at: Moment, ahead: Stretch): Line | null {
+  const swing = swingOf(at, ahead);
+  if (!swing) return null;
+  const { from, to: focus, hPa } = swing;
+  const sayMove = (start: number, end: number): string =>
+    `${end > start ? 'up' : 'down'} ${sayGap(at, start, end, at.measures.pressure)}`;
+  const present = at.values.pressureHpa ?? from.value;
+  // A small move the other way first is left out, and the swing counted from the tile's number.
+  const moves =
+    Math.abs(from.value - present) < LEAST.swing / 2
+      ? sayMove(present, focus.value)
+      : `${sayMove(present, from.value)}, then ${sayMove(from.value, focus.value)}`;
+  const text = `${capitalized(moves)} by ${sayTime(at, focus.time)}`;
+  const name = `a big pressure ${focus.value > from.value ? 'rise' : 'drop'}`;
+  if (hPa >= LEAST.hazard) return { weight: 'hazard', name, text, focus };
+  return { weight: hPa >= LEAST.notable ? 'notable' : 'usual', text, focus };
 }
 
 export const pressure: Reading = {
@@ -29,29 +70,32 @@ export const pressure: Reading = {
   field: 'pressureHpa',
   measure: (measures) => measures.pressure,
   explanation:
-    'Given at sea level, so that places compare. Falling pressure often brings cloud, wind and rain; rising pressure, a calmer sky.',
-  chart: { tone: 'blue', leastSpan: 10 },
+    'Given at sea level. A fall often brings cloud, wind and rain, and a large swing can set off migraine. A small rise and fall twice a day is only the tide of the air.',
+  chart: { paint: 'blue', leastSpan: 10 },
 
   word(value, at) {
-    const change = tendency(value, at);
-    if (change === null) return null;
-    if (change === 0) return 'Steady';
-    return (change > 0 ? 'Rising' : 'Falling') + classify(PACE, Math.abs(change)).adverb;
+    const time = at.readAt - TENDENCY;
+    const earlier = valueAt(at.snapshot, 'pressureHpa', time);
+    if (earlier === null) return null;
+    const change = weatherChange(at, { time, value: earlier }, { time: at.readAt, value });
+    if (change < LEAST.moving) return 'Steady';
+    return (value > earlier ? 'Rising' : 'Falling') + classify(PACE, change).adverb;
   },
 
-  line(value, at) {
-    const change = tendency(value, at);
-    if (change === null) return null;
-    const size = say(at, Math.abs(change), at.measures.pressureChange);
-    const what = change === 0 ? 'No change' : `${change > 0 ? 'Up' : 'Down'} ${size}`;
-    return `${what} in ${sayHours(at, TENDENCY_HOURS)}`;
-  },
+  candidates: (at, ahead) => [swingLine(at, ahead), steady(at, ahead, 'pressureHpa')],
+  drawing: () => ({ kind: 'curve' }),
 
-  drawing: (value, at) => ({
-    kind: 'curve',
-    points: pointsAround(at, 'pressureHpa', at.time - DRAWN, at.time + DRAWN),
-    now: { time: at.time, value },
-    leastSpan: 4,
-    tone: 'blue',
-  }),
+  day(at, day, { low, high }) {
+    const { pressure: measure } = at.measures;
+    const swing = swingOf(at, day);
+    if (!swing) {
+      const text = `Steady near ${say(at, (low.value + high.value) / 2, measure)}`;
+      return { text, hazard: false, focus: low };
+    }
+    const { from, to, hPa } = swing;
+    const start = `${sayDigits(at, from.value, measure)} at ${sayHour(at, from.time)}`;
+    const end = `${say(at, to.value, measure)} at ${sayHour(at, to.time)}`;
+    const way = to.value > from.value ? 'Rises' : 'Falls';
+    return { text: `${way} from ${start} to ${end}`, hazard: hPa >= LEAST.hazard, focus: to };
+  },
 };

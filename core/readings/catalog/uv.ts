@@ -1,54 +1,60 @@
 import { round, type Scale } from '../../numbers';
-import { formatClock, localDate } from '../../time';
+import { HOUR, localDate } from '../../time';
 import { INDEX } from '../../units';
-import { type Hour, POLAR_WORDS } from '../../weather/forecast';
-import { hoursAhead, isComplete, type Moment, say, sayTime } from '../moment';
-import { bandOf, bandsDrawing } from '../parts';
+import { POLAR_WORDS } from '../../weather/forecast';
+import type { Line } from '../lines';
+import { AHEAD_HOURS, type Moment, type Stretch, stretchAhead } from '../moment';
 import type { Band, Reading } from '../reading';
+import { bandOf, scaleDrawing } from '../scales';
+import { isComplete, knownOf } from '../series';
+import { say, sayHour, sayTime } from '../speech';
+import { type Limit, saySpells, type Spell, spellsOf } from '../spells';
 
 const PROTECT_FROM = 3;
+const VERY_HIGH_FROM = 8;
 
 const WHO_CLASSES: Scale<Band> = [
   { from: 0, word: 'Low', tone: 'green' },
   { from: PROTECT_FROM, word: 'Moderate', tone: 'yellow' },
   { from: 6, word: 'High', tone: 'orange' },
-  { from: 8, word: 'Very high', tone: 'red' },
+  { from: VERY_HIGH_FROM, word: 'Very high', tone: 'red' },
   { from: 11, word: 'Extreme', tone: 'violet' },
 ];
 
-const burns = (uv: number | null): boolean => uv !== null && round(uv) >= PROTECT_FROM;
+/** Cloudy hours in between are no reason to stop. */
+const BURNING: Limit = { isPast: (uv) => round(uv) >= PROTECT_FROM, worse: 'up', lullHours: 8 };
 
-function hoursOfDate(at: Moment, instant: number): Hour[] {
+const isVeryHigh = (uv: number): boolean => round(uv) >= VERY_HIGH_FROM;
+
+function sayWindow(at: Moment, { start, end }: Spell): string {
+  if (start === at.time) return end === null ? 'your skin' : `until ${sayTime(at, end)}`;
+  if (end === null) return `from ${sayTime(at, start)}`;
+  return `${sayTime(at, start)}${at.voice === 'text' ? '–' : ' to '}${sayHour(at, end)}`;
+}
+
+function protection(at: Moment, ahead: Stretch): Line | null {
+  // A window that opens in time is given whole.
+  const spells = spellsOf(knownOf(stretchAhead(at, 2 * AHEAD_HOURS), 'uv'), BURNING).filter(
+    ({ start }) => start <= at.time + AHEAD_HOURS * HOUR,
+  );
+  const [spell] = spells;
+  if (!spell) return null;
+  const text = `Protect ${sayWindow(at, spell)}`;
+  if (!knownOf(ahead, 'uv').some(({ value }) => isVeryHigh(value))) {
+    return { weight: 'usual', text, focus: spell.worst };
+  }
+
+  const focus = (spells.find(({ worst }) => isVeryHigh(worst.value)) ?? spell).worst;
   const { zone } = at.snapshot;
-  const date = localDate(instant, zone);
-  return hoursAhead(at, 48).filter(({ time }) => localDate(time, zone) === date);
+  const isLater = localDate(focus.time, zone) !== localDate(spell.start, zone);
+  const peak = `peak of ${say(at, focus.value, INDEX)}${isLater ? ' tomorrow' : ''}`;
+  return { weight: 'hazard', name: 'very high UV', text: `${text}, ${peak}`, focus };
 }
 
-function comingPeak(at: Moment): string | null {
-  const hours = hoursAhead(at, 24);
-  const dawn = hours.find((hour) => hour.isDay === 1);
-  if (!dawn) return isComplete(hours, 'isDay', 24) ? POLAR_WORDS.alwaysDown : null;
-
-  const day = hoursOfDate(at, dawn.time).filter((hour) => hour.isDay === 1);
-  if (!isComplete(day, 'uv', day.length)) return null;
-  const peak = day.reduce((best, hour) => (Number(hour.uv) > Number(best.uv) ? hour : best));
-  if (round(Number(peak.uv)) === 0) return 'None in the coming day';
-  return `Peak of ${say(at, Number(peak.uv), INDEX)} at ${sayTime(at, peak.time)}`;
-}
-
-function protection(value: number, at: Moment): string | null {
-  const rest = hoursOfDate(at, at.time);
-  if (!isComplete(rest, 'uv', rest.length)) return burns(value) ? 'Protect your skin' : null;
-
-  const burning = rest.filter((hour) => burns(hour.uv));
-  const [first] = burning;
-  if (!first && !burns(value)) return rest.length > 0 ? 'No protection needed' : null;
-  // A cloudy hour in between is no reason to stop.
-  const end = rest.find((hour) => hour.time > (burning.at(-1)?.time ?? at.time));
-  if (!end) return 'Protect your skin';
-  const until = formatClock(end.time, at.snapshot.zone);
-  if (!first || burns(value)) return `Protect until ${until}`;
-  return `Protect ${formatClock(first.time, at.snapshot.zone)}${at.voice === 'text' ? '–' : ' to '}${until}`;
+function safety(ahead: Stretch): Line | null {
+  if (!isComplete(ahead, 'uv')) return null;
+  const isDark = ahead.every(({ values }) => values.isDay === 0);
+  return { weight: 'quiet', text: isDark ? POLAR_WORDS.alwaysDown : 'No protection needed' };
 }
 
 export const uv: Reading = {
@@ -58,10 +64,20 @@ export const uv: Reading = {
   measure: () => INDEX,
   explanation:
     'How fast the sun can burn your skin. From 3, use shade, a hat and sunscreen: thin cloud lets most of it through.',
-  chart: { tone: 'violet', floor: 0, leastSpan: 4, bands: WHO_CLASSES },
+  chart: { paint: 'bands', floor: 0, leastSpan: 4, bands: WHO_CLASSES },
 
-  word: (value) => bandOf(WHO_CLASSES, value, INDEX).word,
-  line: (value, at) =>
-    at.values.isDay === 0 && !burns(value) ? comingPeak(at) : protection(value, at),
-  drawing: (value) => bandsDrawing(WHO_CLASSES, round(value), 14),
+  word: (value) => bandOf(WHO_CLASSES, value).word,
+  candidates: (at, ahead) => [protection(at, ahead), safety(ahead)],
+  drawing: (value, _at, line) =>
+    scaleDrawing({ bands: WHO_CLASSES, top: 14, ends: ['Low', 'Extreme'] }, value, line),
+
+  day(at, day, { high }) {
+    const spells = spellsOf(knownOf(day, 'uv'), BURNING);
+    const peak = `Peaks at ${say(at, high.value, INDEX)}`;
+    const text =
+      spells.length > 0
+        ? `${peak} around ${sayHour(at, high.time)}, so protect your skin ${saySpells(at, day, spells)}`
+        : `${round(high.value) > 0 ? peak : 'Stays at 0'}, so you need no protection`;
+    return { text, hazard: isVeryHigh(high.value), focus: high };
+  },
 };

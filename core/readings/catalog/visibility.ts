@@ -1,41 +1,55 @@
-import type { Scale } from '../../numbers';
-import { conditionOf } from '../../weather/codes';
-import type { StateField, Values } from '../../weather/snapshot';
-import { hoursAhead, isComplete, type Moment, sayHours, sayTime } from '../moment';
-import { bandOf, trendLine } from '../parts';
+import { classify, round, type Scale } from '../../numbers';
+import { conditionOf, type Sky } from '../../weather/codes';
+import { type Line, trend } from '../lines';
+import type { Moment } from '../moment';
 import type { Band, Reading } from '../reading';
+import { type Known, knownOf } from '../series';
+import { capitalized, say, sayHour } from '../speech';
+import { type Limit, saySpells, spellsOf, warning } from '../spells';
 
-const FOG_BELOW_M = 1000;
 const FOG_HUMIDITY = 90;
-const FOG_HOURS = 12;
+const POOR_BELOW_M = 4000;
 
 const CLASSES: Scale<Band> = [
   { from: 0, word: 'Very poor', tone: 'red' },
-  { from: FOG_BELOW_M, word: 'Poor', tone: 'orange' },
-  { from: 4000, word: 'Moderate', tone: 'yellow' },
+  { from: 1000, word: 'Poor', tone: 'orange' },
+  { from: POOR_BELOW_M, word: 'Moderate', tone: 'yellow' },
   { from: 10_000, word: 'Good', tone: 'green' },
   { from: 20_000, word: 'Very good', tone: 'teal' },
   { from: 40_000, word: 'Excellent', tone: 'blue' },
 ];
 
-/** Snow, a downpour or dust can hide as much, and are not fog. */
-function isFog({ visibilityM, humidityPct, code }: Values<StateField>): boolean {
-  if (visibilityM === null || visibilityM >= FOG_BELOW_M) return false;
-  const { sky } = conditionOf(code);
-  if (sky === 'rain' || sky === 'snow' || sky === 'thunder') return false;
-  return sky === 'fog' || (humidityPct ?? 0) >= FOG_HUMIDITY;
+const FALLING: Partial<Record<Sky, string>> = { rain: 'rain', thunder: 'rain', snow: 'snow' };
+
+/** The scale is read to the metre below 1 km, to a tenth of a km below 10, and then to the km. */
+function classOf(metres: number): Band {
+  const step = metres < 1000 ? 1 : metres < 10_000 ? 100 : 1000;
+  return classify(CLASSES, round(metres / step) * step);
 }
 
-function fogLine(at: Moment): string | null {
-  const hours = hoursAhead(at, FOG_HOURS);
-  if (!isFog(at.values)) {
-    const coming = hours.find(isFog);
-    return coming ? `Fog possible at ${sayTime(at, coming.time)}` : null;
-  }
-  const clearing = hours.find((hour) => (hour.visibilityM ?? 0) >= FOG_BELOW_M);
-  if (clearing) return `Fog clearing by ${sayTime(at, clearing.time)}`;
-  const lasting = isComplete(hours, 'visibilityM', FOG_HOURS);
-  return lasting ? `Fog for ${sayHours(at, FOG_HOURS)} or more` : null;
+const VERY_POOR: Limit = { isPast: (metres) => classOf(metres) === CLASSES[0], worse: 'down' };
+const POOR: Limit = { isPast: (metres) => classOf(metres).from < POOR_BELOW_M, worse: 'down' };
+
+/** `fog`, `poor in snow` or `very poor`. Snow, a downpour or dust can hide as much as fog. */
+function nameMurk({ value, values: { code, humidityPct } }: Known): string {
+  const { sky } = conditionOf(code);
+  const word = classOf(value).word.toLowerCase();
+  if (FALLING[sky]) return `${word} in ${FALLING[sky]}`;
+  const isWet = sky === 'fog' || (humidityPct ?? 0) >= FOG_HUMIDITY;
+  return isWet && VERY_POOR.isPast(value) ? 'fog' : word;
+}
+
+function murk(at: Moment, series: Known[], limit: Limit): Line | null {
+  const name = (worst: Known): string => capitalized(nameMurk(worst));
+  const far = ({ value }: Known): string => say(at, value, at.measures.distance);
+  return warning(at, series, limit, {
+    name: (worst) => (nameMurk(worst) === 'fog' ? 'fog' : 'poor visibility'),
+    coming: (worst, start) => `${name(worst)} from ${start}, to ${far(worst)}`,
+    lasting: (worst, when) => `${name(worst)}, ${far(worst)} ${when}`,
+    ending: (worst, end, worsens) =>
+      `${name(worst)} until ${end}${worsens ? `, to ${far(worst)}` : ''}`,
+    returning: (worst, end) => `Clearing by ${end}, then ${nameMurk(worst)} to ${far(worst)}`,
+  });
 }
 
 export const visibility: Reading = {
@@ -45,16 +59,39 @@ export const visibility: Reading = {
   measure: (measures) => measures.distance,
   explanation:
     'How far off you could make out a dark object by day. Fog lies in patches, so valleys and waterside roads can be much worse.',
-  chart: { tone: 'blue', floor: 0, leastSpan: 10_000, bands: CLASSES },
+  chart: { paint: 'bands', floor: 0, leastSpan: 40_000, exponent: 0.5, bands: CLASSES },
 
-  word: (value, at) => bandOf(CLASSES, value, at.measures.distance).word,
+  word: (value) => classOf(value).word,
 
-  // A change matters in proportion to what can be seen.
-  line: (value, at) =>
-    fogLine(at) ?? trendLine(at, 'visibilityM', at.measures.distance, Math.max(500, value / 3)),
+  candidates(at, ahead) {
+    const series = knownOf(ahead, 'visibilityM');
+    // A change matters in proportion to what can be seen.
+    const least = (at.values.visibilityM ?? 0) / 3;
+    return [
+      murk(at, series, VERY_POOR),
+      murk(at, series, POOR),
+      trend(at, ahead, 'visibilityM', at.measures.distance, least),
+    ];
+  },
 
-  drawing(value, at) {
-    const lit = CLASSES.indexOf(bandOf(CLASSES, value, at.measures.distance)) + 1;
-    return { kind: 'steps', count: CLASSES.length, lit };
+  drawing: () => ({ kind: 'curve' }),
+
+  day(at, day, { low, high }) {
+    const least = say(at, low.value, at.measures.distance);
+    const limit = [VERY_POOR, POOR].find(({ isPast }) => isPast(low.value));
+    if (limit) {
+      const when = saySpells(at, day, spellsOf(knownOf(day, 'visibilityM'), limit));
+      return {
+        text: `${capitalized(nameMurk(low))} ${when}, down to ${least}`,
+        hazard: true,
+        focus: low,
+      };
+    }
+    const [worst, clearest] = [classOf(low.value), classOf(high.value)];
+    const text =
+      worst === clearest
+        ? `${worst.word}, at ${least} or more`
+        : `${worst.word} to ${clearest.word.toLowerCase()}, with a low of ${least} at ${sayHour(at, low.time)}`;
+    return { text, hazard: false, focus: low };
   },
 };

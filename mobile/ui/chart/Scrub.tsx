@@ -9,21 +9,26 @@ import { SPACE } from '@/theme/metrics';
 import { tick } from '../kit/haptics';
 import { Stepper } from '../kit/Stepper';
 
+import type { Span } from './geometry';
+
 interface ScrubProps {
   label: string;
-  /** The times that can be chosen. They span the whole width. */
+  /** The times that can be chosen. */
   times: readonly number[];
+  /** The times at the two edges, where those aren't the first and the last. */
+  span?: Span;
   index: number;
   valueText: string;
   onChange: (index: number) => void;
 }
 
 /** Lies over a chart, and picks a time by finger, key or screen reader. */
-export function Scrub({ label, times, index, valueText, onChange }: ScrubProps): ReactNode {
+export function Scrub({ label, times, span, index, valueText, onChange }: ScrubProps): ReactNode {
   const [width, setWidth] = useState(1);
 
   const pick = ({ x }: { x: number }): void => {
-    const nearest = nearestIndex(times, lerp(times[0] ?? 0, times.at(-1) ?? 0, x / width));
+    const [from, to] = span ?? [times[0] ?? 0, times.at(-1) ?? 0];
+    const nearest = nearestIndex(times, lerp(from, to, x / width));
     if (nearest === index) return;
     tick();
     onChange(nearest);
@@ -33,7 +38,11 @@ export function Scrub({ label, times, index, valueText, onChange }: ScrubProps):
     .activeOffsetX([-SPACE.xs, SPACE.xs])
     .failOffsetY([-SPACE.lg, SPACE.lg])
     .onUpdate(pick);
-  const tap = Gesture.Tap().runOnJS(true).onEnd(pick);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    // Without a limit, a quick scroll that starts on the chart would count as a tap.
+    .maxDistance(SPACE.lg)
+    .onEnd((event, tapped) => tapped && pick(event));
 
   return (
     <GestureDetector gesture={Gesture.Race(slide, tap)} touchAction="pan-y">

@@ -40,16 +40,16 @@ export function linePath(points: readonly Point[], x: Axis, y: Axis): string {
   return path.defined(isKnown).curve(curveMonotoneX)(points) ?? '';
 }
 
-/** The area under the points, down to the chart's foot or to a second series. */
+/** The area under the points, down to a height or to a second series. */
 export function areaPath(
   points: readonly Point[],
   x: Axis,
   y: Axis,
-  lower?: readonly Point[],
+  lower: readonly Point[] | number = 100,
 ): string {
   const path = area<Point>(
     ({ time }) => x(time),
-    (_, index) => (lower ? y(Number(lower[index]?.value)) : 100),
+    (_, index) => (typeof lower === 'number' ? lower : y(Number(lower[index]?.value))),
     ({ value }) => y(Number(value)),
   );
   return path.defined(isKnown).curve(curveMonotoneX)(points) ?? '';

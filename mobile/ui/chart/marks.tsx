@@ -8,13 +8,19 @@ import { useTheme } from '../kit/theme';
 
 import { percent } from './geometry';
 
-/** Fills its parent with a drawing space of 100 by 100. */
-export function Canvas({ children }: { children: ReactNode }): ReactNode {
+interface CanvasProps {
+  width?: number;
+  height?: number;
+  children: ReactNode;
+}
+
+/** Fills its parent with a drawing space, of 100 by 100 unless told. Phones clip at its edges. */
+export function Canvas({ width = 100, height = 100, children }: CanvasProps): ReactNode {
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 100 100"
+      viewBox={`0 0 ${width} ${height}`}
       preserveAspectRatio="none"
       style={styles.canvas}
     >
@@ -47,9 +53,38 @@ export function Stroke({
   );
 }
 
+function useGradientId(): string {
+  return `paint${useId().replace(/\W/g, '')}`;
+}
+
+interface ShadedStrokeProps {
+  path: string;
+  /** Evenly spread from the top of the canvas to its foot. */
+  colors: string[];
+  /** That of the canvas, in points: phones lay such a stroke's gradient out in points. */
+  height: number;
+}
+
+/** A line whose colour follows its height. */
+export function ShadedStroke({ path, colors, height }: ShadedStrokeProps): ReactNode {
+  const id = useGradientId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={height}>
+          {colors.map((color, index) => (
+            <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Stroke path={path} color={`url(#${id})`} />
+    </>
+  );
+}
+
 /** An area that fades out downward. */
 export function Wash({ path, color }: PathProps): ReactNode {
-  const id = `wash${useId().replace(/\W/g, '')}`;
+  const id = useGradientId();
   return (
     <>
       <Defs>
@@ -80,6 +115,6 @@ export function Dot({ x, y = 50, color, size = 14, hollow }: DotProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', overflow: 'visible' },
-  dot: { position: 'absolute', borderWidth: 2.5, borderRadius: RADIUS.pill },
+  canvas: { position: 'absolute' },
+  dot: { position: 'absolute', pointerEvents: 'none', borderWidth: 2.5, borderRadius: RADIUS.pill },
 });

@@ -1,106 +1,102 @@
-import { scaleLinear } from 'd3-scale';
+import { scalePow } from 'd3-scale';
 
-import { clamp } from '@/core/numbers';
-import type { Moment } from '@/core/readings/moment';
-import type { Point, Reading } from '@/core/readings/reading';
-import { amount, fromMetric, type Measure, toMetric } from '@/core/units';
+import { clamp, classify } from '@/core/numbers';
+import type { Moment, Stretch } from '@/core/readings/moment';
+import type { ChartStyle, Point, Reading, Zone } from '@/core/readings/reading';
+import { MINUTE } from '@/core/time';
+import type { Measure } from '@/core/units';
 import type { StateField } from '@/core/weather/snapshot';
+import type { Scheme } from '@/theme/colors';
+import { warmthPaint } from '@/theme/temperature';
 import { TONES } from '@/theme/tones';
 
-import { across, type Axis, type Span, timeSpan, upward, valueSpan } from './geometry';
+import { across, type Axis, type Span, valueSpan } from './geometry';
 
-const TICKS = 4;
+/** An hour this close to the present would put a kink in the line. */
+const CROWDING = 20 * MINUTE;
 
-/** The room that a band's word takes, and where it may start. */
-const WORD = { width: 30, height: 9, starts: [0, 70, 35, 52] };
+/** A zone comes into view when the values get this close to it. */
+const ZONE_REACH = 3;
+
+export type Charted = Pick<Reading, 'field' | 'measure' | 'chart'>;
 
 /** A chart, worked out and ready to draw. Its values are in the stored unit. */
 export interface Plot {
+  /** Into percent of the width, so that a chart needs no measuring. */
   x: Axis;
+  /** Into points from the top. */
   y: Axis;
+  height: number;
   span: Span;
-  zone: string;
-  now: number;
-  main: { points: Point[]; color: string };
+  present: Moment;
+  style: ChartStyle;
+  measure: Measure;
+  samples: Stretch;
+  points: Point[];
   companion?: Point[];
-  ticks: { value: number; label: string }[];
-  /** `wordAt` is where the band's word starts, clear of the lines; null where it has no room. */
-  bands: { top: number; bottom: number; color: string; word: string; wordAt: number | null }[];
-  nights: Span[];
 }
 
-function nightsOf(moments: readonly Moment[]): Span[] {
-  const nights: [number, number][] = [];
-  moments.forEach(({ time, values }, index) => {
-    if (values.isDay !== 0) return;
-    const end = moments[index + 1]?.time ?? time;
-    const last = nights.at(-1);
-    if (last?.[1] === time) last[1] = end;
-    else nights.push([time, end]);
-  });
-  return nights;
+export interface Frame {
+  span: Span;
+  height: number;
+  /** The points left free above and below the values. */
+  margins: [top: number, bottom: number];
+  /** The values that the axis must hold, where those are more than the drawn ones. */
+  range?: Span;
 }
 
-/** Round numbers in the user's unit, and the span that they frame. */
-function ruler([low, high]: Span, measure: Measure): { span: Span; ticks: Plot['ticks'] } {
-  const shown = scaleLinear(
-    [low, high].map((end) => fromMetric(end, measure)),
-    [0, 1],
-  ).nice(TICKS);
-  const [from = low, to = high] = shown.domain().map((end) => toMetric(end, measure));
-  const ticks = shown.ticks(TICKS).map((tick) => {
-    const value = toMetric(tick, measure);
-    const { digits, symbol } = amount(value, { ...measure, fine: undefined });
-    return { value, label: symbol.length === 1 ? digits + symbol : digits };
-  });
-  return { span: [from, to], ticks };
+function pointsOf(samples: Stretch, field: StateField): Point[] {
+  return samples.map(({ time, values }) => ({ time, value: values[field] }));
 }
 
-function clearStart(lines: { x: number; y: number }[][], top: number): number | null {
-  const isClear = (start: number): boolean =>
-    lines.every((line) => {
-      const beside = line.filter(({ x }) => x >= start && x <= start + WORD.width);
-      return beside.every(({ y }) => y < top) || beside.every(({ y }) => y > top + WORD.height);
-    });
-  return WORD.starts.find(isClear) ?? null;
+/** The values of both lines, and the edge of any zone that they come near. */
+export function rangeOf({ field, chart }: Charted, samples: Stretch): Span {
+  const fields = chart.companion ? [field, chart.companion.field] : [field];
+  const points = fields.flatMap((each) => pointsOf(samples, each));
+  const [low, high] = valueSpan(points, chart.leastSpan, chart.floor);
+  const limits = (chart.zones ?? [])
+    .filter(({ limit }) => limit > low - ZONE_REACH && limit < high + ZONE_REACH)
+    .map(({ limit }) => limit);
+  return [Math.min(low, ...limits), Math.max(high, ...limits)];
 }
 
-export function plotOf(
-  { field, measure, chart }: Pick<Reading, 'field' | 'measure' | 'chart'>,
-  moments: readonly Moment[],
-  present: Moment,
-): Plot {
-  const series = (of: StateField): Point[] =>
-    moments.map(({ time, values }) => ({ time, value: values[of] }));
-  const points = series(field);
-  const companion = chart.companion && series(chart.companion.field);
-  const range = valueSpan([...points, ...(companion ?? [])], chart.leastSpan, chart.floor);
-  const { span: values, ticks } = ruler(range, measure(present.measures));
-  const y = upward(values);
-  const edge = (value: number): number => y(clamp(value, ...values));
-
-  const span = timeSpan(moments);
-  const x = across(span);
-  const drawn = [points, companion ?? []].map((line) =>
-    line.flatMap(({ time, value }) => (value === null ? [] : { x: x(time), y: y(value) })),
-  );
-
-  const bands = (chart.bands ?? []).map(({ from, word, tone }, index, all) => {
-    const top = edge(all[index + 1]?.from ?? Infinity);
-    const bottom = index === 0 ? 100 : edge(from);
-    const wordAt = bottom - top < WORD.height ? null : clearStart(drawn, top);
-    return { top, bottom, color: TONES[tone], word, wordAt };
-  });
+export function plotOf(charted: Charted, present: Moment, samples: Stretch, frame: Frame): Plot {
+  const { field, measure, chart } = charted;
+  const { span, height, margins, range = rangeOf(charted, samples) } = frame;
+  const drawn = samples.includes(present)
+    ? samples.filter((each) => each === present || Math.abs(each.time - present.time) >= CROWDING)
+    : samples;
   return {
-    x,
-    y,
+    x: across(span),
+    y: scalePow(range, [height - margins[1], margins[0]]).exponent(chart.exponent ?? 1),
+    height,
     span,
-    zone: present.snapshot.zone,
-    now: present.time,
-    main: { points, color: TONES[chart.tone] },
-    companion,
-    ticks: points.some(({ value }) => value !== null) ? ticks : [],
-    bands: bands.filter(({ top, bottom, word }) => word && bottom > top),
-    nights: nightsOf(moments),
+    present,
+    style: chart,
+    measure: measure(present.measures),
+    samples,
+    points: pointsOf(drawn, field),
+    companion: chart.companion && pointsOf(drawn, chart.companion.field),
   };
+}
+
+export function colorAt({ paint, bands }: ChartStyle, value: number, scheme: Scheme): string {
+  if (paint === 'warmth') return warmthPaint(value, scheme);
+  if (paint !== 'bands') return TONES[paint];
+  return TONES[bands ? classify(bands, value).tone : 'neutral'];
+}
+
+/** A value's height as `Dot` takes it. */
+export const percentDown = ({ y, height }: Plot, value: number): number =>
+  (100 * y(value)) / height;
+
+/** The zones in view, each with its edges in points. */
+export function zonesOf({ style, y, height }: Plot): (Zone & { top: number; bottom: number })[] {
+  return (style.zones ?? []).flatMap((zone) => {
+    const edge = clamp(y(zone.limit), 0, height);
+    const [top, bottom] = zone.side === 'below' ? [edge, height] : [0, edge];
+    const [low = 0, high = 0] = y.domain();
+    const isReached = zone.side === 'below' ? low <= zone.limit : high >= zone.limit;
+    return isReached ? { ...zone, top, bottom } : [];
+  });
 }

@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { temperature } from '@/core/readings/catalog/temperature';
-import type { Moment } from '@/core/readings/moment';
-import { nameMoment } from '@/core/readings/timeline';
-import { formatClock, HOUR } from '@/core/time';
+import { nameHour } from '@/core/readings/days';
+import { type Moment, sampleOf } from '@/core/readings/moment';
+import { sayHour } from '@/core/readings/speech';
+import { HOUR } from '@/core/time';
 import { format, speak } from '@/core/units';
 import type { Hour } from '@/core/weather/forecast';
 import { SPACE } from '@/theme/metrics';
 
+import { timeSpan } from '../chart/geometry';
 import { Key } from '../chart/Key';
 import { Canvas } from '../chart/marks';
-import { plotOf } from '../chart/plot';
+import { colorAt, plotOf } from '../chart/plot';
 import { Scrub } from '../chart/Scrub';
-import { TimeChart } from '../chart/TimeChart';
+import { CHART_HEIGHT, TimeChart } from '../chart/TimeChart';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
@@ -29,20 +31,24 @@ const BAR_HEIGHT = 40;
 const FULL_BAR_MM = 4;
 
 export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const [index, setIndex] = useState(0);
-  const moments = useMemo(
-    () => hours.map((hour) => ({ ...present, time: hour.time, values: hour, isPresent: false })),
+  const plot = useMemo(
+    () =>
+      plotOf(WITH_FEELS_LIKE, present, hours.map(sampleOf), {
+        span: timeSpan(hours),
+        height: CHART_HEIGHT,
+        margins: [SPACE.lg, SPACE.lg],
+      }),
     [hours, present],
   );
-  const plot = useMemo(() => plotOf(WITH_FEELS_LIKE, moments, present), [moments, present]);
-  const [hour, moment] = [hours[index], moments[index]];
-  if (!hour || !moment) return null;
+  const hour = hours[index];
+  if (!hour) return null;
 
-  const { measures, snapshot } = present;
+  const { measures } = present;
   const wettest = Math.max(FULL_BAR_MM, ...hours.map(({ precipMm }) => precipMm ?? 0));
-  const when = nameMoment(moment, present.time);
-  const until = formatClock(hour.time + HOUR, snapshot.zone);
+  const when = nameHour(hour.time, present);
+  const until = sayHour(present, hour.time + HOUR);
   const words = (say: typeof format): [string, string, string] => [
     `Temperature ${say(hour.tempC, measures.temperature)}`,
     `Feels like ${say(hour.feelsC, measures.temperature)}`,
@@ -53,7 +59,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
   return (
     <Card>
       <Text variant="row">{when}</Text>
-      <TimeChart plot={plot} cursor={{ time: hour.time, value: hour.tempC }}>
+      <TimeChart plot={plot} tickHours={12} cursor={{ time: hour.time, value: hour.tempC }}>
         <Canvas>
           {hours.slice(0, -1).map(({ time, precipMm }) => {
             const height = (BAR_HEIGHT * (precipMm ?? 0)) / wettest;
@@ -80,7 +86,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
         />
       </TimeChart>
       <View style={styles.keys}>
-        <Key color={plot.main.color}>{air}</Key>
+        <Key color={colorAt(plot.style, hour.tempC ?? 0, scheme)}>{air}</Key>
         <Key color={colors.muted} width={1.5} dashed>
           {feels}
         </Key>

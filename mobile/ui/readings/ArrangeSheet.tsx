@@ -42,8 +42,7 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <ReorderList
         data={readings}
-        keyExtractor={({ id }) => id}
-        onReorder={({ from, to }) => moveReading(from, to)}
+        onMove={moveReading}
         renderItem={({ item, index }) => {
           const on = shown.includes(item);
           return (

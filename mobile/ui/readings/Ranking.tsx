@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
 import type { Place } from '@/core/places';
+import { nameTime } from '@/core/readings/days';
+import type { Moment } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
 import { usePlaces } from '@/state/places';
-import { useRanking } from '@/state/ranking';
+import { type Rank, useRanking } from '@/state/ranking';
 import { SPACE } from '@/theme/metrics';
 
 import { Divider } from '../kit/Card';
@@ -15,45 +17,64 @@ import { RankRow } from './RankRow';
 
 const NONE: Place[] = [];
 
+const keyOf = ({ id }: Rank): string => id;
+
 interface RankingProps {
   reading: Reading;
+  present: Moment;
+  /** The cursor's. */
+  time: number;
   ownId: string;
   /** Scrolls with the list, above it. */
   header: ReactElement;
 }
 
-/** One reading across all the user's places. */
-export function Ranking({ reading, ownId, header }: RankingProps): ReactNode {
-  const places = usePlaces();
-  const compared = places.length > 1 ? places : NONE;
-  // The chart comes first: reading hundreds of cached forecasts can wait a frame.
-  const ranked = useRanking(useDeferredValue(compared, NONE), reading.field);
+/** One reading across all the user's places, at one instant. */
+export function Ranking({ header, ownId, ...props }: RankingProps): ReactNode {
+  const saved = usePlaces();
+  // The chart comes first: going through hundreds of cached forecasts can wait a frame.
+  const places = useDeferredValue(saved.length > 1 ? saved : NONE, NONE);
+  const { reading, present, time } = useDeferredValue(
+    useMemo(
+      () => ({ reading: props.reading, present: props.present, time: props.time }),
+      [props.reading, props.present, props.time],
+    ),
+  );
+  const ranks = useRanking(places, reading, present.time, time);
   const [visible, visibility] = useVisibleRows();
+
+  const renderRow = useCallback<ListRenderItem<Rank>>(
+    ({ item: { id, place, share } }) => (
+      <RankRow
+        place={place}
+        share={share}
+        reading={reading}
+        present={present}
+        time={time}
+        own={id === ownId}
+        visible={visible.has(id)}
+      />
+    ),
+    [reading, present, time, ownId, visible],
+  );
 
   return (
     <FlatList
-      data={ranked}
-      keyExtractor={(place) => place.id}
-      renderItem={({ item }) => (
-        <RankRow
-          place={item}
-          reading={reading}
-          own={item.id === ownId}
-          visible={visible.has(item.id)}
-        />
-      )}
+      data={ranks}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <>
           {header}
-          {compared.length > 0 && (
+          {places.length > 0 && (
             <Text variant="section" role="heading" aria-level={3} style={styles.heading}>
-              Your places
+              {`Your places · ${nameTime(time, present)}`}
             </Text>
           )}
         </>
       }
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={3}
       contentContainerStyle={styles.list}
       {...visibility}

@@ -1,77 +1,106 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nearestIndex } from '@/core/lists';
-import type { Moment } from '@/core/readings/moment';
+import { type ChartDay, describeDay, nameDate, nameTime } from '@/core/readings/days';
+import { aloud, type Moment, sampleAt } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
-import { speakVerdict, verdictOf } from '@/core/readings/summary';
-import { nameMoment, timelineAround } from '@/core/readings/timeline';
-import { format } from '@/core/units';
+import { speakVerdict } from '@/core/readings/summary';
 import { SPACE } from '@/theme/metrics';
 
-import { Key } from '../chart/Key';
-import { plotOf } from '../chart/plot';
+import { plotOf, rangeOf } from '../chart/plot';
 import { Scrub } from '../chart/Scrub';
-import { TimeChart } from '../chart/TimeChart';
+import { CHART_HEIGHT, TimeChart } from '../chart/TimeChart';
+import { layout } from '../kit/layout';
 import { Text } from '../kit/Text';
-import { useTheme } from '../kit/theme';
 
-import { ReadingValue } from './ReadingValue';
+import { ChartKeys } from './ChartKeys';
+import { HazardMark } from './HazardMark';
+import { Peaks } from './Peaks';
+import { Readout } from './Readout';
+
+/** Room for the labels of the high and the low. */
+const LABEL_ROOM = 28;
 
 interface ReadingChartProps {
   reading: Reading;
   present: Moment;
-  estimated: boolean;
+  /** They share one axis, so that a windy day looks windier than a calm one. */
+  days: ChartDay[];
+  day: ChartDay;
+  /** The moment under the cursor, which is one of the day's. */
+  at: Moment;
+  /** Null for the present. */
+  onPick: (time: number | null) => void;
 }
 
-/** The cursor lives here, so scrubbing redraws nothing else. It stays put between readings. */
-export function ReadingChart({ reading, present, estimated }: ReadingChartProps): ReactNode {
-  const { colors } = useTheme();
-  const [picked, setPicked] = useState<Moment>();
-  const moments = useMemo(() => timelineAround(present), [present]);
-  const plot = useMemo(() => plotOf(reading, moments, present), [reading, moments, present]);
-
-  const times = moments.map(({ time }) => time);
-  const index = nearestIndex(times, !picked || picked.isPresent ? present.time : picked.time);
-  const at = moments[index] ?? present;
-  const { shown, word } = verdictOf(reading, at);
-  const when = nameMoment(at, present.time) + (at.isPresent && estimated ? ', estimated' : '');
-  const { companion } = reading.chart;
+/** One day of a reading: the value under the cursor, the chart, and the day in a sentence. */
+export function ReadingChart({
+  reading,
+  present,
+  days,
+  day,
+  at,
+  onPick,
+}: ReadingChartProps): ReactNode {
+  const range = useMemo(
+    () =>
+      rangeOf(
+        reading,
+        days.flatMap(({ samples }) => samples),
+      ),
+    [reading, days],
+  );
+  const plot = useMemo(() => {
+    const { span, samples } = day;
+    // The line runs from midnight to midnight, wherever the hours fall.
+    const [start, end] = [sampleAt(present.snapshot, span[0]), sampleAt(present.snapshot, span[1])];
+    const drawn = [...(samples[0]?.time === start.time ? [] : [start]), ...samples, end];
+    return plotOf(reading, present, drawn, {
+      span,
+      range,
+      height: CHART_HEIGHT,
+      margins: [LABEL_ROOM, reading.chart.floor === undefined ? LABEL_ROOM : SPACE.xxs],
+    });
+  }, [reading, present, day, range]);
+  const [sentence, spoken] = useMemo(
+    () => [describeDay(reading, present, day), describeDay(reading, aloud(present), day)],
+    [reading, present, day],
+  );
+  const times = day.samples.map(({ time }) => time);
+  const when = nameTime(at.time, present);
 
   return (
     <View style={styles.chart}>
-      <View testID="readout" style={styles.readout}>
-        <ReadingValue reading={reading} shown={shown} variant="display" />
-        <View style={styles.words}>
-          <Text variant="caption" maxScale={1.4}>
-            {when}
-          </Text>
-          <Text variant="row" maxScale={1.4}>
-            {word ?? ' '}
-          </Text>
-        </View>
-      </View>
-      <TimeChart plot={plot} cursor={{ time: at.time, value: at.values[reading.field] }}>
+      <Readout reading={reading} at={at} when={when} />
+      <TimeChart
+        plot={plot}
+        tickHours={6}
+        cursor={{ time: at.time, value: at.values[reading.field] }}
+      >
+        <Peaks reading={reading} plot={plot} day={day.samples} />
         <Scrub
-          label={`${reading.title} by hour`}
+          label={`${reading.title} by hour. ${nameDate(day.date, present)}: ${spoken.text}.`}
           times={times}
-          index={index}
+          span={day.span}
+          index={times.indexOf(at.time)}
           valueText={`${when}: ${speakVerdict(reading, at)}`}
-          onChange={(next) => setPicked(moments[next])}
+          onChange={(index) =>
+            onPick(times[index] === present.time ? null : (times[index] ?? null))
+          }
         />
       </TimeChart>
-      {companion && (
-        <Key color={colors.muted} width={1.5} dashed>
-          {`${companion.label} ${format(at.values[companion.field], reading.measure(at.measures))}`}
-        </Key>
-      )}
+      <ChartKeys plot={plot} at={at} />
+      <View style={styles.sentence}>
+        {sentence.hazard && <HazardMark size={19} />}
+        <Text testID="day-sentence" variant="figure" style={layout.fill}>
+          {sentence.text}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.sm },
-  readout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
-  // Wide enough that the chart doesn't jump when a longer word comes up.
-  words: { flexGrow: 1, flexBasis: 190 },
+  sentence: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.sm },
 });

@@ -1,78 +1,71 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { chartDays, cursorOn } from '@/core/readings/days';
 import type { Moment } from '@/core/readings/moment';
-import type { Summary } from '@/core/readings/summary';
+import type { Reading } from '@/core/readings/reading';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';
 import { Sheet, SheetTitle } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 
+import { DayChips } from './DayChips';
 import { Ranking } from './Ranking';
 import { ReadingChart } from './ReadingChart';
 
 interface ReadingSheetProps {
   /** The tiles, which the sheet steps through in a ring. */
-  summaries: Summary[];
-  firstId: string;
+  readings: Reading[];
+  first: Reading;
   place: { id: string; name: string };
   present: Moment;
-  estimated: boolean;
   onClose: () => void;
 }
 
+/** Everything in it follows one cursor, which stays put between readings. */
 export function ReadingSheet({
-  summaries,
-  firstId,
+  readings,
+  first,
   place,
   present,
-  estimated,
   onClose,
 }: ReadingSheetProps): ReactNode {
-  const [index, setIndex] = useState(() =>
-    summaries.findIndex(({ reading }) => reading.id === firstId),
-  );
-  const summary = summaries.at(index % summaries.length);
-  if (!summary) return null;
-  const { reading, line } = summary;
+  const [reading, setReading] = useState(first);
+  const [picked, setPicked] = useState<number | null>(null);
+  const days = useMemo(() => chartDays(present), [present]);
+  const { day, at } = cursorOn(days, present, picked);
 
+  const header = useMemo(() => {
+    const stepBy = (step: number) => (): void =>
+      setReading(readings.at((readings.indexOf(reading) + step) % readings.length) ?? reading);
+    return (
+      <SheetTitle title={reading.title} subtitle={place.name}>
+        <IconButton label="Previous reading" glyph={CaretLeftIcon} haptic onPress={stepBy(-1)} />
+        <IconButton label="Next reading" glyph={CaretRightIcon} haptic onPress={stepBy(1)} />
+        <IconButton label="Close" glyph={XIcon} color="muted" onPress={onClose} />
+      </SheetTitle>
+    );
+  }, [readings, reading, place.name, onClose]);
+
+  const shared = { reading, present, days, onPick: setPicked };
   return (
-    <Sheet
-      label={`${reading.title} in ${place.name}`}
-      tall
-      onClose={onClose}
-      header={
-        <SheetTitle title={reading.title} subtitle={place.name}>
-          <IconButton
-            label="Previous reading"
-            glyph={CaretLeftIcon}
-            haptic
-            onPress={() => setIndex(index - 1)}
-          />
-          <IconButton
-            label="Next reading"
-            glyph={CaretRightIcon}
-            haptic
-            onPress={() => setIndex(index + 1)}
-          />
-          <IconButton label="Close" glyph={XIcon} color="muted" onPress={onClose} />
-        </SheetTitle>
-      }
-    >
+    <Sheet label={`${reading.title} in ${place.name}`} tall onClose={onClose} header={header}>
       <Ranking
         reading={reading}
+        present={present}
+        time={at.time}
         ownId={place.id}
         header={
           <View style={styles.story}>
-            <ReadingChart reading={reading} present={present} estimated={estimated} />
-            <View style={styles.words}>
-              {line && <Text variant="figure">{line}</Text>}
-              <Text>{reading.explanation}</Text>
-            </View>
+            <DayChips {...shared} shown={day} />
+            <ReadingChart {...shared} day={day} at={at} />
+            <Text variant="label" weight="regular" color="muted">
+              {reading.explanation}
+            </Text>
           </View>
         }
       />
@@ -80,4 +73,4 @@ export function ReadingSheet({
   );
 }
 
-const styles = StyleSheet.create({ story: { gap: SPACE.lg }, words: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ story: { gap: SPACE.sm } });

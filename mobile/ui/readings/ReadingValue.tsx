@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Reading } from '@/core/readings/reading';
-import { type Amount, DASH } from '@/core/units';
+import type { Verdict } from '@/core/readings/summary';
+import { DASH } from '@/core/units';
 import { warmthTint } from '@/theme/temperature';
 import type { TextVariant } from '@/theme/type';
 
@@ -10,23 +11,24 @@ import { useTheme } from '../kit/theme';
 
 interface ReadingValueProps {
   reading: Reading;
-  shown: Amount | null;
+  verdict: Verdict | null;
   variant: TextVariant;
 }
 
 /** A large number, with its unit small on the same baseline. */
-export function ReadingValue({ reading, shown, variant }: ReadingValueProps): ReactNode {
+export function ReadingValue({ reading, verdict, variant }: ReadingValueProps): ReactNode {
   const { scheme } = useTheme();
-  if (!shown) {
+  const { value = null, shown } = verdict ?? {};
+  if (value === null || !shown) {
     return (
       <Text variant={variant} color="muted">
         {DASH}
       </Text>
     );
   }
-  if (reading.tinted) {
+  if (reading.chart.paint === 'warmth') {
     return (
-      <Text variant={variant} color={warmthTint(shown.metric, scheme)}>
+      <Text variant={variant} color={warmthTint(value, scheme)}>
         {shown.text}
       </Text>
     );

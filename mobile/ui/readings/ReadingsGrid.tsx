@@ -1,13 +1,14 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { shownInOrder } from '@/core/readings/arrangement';
 import { momentAt } from '@/core/readings/moment';
-import { summarize } from '@/core/readings/summary';
-import { formatClock } from '@/core/time';
-import { conditionsAt } from '@/core/weather/forecast';
-import type { Snapshot } from '@/core/weather/snapshot';
+import type { Reading } from '@/core/readings/reading';
+import { clockOf } from '@/core/readings/speech';
+import { listHazards, summarize } from '@/core/readings/summary';
+import { formatTime } from '@/core/time';
+import { type Snapshot, STATE_FIELDS } from '@/core/weather/snapshot';
 import { useArrangement } from '@/state/arrangement';
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
@@ -20,6 +21,7 @@ import { useTheme } from '../kit/theme';
 
 import { ArrangeSheet } from './ArrangeSheet';
 import { columnCount, TILE_GAP } from './columns';
+import { HazardList } from './HazardList';
 import { ReadingSheet } from './ReadingSheet';
 import { Tile } from './Tile';
 
@@ -38,15 +40,15 @@ export const ReadingsGrid = memo(function ReadingsGrid({
   const measures = useMeasures();
   const arrangement = useArrangement();
   const columns = columnCount(useWindowDimensions().width, useTheme().fontScale);
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [open, setOpen] = useState<Reading | null>(null);
+  const close = useCallback(() => setOpen(null), []);
   const [arranging, setArranging] = useState(false);
 
-  const { time, estimated } = conditionsAt(snapshot, now);
   const present = useMemo(() => momentAt(snapshot, now, measures), [snapshot, now, measures]);
-  const summaries = useMemo(
-    () => shownInOrder(arrangement).map((reading) => summarize(reading, present, estimated)),
-    [arrangement, present, estimated],
-  );
+  const readings = useMemo(() => shownInOrder(arrangement), [arrangement]);
+  const summaries = useMemo(() => summarize(readings, present), [readings, present]);
+  const hazards = listHazards(summaries);
+  const allEstimated = present.estimated.length === STATE_FIELDS.length;
   const rows = Array.from({ length: Math.ceil(summaries.length / columns) }, (_, row) =>
     Array.from({ length: columns }, (_, column) => summaries[row * columns + column]),
   );
@@ -57,8 +59,8 @@ export const ReadingsGrid = memo(function ReadingsGrid({
       accessory={
         <View style={styles.accessory}>
           <Text variant="caption">
-            {formatClock(time, snapshot.zone)}
-            {estimated && ' · estimated'}
+            {formatTime(present.readAt, clockOf(present))}
+            {allEstimated && ' · estimated'}
           </Text>
           <IconButton
             label="Edit readings"
@@ -72,24 +74,26 @@ export const ReadingsGrid = memo(function ReadingsGrid({
       }
     >
       <View style={styles.grid}>
+        {hazards && <HazardList hazards={hazards} />}
         {rows.map((row, index) => (
           <View key={index} style={styles.row}>
             {row.map((summary, column) => (
               <View key={summary?.reading.id ?? column} style={styles.slot}>
-                {summary && <Tile summary={summary} onOpen={setOpenId} />}
+                {summary && (
+                  <Tile summary={summary} marksEstimate={!allEstimated} onOpen={setOpen} />
+                )}
               </View>
             ))}
           </View>
         ))}
       </View>
-      {openId !== null && (
+      {open && (
         <ReadingSheet
-          summaries={summaries}
-          firstId={openId}
+          readings={readings}
+          first={open}
           place={{ id: placeId, name }}
           present={present}
-          estimated={estimated}
-          onClose={() => setOpenId(null)}
+          onClose={close}
         />
       )}
       {arranging && <ArrangeSheet onClose={() => setArranging(false)} />}

@@ -1,0 +1,68 @@
+/** One quantity over a stretch of time. */
+
+import type { StateField } from '../weather/snapshot';
+
+import { AHEAD_HOURS, type Moment, type Sample, type Stretch } from './moment';
+import type { Point } from './reading';
+
+/** A sample that has the wanted value. */
+export interface Known extends Sample {
+  value: number;
+}
+
+export function knownOf(stretch: Stretch, field: StateField): Known[] {
+  return stretch.flatMap(({ time, values }) => {
+    const value = values[field];
+    return value === null ? [] : { time, values, value };
+  });
+}
+
+/** Whether no coming hour lacks the field, as a claim about all of them needs. */
+export function isComplete(ahead: Stretch, field: StateField): boolean {
+  return knownOf(ahead, field).length > AHEAD_HOURS;
+}
+
+/** The first of the items that score highest. */
+export function best<Item>(
+  items: readonly Item[],
+  score: (item: Item) => number,
+): Item | undefined {
+  return items.reduce<Item | undefined>(
+    (found, item) => (found === undefined || score(item) > score(found) ? item : found),
+    undefined,
+  );
+}
+
+export interface Extremes {
+  low: Known;
+  high: Known;
+}
+
+export function extremesOf(series: readonly Known[]): Extremes | null {
+  const [low, high] = [best(series, ({ value }) => -value), best(series, ({ value }) => value)];
+  return low && high ? { low, high } : null;
+}
+
+/** Every earlier and later pair that lies at most `within` apart. */
+export function pairsOf<Item extends { time: number }>(
+  series: readonly Item[],
+  within = Infinity,
+): [from: Item, to: Item][] {
+  return series.flatMap((from, index) =>
+    series
+      .slice(index + 1)
+      .filter((to) => to.time - from.time <= within)
+      .map((to): [Item, Item] => [from, to]),
+  );
+}
+
+/** The hours between two instants, with the present value among them. */
+export function pointsAround(at: Moment, field: StateField, from: number, to: number): Point[] {
+  const { hourly } = at.snapshot;
+  const hours = hourly.time.flatMap((time, row) =>
+    time >= from && time <= to && time !== at.time
+      ? { time, value: hourly[field][row] ?? null }
+      : [],
+  );
+  return [...hours, { time: at.time, value: at.values[field] }].sort((a, b) => a.time - b.time);
+}

@@ -1,0 +1,112 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { clamp } from '@/core/numbers';
+import { SPACE } from '@/theme/metrics';
+import { TONES } from '@/theme/tones';
+
+import { Text } from '../kit/Text';
+import { useTheme } from '../kit/theme';
+
+import { hourTicks, nightsOf, valueTicks } from './axes';
+import { Curves, Zones } from './Curves';
+import { percent } from './geometry';
+import { Canvas, Stroke } from './marks';
+import { type Plot, zonesOf } from './plot';
+
+/** Beside the plot, for the band strip and the values. */
+export const GUTTER = 46;
+
+const LABEL_HEIGHT = 16;
+const STRIP_WIDTH = 5;
+
+/** An hour's label starts at its tick, so none fits further right than this. */
+const LAST_TICK = 88;
+
+/** The scale's colours stand beside the plot, where neither nights nor lines run through them. */
+function BandStrip({ plot: { style, y, height } }: { plot: Plot }): ReactNode {
+  const bands = style.bands ?? [];
+  const edge = (index: number): number => {
+    const band = bands[index];
+    return index === 0 ? height : band ? clamp(y(band.from), 0, height) : 0;
+  };
+  return bands.map(({ from, tone }, index) => {
+    if (bands[index - 1]?.tone === tone) return null;
+    const next = bands.findIndex((band) => band.from > from && band.tone !== tone);
+    const top = edge(next);
+    const size = edge(index) - top - 1.5;
+    const paint = { top, height: size, backgroundColor: TONES[tone] };
+    return size > 0 && <View key={from} style={[styles.band, paint]} />;
+  });
+}
+
+interface BackdropProps {
+  plot: Plot;
+  tickHours: number;
+}
+
+/** Everything that stands still while the cursor moves. */
+export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
+  const { colors } = useTheme();
+  const { x, y, height } = plot;
+  const [values, hours] = [valueTicks(plot), hourTicks(plot, tickHours)];
+  const rules = [
+    ...values.map(({ at }) => `M0 ${y(at)}H100`),
+    ...hours.map(({ at }) => `M${x(at)} 0V${height}`),
+  ];
+  const nights = nightsOf(plot).map(([from, to]) => `M${x(from)} 0H${x(to)}V${height}H${x(from)}Z`);
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Canvas height={height}>
+        <Path d={nights.join('')} fill={colors.night} />
+        <Zones plot={plot} />
+        <Stroke path={rules.join('')} color={colors.divider} width={1} />
+        <Curves plot={plot} />
+      </Canvas>
+      <BandStrip plot={plot} />
+      {zonesOf(plot).map(({ name, side }) => (
+        <Text key={name} variant="micro" maxScale={1.1} style={[styles.zone, styles[side]]}>
+          {name}
+        </Text>
+      ))}
+      {values.map(({ at, label }) => (
+        <Text key={at} variant="micro" maxScale={1.1} style={[styles.value, { top: y(at) }]}>
+          {label}
+        </Text>
+      ))}
+      {hours
+        .filter(({ at }) => x(at) <= LAST_TICK)
+        .map(({ at, label }) => (
+          <Text
+            key={at}
+            variant="micro"
+            maxScale={1.2}
+            style={[styles.hour, { left: percent(x(at)) }]}
+          >
+            {label}
+          </Text>
+        ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  band: {
+    position: 'absolute',
+    right: -STRIP_WIDTH - 3,
+    width: STRIP_WIDTH,
+    borderRadius: STRIP_WIDTH / 2,
+  },
+  zone: { position: 'absolute', right: SPACE.xs },
+  below: { bottom: SPACE.xxs },
+  above: { top: SPACE.xxs },
+  value: {
+    position: 'absolute',
+    right: -GUTTER - SPACE.sm,
+    width: GUTTER - SPACE.xs,
+    marginTop: -LABEL_HEIGHT / 2,
+  },
+  hour: { position: 'absolute', top: '100%', marginTop: SPACE.xs },
+});
