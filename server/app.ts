@@ -3,23 +3,18 @@ import path from 'node:path';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, {
-  LogController,
-  type FastifyError,
-  type FastifyInstance,
-  type FastifyServerOptions,
-} from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
-import type { BackendConfig } from '@/core/backend';
 import { createOpenMeteo } from '@/core/open-meteo/client';
-import { type Access, type Endpoint, ENDPOINTS, endpointUrl } from '@/core/open-meteo/endpoints';
+import type { Access } from '@/core/open-meteo/endpoints';
 import { SECOND } from '@/core/time';
 
+import { appAccess, backendAccess, OPEN_METEO_PATH } from './access';
 import { standIn } from './demo/stand-in';
 import { addHealthRoute } from './health';
-import { HttpError } from './http-error';
-import { fetchWithLogin, hasLogin } from './logins';
+import { answerErrors } from './http-error';
+import { fetchWithLogin } from './logins';
 import { startProxy } from './proxy';
 import type { Context, Service, StartService } from './service';
 import type { Settings } from './settings';
@@ -27,8 +22,8 @@ import { openFolderStore } from './store/folder';
 import { openPostgresStore } from './store/postgres';
 import { serveWebApp } from './web-app';
 
-/** Where the stand-in or the proxy answers in Open-Meteo's place. */
-const OPEN_METEO_PATH = '/open-meteo';
+/** How long requests under way may take once the backend is told to stop. */
+const LAST_REPLIES = 2 * SECOND;
 
 export interface BackendOptions {
   settings: Settings;
@@ -42,20 +37,6 @@ export interface BackendOptions {
 export interface Backend {
   app: FastifyInstance;
   context: Context;
-}
-
-function accessOf(settings: Settings): Access {
-  const { OPEN_METEO_URL, GEOCODING_URL, OPEN_METEO_API_KEY } = settings;
-  return { baseUrl: OPEN_METEO_URL, geocodingUrl: GEOCODING_URL, apiKey: OPEN_METEO_API_KEY };
-}
-
-/** Apps may be told an access that has no secret. With one, they go through the proxy. */
-function hasSecret({ baseUrl, geocodingUrl, apiKey }: Access): boolean {
-  return apiKey !== undefined || [baseUrl, geocodingUrl].some((url) => url && hasLogin(url));
-}
-
-function addressesOf(access: Access): string[] {
-  return (Object.keys(ENDPOINTS) as Endpoint[]).map((name) => endpointUrl(name, {}, access));
 }
 
 /** `reachable` names the addresses beyond this backend that the web app may call. */
@@ -89,27 +70,19 @@ export async function createBackend({
     // Addresses hold coordinates.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
-    forceCloseConnections: true,
+    // While it stops it takes no new connections, so that a proxy turns to another backend.
+    forceCloseConnections: false,
+    return503OnClosing: false,
+  });
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), LAST_REPLIES).unref();
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const status = error.statusCode ?? 500;
-    if (error instanceof HttpError && error.retryAt !== undefined) {
-      reply.header('retry-after', Math.max(0, Math.ceil((error.retryAt - now()) / SECOND)));
-    }
-    if (status < 500 || error instanceof HttpError) {
-      return reply.code(status).send({ message: error.message });
-    }
-    // A database error's own message quotes the query's values; its cause doesn't.
-    const { message } = error.cause instanceof Error ? error.cause : error;
-    request.log.error(`${request.routeOptions.url} failed: ${message}`);
-    return reply.code(500).send({ message: 'Internal error' });
-  });
+  answerErrors(app, now);
 
-  const provider = accessOf(settings);
-  const isProxied = !demo && hasSecret(provider);
-  const isDirect = !demo && !isProxied;
-  await secure(app, (isDirect ? addressesOf(provider) : []).concat(settings.PUBLIC_URL ?? []));
+  const provider = backendAccess(settings);
+  const { config, isProxied, direct } = appAccess(provider, demo);
+  await secure(app, direct.concat(settings.PUBLIC_URL ?? []));
   await app.register(compress, { encodings: ['gzip'] });
 
   const access = (): Access =>
@@ -131,11 +104,6 @@ export async function createBackend({
     announce,
   };
 
-  const config: BackendConfig = {
-    demo,
-    openMeteoUrl: isDirect ? (provider.baseUrl ?? null) : OPEN_METEO_PATH,
-    geocodingUrl: isDirect ? provider.geocodingUrl : undefined,
-  };
   app.get('/config', async () => config);
   if (demo) await app.register(standIn, { prefix: OPEN_METEO_PATH, now });
 

@@ -2,6 +2,7 @@
 
 import { deserialize, serialize } from 'node:v8';
 
+import PQueue from 'p-queue';
 import pg from 'pg';
 
 import { MINUTE, SECOND } from '@/core/time';
@@ -11,7 +12,8 @@ import { createBackoff } from '../backoff';
 import { countersIn } from './counters';
 import type { SharedStore, StoreContext } from './store';
 
-const PATIENCE = 2 * SECOND;
+const CONNECTIONS = 4;
+const PATIENCE = 3 * SECOND;
 
 /** One string is one transaction, so the lock keeps backends that start together apart. */
 const CREATE = `
@@ -43,12 +45,14 @@ const PRUNE = `
 export function openPostgresStore(address: string, { now, warn }: StoreContext): SharedStore {
   const pool = new pg.Pool({
     connectionString: address,
-    max: 4,
+    max: CONNECTIONS,
     connectionTimeoutMillis: PATIENCE,
     query_timeout: PATIENCE,
   });
   // An idle connection that breaks is replaced. Unheard, its error would end the process.
   pool.on('error', () => undefined);
+  // The pool's own queue would count the wait for a turn as a failure to connect.
+  const turns = new PQueue({ concurrency: CONNECTIONS });
   const outage = createBackoff({ first: 5 * SECOND, longest: 5 * SECOND }, now);
   /** While the database is away, each backend keeps to the limits by itself. */
   const ownCounters = countersIn(new Map(), now);
@@ -56,8 +60,7 @@ export function openPostgresStore(address: string, { now, warn }: StoreContext):
   let prunedAt = -Infinity;
   let fault: string | undefined;
 
-  /** Undefined if the database fails, or has just failed. */
-  async function query<Row>(text: string, ...values: unknown[]): Promise<Row[] | undefined> {
+  async function run<Row>(text: string, values: unknown[]): Promise<Row[] | undefined> {
     if (outage.isWaiting()) return undefined;
     try {
       await (created ??= pool.query(CREATE));
@@ -73,6 +76,11 @@ export function openPostgresStore(address: string, { now, warn }: StoreContext):
       outage.failed();
       return undefined;
     }
+  }
+
+  /** Undefined if the database fails, or has just failed. */
+  function query<Row>(text: string, ...values: unknown[]): Promise<Row[] | undefined> {
+    return turns.add(() => run<Row>(text, values));
   }
 
   async function prune(): Promise<void> {

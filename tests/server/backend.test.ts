@@ -117,6 +117,17 @@ test.each([{}, { OPEN_METEO_API_KEY: KEY }])(
   },
 );
 
+test('a request under way is answered while the backend stops', async () => {
+  const { app, client } = await startPaid();
+  let stopped;
+  provider.script.intercept = () => {
+    stopped = app.close();
+    return { delayMs: 50, body: {} };
+  };
+  expect(await client.search('porto')).toEqual([]);
+  await stopped;
+});
+
 test('a damaged service fails /health with its cause, beside the sound ones', async () => {
   const { app } = await start(
     {},

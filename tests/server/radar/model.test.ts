@@ -251,6 +251,13 @@ describe('the budget', () => {
     expect((await frames(PORTO)).past).toHaveLength(9);
   });
 
+  it('counts a fine lattice that breaks off after its first part', async () => {
+    const { frames, standIn, get } = await startModel({ RADAR_MODEL_POINTS: '121' });
+    standIn.script.intercept = (url) => (spotsIn(url).length === 17 ? { status: 503 } : undefined);
+    expect((await frames(PORTO)).unavailable).toBe('provider');
+    expect((await get('/health')).json().radar.modelCallsToday).toBe(118);
+  });
+
   it('waits for as long as a provider over its limit asks', async () => {
     const { frames, standIn, clock, calls } = await startModel();
     const reason = 'Hourly API request limit exceeded.';

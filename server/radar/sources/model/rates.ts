@@ -21,8 +21,6 @@ const QUERY: Query = {
   forecast_minutely_15: 40,
   past_hours: 3,
   forecast_hours: 12,
-  // As the app asks, since a half-hour zone shifts what the provider gives.
-  timezone: 'auto',
   timeformat: 'unixtime',
 };
 /** Keeps the address short enough for any server. */
@@ -39,11 +37,19 @@ export async function fetchRates(
   openMeteo: OpenMeteo,
   spots: Coordinates[],
   now: number,
+  timezone = 'GMT',
 ): Promise<Rates[]> {
   const all: Rates[] = [];
   for (let from = 0; from < spots.length; from += SPOTS_PER_REQUEST) {
     const some = spots.slice(from, from + SPOTS_PER_REQUEST);
-    all.push(...(await openMeteo.batch('forecast', some, QUERY, { urgent: true })).map(readRates));
+    const query = { ...QUERY, timezone };
+    const replies = await openMeteo
+      .batch('forecast', some, query, { urgent: true })
+      .catch((error: unknown) => {
+        // The parts before it were billed, so it must count as an answer.
+        throw from > 0 ? unreadable('it broke off') : error;
+      });
+    all.push(...replies.map(readRates));
   }
   const present = Math.floor(now / QUARTER) * QUARTER;
   if (all.some((rates) => typeof rates.get(present) === 'number')) return all;

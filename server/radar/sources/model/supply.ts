@@ -131,7 +131,8 @@ export function createSupply(
     if (isWithin(OWN_FRESH_FOR, places.get(name))) return undefined;
     return once(name, () =>
       spend(caller, 1, provider, async () => {
-        const [rates] = await fetchRates(openMeteo, [spot], now());
+        // In the place's zone, as the app asks, since a half-hour zone shifts the provider's sums.
+        const [rates] = await fetchRates(openMeteo, [spot], now(), 'auto');
         places.set(name, { fetchedAt: now(), rates: rates! });
         return undefined;
       }),
