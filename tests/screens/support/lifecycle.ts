@@ -12,6 +12,7 @@ import { useSettings } from '@/state/settings';
 
 import { airReply, forecastReply } from '../../support/weather';
 
+import './abort-signal';
 import { network } from './network';
 
 /** Every test starts here. `jest.setSystemTime` moves it. */
