@@ -12,10 +12,11 @@ const LONGEST_NOWCAST_MINUTES = 360;
 function addPoint(text: string, points: Coordinates[] = []): Coordinates[] {
   const parts = text.split(',').map((part) => (part.trim() ? Number(part) : NaN));
   const [lat = NaN, lon = NaN] = parts;
-  if (parts.length === 2 && Math.abs(lat) <= 90 && Math.abs(lon) <= 360) {
-    return [...points, { lat, lon }];
+  if (!(parts.length === 2 && Math.abs(lat) <= 90 && Math.abs(lon) <= 360)) {
+    throw new InvalidArgumentError('Expected LAT,LON in degrees, such as 52.09,5.12.');
   }
-  throw new InvalidArgumentError('Expected LAT,LON in degrees, such as 52.09,5.12.');
+  points.push({ lat, lon });
+  return points;
 }
 
 function parseMinutes(text: string): number {
@@ -56,12 +57,12 @@ program
 
 program
   .command('inspect')
-  .description('print the time, size and rain rates of a radar composite as JSON')
-  .argument('<file>', 'ODIM HDF5 or MRMS GRIB2, plain, gzipped or in a tar')
+  .description('print what a radar file or a feed holds, as JSON')
+  .argument('<file-or-feed>', 'a radar composite, or a folder or address as in RADAR_FEEDS')
   .option('--at <lat,lon>', 'a point to read; may be repeated', addPoint)
-  .action(async (file: string, { at = [] }: { at?: Coordinates[] }) => {
+  .action(async (target: string, { at = [] }: { at?: Coordinates[] }) => {
     const { inspect } = await import('./radar/commands/inspect');
-    console.log(JSON.stringify(await inspect(file, at), null, 2));
+    console.log(JSON.stringify(await inspect(target, at), null, 2));
   });
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -6,10 +6,13 @@ import { readSettings, SetupError } from './settings';
 /** Runs the backend until it is told to stop. */
 export async function serve({ demo }: { demo: boolean }): Promise<void> {
   const settings = readSettings(process.env);
+  // The address comes first, however soon a service has something to say.
+  let early: string[] | undefined = [];
   const { app, context } = await createBackend({
     settings,
     demo,
     services: { alerts: startAlerts, radar: startRadar },
+    announce: (line) => (early ? early.push(line) : console.log(line)),
     logger: { base: null, level: 'warn' },
   });
 
@@ -19,6 +22,8 @@ export async function serve({ demo }: { demo: boolean }): Promise<void> {
     throw new SetupError(`Can't listen on HOST ${host} and PORT ${port}: ${error.code}.`);
   });
   console.log(`Weather Forecast Alerts${demo ? ' (demo data)' : ''} is running at ${address}`);
+  early.forEach((line) => console.log(line));
+  early = undefined;
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void app.close().then(() => process.exit()));

@@ -1,31 +1,32 @@
 import type { Coordinates } from '@/core/geo';
 
 import { type StoredScan, storeScan } from './frames/image';
-import { createGrid, type Geometry } from './grid/geometry';
-import { readComposite } from './readers';
+import { createGrid, type Geometry, geometryOf } from './grid/geometry';
+import { withComposite } from './readers';
+import type { Composite } from './readers/composite';
 import { readEventScan } from './readers/event-folder';
+import { ratesAt, unpack } from './readers/unpack';
 
-export interface Arrival {
-  scan: StoredScan;
-  geometry: Geometry;
-  credit: string;
+export type FileScan = Pick<Composite, 'geometry' | 'product' | 'credit'> & { scan: StoredScan };
+
+export type FileProbe = Pick<Composite, 'time' | 'geometry' | 'product'> & { rates: number[] };
+
+export function readFile(content: Uint8Array): Promise<FileScan> {
+  return withComposite(content, async (composite) => {
+    const { time, product, credit, isForecast } = composite;
+    if (isForecast) throw new Error("it is the provider's forecast, not a scan");
+    const { grid, cells } = await unpack(composite);
+    return { scan: storeScan(time, cells, grid), geometry: geometryOf(grid), product, credit };
+  });
 }
 
-export async function readFile(content: Uint8Array): Promise<Arrival> {
-  const { time, geometry, cells, credit, isForecast } = await readComposite(content);
-  if (isForecast) throw new Error("it is the provider's forecast, not a scan");
-  return { scan: storeScan(time, cells(), createGrid(geometry)), geometry, credit };
-}
-
-/** The file's own rate at each point, or NaN. */
-export async function probeFile(job: {
-  content: Uint8Array;
-  points: Coordinates[];
-}): Promise<{ time: number; width: number; height: number; rates: number[] }> {
-  const { time, geometry, rateAt } = await readComposite(job.content);
-  const { width, height, cellAt } = createGrid(geometry);
-  const rates = job.points.map(cellAt).map((cell) => (cell ? rateAt(cell) : NaN));
-  return { time, width, height, rates };
+/** The file's own grid, and its rate at each point, or NaN. */
+export function probeFile(job: { content: Uint8Array; points: Coordinates[] }): Promise<FileProbe> {
+  return withComposite(job.content, async (composite) => {
+    const { time, geometry, product } = composite;
+    const cells = job.points.map(createGrid(geometry).cellAt);
+    return { time, geometry, product, rates: await ratesAt(composite, cells) };
+  });
 }
 
 export async function readEventFrame(job: {

@@ -63,7 +63,12 @@ function createPool(entry: string, mostWaiting: number, options: PoolOptions): P
 
 export function createWorkers(readTimeout = READ_TIMEOUT): Workers {
   // Ending a thread is the only way to get a decoder's memory back.
-  const readers = createPool('radar-read', 1, { maxThreads: 1, idleTimeout: SECOND });
+  const readers = createPool('radar-read', 1, {
+    maxThreads: 1,
+    idleTimeout: SECOND,
+    // The GeoTIFF library fails to load in a thread that was given none.
+    workerData: {},
+  });
   const computers = createPool('radar-compute', 64, { maxThreads: 2, idleTimeout: 5 * SECOND });
   const painters = createPool('radar-tile', 4000, {
     maxThreads: clamp(availableParallelism() - 1, 1, 4),

@@ -17,6 +17,7 @@ test.each([
   [['demo'], { PORT: 'eighty' }, 'PORT'],
   [['inspect', 'absent.hdf'], {}, 'absent.hdf'],
   [['inspect', 'absent.hdf', '--at', '52.1'], {}, 'LAT,LON'],
+  [['inspect', 'absent.hdf', '--at', '-33.9,-70.6'], {}, 'absent.hdf'],
   [['nowcast', 'absent', '--out', 'absent', '--minutes', '0'], {}, 'minutes'],
 ])('%j with %j stops with one line that names the cause', (args, env, cause) => {
   const { status, stdout, stderr } = run(args, env);

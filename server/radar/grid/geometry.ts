@@ -38,8 +38,13 @@ export const DEGREES = '+proj=longlat';
 const REACH_KM = 8000;
 const EDGE_SAMPLES = 32;
 
+/** Throws for a spot that the projection can't show. */
 export function project(proj: string, { lat, lon }: Coordinates): [x: number, y: number] {
-  return converter(proj).forward([lon, lat]);
+  const { forward } = converter(proj);
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 360;
+  const point = isOnEarth ? forward<[number, number]>([lon, lat]) : undefined;
+  if (!point?.every(Number.isFinite)) throw new Error('its grid does not fit on Earth');
+  return point;
 }
 
 function converter(proj: string): proj4.Converter {
@@ -97,7 +102,7 @@ export function createGrid(geometry: Geometry): Grid {
   if (!(Math.abs(centre.lat) <= 90 && Math.min(cellKm.x, cellKm.y) > 0.01 && spanKm < REACH_KM)) {
     throw new Error('its grid does not fit on Earth');
   }
-  const key = [proj, width, height, ...[centre.lat, centre.lon, spanKm].map((n) => n.toFixed(2))];
+  const key = [proj, width, height, centre.lat.toFixed(2), centre.lon.toFixed(2), spanKm.toFixed()];
   return {
     ...geometryOf(geometry),
     key: key.join(),

@@ -1,36 +1,58 @@
-import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
-import type { Geometry, Position } from '../grid/geometry';
+/** What every reader makes of a provider's file. */
 
-export interface Rain {
-  /** A cell's mm/h as the file has it, or NaN where unknown. */
-  rateAt: (cell: Position) => number;
-  cells: () => Uint16Array;
+import type { Geometry } from '../grid/geometry';
+
+import type { Product } from './product';
+
+export { toCells } from '../grid/cells';
+
+/** Numbers as a file stores them, row by row. */
+export type StoredValues =
+  | Uint8Array
+  | Int8Array
+  | Uint16Array
+  | Int16Array
+  | Uint32Array
+  | Int32Array
+  | Float32Array
+  | Float64Array;
+
+/** In cells from the north-west corner. It ends before `right` and `bottom`. */
+export interface Window {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
 }
 
-/** What a provider's file holds. */
-export interface Composite extends Rain {
+/** Rain from several radars on one grid. Its values are unpacked only when they are asked for. */
+export interface Composite {
   time: number;
   geometry: Geometry;
+  product: Product;
   credit: string;
   /** Some providers publish their own forecasts beside the scan, under the same time. */
   isForecast: boolean;
+  /** How many rows are packed together, and so are best read together. */
+  packedRows: number;
+  read: (window: Window) => Promise<StoredValues>;
+  /** A stored value in mm/h, or NaN where the rain is unknown. */
+  rateOf: (stored: number) => number;
 }
 
-/** Outliers are clamped, since they would otherwise wrap round or read as no data. */
-export function toCells(rates: Float32Array): Uint16Array {
-  const cells = new Uint16Array(rates.length);
-  for (let at = 0; at < rates.length; at++) {
-    const rate = rates[at]!;
-    if (rate > 0) cells[at] = Math.min(NO_DATA - 1, rate * UNITS_PER_MM + 0.5);
-    else if (Number.isNaN(rate)) cells[at] = NO_DATA;
-  }
-  return cells;
-}
+/** For a file that doesn't say who made it. */
+export const ANONYMOUS_CREDIT = 'Weather radar';
 
-/** From `YYYYMMDDHHmmss`, in UTC. */
+/** From `YYYYMMDDHHmm` with or without seconds, in UTC. */
 export function parseStamp(stamp: string): number {
-  const iso = stamp.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5:$6Z');
-  const time = iso === stamp ? NaN : Date.parse(iso);
+  const [, year, month, day, hour, minute, second = '00'] =
+    /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(stamp) ?? [];
+  const time = year ? Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`) : NaN;
   if (Number.isNaN(time)) throw new Error('its time is not a time');
   return time;
+}
+
+/** Also reads the ways in which C and Python print numbers that aren't finite. */
+export function parseNumber(text: string): number {
+  return text === '' ? NaN : Number(text.replace(/inf(inity)?$/i, 'Infinity'));
 }

@@ -8,7 +8,7 @@ import { inflateSync } from 'node:zlib';
 const FIRST_CHUNK_AFTER_HEADER = 33;
 const [NONE, SUB, UP, AVERAGE, PAETH] = [0, 1, 2, 3, 4];
 
-export interface GreyPicture {
+export interface GreyImage {
   /** One or two. A sample of two is big-endian. */
   sampleBytes: number;
   row: (index: number) => Uint8Array;
@@ -34,8 +34,8 @@ function unfilter(filter: number, row: Uint8Array, above: Uint8Array, back: numb
   }
 }
 
-/** Throws unless the picture is whole, and of exactly this size. */
-export function decodeGreyPng(png: Buffer, width: number, height: number): GreyPicture {
+/** Throws unless the image is whole, and of exactly this size. */
+export function decodeGreyPng(png: Buffer, width: number, height: number): GreyImage {
   const sampleBytes = png.readUInt8(24) / 8;
   const isPlainGrey = png.readUInt32BE(25) === 0 && [1, 2].includes(sampleBytes);
   if (!isPlainGrey || png.readUInt32BE(16) !== width || png.readUInt32BE(20) !== height) {

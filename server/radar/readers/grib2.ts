@@ -1,10 +1,12 @@
 /** MRMS PrecipRate: GRIB2 on a latitude and longitude grid, packed as a PNG. */
 
 import { DEGREES, type Geometry } from '../grid/geometry';
-import { checkGridSize } from '../limits';
+import { checkGridSize, checkPieceSize } from '../limits';
 
-import { type Composite, parseStamp, type Rain, toCells } from './composite';
-import { decodeGreyPng, type GreyPicture } from './grey-png';
+import { type Coding, rateDecoder } from './coding';
+import { type Composite, parseStamp, type StoredValues, type Window } from './composite';
+import { decodeGreyPng, type GreyImage } from './grey-png';
+import { RATE } from './product';
 
 /** Each with the least length that holds the fields that are read. */
 const SECTION = {
@@ -64,9 +66,9 @@ function readGeometry(grid: Buffer): Geometry {
   return { proj: DEGREES, corners, width, height };
 }
 
-function readPicture(packing: Buffer, data: Buffer, { width, height }: Geometry): GreyPicture {
+function readImage(packing: Buffer, data: Buffer, { width, height }: Geometry): GreyImage {
   if (packing.readUInt16BE(9) !== PNG_PACKING) throw new Error('it is not packed as a PNG');
-  // A field of one value has no bits and no picture.
+  // A field of one value has no bits and no image.
   if (packing.readUInt8(19) === 0) return { sampleBytes: 1, row: () => Buffer.alloc(width) };
   try {
     return decodeGreyPng(data.subarray(5), width, height);
@@ -75,31 +77,36 @@ function readPicture(packing: Buffer, data: Buffer, { width, height }: Geometry)
   }
 }
 
-function readRain(packing: Buffer, data: Buffer, geometry: Geometry): Rain {
-  const { width, height } = geometry;
-  const reference = packing.readFloatBE(11);
-  const binaryScale = 2 ** readSigned(packing, 15, 2);
-  const decimalScale = 10 ** readSigned(packing, 17, 2);
-  const rateOf = Float32Array.from({ length: 2 ** 16 }, (_, sample) => {
-    const value = (reference + sample * binaryScale) / decimalScale;
-    // Negative values are flags for no coverage and missing data.
-    return value >= 0 ? value : NaN;
-  });
+function readWindow({ row, sampleBytes }: GreyImage, window: Window): StoredValues {
+  const { left, top, right, bottom } = window;
+  const rowBytes = (right - left) * sampleBytes;
+  const bytes = Buffer.alloc(rowBytes * (bottom - top));
+  for (let index = top; index < bottom; index++) {
+    const part = row(index).subarray(left * sampleBytes, right * sampleBytes);
+    bytes.set(part, (index - top) * rowBytes);
+  }
+  return sampleBytes === 1 ? bytes : new Uint16Array(bytes.swap16().buffer);
+}
 
-  const picture = readPicture(packing, data, geometry);
-  const sampleAt = (bytes: Uint8Array, col: number): number =>
-    picture.sampleBytes === 1 ? bytes[col]! : (bytes[2 * col]! << 8) | bytes[2 * col + 1]!;
+function readRain(
+  packing: Buffer,
+  data: Buffer,
+  geometry: Geometry,
+): Pick<Composite, 'packedRows' | 'read' | 'rateOf'> {
+  checkPieceSize(2 * geometry.width * geometry.height);
+  const decimalScale = 10 ** readSigned(packing, 17, 2);
+  const coding: Coding = {
+    type: { kind: 'unsigned', bytes: 2 },
+    gain: 2 ** readSigned(packing, 15, 2) / decimalScale,
+    offset: packing.readFloatBE(11) / decimalScale,
+    // The flags for missing data and no coverage are rates of -1 and -3, which no rain has.
+    noData: [],
+  };
+  let image: GreyImage | undefined;
   return {
-    rateAt: ({ col, row }) => rateOf[sampleAt(picture.row(row), col)]!,
-    cells() {
-      const cellOf = toCells(rateOf);
-      const cells = new Uint16Array(width * height);
-      for (let row = 0, at = 0; row < height; row++) {
-        const bytes = picture.row(row);
-        for (let col = 0; col < width; col++) cells[at++] = cellOf[sampleAt(bytes, col)]!;
-      }
-      return cells;
-    },
+    packedRows: 1,
+    read: async (window) => readWindow((image ??= readImage(packing, data, geometry)), window),
+    rateOf: rateDecoder(coding, RATE),
   };
 }
 
@@ -116,6 +123,7 @@ export function readGrib2(bytes: Buffer): Composite {
     time: readTime(section(SECTION.identity)),
     geometry,
     ...readRain(section(SECTION.packing), section(SECTION.data), geometry),
+    product: RATE,
     credit: 'NOAA MRMS',
     isForecast: false,
   };

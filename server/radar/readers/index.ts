@@ -3,12 +3,17 @@
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 
-import { extract } from 'tar-stream';
-
 import { MAX_FILE_BYTES, MEGABYTE } from '../limits';
 
 import type { Composite } from './composite';
 import { readGrib2 } from './grib2';
+import { isKnmi, readKnmi } from './knmi';
+import { readOdim } from './odim';
+
+type Use<Result> = (composite: Composite) => Promise<Result>;
+
+/** TIFF and BigTIFF, in both byte orders. */
+const TIFF_MARKS = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
 
 function hasMark(bytes: Buffer, mark: string, at = 0): boolean {
   return bytes.toString('latin1', at, at + mark.length) === mark;
@@ -29,7 +34,7 @@ function unzip(bytes: Buffer): Buffer {
 
 /** DWD's archive holds the scan as member `_000`, among forecasts named by their lead. */
 async function scanInArchive(bytes: Buffer): Promise<Buffer> {
-  const archive = extract();
+  const archive = (await import('tar-stream')).extract();
   archive.end(bytes);
   try {
     for await (const entry of archive) {
@@ -43,11 +48,25 @@ async function scanInArchive(bytes: Buffer): Promise<Buffer> {
   throw new Error('its tar has no member _000');
 }
 
-/** The message of a refusal reads after "was skipped:". */
-export async function readComposite(content: Uint8Array): Promise<Composite> {
+async function withHdf5Composite<Result>(bytes: Buffer, use: Use<Result>): Promise<Result> {
+  const { withHdf5 } = await import('./hdf5');
+  return withHdf5(bytes, (file) => use(isKnmi(file) ? readKnmi(file) : readOdim(file)));
+}
+
+/**
+ * The composite can be read until `use` has finished. Each format's library is loaded when it is
+ * first needed. The message of a refusal reads after "skipped NAME:".
+ */
+export async function withComposite<Result>(
+  content: Uint8Array,
+  use: Use<Result>,
+): Promise<Result> {
   const whole = unzip(Buffer.from(content.buffer, content.byteOffset, content.byteLength));
   const bytes = hasMark(whole, 'ustar', 257) ? await scanInArchive(whole) : whole;
-  if (hasMark(bytes, 'GRIB')) return readGrib2(bytes);
-  if (hasMark(bytes, '\x89HDF')) return (await import('./odim')).readOdim(bytes);
-  throw new Error(bytes.length ? 'it is not ODIM HDF5, GRIB2 or a DWD tar' : 'it is empty');
+  if (hasMark(bytes, 'GRIB')) return use(readGrib2(bytes));
+  if (hasMark(bytes, '\x89HDF')) return withHdf5Composite(bytes, use);
+  if (TIFF_MARKS.some((mark) => hasMark(bytes, mark))) {
+    return use(await (await import('./geotiff')).readGeoTiff(bytes));
+  }
+  throw new Error(bytes.length ? 'it is not HDF5, GeoTIFF, GRIB2 or a DWD tar' : 'it is empty');
 }

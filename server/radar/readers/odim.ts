@@ -1,76 +1,78 @@
-/** ODIM HDF5 composites of rain rate, accumulation or reflectivity. */
+/** ODIM HDF5, the European exchange format, as providers really write it. */
 
-// This build keeps its files in memory, so a link inside one can't reach the real disk.
-import h5wasm, { Dataset, type File, Group } from 'h5wasm';
+import { MINUTE } from '@/core/time';
 
-import { HOUR, MINUTE } from '@/core/time';
+import type { Geometry } from '../grid/geometry';
 
-import { DEGREES, type Geometry, project } from '../grid/geometry';
-import { checkGridSize, MAX_CELLS } from '../limits';
-
-import { type Composite, parseStamp, toCells } from './composite';
+import { rateDecoder } from './coding';
+import { ANONYMOUS_CREDIT, type Composite, parseNumber, parseStamp } from './composite';
+import type { Hdf5, Hdf5Grid } from './hdf5';
+import { CORNER_NAMES, placeGrid, type StatedGrid, tidyProjection } from './placement';
+import { accumulation, type Product, RATE, reflectivity } from './product';
 
 /** From the most direct measure of the rain rate to the least. */
-const QUANTITIES = ['RATE', 'ACRR', 'DBZH', 'TH'];
-const MARSHALL_PALMER = { a: 200, b: 1.6 };
+const QUANTITIES = ['RATE', 'ACRR', 'DBZH', 'DBZ', 'TH'];
 /** A scan's period can end a little after its nominal time. */
 const FORECAST_FROM = 10 * MINUTE;
-const ROWS_AT_ONCE = 512;
-const SCRATCH_FILE = '/composite.h5';
-/** The library's own errors are pages of diagnostics. */
-const OUR_REFUSAL = /^its? /;
 
-const CREDITS: [source: RegExp, credit: string][] = [
+/** Most name themselves by a WMO centre number. The others show in their software or their grid. */
+const CREDITS: [mark: RegExp, credit: string][] = [
   [/ORG:247\b/, 'EUMETNET OPERA'],
   [/ORG:78\b/, 'Deutscher Wetterdienst'],
+  [/ORG:215\b|MeteoSwiss/, 'MeteoSwiss'],
+  [/\bSKCOMP\b/, 'SHMÚ'],
+  [/\bDMI\b|lon_0=10\.5666\b/, 'DMI'],
 ];
 
+/** One grid of values, with attributes named like `what/gain`. */
 interface Layer {
   path: string;
   optional: (name: string) => string | undefined;
   text: (name: string) => string;
-  number: (name: string, fallback?: number) => number;
+  number: (name: string) => number | undefined;
 }
 
-/** An attribute, named like `what/gain`, comes from the nearest level that states it. */
-function layerAt(file: File, path: string): Layer {
-  const levels = [`${path}/`, `${path.split('/')[0]}/`, ''];
+/** An attribute comes from the nearest level that states it, inside its group or, as DMI's, not. */
+function layerAt(file: Hdf5, path: string): Layer {
+  const [dataset] = path.split('/');
 
   function optional(name: string): string | undefined {
-    const [group, attribute = ''] = name.split('/');
-    for (const level of levels) {
-      const holder = file.get(`${level}${group}`);
-      const found = holder instanceof Group ? holder.attrs[attribute] : undefined;
-      if (found) return String(found.value).trim();
+    const [group = '', attribute = ''] = name.split('/');
+    for (const holder of [`${path}/${group}`, path, `${dataset}/${group}`, group]) {
+      const value = file.attribute(holder, attribute);
+      if (value !== undefined) return value;
     }
     return undefined;
   }
 
-  function text(name: string): string {
-    const value = optional(name);
-    if (value === undefined) throw new Error(`it has no ${name}`);
-    return value;
-  }
-
-  function number(name: string, fallback?: number): number {
-    const value = Number(fallback === undefined ? text(name) : (optional(name) ?? fallback));
-    if (!Number.isFinite(value)) throw new Error(`its ${name} is not a number`);
-    return value;
-  }
-
-  return { path, optional, text, number };
+  return {
+    path,
+    optional,
+    text(name) {
+      const value = optional(name);
+      if (value === undefined) throw new Error(`it has no ${name}`);
+      return value;
+    },
+    number(name) {
+      const value = optional(name);
+      return value ? parseNumber(value) : undefined;
+    },
+  };
 }
 
-function findRain(file: File): Layer {
-  const children = (path: string, pattern: RegExp): string[] => {
-    const group = file.get(path);
-    return group instanceof Group ? group.keys().filter((name) => pattern.test(name)) : [];
-  };
-  const layers = children('/', /^dataset\d+$/).flatMap((dataset) =>
-    children(dataset, /^data\d+$/).map((data) => layerAt(file, `${dataset}/${data}`)),
-  );
-  const [best] = QUANTITIES.flatMap((quantity) =>
-    layers.filter((layer) => layer.optional('what/quantity') === quantity),
+function quantityOf(layer: Layer): string {
+  return (layer.optional('what/quantity') ?? layer.optional('what/product') ?? '').toUpperCase();
+}
+
+function findRain(file: Hdf5): Layer {
+  const layers = file
+    .children('/', /^dataset\d+$/)
+    .flatMap((dataset) =>
+      file.children(dataset, /^data\d+$/).map((data) => layerAt(file, `${dataset}/${data}`)),
+    );
+  if (layers.length === 0) throw new Error("its HDF5 is neither ODIM nor KNMI's");
+  const [best] = QUANTITIES.flatMap((wanted) =>
+    layers.filter((layer) => quantityOf(layer) === wanted),
   );
   if (!best) throw new Error(`it holds none of ${QUANTITIES.join(', ')}`);
   return best;
@@ -80,100 +82,62 @@ function timeOf(layer: Layer, prefix: '' | 'start' | 'end'): number {
   return parseStamp(layer.text(`what/${prefix}date`) + layer.text(`what/${prefix}time`));
 }
 
-function rateConverter(layer: Layer): (value: number) => number {
-  const quantity = layer.text('what/quantity');
-  if (quantity === 'RATE') return (rate) => rate;
-  if (quantity === 'ACRR') {
-    // Periods are often stamped from one second past their start.
-    const period = Math.round((timeOf(layer, 'end') - timeOf(layer, 'start')) / MINUTE) * MINUTE;
-    if (period <= 0) throw new Error('its accumulation has no period');
-    return (mm) => (mm * HOUR) / period;
+function productOf(layer: Layer): Product {
+  const quantity = quantityOf(layer);
+  if (quantity === 'RATE') return RATE;
+  if (quantity === 'ACRR') return accumulation(timeOf(layer, 'end') - timeOf(layer, 'start'));
+  const relation = (term: string): number | undefined =>
+    layer.number(`how/zr_${term}`) ?? layer.number(`how/zr-${term}`);
+  return reflectivity(relation('a'), relation('b'));
+}
+
+function geometryOf(layer: Layer, { width, height }: Hdf5Grid): Geometry {
+  const where = (name: string): number | undefined => layer.number(`where/${name}`);
+  const corners: StatedGrid['corners'] = {};
+  for (const name of CORNER_NAMES) {
+    const [lat, lon] = [where(`${name}_lat`), where(`${name}_lon`)];
+    if (lat !== undefined && lon !== undefined) corners[name] = { lat, lon };
   }
-  const a = layer.number('how/zr_a', MARSHALL_PALMER.a);
-  const b = layer.number('how/zr_b', MARSHALL_PALMER.b);
-  return (dbz) => (10 ** (dbz / 10) / a) ** (1 / b);
+  return placeGrid({
+    proj: tidyProjection(layer.text('where/projdef')),
+    width,
+    height,
+    isSizeAsStated: (where('xsize') ?? width) === width && (where('ysize') ?? height) === height,
+    corners,
+    cellSize: { x: where('xscale') ?? NaN, y: where('yscale') ?? NaN },
+  });
 }
 
-function readGeometry(layer: Layer, width: number, height: number): Geometry {
-  const where = (name: string): number => layer.number(`where/${name}`);
-  const proj = layer.text('where/projdef').replace(/\+proj=(latlong?|lonlat)/, DEGREES);
-  const [xMin, yMax] = project(proj, { lat: where('UL_lat'), lon: where('UL_lon') });
-  // Cell sizes are stated in metres, which only fits a projection in metres.
-  const [xMax, yMin] =
-    proj.includes(DEGREES) || proj.includes('+units=km')
-      ? project(proj, { lat: where('LR_lat'), lon: where('LR_lon') })
-      : [xMin + width * where('xscale'), yMax - height * where('yscale')];
-  return { proj, corners: { xMin, yMin, xMax, yMax }, width, height };
+function creditOf(layer: Layer): string {
+  const marks = ['what/source', 'how/system', 'where/projdef'].map(layer.optional).join(' ');
+  return CREDITS.find(([mark]) => mark.test(marks))?.[1] ?? ANONYMOUS_CREDIT;
 }
 
-function readRates(layer: Layer, data: Dataset, { width, height }: Geometry): Float32Array {
-  const { size, type, chunks } = data.metadata;
-  const [chunkRows = 1, chunkColumns = width] = chunks ?? [];
-  if (type > 1 || size > 8) throw new Error('its cells are not numbers');
-  if (chunkRows * chunkColumns > MAX_CELLS) throw new Error('its chunks are too large');
-
-  // The flags are stated as float64, whatever the cells are stored as.
-  const asStored = type === 1 && size === 4 ? Math.fround : Number;
-  const flag = (name: string): number => asStored(Number(layer.optional(`what/${name}`)));
-  const [nodata, undetect] = [flag('nodata'), flag('undetect')];
-  const [gain, offset] = [layer.number('what/gain', 1), layer.number('what/offset', 0)];
-  const toRate = rateConverter(layer);
-
-  const rates = new Float32Array(width * height);
-  const rows = Math.ceil(ROWS_AT_ONCE / chunkRows) * chunkRows;
-  for (let top = 0; top < height; top += rows) {
-    const stored = data.slice([[top, Math.min(height, top + rows)]]) as ArrayLike<number | bigint>;
-    for (let at = 0; at < stored.length; at++) {
-      const value = Number(stored[at]);
-      if (value === nodata) rates[top * width + at] = NaN;
-      else if (value !== undetect) {
-        rates[top * width + at] = Math.max(0, toRate(value * gain + offset));
-      }
-    }
-  }
-  return rates;
-}
-
-function readComposite(file: File): Composite {
+export function readOdim(file: Hdf5): Composite {
   const layer = findRain(file);
   if (/^(PVOL|SCAN)$/.test(layer.optional('what/object') ?? '')) {
     throw new Error("it is one radar's polar scan, not a composite");
   }
-  const data = file.get(`${layer.path}/data`);
-  if (!(data instanceof Dataset) || data.shape?.length !== 2) throw new Error('it has no grid');
-  const [height = 0, width = 0] = data.shape;
-  checkGridSize(width, height);
-
+  const grid = file.grid(`${layer.path}/data`);
   const time = timeOf(layer, '');
-  const source = layer.optional('what/source') ?? '';
-  const geometry = readGeometry(layer, width, height);
-  const rates = readRates(layer, data, geometry);
-  const end = layer.optional('what/endtime') ? timeOf(layer, 'end') : time;
+  const hasEnd = layer.optional('what/enddate') && layer.optional('what/endtime');
+  const end = hasEnd ? timeOf(layer, 'end') : time;
+  const product = productOf(layer);
+  const coding = {
+    type: grid.type,
+    gain: layer.number('what/gain'),
+    offset: layer.number('what/offset'),
+    noData: [layer.number('what/nodata')],
+    dry: layer.number('what/undetect'),
+  };
   return {
     time,
-    geometry,
-    rateAt: ({ col, row }) => rates[row * width + col]!,
-    cells: () => toCells(rates),
-    credit: CREDITS.find(([pattern]) => pattern.test(source))?.[1] ?? 'Weather radar',
+    geometry: geometryOf(layer, grid),
+    product,
+    credit: creditOf(layer),
     isForecast: layer.optional('how/simulated') === 'True' || end - time > FORECAST_FROM,
+    packedRows: grid.packedRows,
+    read: grid.read,
+    rateOf: rateDecoder(coding, product),
   };
-}
-
-export async function readOdim(bytes: Uint8Array): Promise<Composite> {
-  const { FS, activate_throwing_error_handler: throwErrors } = await h5wasm.ready;
-  throwErrors();
-  FS.writeFile(SCRATCH_FILE, bytes);
-  try {
-    const file = new h5wasm.File(SCRATCH_FILE, 'r');
-    try {
-      return readComposite(file);
-    } finally {
-      file.close();
-    }
-  } catch (error) {
-    if (error instanceof Error && OUR_REFUSAL.test(error.message)) throw error;
-    throw new Error('its HDF5 is damaged or incomplete', { cause: String(error) });
-  } finally {
-    FS.unlink(SCRATCH_FILE);
-  }
 }

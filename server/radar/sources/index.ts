@@ -13,8 +13,7 @@ import { rateAt } from '../frames/rate';
 import type { Grid } from '../grid/geometry';
 
 import { createDemo } from './demo';
-import { startFeed } from './feed';
-import { folderListing, type Listing, webListing } from './feed/listing';
+import { openFeeds, startFeed } from './feed';
 import { createModel } from './model';
 import type { Unavailable } from './model/supply';
 import { startReplay } from './replay';
@@ -49,14 +48,6 @@ function isFolder(folder: string): boolean {
   return statSync(folder, { throwIfNoEntry: false })?.isDirectory() ?? false;
 }
 
-function listingOf(feed: string, index: number, stopped: AbortSignal): Listing {
-  if (/^https?:\/\//i.test(feed) && URL.canParse(feed)) return webListing(feed, stopped);
-  if (isFolder(feed)) return folderListing(feed);
-  // An address is not repeated, since it could carry a password.
-  const which = feed.includes('://') ? `entry ${index + 1}` : feed;
-  throw new SetupError(`RADAR_FEEDS must list folders or http(s) addresses: ${which} is neither.`);
-}
-
 async function recordingOf(folder: string, sourceContext: SourceContext): Promise<Recording> {
   if (!isFolder(folder)) throw new SetupError(`RADAR_REPLAY must be a folder: ${folder} is not.`);
   return openRecording(folder, sourceContext).catch((error: unknown) => {
@@ -82,17 +73,14 @@ export async function startSources(
   sourceContext: SourceContext,
 ): Promise<Sources> {
   const { RADAR_FEEDS, RADAR_REPLAY } = context.settings;
-  const stopping = new AbortController();
-  const listings = RADAR_FEEDS.map((feed, index) => listingOf(feed, index, stopping.signal));
+  const openedFeeds = openFeeds(RADAR_FEEDS);
   const recording = RADAR_REPLAY ? await recordingOf(RADAR_REPLAY, sourceContext) : undefined;
   const model = createModel(context, sourceContext);
   const demo = context.demo ? createDemo(sourceContext) : undefined;
 
   const replays = recording ? [startReplay(recording, sourceContext)] : [];
   await Promise.all(replays.map(({ ready }) => ready));
-  const feeds = listings.map((listing, index) =>
-    startFeed(`feed ${index + 1}`, listing, sourceContext),
-  );
+  const feeds = openedFeeds.map((feed) => startFeed(feed, sourceContext));
   const fixedSources = [...feeds, ...replays];
   const firstScans = Promise.race([
     Promise.all(feeds.map(({ ready }) => ready)),
@@ -129,7 +117,6 @@ export async function startSources(
     withNewModel: (spot, caller) => choose(spot, () => model.fetch(spot, caller)),
     stop() {
       fixedSources.forEach((fixedSource) => fixedSource.stop());
-      stopping.abort();
     },
   };
 }

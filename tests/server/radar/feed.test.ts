@@ -1,5 +1,4 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -8,13 +7,13 @@ import { MINUTE } from '@/core/time';
 import { startStandIn } from '@/tests/support/stand-in';
 
 import { NOON, startBackend, tempFolder } from './support/backend';
+import { at, every } from './support/feeds';
 import { area, type Rain, shower, stampOf } from './support/files';
 
 const { file, spot } = area();
 const HERE = spot(60, 100);
 const PATIENCE = { timeout: 30_000 };
 
-const at = (minutes: number) => NOON + minutes * MINUTE;
 const minutesOf = (frames: { time: number }[]) =>
   frames.map(({ time }) => (time * 1000 - NOON) / MINUTE);
 const nameAt = (minutes: number) => `rain_${stampOf(at(minutes))}.grib2`;
@@ -82,8 +81,8 @@ describe('a folder feed', () => {
     clock.now = at(5);
     drop(nameAt(5), scanAt(5));
     await expect.poll(past, PATIENCE).toContain(5);
-    expect([await statusAt(35, nowcast[3]), await statusAt(36, nowcast[3])]).toEqual([200, 404]);
-    expect([await statusAt(150, scans[1]), await statusAt(151, scans[1])]).toEqual([200, 404]);
+    expect([await statusAt(35, nowcast[3]), await statusAt(36, nowcast[3])]).toEqual([200, 410]);
+    expect([await statusAt(150, scans[1]), await statusAt(151, scans[1])]).toEqual([200, 410]);
   });
 
   it('skips each bad file with one line, and takes a half-written one once it is whole', async () => {
@@ -92,17 +91,14 @@ describe('a folder feed', () => {
     drop('half', scanAt(5).subarray(0, 500));
     drop('junk\nname', Buffer.from('junk'));
     drop('repeat', scanAt(0));
-    drop('late', scanAt(-5));
     drop('future', scanAt(600));
     drop('elsewhere', area(20, 20).file(at(5), shower(NOON)));
     drop('download.part', Buffer.from('junk'));
     const lines = [
-      "Radar feed 1: skipped elsewhere: its grid differs from the feed's",
-      'Radar feed 1: skipped future: it is dated in the future',
+      'Radar feed 1: held back future: it is dated in the future',
+      expect.stringMatching(/^Radar feed 1: passing over rain rate .* as in elsewhere/),
       'Radar feed 1: skipped half: it is incomplete',
-      'Radar feed 1: skipped junk name: it is not ODIM HDF5, GRIB2 or a DWD tar',
-      'Radar feed 1: skipped late: it came after a newer scan',
-      'Radar feed 1: skipped repeat: it repeats a scan',
+      'Radar feed 1: skipped junk name: it is not HDF5, GeoTIFF, GRIB2 or a DWD tar',
     ];
     await expect.poll(() => logs.toSorted(), PATIENCE).toEqual(lines);
     expect(await past()).toEqual([-10, 0]);
@@ -116,7 +112,50 @@ describe('a folder feed', () => {
     const minutes = Array.from({ length: 30 }, (_, step) => 15 * (step - 29));
     const { past, logs } = await startFeed(minutes);
     await expect.poll(past, PATIENCE).toEqual(minutes.slice(-9));
-    expect(logs).toHaveLength(2);
+    expect(logs).toEqual([]);
+  });
+
+  it('keeps a backfill that arrives newest first, and ends as if it had all been there', async () => {
+    const minutes = every(5, -55, 0);
+    const { frames, past, drop, folder } = await startFeed([0]);
+    for (const batch of [minutes.slice(6, 11), minutes.slice(0, 6)]) {
+      for (const minute of batch.toReversed()) drop(nameAt(minute), scanAt(minute));
+      await expect.poll(past, PATIENCE).toContain(batch[0]);
+    }
+    expect(await past()).toEqual(minutes);
+    const other = await startBackend({ RADAR_FEEDS: folder });
+    await expect.poll(other.frames, PATIENCE).toEqual(await frames());
+  });
+
+  it('serves the real next scan while one is dated ahead, and that one in its time', async () => {
+    const { past, drop, logs, clock } = await startFeed([-10, -5]);
+    drop(nameAt(9), scanAt(9));
+    await expect.poll(() => logs, PATIENCE).toEqual([expect.stringContaining('held back')]);
+    drop(nameAt(0), scanAt(0));
+    await expect.poll(past, PATIENCE).toEqual([-10, -5, 0]);
+    clock.now = at(9);
+    await expect.poll(past, PATIENCE).toEqual([-10, -5, 0, 9]);
+  });
+
+  it('says what it found, logs once that it is stale, and says when it is back', async () => {
+    const { announced, logs, clock, drop } = await startFeed([-10, -5]);
+    const found = 'rain rate from NOAA MRMS, 200×200 cells of 1.1 km, every 5 min, newest scan';
+    expect(announced).toEqual([`Radar feed 1: ${found} 2027-01-06T11:55:00Z (5 min old)`]);
+    clock.now = at(50);
+    const stale = `Radar feed 1: not updated: ${found} 2027-01-06T11:55:00Z (55 min old, stale)`;
+    await expect.poll(() => logs, PATIENCE).toEqual([stale]);
+    drop(nameAt(50), scanAt(50));
+    await expect.poll(() => announced.at(-1), PATIENCE).toContain('12:50:00Z (0 min old)');
+    expect(logs).toHaveLength(1);
+  });
+
+  it('says why it is empty, at the start and each hour after', async () => {
+    const RADAR_FEEDS = path.join(feedFolder([0]), '*.h5');
+    const { announced, logs, clock } = await startBackend({ RADAR_FEEDS });
+    const line = `Radar feed 1: no scans: it lists only other names, such as ${nameAt(0)}`;
+    await expect.poll(() => announced, PATIENCE).toEqual([line]);
+    clock.now = at(60);
+    await expect.poll(() => logs, PATIENCE).toEqual([line, line]);
   });
 
   it('keeps serving while its folder is gone, and says so once', async () => {
@@ -152,7 +191,7 @@ describe('the choice of source', () => {
     const rates = async (where) => new Set((await point(where)).series.map((s) => s.mmPerHour));
     expect(await rates(spot(20, 100))).toEqual(new Set([null]));
     expect(await rates(spot(180, 100))).toEqual(new Set([0]));
-    expect(await point({ lat: 10, lon: 10 })).toEqual({ series: [], source: null });
+    expect(await point({ lat: 10, lon: 10 })).toMatchObject({ series: [], source: null });
   });
 
   it('gives each point the feed that sees it', async () => {
@@ -167,39 +206,16 @@ describe('the choice of source', () => {
   it.each([
     ['RADAR_FEEDS', '/no/such/folder'],
     ['RADAR_FEEDS', 'ftp://user:secret@localhost/radar'],
+    ['RADAR_FEEDS', 'user:secret@localhost/radar/{YYYY}/'],
+    ['RADAR_FEEDS', 'user:secret,2@localhost/radar'],
+    ['RADAR_FEEDS', 'http://user:secret/2@localhost/radar'],
+    ['RADAR_FEEDS', 'localhost/radar?key=secret'],
+    ['RADAR_FEEDS', 'http://user:secret@localhost/{HH}/'],
+    ['RADAR_FEEDS', 'http://user:secret@localhost/*/rain/'],
     ['RADAR_REPLAY', '/no/such/folder'],
   ])('refuses to start with %s=%s', async (name, value) => {
     const { message } = await startBackend({ [name]: value }).catch((error) => error);
     expect(message).toMatch(new RegExp(`^${name} must`));
     expect(message).not.toContain('secret');
-  });
-});
-
-describe('a web feed', () => {
-  it("takes a listing's files with its login, and follows no link or redirect out", async () => {
-    const files = new Map([-120, -5, 0].map((m) => [`/rv/${nameAt(m)}`, scanAt(m)]));
-    const links = [...files.keys(), nameAt(0), '../other', '?C=M', 'older/', 'moved', 'huge'];
-    const asked: string[] = [];
-    const server = createServer(({ url, headers }, response) => {
-      asked.push(url);
-      if (headers.authorization !== `Basic ${btoa('me:p@ss')}`) response.writeHead(401).end();
-      else if (url === '/rv/') response.end(links.map((to) => `<A HREF="${to}">x</A>`).join(''));
-      else if (url === '/rv/moved') response.writeHead(302, { location: '/other' }).end();
-      else if (url === '/rv/huge') response.writeHead(200, { 'content-length': 2e9 }).write('x');
-      else response.end(files.get(url));
-    });
-    await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-    onTestFinished(() => void server.close().closeAllConnections());
-
-    const RADAR_FEEDS = `http://me:p%40ss@127.0.0.1:${server.address().port}/rv`;
-    const { frames, logs } = await startBackend({ RADAR_FEEDS });
-    await expect
-      .poll(async () => minutesOf((await frames()).past), PATIENCE)
-      .toEqual([-120, -5, 0]);
-    expect(new Set(asked)).toEqual(new Set(['/rv/', '/rv/moved', '/rv/huge', ...files.keys()]));
-    expect(logs).toEqual([
-      'Radar feed 1: skipped moved: the server answered 302',
-      'Radar feed 1: skipped huge: it is over 128 MB',
-    ]);
   });
 });

@@ -7,7 +7,9 @@ import { MEGABYTE } from '@/server/radar/limits';
 import { createWorkers } from '@/server/radar/workers';
 
 import { NOON } from './support/backend';
-import { area, odimFile, shower, tarFile } from './support/files';
+import { area, shower, tarFile } from './support/files';
+import { geoTiffFile } from './support/geotiff';
+import { knmiFile, odimFile } from './support/hdf5';
 
 const MEMORY_CAP = 900 * MEGABYTE;
 
@@ -32,6 +34,8 @@ it.each([
   ['GRIB2', grib, 150],
   ['gzipped GRIB2', gzipSync(grib), 30],
   ['ODIM', odim, 25],
+  ['KNMI', await knmiFile(Uint8Array.of(144, 0, 255, 9)), 25],
+  ['GeoTIFF', geoTiffFile(Uint8Array.of(144, 0, 255, 9)), 300],
   ['tar', await tarFile({ rv_000: grib }), 30],
 ])('reads or refuses mutated %s files in bounded time and memory', async (_, file, numRuns) => {
   const workers = createWorkers();

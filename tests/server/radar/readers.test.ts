@@ -1,19 +1,16 @@
-import { truncateSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
 import { decode } from 'fast-png';
 import { describe, expect, it } from 'vitest';
 
-import { inspect } from '@/server/radar/commands/inspect';
-import { createGrid } from '@/server/radar/grid/geometry';
-import { readComposite } from '@/server/radar/readers';
 import { decodeGreyPng } from '@/server/radar/readers/grey-png';
 
-import { NOON, tempFolder } from './support/backend';
-import { area, ODIM_SPOTS, odimFile, tarFile } from './support/files';
+import { NOON } from './support/backend';
+import { area, tarFile } from './support/files';
 import { greyPng, gribFile } from './support/grib2';
+import { hdf5File, ODIM_SPOTS, odimFile, odimTime } from './support/hdf5';
+import { ratesIn, readWhole } from './support/reading';
 
 const FLAGS = { nodata: -9_999_000, undetect: -8_888_000 };
 const RATE = {
@@ -30,19 +27,13 @@ function accumulation(endtime: string, starttime: string) {
   };
 }
 
-async function ratesAt(file: Buffer, spots = ODIM_SPOTS) {
-  const { geometry, rateAt } = await readComposite(file);
-  return spots.map(createGrid(geometry).cellAt).map((cell) => {
-    const rate = rateAt(cell);
-    return Number.isNaN(rate) ? null : Number(rate.toFixed(1));
-  });
-}
+const ratesAt = (file: Buffer, spots = ODIM_SPOTS) => ratesIn(file, spots);
 
 describe('ODIM composites', () => {
   it('tell dry from unknown, and name their time and provider', async () => {
     const file = await odimFile([RATE]);
     expect(await ratesAt(file)).toEqual([2.5, 0, null, 1205]);
-    expect(await readComposite(file)).toMatchObject({ time: NOON, credit: 'EUMETNET OPERA' });
+    expect(await readWhole(file)).toMatchObject({ time: NOON, credit: 'EUMETNET OPERA' });
   });
 
   it('are read in the older layout, past a quality layer', async () => {
@@ -75,12 +66,74 @@ describe('ODIM composites', () => {
     expect(await ratesAt(file)).toEqual([1, 0, null, null]);
   });
 
+  it.each([
+    ['-1 among bytes', { nodata: -1 }, Uint8Array.of(1, 0, 255, 254), [1, 0, null, 254]],
+    [
+      '65535 among signed',
+      { nodata: 65_535, offset: 1 },
+      Int16Array.of(1, 0, -1, 2),
+      [2, 1, null, 3],
+    ],
+    ['no flags and no gain', {}, Uint8Array.of(1, 0, 255, 9), [1, 0, null, 9]],
+    ['a flag out of range', { nodata: -9999 }, Uint8Array.of(1, 0, 255, 9), [1, 0, null, 9]],
+    [
+      'flags in arrays',
+      { nodata: [7], undetect: [8] },
+      Uint8Array.of(1, 8, 7, 255),
+      [1, 0, null, 255],
+    ],
+    [
+      'infinity for dry',
+      { nodata: NaN, undetect: Infinity },
+      Float32Array.of(1, Infinity, NaN, 0),
+      [1, 0, null, 0],
+    ],
+    ['NaN for dry', { nodata: -1, undetect: NaN }, Float32Array.of(1, NaN, -1, 0), [1, 0, null, 0]],
+    [
+      'values that no rain has',
+      {},
+      Float64Array.of(2734, 33_931, -9999, Infinity),
+      [2734, null, null, null],
+    ],
+  ])('tell rain, dry and unknown apart with %s', async (_, flags, cells, rates) => {
+    const file = await odimFile([{ what: { quantity: 'RATE', ...flags }, cells }]);
+    expect(await ratesAt(file)).toEqual(rates);
+    const stored = rates.map((rate) => (rate === null ? 65_535 : Math.min(65_534, 100 * rate)));
+    expect([...(await readWhole(file)).cells]).toEqual(stored);
+  });
+
+  it("are read in DMI's layout, with the quantity on the layer and the scaling at the root", async () => {
+    const file = await hdf5File(
+      {
+        what: {
+          ...odimTime(NOON),
+          product: 'DBZH',
+          gain: 0.5,
+          offset: -32,
+          nodata: 255,
+          undetect: 0,
+        },
+        how: { 'zr-a': [300], 'zr-b': [1.4] },
+        where: {
+          projdef: '+proj=laea +lat_0=55 +lon_0=10',
+          UL_lat: 55,
+          UL_lon: 10,
+          xscale: 2000,
+          yscale: 2000,
+        },
+        'dataset1/data1': { quantity: 'DBZH' },
+      },
+      { 'dataset1/data1/data': { cells: Uint8Array.of(144, 0, 255, 254) } },
+    );
+    expect(await ratesAt(file)).toEqual([12.2, 0, null, null]);
+  });
+
   it("give the scan of DWD's archive, and mark its forecasts", async () => {
     const forecast = await odimFile([accumulation('125000', '124500')]);
     const scan = await odimFile([accumulation('120000', '115500')]);
     const archive = await tarFile({ 'rv_1200_050-hd5': forecast, 'rv_1200_000-hd5': scan });
-    expect((await readComposite(forecast)).isForecast).toBe(true);
-    expect((await readComposite(archive)).isForecast).toBe(false);
+    expect((await readWhole(forecast)).isForecast).toBe(true);
+    expect((await readWhole(archive)).isForecast).toBe(false);
     expect(await ratesAt(gzipSync(archive))).toEqual([6, 0, null, 0]);
   });
 });
@@ -104,8 +157,8 @@ it("undoes every PNG filter of a GRIB2 file's samples as a general decoder does"
     fc.property(fc.array(row, { minLength: 1 }), (rows) => {
       const bytes = Buffer.from(rows.flatMap(([filter, data]) => [filter, ...data]));
       const png = greyPng(5, rows.length, bytes);
-      const picture = decodeGreyPng(png, 5, rows.length);
-      const samples = Buffer.concat(rows.map((_, index) => picture.row(index))).swap16();
+      const image = decodeGreyPng(png, 5, rows.length);
+      const samples = Buffer.concat(rows.map((_, index) => image.row(index))).swap16();
       expect(samples).toEqual(Buffer.from(decode(png).data.slice().buffer));
     }),
   );
@@ -118,7 +171,7 @@ describe('a bad file is refused with its cause', () => {
 
   it.each([
     ['is empty', () => Buffer.alloc(0)],
-    ['is not ODIM HDF5', () => Buffer.from('<html>Not found</html>')],
+    ['is not HDF5', () => Buffer.from('<html>Not found</html>')],
     ['is incomplete', () => grib.subarray(0, -40)],
     ['gzip is damaged', () => gzipSync(grib).subarray(0, -9)],
     ['unzips to over', () => Buffer.concat(Array(130).fill(gzipSync(Buffer.alloc(2 ** 20))))],
@@ -129,34 +182,12 @@ describe('a bad file is refused with its cause', () => {
     ['HDF5 is damaged', async () => (await odimFile([RATE])).subarray(0, 3000)],
     ['holds none of', () => odimFile([{ ...RATE, what: { quantity: 'VRAD' } }])],
     ['projection is unknown', () => odimFile([RATE], { where: { projdef: 'flat' } })],
+    ['neither ODIM nor', () => odimFile([])],
+    ['gain or offset', () => odimFile([{ ...RATE, what: { ...RATE.what, gain: 0 } }])],
     ['has no period', () => odimFile([accumulation('120000', '120000')])],
     ['no member _000', () => tarFile({ 'rv_050-hd5': grib })],
     ['tar is damaged', async () => (await tarFile({ 'rv_000-hd5': grib })).subarray(0, 700)],
   ])('%s', async (cause, make) => {
-    await expect(readComposite(await make())).rejects.toThrow(cause);
-  });
-});
-
-describe('inspect', () => {
-  it("gives a file's time, size and rates, with null outside it", async () => {
-    const file = path.join(tempFolder(), 'composite');
-    writeFileSync(file, await odimFile([RATE]));
-    const spots = [...ODIM_SPOTS, { lat: -55, lon: -170 }];
-    expect(await inspect(file, spots)).toEqual({
-      time: '2027-01-06T12:00:00Z',
-      width: 2,
-      height: 2,
-      points: [2.5, 0, null, 1205, null].map((mmPerHour, at) => ({ ...spots[at], mmPerHour })),
-    });
-  });
-
-  it('names a missing or oversized file', async () => {
-    const file = path.join(tempFolder(), 'huge');
-    await expect(inspect(file, [])).rejects.toThrow(
-      `${file} can't be read: there is no such file.`,
-    );
-    writeFileSync(file, '');
-    truncateSync(file, 2 ** 30);
-    await expect(inspect(file, [])).rejects.toThrow('it is over 128 MB');
+    await expect(readWhole(await make())).rejects.toThrow(cause);
   });
 });

@@ -8,7 +8,9 @@ import { frameFile, writeEvent } from '@/server/radar/readers/event-folder';
 import { squareAround } from '@/server/radar/sources/region';
 
 import { NOON, startBackend, tempFolder } from './support/backend';
+import { operaFiles, writeFiles } from './support/feeds';
 import { shower } from './support/files';
+import { ODIM_SPOTS } from './support/hdf5';
 import { legendColour } from './support/tiles';
 
 const CENTRE = { lat: 60, lon: 25 };
@@ -52,6 +54,13 @@ describe('a replay', () => {
     expect(logs).toEqual([expect.stringContaining("202701061150.u16.gz can't be read")]);
   });
 
+  it("plays the best product among a provider's files", async () => {
+    const files = [...(await operaFiles('RATE', [-15, 0])), ...(await operaFiles('ACRR', [0, 15]))];
+    const { point, logs } = await startBackend({ RADAR_REPLAY: writeFiles(files) });
+    expect((await point(ODIM_SPOTS[0])).series[0].mmPerHour).toBe(0);
+    expect(logs).toEqual([expect.stringContaining('passing over 60-minute accumulation')]);
+  });
+
   it('refuses a folder with nothing to play', async () => {
     await expect(startBackend({ RADAR_REPLAY: tempFolder() })).rejects.toThrow(
       /^RADAR_REPLAY can't be played: .* no radar file\.$/,
@@ -75,7 +84,7 @@ describe('the demo', () => {
     );
 
     clock.now += 5 * MINUTE;
-    expect((await frames(singapore)).past.slice(0, -1)).toEqual(past.slice(-24));
+    expect((await frames(singapore)).past.slice(0, -1)).toEqual(past.slice(1));
   });
 
   it('has data on 180° and at the pole, and gives way to a replay', async () => {

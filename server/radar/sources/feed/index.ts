@@ -1,135 +1,108 @@
-/** Polls a listing and passes its good scans on. A bad file costs one log line and nothing else. */
+/** A feed: a provider's files, polled and served. A bad file costs one log line and nothing else. */
 
-import { MINUTE } from '@/core/time';
+import { HOUR } from '@/core/time';
 
-import { createGrid } from '../../grid/geometry';
-import type { Arrival } from '../../radar-read.worker';
+import { SetupError } from '../../../settings';
+import type { StoredScan } from '../../frames/image';
 import { createSequence, type Sequence } from '../sequence';
-import { REACH, reasonOf, repeat, type FixedSource, type SourceContext } from '../source';
+import { type FixedSource, isStale, REACH, reasonOf, repeat, type SourceContext } from '../source';
 
-import { type Entry, hasStamp, type Listing } from './listing';
+import { createCollector } from './collector';
+import { isSafeToPrint, type Listing, openListing } from './listing';
+import type { ProductScans } from './products';
+import { describeProduct, summaryOf } from './summary';
 
-/** A backlog is read in batches, newest first, so that the latest scan is served early. */
-const BATCH = 6;
-/** After this many scans in a row that are too old, the earlier ones are left unread. */
-const OLD_IN_A_ROW = 2;
-const CLOCK_SLACK = 10 * MINUTE;
-/** A provider may change its grid for good, which shows as the old one falling silent. */
-const NEW_GRID_AFTER = 20 * MINUTE;
+/** A feed in trouble says so again this often. */
+const REMIND_EVERY = HOUR;
 
-/** A sound file that is of no use, so trying it again would be none either. */
-class Unwanted extends Error {}
-class TooOld extends Unwanted {}
-
-interface Sighting {
-  version: string;
-  attemptsLeft: number;
-  /** The feed's newest scan when the file appeared. An earlier scan has come late. */
-  after: number;
+export interface Feed {
+  /** By its place in the setting, since its address could hold a password. */
+  name: string;
+  listing: Listing;
 }
 
-export function startFeed(name: string, listing: Listing, tools: SourceContext): FixedSource {
-  const { workers, now, log } = tools;
-  let sightings = new Map<string, Sighting>();
-  let filling: Sequence | undefined;
-  let serving: Sequence | undefined;
-  let newest: number | undefined;
-  let oldInARow = 0;
-  let lastFault = '';
+export function openFeeds(addresses: string[]): Feed[] {
+  // A comma in a password cuts its address into parts that look harmless.
+  const isPrintable = isSafeToPrint(addresses.join());
+  return addresses.map((address, index) => {
+    try {
+      return { name: `feed ${index + 1}`, listing: openListing(address) };
+    } catch (error) {
+      const which = isPrintable ? address : `entry ${index + 1}`;
+      throw new SetupError(`RADAR_FEEDS must list radar feeds, but ${which} ${reasonOf(error)}.`);
+    }
+  });
+}
+
+export function startFeed({ name, listing }: Feed, context: SourceContext): FixedSource {
+  const { now, log, announce } = context;
+  const collector = createCollector(listing, context, warn);
+  let served: { key: string; sequence: Sequence; scans: StoredScan[] } | undefined;
+  let passedOver = new Set<string>();
+  /** What was last said of the feed's state, and when. */
+  let said: { state: string; at: number } | undefined;
   let isStopped = false;
 
   function warn(text: string): void {
     if (!isStopped) log.warn(`Radar ${name}: ${text}`);
   }
 
-  function accept({ scan, geometry, credit }: Arrival, after: number): void {
-    const { time } = scan;
-    if (time > now() + CLOCK_SLACK) throw new Unwanted('it is dated in the future');
-    if (time < now() - REACH) {
-      newest = Math.max(newest ?? time, time);
-      throw new TooOld('it is over two hours old');
-    }
-    const grid = createGrid(geometry);
-    if (grid.key !== filling?.grid.key) {
-      if (time - (filling?.newest() ?? -Infinity) < NEW_GRID_AFTER) {
-        throw new Unwanted("its grid differs from the feed's");
-      }
-      filling = createSequence(grid, { kind: 'radar', credit }, tools);
-    }
-    if (filling.has(time)) throw new Unwanted('it repeats a scan');
-    if (time < after) throw new Unwanted('it came after a newer scan');
-    filling.add(scan);
-    newest = filling.newest();
+  async function serve(best: ProductScans | undefined): Promise<void> {
+    const scans = best?.scans.filter(({ time }) => time >= now() - REACH) ?? [];
+    if (!best || scans.length === 0) return void (served = undefined);
+    const { key, grid, credit } = best;
+    const same = served?.key === key ? served : undefined;
+    const isUnchanged =
+      same?.scans.length === scans.length && same.scans.every((scan, at) => scan === scans[at]);
+    if (isUnchanged) return;
+    const sequence = same?.sequence ?? createSequence(grid, { kind: 'radar', credit }, context);
+    await sequence.publish(scans).catch((error: unknown) => warn(`no nowcast: ${reasonOf(error)}`));
+    served = { key, sequence, scans };
   }
 
-  /** True if the file gave a scan. */
-  async function take(entry: Entry, sighting: Sighting): Promise<boolean> {
-    const isFirstAttempt = sighting.attemptsLeft === listing.attempts;
-    sighting.attemptsLeft--;
-    try {
-      accept(await workers.readFile(await entry.read()), sighting.after);
-      sighting.attemptsLeft = oldInARow = 0;
-      return true;
-    } catch (error) {
-      if (isFirstAttempt) warn(`skipped ${reasonOf(entry.name)}: ${reasonOf(error)}`);
-      if (error instanceof Unwanted) sighting.attemptsLeft = 0;
-      if (error instanceof TooOld && hasStamp(entry.name)) oldInARow++;
-      return false;
+  function notePassedOver(others: ProductScans[]): void {
+    for (const other of others.filter(({ key }) => !passedOver.has(key))) {
+      const example = reasonOf(other.newestFile.name);
+      warn(`passing over ${describeProduct(other)}, as in ${example}: a feed serves one product`);
     }
+    passedOver = new Set(others.map(({ key }) => key));
   }
 
-  /** The files to try, with new ones ahead of those that failed before. */
-  function note(entries: Entry[]): [Entry, Sighting][] {
-    const noted = entries.map((entry): [Entry, Sighting] => {
-      const known = sightings.get(entry.name);
-      if (known?.version === entry.version) return [entry, known];
-      const after = known?.after ?? filling?.newest() ?? -Infinity;
-      return [entry, { version: entry.version, attemptsLeft: listing.attempts, after }];
-    });
-    sightings = new Map(noted.map(([entry, sighting]) => [entry.name, sighting]));
-    return noted
-      .filter(([, { attemptsLeft }]) => attemptsLeft > 0)
-      .sort(([, a], [, b]) => b.attemptsLeft - a.attemptsLeft);
-  }
-
-  /** True if unread files remain. */
-  async function poll(): Promise<boolean> {
-    const waiting = note(await listing.entries());
-    let hasNews = false;
-    for (const [entry, sighting] of waiting.splice(0, BATCH)) {
-      if (isStopped) return false;
-      if (sighting.attemptsLeft > 0 && (await take(entry, sighting))) hasNews = true;
-      if (oldInARow < OLD_IN_A_ROW) continue;
-      oldInARow = 0;
-      const names = [...sightings.keys()];
-      for (const earlier of names.slice(names.indexOf(entry.name))) {
-        if (hasStamp(earlier)) sightings.get(earlier)!.attemptsLeft = 0;
-      }
-    }
-    if (hasNews) await filling?.publish().finally(() => (serving = filling));
-    return waiting.some(([, { attemptsLeft }]) => attemptsLeft === listing.attempts);
+  /** One line at the start and at each recovery. Trouble is logged as it begins, and hourly. */
+  function report(best: ProductScans | undefined, fault: string | undefined): void {
+    const why = fault ?? collector.whyEmpty();
+    const line = best ? summaryOf(best, now()) : `no scans: ${why}`;
+    const isWell = best && !fault && !isStale(best.scans, now());
+    const state = fault ?? (isWell ? 'well' : best ? 'stale' : 'empty');
+    if (state === said?.state && (isWell || Math.abs(now() - said.at) < REMIND_EVERY)) return;
+    if (!isStopped && (isWell || !said)) announce(`Radar ${name}: ${line}`);
+    if (!isWell) warn(best ? `not updated: ${fault ?? line}` : line);
+    said = { state, at: now() };
   }
 
   const { ready, stop } = repeat(async () => {
-    try {
-      const hasBacklog = await poll();
-      lastFault = '';
-      return hasBacklog ? 0 : listing.pollEvery;
-    } catch (error) {
-      if (reasonOf(error) !== lastFault) warn(`not updated: ${reasonOf(error)}`);
-      lastFault = reasonOf(error);
-      return listing.pollEvery;
-    }
+    let fault: string | undefined;
+    const hasBacklog = await collector.poll().catch((error: unknown) => {
+      fault = reasonOf(error);
+      return false;
+    });
+    if (isStopped) return 0;
+    const [best, ...others] = collector.products();
+    await serve(best);
+    notePassedOver(others);
+    if (best || !hasBacklog) report(best, fault);
+    return hasBacklog ? 0 : listing.pollEvery;
   });
 
   return {
     name,
     ready,
-    timeline: () => serving?.timeline() ?? null,
-    newest: () => newest,
+    timeline: () => served?.sequence.timeline() ?? null,
+    newest: () => collector.products()[0]?.scans.at(-1)?.time,
     stop() {
       isStopped = true;
       stop();
+      listing.close();
     },
   };
 }

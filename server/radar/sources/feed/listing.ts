@@ -1,128 +1,127 @@
-/** The two places that radar files come from: a folder, or a web server's directory listing. */
+/** From a feed's address, with its dates and its name pattern, to the files that it has now. */
 
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import { unescape } from 'node:querystring';
 
-import { MINUTE, SECOND } from '@/core/time';
+import picomatch from 'picomatch';
 
-import { checkFileSize } from '../../limits';
+import { SECOND } from '@/core/time';
 
-export interface Entry {
-  name: string;
-  /** Changes when the file does, where the listing can tell. */
-  version: string;
-  read: () => Promise<Uint8Array>;
-}
+import { expandHome } from '../../../setting-types';
+import { REACH } from '../source';
+
+import { openBucket } from './bucket';
+import {
+  type Contents,
+  type Directory,
+  type NameFilter,
+  newestFirst,
+  NoSuchDirectory,
+} from './directory';
+import { openFolder } from './folder';
+import { openIndexPage } from './index-page';
 
 export interface Listing {
-  /** Newest first. */
-  entries: () => Promise<Entry[]>;
+  /** The files of each day that the last two hours touch. */
+  list: (now: number) => Promise<Contents>;
   pollEvery: number;
-  /** How often to try a file whose version stays the same. */
-  attempts: number;
+  /** Ends the downloads that are under way. */
+  close: () => void;
 }
 
-/** Far more than two hours of any feed. An archive's older files are never looked at. */
-const MOST_ENTRIES = 1000;
-const DOWNLOAD_TIMEOUT = MINUTE;
-/** Hidden files, unfinished downloads and the notes that lie beside radar files. */
-const NOT_RADAR = /^\.|\.(part|tmp|crdownload|idx|json|md|txt|html?|xml|md5|sha\d*)$/i;
+const WEB = /^https?:\/\//i;
+/** A browser's address bar escapes the braces. */
+const DATE_FIELD = /(?:\{|%7B)(YYYY|MM|DD)(?:\}|%7D)/gi;
 
-/** The digits of a name's time, which order files before any is opened. */
-function stampOf(name: string): string {
-  return /(?:19|20)\d\d(?:[-_T:.]?\d\d){4,5}/.exec(name)?.[0].replace(/\D/g, '') ?? '';
+export function isWebAddress(address: string): boolean {
+  return WEB.test(address);
 }
 
-function newestFirst(names: string[]): string[] {
-  return names
-    .filter((name) => !NOT_RADAR.test(name))
-    .map((name) => ({ name, stamp: stampOf(name) }))
-    .sort((a, b) => b.stamp.localeCompare(a.stamp) || b.name.localeCompare(a.name))
-    .slice(0, MOST_ENTRIES)
-    .map(({ name }) => name);
+/** True if the address holds a date or a name pattern. */
+export function isTemplate(address: string): boolean {
+  return /[{*]/.test(address);
 }
 
-export function hasStamp(name: string): boolean {
-  return stampOf(name) !== '';
+/** Anything else could be an address that has lost its scheme and kept its password. */
+export function isSafeToPrint(address: string): boolean {
+  return !/:\/\/|:[^\\].*@|\?/.test(address);
 }
 
-export async function readRadarFile(file: string): Promise<Uint8Array> {
-  const stats = await stat(file);
-  if (!stats.isFile()) throw new Error('it is not a file');
-  checkFileSize(stats.size);
-  return readFile(file);
+function onDay(address: string, time: number): string {
+  const [YYYY, MM, DD] = new Date(time).toISOString().split(/[-T]/);
+  const fields: Record<string, string | undefined> = { YYYY, MM, DD };
+  return address.replace(DATE_FIELD, (_, field: string) => fields[field.toUpperCase()]!);
 }
 
-export function folderListing(folder: string): Listing {
-  async function entryFor(name: string): Promise<Entry[]> {
-    const file = path.join(folder, name);
-    // A file can go between the listing and this look at it.
-    const stats = await stat(file).catch(() => undefined);
-    if (!stats?.isFile()) return [];
-    return [{ name, version: `${stats.size}/${stats.mtimeMs}`, read: () => readRadarFile(file) }];
+/** Splits off a last part that has a `*`. */
+function splitPattern(location: string): { parent: string; pattern: string; matches: NameFilter } {
+  const [, parent = location, pattern = ''] = /^(.*[/\\]|)([^/\\]*\*[^/\\]*)$/.exec(location) ?? [];
+  if (parent.includes('*')) throw new Error('may have a * only in its last part');
+  const matches = pattern ? picomatch(unescape(pattern), { noextglob: true }) : () => true;
+  return { parent, pattern, matches };
+}
+
+function openDirectory(address: string, stopped: AbortSignal): Directory {
+  if (!isWebAddress(address)) {
+    const { parent, matches } = splitPattern(address);
+    return openFolder(parent || '.', matches);
   }
+  const url = new URL(address);
+  const prefix = url.searchParams.get('prefix');
+  const { parent, pattern, matches } = splitPattern(prefix ?? url.pathname);
+  if (prefix === null) {
+    url.pathname = parent;
+    return openIndexPage(url, matches, stopped);
+  }
+  url.searchParams.set('prefix', parent + pattern.split(/[*?[]/)[0]);
+  return openBucket(url, matches, stopped);
+}
 
+/** The part of a folder's address that no date or pattern changes. */
+function fixedFolder(address: string): string {
+  return isTemplate(address) ? path.dirname(address.replace(/[{*].*/s, '_')) : address;
+}
+
+function checkAddress(address: string): void {
+  const exists = isWebAddress(address)
+    ? URL.canParse(onDay(address, 0))
+    : statSync(fixedFolder(address), { throwIfNoEntry: false })?.isDirectory();
+  if (!exists) throw new Error('is neither a folder nor an http(s) address');
+  if (/\{\w*\}/.test(onDay(address, 0).replace(/\/\/[^/]*@/, ''))) {
+    throw new Error('may hold no field but {YYYY}, {MM} and {DD}');
+  }
+}
+
+function merged(days: Contents[]): Contents {
   return {
-    entries: async () =>
-      (await Promise.all(newestFirst(await readdir(folder)).map(entryFor))).flat(),
-    pollEvery: SECOND,
-    attempts: 1,
+    dated: days.flatMap(({ dated }) => dated).sort(newestFirst),
+    undated: days.flatMap(({ undated }) => undated),
+    leftOut: days.find(({ leftOut }) => leftOut)?.leftOut,
   };
 }
 
-async function readBody({ ok, status, headers, body }: Response): Promise<Buffer> {
-  if (!ok) throw new Error(`the server answered ${status}`);
-  checkFileSize(Number(headers.get('content-length')));
-  const parts: Uint8Array[] = [];
-  let size = 0;
-  for await (const part of (body ?? []) as AsyncIterable<Uint8Array>) {
-    checkFileSize((size += part.length));
-    parts.push(part);
-  }
-  return Buffer.concat(parts);
-}
+/** Throws for an address that can never work, in words that follow its name. */
+export function openListing(typed: string): Listing {
+  const address = expandHome(typed);
+  checkAddress(address);
+  const closing = new AbortController();
+  const open = (day: string): Directory => openDirectory(day, closing.signal);
+  let directories = new Map([onDay(address, 0)].map((day) => [day, open(day)]));
 
-export function webListing(address: string, stopped: AbortSignal): Listing {
-  const base = new URL(address);
-  const login = unescape(`${base.username}:${base.password}`);
-  const headers: Record<string, string> = {};
-  if (base.username) headers.authorization = `Basic ${Buffer.from(login).toString('base64')}`;
-  base.username = base.password = '';
-  if (!/\/$|\.html?$/.test(base.pathname)) base.pathname += '/';
-  const folder = new URL('.', base).href;
-
-  async function download(url: URL): Promise<Buffer> {
-    const controller = new AbortController();
-    const abort = (): void => controller.abort(new Error('the download took too long'));
-    const timer = setTimeout(abort, DOWNLOAD_TIMEOUT);
-    stopped.addEventListener('abort', abort);
-    try {
-      // Neither a link nor a redirect may lead away from the address that the operator chose.
-      const request = { headers, signal: controller.signal, redirect: 'manual' } as const;
-      return await readBody(await fetch(url, request));
-    } catch (error) {
-      throw error instanceof TypeError ? new Error('the connection failed') : error;
-    } finally {
-      clearTimeout(timer);
-      stopped.removeEventListener('abort', abort);
-      controller.abort();
-    }
+  async function list(now: number): Promise<Contents> {
+    const days = new Set([now, now - REACH].map((time) => onDay(address, time)));
+    directories = new Map([...days].map((day) => [day, directories.get(day) ?? open(day)]));
+    const results = await Promise.allSettled([...directories.values()].map((read) => read()));
+    const found = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+    const faults = results.flatMap((result) => (result.status === 'rejected' ? result.reason : []));
+    if (found.length > 0) return merged(found);
+    throw faults.find((fault) => !(fault instanceof NoSuchDirectory)) ?? faults[0];
   }
 
-  async function entries(): Promise<Entry[]> {
-    const page = (await download(base)).toString();
-    const names = [...page.matchAll(/href\s*=\s*["']?([^"'\s>?#]+)/gi)]
-      .flatMap(([, link = '']) => (URL.canParse(link, folder) ? new URL(link, folder).href : []))
-      .filter((url) => url.startsWith(folder))
-      .map((url) => url.slice(folder.length))
-      .filter((name) => /^[^/]+$/.test(name));
-    return newestFirst([...new Set(names)]).map((name) => ({
-      name,
-      version: '',
-      read: () => download(new URL(folder + name)),
-    }));
-  }
-
-  return { entries, pollEvery: 10 * SECOND, attempts: 6 };
+  return {
+    list,
+    pollEvery: isWebAddress(address) ? 10 * SECOND : SECOND,
+    close: () => closing.abort(),
+  };
 }

@@ -2,6 +2,7 @@
 
 import { MINUTE, SECOND } from '@/core/time';
 
+import type { StoredScan } from '../../frames/image';
 import { createSequence, type Sequence } from '../sequence';
 import { REACH, reasonOf, repeat, type FixedSource, type SourceContext } from '../source';
 
@@ -15,6 +16,7 @@ interface Run {
   /** From the recording's time to the clock's. */
   shift: number;
   waiting: number[];
+  scans: StoredScan[];
 }
 
 /** Up to two hours in, but no more than halfway, so that there is something left to happen. */
@@ -24,16 +26,16 @@ function openingTime(times: number[]): number {
   return times[Math.max(LEAST_HISTORY, behind.length - 1)] ?? last;
 }
 
-export function startReplay(recording: Recording, tools: SourceContext): FixedSource {
+export function startReplay(recording: Recording, context: SourceContext): FixedSource {
   const { grid, credit, stepMinutes, times, load } = recording;
-  const { now, log } = tools;
+  const { now, log } = context;
   const end = times.at(-1)! + Math.max(5, stepMinutes) * MINUTE;
   let serving: Run | undefined;
 
   function begin(): Run {
-    const sequence = createSequence(grid, { kind: 'radar', credit: `${credit} (replay)` }, tools);
+    const sequence = createSequence(grid, { kind: 'radar', credit: `${credit} (replay)` }, context);
     const shift = Math.floor(now() / MINUTE) * MINUTE - openingTime(times);
-    return { sequence, shift, waiting: times };
+    return { sequence, shift, waiting: times, scans: [] };
   }
 
   function warn(error: unknown): void {
@@ -46,9 +48,10 @@ export function startReplay(recording: Recording, tools: SourceContext): FixedSo
     const due = run.waiting.filter((time) => time <= reached && time >= reached - REACH);
     run.waiting = run.waiting.filter((time) => time > reached);
     for (const time of due) {
-      await load(time).then((scan) => run.sequence.add({ ...scan, time: time + run.shift }), warn);
+      await load(time).then((scan) => run.scans.push({ ...scan, time: time + run.shift }), warn);
     }
-    if (due.length > 0) await run.sequence.publish().catch(warn);
+    run.scans = run.scans.filter(({ time }) => time - run.shift >= reached - REACH);
+    if (due.length > 0) await run.sequence.publish(run.scans).catch(warn);
     serving = run;
     return SECOND;
   }
@@ -57,6 +60,6 @@ export function startReplay(recording: Recording, tools: SourceContext): FixedSo
     ...repeat(advance),
     name: 'replay',
     timeline: () => serving?.sequence.timeline() ?? null,
-    newest: () => serving?.sequence.newest(),
+    newest: () => serving?.scans.at(-1)?.time,
   };
 }

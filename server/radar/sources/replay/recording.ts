@@ -5,9 +5,12 @@ import path from 'node:path';
 
 import type { StoredScan } from '../../frames/image';
 import { createGrid, geometryOf, type Grid } from '../../grid/geometry';
+import { ANONYMOUS_CREDIT } from '../../readers/composite';
 import { EVENT_FILE, readEvent } from '../../readers/event-folder';
-import { folderListing } from '../feed/listing';
-import { usualStepMinutes } from '../sequence';
+import { openFolder } from '../feed/folder';
+import { createProductStore } from '../feed/products';
+import { describeProduct } from '../feed/summary';
+import { usualStepMinutes } from '../frame-times';
 import { reasonOf, type SourceContext } from '../source';
 
 /** Provider files tell their time only once read, so they are all held in memory. */
@@ -29,7 +32,7 @@ async function openEvent(folder: string, { workers }: Readers): Promise<Recordin
   const geometry = geometryOf(event);
   return {
     grid: createGrid(geometry),
-    credit: event.credit ?? 'Weather radar',
+    credit: event.credit ?? ANONYMOUS_CREDIT,
     stepMinutes: event.stepMinutes,
     times: event.times,
     load: (time) => workers.readEventFrame({ folder, geometry, time }),
@@ -37,24 +40,23 @@ async function openEvent(folder: string, { workers }: Readers): Promise<Recordin
 }
 
 async function openFiles(folder: string, { workers, log }: Readers): Promise<Recording> {
-  const scans = new Map<number, StoredScan>();
-  let about: Pick<Recording, 'grid' | 'credit'> | undefined;
-  for (const entry of (await folderListing(folder).entries()).slice(0, MOST_FILES)) {
+  const warn = (text: string): void => log.warn(`Radar recording: ${text}`);
+  const store = createProductStore();
+  const { dated, undated } = await openFolder(folder)();
+  for (const file of [...dated, ...undated].slice(0, MOST_FILES)) {
     try {
-      const { scan, geometry, credit } = await workers.readFile(await entry.read());
-      const grid = createGrid(geometry);
-      about ??= { grid, credit };
-      if (grid.key !== about.grid.key) throw new Error("its grid differs from the newest file's");
-      if (scans.has(scan.time)) throw new Error('it repeats a scan');
-      scans.set(scan.time, scan);
+      store.add(await workers.readFile(await file.read()), file);
     } catch (error) {
-      log.warn(`Radar recording: skipped ${reasonOf(entry.name)}: ${reasonOf(error)}`);
+      warn(`skipped ${reasonOf(file.name)}: ${reasonOf(error)}`);
     }
   }
-  if (!about) throw new Error(`${folder} has no ${EVENT_FILE} and no radar file`);
-  const times = [...scans.keys()].sort((a, b) => a - b);
-  const load: Recording['load'] = async (time) => scans.get(time)!;
-  return { ...about, stepMinutes: usualStepMinutes(times), times, load };
+  const [best, ...others] = store.bestFirst(Infinity);
+  if (!best) throw new Error(`${folder} has no ${EVENT_FILE} and no radar file`);
+  for (const other of others) warn(`passing over ${describeProduct(other)}`);
+  const { grid, credit, scans } = best;
+  const times = scans.map(({ time }) => time);
+  const load: Recording['load'] = async (time) => scans[times.indexOf(time)]!;
+  return { grid, credit, stepMinutes: usualStepMinutes(times), times, load };
 }
 
 export function openRecording(folder: string, readers: Readers): Promise<Recording> {

@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 
-import h5wasm from 'h5wasm';
 import { pack } from 'tar-stream';
 
 import { MINUTE } from '@/core/time';
@@ -43,57 +42,6 @@ export function shower(time: number): Rain {
 
 export const stampOf = (time: number) =>
   new Date(time).toISOString().replace(/\D/g, '').slice(0, 14);
-
-interface OdimLayer {
-  what: Record<string, string | number>;
-  how?: Record<string, string | number>;
-  /** Four cells, two by two. */
-  cells: Uint8Array | Uint32Array | Float32Array | Float64Array;
-}
-
-/** The centres of an ODIM file's four cells. */
-export const ODIM_SPOTS = [
-  { lat: 54.991, lon: 10.016 },
-  { lat: 54.991, lon: 10.047 },
-  { lat: 54.973, lon: 10.016 },
-  { lat: 54.973, lon: 10.047 },
-];
-
-/** Older files state a layer's scaling one level up, in its dataset. */
-export async function odimFile(layers: OdimLayer[], { older = false, where = {} } = {}) {
-  const { FS } = await h5wasm.ready;
-  const file = new h5wasm.File('/written.h5', 'w');
-  const describe = (parent, name: string, attributes: object) => {
-    const group = parent.create_group(name);
-    for (const [key, value] of Object.entries(attributes)) {
-      group.create_attribute(key, value, null, typeof value === 'number' ? '<d' : undefined);
-    }
-  };
-  describe(file, 'what', { object: 'COMP', date: '20270106', time: '120000', source: 'ORG:247' });
-  describe(file, 'where', {
-    projdef: '+proj=laea +lat_0=55 +lon_0=10 +ellps=WGS84',
-    UL_lat: 55,
-    UL_lon: 10,
-    xscale: 2000,
-    yscale: 2000,
-    ...where,
-  });
-  layers.forEach(({ what, how = {}, cells }, index) => {
-    const dataset = file.create_group(`dataset${index + 1}`);
-    const data = dataset.create_group('data1');
-    describe(older ? dataset : data, 'what', what);
-    describe(data, 'how', how);
-    data.create_dataset({
-      name: 'data',
-      data: cells,
-      shape: [2, 2],
-      chunks: [1, 2],
-      compression: 6,
-    });
-  });
-  file.close();
-  return Buffer.from(FS.readFile('/written.h5'));
-}
 
 export function tarFile(members: Record<string, Buffer>) {
   const archive = pack();
