@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -31,7 +31,7 @@ export function useSearch(text: string): Search {
 
   const online = useIsOnline();
   // The geocoder knows a town by its English name, and by those in the language asked for.
-  const language = useLocales()[0].languageCode ?? undefined;
+  const language = getLocales()[0].languageCode ?? undefined;
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['search', name, language],
     queryFn: ({ signal }) =>
