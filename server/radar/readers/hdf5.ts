@@ -81,10 +81,10 @@ function hdf5Of(file: File): Hdf5 {
   };
 }
 
-/** The file stays open until `use` has finished. */
+/** The file stays open until `work` has finished. */
 export async function withHdf5<Result>(
   bytes: Uint8Array,
-  use: (file: Hdf5) => Promise<Result>,
+  work: (file: Hdf5) => Promise<Result>,
 ): Promise<Result> {
   const { FS, activate_throwing_error_handler: throwErrors } = await h5wasm.ready;
   throwErrors();
@@ -93,7 +93,7 @@ export async function withHdf5<Result>(
   let file: File | undefined;
   try {
     file = guarded(() => new h5wasm.File(name, 'r'));
-    return await use(hdf5Of(file));
+    return await work(hdf5Of(file));
   } finally {
     FS.unlink(name);
     guarded(() => file?.close());

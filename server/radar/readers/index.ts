@@ -10,7 +10,7 @@ import { readGrib2 } from './grib2';
 import { isKnmi, readKnmi } from './knmi';
 import { readOdim } from './odim';
 
-type Use<Result> = (composite: Composite) => Promise<Result>;
+type Work<Result> = (composite: Composite) => Promise<Result>;
 
 /** TIFF and BigTIFF, in both byte orders. */
 const TIFF_MARKS = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
@@ -48,25 +48,25 @@ async function scanInArchive(bytes: Buffer): Promise<Buffer> {
   throw new Error('its tar has no member _000');
 }
 
-async function withHdf5Composite<Result>(bytes: Buffer, use: Use<Result>): Promise<Result> {
+async function withHdf5Composite<Result>(bytes: Buffer, work: Work<Result>): Promise<Result> {
   const { withHdf5 } = await import('./hdf5');
-  return withHdf5(bytes, (file) => use(isKnmi(file) ? readKnmi(file) : readOdim(file)));
+  return withHdf5(bytes, (file) => work(isKnmi(file) ? readKnmi(file) : readOdim(file)));
 }
 
 /**
- * The composite can be read until `use` has finished. Each format's library is loaded when it is
+ * The composite can be read until `work` has finished. Each format's library is loaded when it is
  * first needed. The message of a refusal reads after "skipped NAME:".
  */
 export async function withComposite<Result>(
   content: Uint8Array,
-  use: Use<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
   const whole = unzip(Buffer.from(content.buffer, content.byteOffset, content.byteLength));
   const bytes = hasMark(whole, 'ustar', 257) ? await scanInArchive(whole) : whole;
-  if (hasMark(bytes, 'GRIB')) return use(readGrib2(bytes));
-  if (hasMark(bytes, '\x89HDF')) return withHdf5Composite(bytes, use);
+  if (hasMark(bytes, 'GRIB')) return work(readGrib2(bytes));
+  if (hasMark(bytes, '\x89HDF')) return withHdf5Composite(bytes, work);
   if (TIFF_MARKS.some((mark) => hasMark(bytes, mark))) {
-    return use(await (await import('./geotiff')).readGeoTiff(bytes));
+    return work(await (await import('./geotiff')).readGeoTiff(bytes));
   }
   throw new Error(bytes.length ? 'it is not HDF5, GeoTIFF, GRIB2 or a DWD tar' : 'it is empty');
 }
