@@ -18,10 +18,9 @@ import {
   sampleAt,
   TRACE_MM_PER_HOUR,
 } from './rain';
+import { fallsIn } from './sentence-falls';
 
 const OVERCAST = 3;
-const FREEZING_CODES: readonly Value[] = [56, 57, 66, 67];
-const HARD_FROST_C = -2;
 
 /** The weather code for each thing that can fall, by its strength. */
 const CODES = {
@@ -32,21 +31,13 @@ const CODES = {
 
 const LEAST_RATE = { dry: 0, possible: 0, drizzle: TRACE_MM_PER_HOUR, wet: RAIN_MM_PER_HOUR };
 
-type Forecast = Pick<Conditions, 'code' | 'tempC'>;
-
-function whatFalls({ code, tempC }: Forecast): keyof typeof CODES {
-  const { sky } = conditionOf(code);
-  if (FREEZING_CODES.includes(code)) return 'freezingRain';
-  return sky === 'snow' || (sky !== 'rain' && (tempC ?? 0) < HARD_FROST_C) ? 'snow' : 'rain';
-}
-
-function codeFor(mmPerHour: number, forecast: Forecast): Value {
+function codeFor(mmPerHour: number, forecast: Conditions | Hour): Value {
   const { sky } = conditionOf(forecast.code);
   if (mmPerHour < TRACE_MM_PER_HOUR) {
     return sky === 'rain' || sky === 'snow' || sky === 'thunder' ? OVERCAST : forecast.code;
   }
-  if (mmPerHour < RAIN_MM_PER_HOUR) return CODES[whatFalls(forecast)].Trace;
-  return sky === 'thunder' ? forecast.code : CODES[whatFalls(forecast)][intensityOf(mmPerHour)];
+  if (mmPerHour < RAIN_MM_PER_HOUR) return CODES[fallsIn(forecast)].Trace;
+  return sky === 'thunder' ? forecast.code : CODES[fallsIn(forecast)][intensityOf(mmPerHour)];
 }
 
 /** The present conditions, as the radar sees them. */

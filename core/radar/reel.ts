@@ -1,6 +1,9 @@
-import { MINUTE, SECOND } from '../time';
+/** The backend's replies as the app holds them: one row of frames, and the rain in them. */
 
-import type { Frame, FrameList, RadarSource } from './api';
+import { MINUTE } from '../time';
+
+import type { FramesReply, PointReply, RadarSource } from './api';
+import { OLDEST_USABLE_SCAN, type RainSeries, sampleAt } from './rain';
 
 const LATE_AFTER_MINUTES = 20;
 
@@ -11,16 +14,27 @@ export interface ReelFrame {
   forecast: boolean;
 }
 
-/** The frames of a list, in one row of rising time. */
-export function reelOf({ host, past, nowcast }: FrameList): ReelFrame[] {
-  const convert = (forecast: boolean) => (frame: Frame) => ({
-    time: frame.time * SECOND,
-    tiles: `${host}${frame.path}/{z}/{x}/{y}.png`,
-    forecast,
-  });
-  return [...past.map(convert(false)), ...nowcast.map(convert(true))].sort(
-    (a, b) => a.time - b.time,
-  );
+export interface Reel extends Pick<FramesReply, 'id' | 'source' | 'unavailable'> {
+  /** In rising time. */
+  frames: ReelFrame[];
+  /** The rain at the spot that was asked for, with a sample for each frame. */
+  series: RainSeries | null;
+}
+
+export function seriesOf({ source, scanTime, series, motion }: PointReply): RainSeries | null {
+  if (scanTime === undefined || series.length === 0) return null;
+  return { basis: source?.kind === 'model' ? 'model' : 'radar', samples: series, scanTime, motion };
+}
+
+export function reelOf(reply: FramesReply): Reel {
+  const { id, source, unavailable, host, past, nowcast } = reply;
+  const frames = [...past, ...nowcast].map(({ time, path }, index) => ({
+    time,
+    tiles: `${host}${path}/{z}/{x}/{y}.png`,
+    forecast: index >= past.length,
+  }));
+  frames.sort((a, b) => a.time - b.time);
+  return { id, source, unavailable, frames, series: seriesOf(reply) };
 }
 
 /** The latest frame that is not a forecast. */
@@ -28,8 +42,24 @@ export function latestScanIndex(frames: readonly ReelFrame[]): number {
   return Math.max(0, frames.filter((frame) => !frame.forecast).length - 1);
 }
 
+export function scanTimeOf(frames: readonly ReelFrame[]): number {
+  return frames[latestScanIndex(frames)]?.time ?? 0;
+}
+
+/** Too old to say anything about the present. */
+export function isScanExpired(scanTime: number, now: number): boolean {
+  return now - scanTime > OLDEST_USABLE_SCAN;
+}
+
+/** Older than its source should be. */
 export function isScanLate(source: RadarSource, scanTime: number, now: number): boolean {
-  return (
-    source.kind !== 'model' && now - scanTime > (source.stepMinutes + LATE_AFTER_MINUTES) * MINUTE
-  );
+  const late = now - scanTime > (source.stepMinutes + LATE_AFTER_MINUTES) * MINUTE;
+  return (late && source.kind !== 'model') || isScanExpired(scanTime, now);
+}
+
+/** The reel's series, if it is from a radar that sees the spot at this instant. */
+export function freshRadar(reel: Reel | undefined, now: number): RainSeries | null {
+  const series = reel?.series;
+  if (series?.basis !== 'radar' || isScanExpired(series.scanTime, now)) return null;
+  return typeof sampleAt(series.samples, now)?.mmPerHour === 'number' ? series : null;
 }

@@ -1,12 +1,10 @@
 /** The answer to "should I leave now?", in one sentence. */
 
-import { type Clock, SECOND } from '../time';
-import { type Measure, measuresFor, METRIC } from '../units';
+import type { Clock } from '../time';
+import type { Measure } from '../units';
 import type { Snapshot } from '../weather/snapshot';
 
-import type { PointSeries } from './api';
-import { type Outlook, outlookOf } from './outlook';
-import { forecastSamples, freshRadarSamples } from './rain';
+import type { Outlook } from './outlook';
 import { type Falls, fallsAt, isNamedFalling } from './sentence-falls';
 import { type Phrases, phrasesFor } from './sentence-phrases';
 import { spellsInWords, type Words, wordsFor } from './sentence-words';
@@ -68,18 +66,4 @@ export function sentenceOf(outlook: Outlook, context: SentenceContext): RainSent
     falls: falling || isFine ? falls : null,
     basis,
   };
-}
-
-/** @deprecated `outlookOf`, then `sentenceOf`. */
-export function rainSentence(
-  data: { point: PointSeries | undefined; snapshot: Snapshot | null; zone: string },
-  now: number,
-): RainSentence | null {
-  const { point, snapshot, zone } = data;
-  const scanTime = (point?.scanTime ?? 0) * SECOND;
-  const outlook =
-    outlookOf({ basis: 'radar', samples: freshRadarSamples(point, now), scanTime }, now) ??
-    (snapshot && outlookOf({ basis: 'model', samples: forecastSamples(snapshot), scanTime }, now));
-  const { rainRate } = measuresFor(METRIC);
-  return outlook && sentenceOf(outlook, { snapshot, clock: { zone, timeFormat: '24h' }, rainRate });
 }

@@ -56,7 +56,10 @@ async function openMeteoAccess(): Promise<Access> {
     throw new RequestError('unreachable', 'The server could not be reached');
   }
   const address = config?.openMeteoUrl;
-  return { baseUrl: address?.startsWith('/') ? BACKEND_URL + address : address };
+  return {
+    baseUrl: address?.startsWith('/') ? BACKEND_URL + address : address,
+    geocodingUrl: config?.geocodingUrl,
+  };
 }
 
 export const openMeteo = createOpenMeteo({ access: openMeteoAccess });

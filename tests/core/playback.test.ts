@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { frameListSchema } from '@/core/radar/api';
+import { framesReplySchema } from '@/core/radar/api';
 import { advance, awaited, IDLE, isMapWhole, isStalled } from '@/core/radar/playback';
 import { reelOf } from '@/core/radar/reel';
 
@@ -108,8 +108,10 @@ test('a reset, or a list that has left the position behind, returns to the lates
 });
 
 test('a list without a nowcast has only the past', () => {
-  const list = frameListSchema.parse({ host: 'h', past: [{ time: 1, path: '/a' }] });
-  expect(reelOf(list)).toEqual([{ time: 1000, tiles: 'h/a/{z}/{x}/{y}.png', forecast: false }]);
+  const list = framesReplySchema.parse({ host: 'h', past: [{ time: 1, path: '/a' }] });
+  expect(reelOf(list).frames).toEqual([
+    { time: 1000, tiles: 'h/a/{z}/{x}/{y}.png', forecast: false },
+  ]);
 });
 
 test('whatever happens, few frames are mounted, and only a whole one takes the screen', () => {

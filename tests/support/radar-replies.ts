@@ -8,12 +8,21 @@ export const SOURCE = {
   stepMinutes: 5,
 };
 
-interface Script {
+export interface RadarScript {
   scan?: number;
   /** The first and last step, counted from the scan. */
   steps?: [number, number];
   /** The rate at each number of minutes after the scan. */
   rate?: (minutes: number) => number | null;
+  motion?: { toward: number; kmh: number };
+}
+
+/** As the backend has it: a scan is certain, and a forecast has a chance and a range. */
+function sampleOf(mmPerHour: number | null, isForecast: boolean) {
+  if (mmPerHour === null) return { mmPerHour, chance: null };
+  if (!isForecast) return { mmPerHour, chance: Number(mmPerHour >= 0.5) };
+  const chance = mmPerHour >= 0.5 ? 0.8 : mmPerHour > 0 ? 0.1 : 0;
+  return { mmPerHour, chance, low: mmPerHour / 2, high: 2 * mmPerHour };
 }
 
 /** The backend's two replies for a radar with a scan every five minutes. */
@@ -21,29 +30,36 @@ export function radarReplies({
   scan = Date.now(),
   steps: [from, to] = [-24, 24],
   rate = () => 0,
-}: Script = {}) {
+  motion = null,
+}: RadarScript = {}) {
   const scanTime = Math.floor(scan / 60_000) * 60;
   const steps = Array.from({ length: to - from + 1 }, (_, index) => from + index);
+  const timeOf = (step: number) => scanTime + step * STEP_SECONDS;
   const frames = (some: number[]) =>
-    some.map((step) => ({ time: scanTime + step * STEP_SECONDS, path: `/frame/${step}` }));
-  return {
-    list: {
-      host: '',
-      source: SOURCE,
-      past: frames(steps.filter((step) => step <= 0)),
-      nowcast: frames(steps.filter((step) => step > 0)),
-    },
-    point: {
-      source: SOURCE,
-      scanTime,
-      series: steps.map((step) => {
-        const mmPerHour = rate(5 * step);
-        return {
-          time: scanTime + step * STEP_SECONDS,
-          mmPerHour,
-          chance: mmPerHour && (mmPerHour >= 0.5 ? 0.8 : 0.1),
-        };
-      }),
-    },
+    some.map((step) => ({ time: timeOf(step), path: `/frame/${step}` }));
+  const point = {
+    source: SOURCE,
+    scanTime,
+    motion,
+    series: steps.map((step) => ({ time: timeOf(step), ...sampleOf(rate(5 * step), step > 0) })),
   };
+  const list = {
+    ...point,
+    id: `list-${scanTime}`,
+    host: '',
+    past: frames(steps.filter((step) => step <= 0)),
+    nowcast: frames(steps.filter((step) => step > 0)),
+  };
+  return { list, point };
 }
+
+/** The list for a place without radar. */
+export const NO_FRAMES = {
+  id: null,
+  host: '',
+  past: [],
+  nowcast: [],
+  source: null,
+  series: [],
+  motion: null,
+};

@@ -1,20 +1,14 @@
-import {
-  queryOptions,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useMemo } from 'react';
+/** Every request for radar. Home and Radar share them, so that they can't disagree. */
+
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Coordinates } from '@/core/geo';
+import { RequestError } from '@/core/http';
 import { type Place, sharedCoordinates } from '@/core/places';
-import {
-  type FrameList,
-  frameListSchema,
-  type PointSeries,
-  pointSeriesSchema,
-} from '@/core/radar/api';
-import { freshRadarSamples, type RainSeries } from '@/core/radar/rain';
+import { framesReplySchema, pointReplySchema } from '@/core/radar/api';
+import type { RainSeries } from '@/core/radar/rain';
+import { freshRadar, type Reel, reelOf, seriesOf } from '@/core/radar/reel';
 import { MINUTE, SECOND } from '@/core/time';
 
 import { requestBackend } from '../backend';
@@ -22,57 +16,124 @@ import { useNow } from '../clock';
 import { queryClient } from '../queries';
 
 const REFRESH = 10 * MINUTE;
-const RETRY = 15 * SECOND;
+const RETRY = 10 * SECOND;
 
 /** Coming back to the radar after this long is worth a new scan. */
 const FRESH_FOR = 2 * MINUTE;
 
-const at = ({ lat, lon }: Coordinates): string => `?lat=${lat}&lon=${lon}`;
+const GONE = 410;
 
-function pointQuery(spot: Coordinates): UseQueryOptions<PointSeries> {
-  return queryOptions<PointSeries>({
-    queryKey: ['radar-point', spot],
-    queryFn: ({ signal }) =>
-      requestBackend(`/radar/point${at(spot)}`, pointSeriesSchema, { signal }),
-    staleTime: FRESH_FOR,
-  });
+/** One lost request is made up for at once. A silent server would only keep the user waiting. */
+const SECOND_TRY = {
+  retry: (failures: number, error: Error) =>
+    failures === 0 && error instanceof RequestError && error.failure !== 'timeout',
+  retryDelay: 0,
+};
+
+const at = ({ lat, lon }: Coordinates): string => `lat=${lat}&lon=${lon}`;
+const listKey = (kind: 'scans' | 'map', spot: Coordinates): unknown[] => ['radar', kind, spot];
+
+/** Also while the next attempt is under way, when the query itself forgets its error. */
+function hasFailed({ errorUpdatedAt, dataUpdatedAt }: UseQueryResult): boolean {
+  return errorUpdatedAt > dataUpdatedAt;
 }
 
-/** The rain at a spot. It is asked for only while `active`. */
-export function usePointSeries(spot: Coordinates, active: boolean): PointSeries | undefined {
-  return useQuery({ ...pointQuery(spot), enabled: active, refetchInterval: REFRESH }).data;
-}
-
-export interface Radar {
-  list: FrameList;
-  /** Fetched with the list, so that map, graph and sentence tell of the same scan. */
-  point: PointSeries | undefined;
-}
-
-export function useRadar(spot: Coordinates, active: boolean): UseQueryResult<Radar> {
-  return useQuery<Radar>({
-    queryKey: ['radar', spot],
-    enabled: active,
+/** `scans` is radar alone, and free. Without radar, `map` spends the backend's model budget. */
+function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQueryResult<Reel> {
+  const spot = sharedCoordinates(place);
+  return useQuery<Reel>({
+    ...SECOND_TRY,
+    queryKey: listKey(kind, spot),
+    enabled,
     staleTime: FRESH_FOR,
     refetchInterval: ({ state }) =>
-      state.error ? RETRY : state.data?.list.unavailable ? FRESH_FOR : REFRESH,
+      state.error ? RETRY : state.data?.unavailable ? FRESH_FOR : REFRESH,
     queryFn: async ({ signal }) => {
-      const list = await requestBackend(`/radar/frames${at(spot)}`, frameListSchema, { signal });
-      const point = await queryClient
-        .fetchQuery({ ...pointQuery(spot), staleTime: 0 })
-        .catch(() => undefined);
-      return { list, point };
+      const path = `/radar/frames?${at(spot)}${kind === 'scans' ? '&only=radar' : ''}`;
+      const reel = reelOf(await requestBackend(path, framesReplySchema, { signal }));
+      // Radar may have come in since the first request.
+      if (kind === 'map' && freshRadar(reel, Date.now())) {
+        queryClient.setQueryData(listKey('scans', spot), reel);
+      }
+      return reel;
     },
   });
 }
 
-/** The radar's view of a place, while it is recent enough to go by. It is fetched only while `active`. */
+/** Asks again for whatever radar is on screen. */
+export function refreshRadar(): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: ['radar'], type: 'active' });
+}
+
+/** The radar's view of a place, while it is recent enough to go by. Fetched only while `active`. */
 export function useFreshRadar(place: Place, active: boolean): RainSeries | null {
+  return freshRadar(useList('scans', place, active).data, useNow());
+}
+
+/** True while radar may be about to overrule whatever the forecast says of a place. */
+export function useIsRadarPending(place: Place, active: boolean): boolean {
   const now = useNow();
-  const point = usePointSeries(sharedCoordinates(place), active);
-  return useMemo(() => {
-    const samples = freshRadarSamples(point, now);
-    const scanTime = (point?.scanTime ?? 0) * SECOND;
-    return samples.length > 0 ? { basis: 'radar', samples, scanTime } : null;
-  }, [point, now]);
+  const scans = useList('scans', place, active);
+  const { data, dataUpdatedAt, isFetching } = scans;
+  const hasLapsed = !data || (freshRadar(data, dataUpdatedAt) !== null && !freshRadar(data, now));
+  return hasLapsed && isFetching && !hasFailed(scans);
+}
+
+export interface ReelRequest {
+  /** The last one loaded, also after a failure. */
+  reel: Reel | undefined;
+  /** A list that may have frames is still to come. */
+  loading: boolean;
+  failed: boolean;
+}
+
+/** The frames for a place's map: its radar's, or else a model's. */
+export function useReel(place: Place, active: boolean): ReelRequest {
+  const now = useNow();
+  const scans = useList('scans', place, active);
+  const lacksRadar = scans.data !== undefined && !freshRadar(scans.data, now);
+  const map = useList('map', place, active && lacksRadar && !scans.isFetching);
+  return {
+    reel: (lacksRadar && map.data) || scans.data,
+    loading: !(lacksRadar ? map : scans).data,
+    failed: hasFailed(scans) || (lacksRadar && hasFailed(map)),
+  };
+}
+
+export interface SpotRequest {
+  /** Undefined until the backend has answered. */
+  series: RainSeries | null | undefined;
+  loading: boolean;
+  failed: boolean;
+}
+
+/** The rain at a spot, in the very frames of a reel. */
+export function useSpotSeries(
+  spot: Coordinates | null,
+  reel: Reel | undefined,
+  active: boolean,
+): SpotRequest {
+  const list = reel?.id;
+  const query = useQuery<RainSeries | null>({
+    ...SECOND_TRY,
+    queryKey: ['radar', 'spot', spot, list],
+    enabled: active && spot !== null && reel !== undefined,
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => (state.error ? RETRY : false),
+    // A refreshed list doesn't blank the spot's answer while it is asked for again.
+    placeholderData: (before, asked) => (asked?.queryKey[2] === spot ? before : undefined),
+    queryFn: async ({ signal }) => {
+      if (!spot || !list) return null;
+      const path = `/radar/point?${at(spot)}&list=${encodeURIComponent(list)}`;
+      return seriesOf(await requestBackend(path, pointReplySchema, { signal }));
+    },
+  });
+
+  const isListGone = query.error instanceof RequestError && query.error.status === GONE;
+  useEffect(() => {
+    if (isListGone) void refreshRadar();
+  }, [isListGone]);
+
+  const failed = hasFailed(query);
+  return { series: query.data, loading: query.isLoading && !failed, failed };
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Place } from '@/core/places';
 import { format, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Conditions, todayAt } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useIsDemo } from '@/state/backend';
 import { useNow } from '@/state/clock';
+import { useIsPositionOld } from '@/state/location/locate';
 import { useMeasures } from '@/state/settings';
 import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
@@ -14,14 +16,17 @@ import { SPACE } from '@/theme/metrics';
 import { UpdatedChip } from '../forecast/UpdatedChip';
 import { Chip } from '../kit/Chip';
 import { Text } from '../kit/Text';
+import { LastKnownChip } from '../places/LastKnownChip';
 
 interface HeaderProps {
+  place: Place;
   forecast: Weather<Snapshot>;
   conditions: Conditions | null;
 }
 
-export function Header({ forecast, conditions }: HeaderProps): ReactNode {
+export function Header({ place, forecast, conditions }: HeaderProps): ReactNode {
   const demo = useIsDemo();
+  const isLastKnown = useIsPositionOld() && place.isCurrent;
   const { data: snapshot, name } = forecast;
 
   return (
@@ -30,9 +35,10 @@ export function Header({ forecast, conditions }: HeaderProps): ReactNode {
         {name}
       </Text>
       {snapshot && conditions && <Summary snapshot={snapshot} conditions={conditions} />}
-      {(forecast.behind || demo) && (
+      {(forecast.behind || isLastKnown || demo) && (
         <View style={styles.chips}>
           <UpdatedChip forecast={forecast} />
+          {isLastKnown && <LastKnownChip />}
           {demo && <Chip>Demo data</Chip>}
         </View>
       )}

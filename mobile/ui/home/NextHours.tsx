@@ -1,12 +1,12 @@
-
-import { type Place, sharedCoordinates } from '@/core/places';
-import { rainSentence } from '@/core/radar/sentence';
-import type { Snapshot } from '@/core/weather/snapshot';
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
+import type { Place } from '@/core/places';
+import { placeAnswer } from '@/core/radar/answer';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
-import { usePointSeries } from '@/state/radar/queries';
+import { useFreshRadar, useIsRadarPending } from '@/state/radar/queries';
+import { useClock, useMeasures } from '@/state/settings';
 
 import { HourStrip } from '../forecast/HourStrip';
 import { RainCard } from '../radar/RainCard';
@@ -20,11 +20,18 @@ export const NextHours = memo(function NextHours({
   snapshot: Snapshot;
 }): ReactNode {
   const now = useNow();
-  const point = usePointSeries(sharedCoordinates(place), useIsFocused());
-  const sentence = rainSentence({ point, snapshot, zone: snapshot.zone }, now);
+  const visible = useIsFocused();
+  const clock = useClock(snapshot.zone);
+  const { rainRate } = useMeasures();
+  const radar = useFreshRadar(place, visible);
+  const pending = useIsRadarPending(place, visible);
+  const answer = useMemo(
+    () => (pending ? null : placeAnswer(radar, { snapshot, clock, rainRate }, now)),
+    [pending, radar, snapshot, clock, rainRate, now],
+  );
   return (
     <>
-      {sentence && <RainCard sentence={sentence} />}
+      {(pending || answer) && <RainCard answer={answer} clock={clock} />}
       <HourStrip place={place} snapshot={snapshot} />
     </>
   );

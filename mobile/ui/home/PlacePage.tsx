@@ -2,8 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
+import { conditionsByRadar } from '@/core/radar/present';
 import { conditionsAt } from '@/core/weather/forecast';
 import { useNow } from '@/state/clock';
+import { refreshRadar, useFreshRadar } from '@/state/radar/queries';
 import { useAirQuality, useForecast } from '@/state/weather';
 
 import { AdSlot } from '../ads/AdSlot';
@@ -31,21 +33,25 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
   const forecast = useForecast(place, { urgent: visible });
   const air = useAirQuality(place, { urgent: visible });
   const { data: snapshot, name } = forecast;
+  // After a move the page shows the old town until the new forecast is in, and so does its radar.
+  const { lat, lon } = forecast.spot;
+  const shown = useMemo(() => ({ ...place, lat, lon }), [place, lat, lon]);
+  const radar = useFreshRadar(shown, visible);
   // The days are below the fold, so they can follow a frame later.
   const later = useDeferredValue(
-    useMemo(() => snapshot && { place, snapshot }, [place, snapshot]),
+    useMemo(() => snapshot && { place: shown, snapshot }, [shown, snapshot]),
     null,
   );
-  const conditions = snapshot && conditionsAt(snapshot, now);
+  const conditions = snapshot && conditionsByRadar(conditionsAt(snapshot, now), radar, now);
 
   return (
     <SkyScroll
       conditions={conditions}
-      onRefresh={forecast.refresh}
-      header={<Header forecast={forecast} conditions={conditions} />}
+      onRefresh={() => Promise.all([forecast.refresh(), refreshRadar()])}
+      header={<Header place={place} forecast={forecast} conditions={conditions} />}
       horizon={
         snapshot ? (
-          <NextHours place={place} snapshot={snapshot} />
+          <NextHours place={shown} snapshot={snapshot} />
         ) : (
           <ForecastPending forecast={forecast} />
         )

@@ -1,66 +1,59 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { RAIN_BANDS } from '@/core/radar/palette';
-import { amount } from '@/core/units';
-import { useMeasures } from '@/state/settings';
-import { SPACE } from '@/theme/metrics';
+import { INTENSITIES, intensityOf } from '@/core/radar/rain';
+import { RADIUS, SPACE } from '@/theme/metrics';
 
-import { Text } from '../kit/Text';
-import { useTheme } from '../kit/theme';
-
+import { GraphText } from './graph/GraphText';
+import { Hatching } from './Hatching';
 import { MapChip } from './MapChip';
+import { useRainColor } from './use-rain-color';
 
-const STEP = { width: 17, height: 7 };
-const HATCH = Array.from({ length: 10 }, (_, line) => `M${5 * line - 3} 8l8-9`).join('');
+const GROUPS = INTENSITIES.map(({ word }) => ({
+  word,
+  rates: RAIN_BANDS.map(({ from }) => from).filter((from) => intensityOf(from) === word),
+}));
 
 /** `gap` names the hatched areas. */
 export const Legend = memo(function Legend({ gap }: { gap: string }): ReactNode {
-  const { colors } = useTheme();
-  const { rainRate } = useMeasures();
-  const marks = RAIN_BANDS.filter((_, index) => index % 2 === 0).map(({ from }) =>
-    amount(from, rainRate),
-  );
-
+  const colorOf = useRainColor();
   return (
     <MapChip
       accessible
       role="img"
-      aria-label={`Legend: blue is light to moderate rain, and yellow to violet heavy rain, from ${marks[2]?.spoken}. Hatching means ${gap}.`}
+      aria-label={`Legend: faint blue is light rain, full blue moderate, and yellow to pink heavy. Hatching: ${gap}.`}
       style={styles.legend}
     >
-      <View>
-        <View style={styles.row}>
-          {RAIN_BANDS.map(({ from, rgba }) => (
-            <View
-              key={from}
-              style={[STEP, { backgroundColor: `rgb(${rgba.slice(0, 3).join()})` }]}
-            />
-          ))}
+      {GROUPS.map(({ word, rates }) => (
+        <View key={word} style={styles.group}>
+          <View style={styles.strip}>
+            {rates.map((rate) => (
+              <View key={rate} style={[styles.band, { backgroundColor: colorOf(rate) }]} />
+            ))}
+          </View>
+          <GraphText color="body">{word}</GraphText>
         </View>
-        <View style={styles.row}>
-          {marks.map(({ value, digits, text }, index) => (
-            <Text key={index} variant="micro" color="body" maxScale={1} style={styles.mark}>
-              {index === marks.length - 1 ? text : value > 0 && digits}
-            </Text>
-          ))}
+      ))}
+      <View style={styles.group}>
+        <View style={styles.strip}>
+          <Hatching gap={4} />
         </View>
-      </View>
-      <View>
-        <Svg width={44} height={STEP.height}>
-          <Path d={HATCH} stroke={colors.cloud} />
-        </Svg>
-        <Text variant="micro" color="body" maxScale={1} style={styles.mark}>
-          {gap}
-        </Text>
+        <GraphText color="body">{gap}</GraphText>
       </View>
     </MapChip>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: { paddingBottom: SPACE.xs },
-  row: { flexDirection: 'row' },
-  mark: { minWidth: 2 * STEP.width, marginTop: SPACE.xxs },
+  legend: { columnGap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: 3, pointerEvents: 'none' },
+  group: { minWidth: 50, gap: SPACE.xxs, alignItems: 'center' },
+  strip: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    height: 5,
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+  },
+  band: { flex: 1 },
 });

@@ -1,127 +1,130 @@
-import { ArrowsInIcon } from 'phosphor-react-native/src/icons/ArrowsIn';
-import { ArrowsOutIcon } from 'phosphor-react-native/src/icons/ArrowsOut';
-import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { memo, type ReactNode, type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { coarsen, type Coordinates, wrapLongitude } from '@/core/geo';
+import type { Coordinates } from '@/core/geo';
 import type { Place } from '@/core/places';
-import type { RadarSource } from '@/core/radar/api';
-import { awaited, type Playback, type PlaybackEvent } from '@/core/radar/playback';
-import { selectPlace, usePlaces } from '@/state/places';
+import { caveatOf, describeMotion, gapLabel, isMoving } from '@/core/radar/labels';
+import { awaited, isMapWhole, type Playback, type PlaybackEvent } from '@/core/radar/playback';
+import { scanTimeOf } from '@/core/radar/reel';
+import { SECOND } from '@/core/time';
+import { useNow } from '@/state/clock';
+import { selectPlace, usePlaceName, usePlaces } from '@/state/places';
+import type { Tap } from '@/state/radar/tapped-spot';
+import type { RadarView } from '@/state/radar/use-radar-view';
+import { useMeasures } from '@/state/settings';
 import { MAP_COLORS } from '@/theme/map';
-import { RADIUS, SPACE } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
-import { IconButton } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
+import { Touchable } from '../kit/Touchable';
 
 import { FrameLabel } from './FrameLabel';
+import { Hatching } from './Hatching';
 import { Legend } from './Legend';
-import { type MapControls, marksOf, rainLayers, tappedPlace } from './map/plan';
+import { marksOf, tappedPlace } from './map/marks';
+import { type MapControls, rainLayers } from './map/plan';
 import { RainMap } from './map/RainMap';
-import { Probe } from './Probe';
+import { ScaleBar } from './map/ScaleBar';
+import { MapButtons } from './MapButtons';
+import { MAP_TEXT_SCALE, MapChip } from './MapChip';
+import { useLasted } from './use-lasted';
 
 /** For a backend that doesn't name its deepest zoom. */
 const USUAL_TILE_ZOOM = 7;
 
-interface MapButtonsProps {
-  map: RefObject<MapControls | null>;
-  place: Place;
-  expanded: boolean;
-  onExpand: (expanded: boolean) => void;
+/** Tiles usually come sooner, and a veil would flash at every pan. */
+const VEIL_AFTER = 1.5 * SECOND;
+
+function BackButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.back}>
+      <MapChip style={styles.oneLine}>
+        <Icon glyph={ArrowUUpLeftIcon} size={16} color="link" weight="bold" />
+        <Text
+          variant="label"
+          color="link"
+          maxScale={MAP_TEXT_SCALE}
+          numberOfLines={1}
+          style={styles.shrinks}
+        >
+          Back to {name}
+        </Text>
+      </MapChip>
+    </Touchable>
+  );
 }
 
-const MapButtons = memo(function MapButtons({
-  map,
-  place,
-  expanded,
-  onExpand,
-}: MapButtonsProps): ReactNode {
-  return (
-    <View style={styles.stack}>
-      <IconButton
-        label={expanded ? 'Leave full screen' : 'Full screen'}
-        glyph={expanded ? ArrowsInIcon : ArrowsOutIcon}
-        floating
-        onPress={() => onExpand(!expanded)}
-      />
-      <IconButton
-        label="Zoom in"
-        glyph={PlusIcon}
-        floating
-        onPress={() => map.current?.zoomBy(1)}
-      />
-      <IconButton
-        label="Zoom out"
-        glyph={MinusIcon}
-        floating
-        onPress={() => map.current?.zoomBy(-1)}
-      />
-      <IconButton
-        label="Recentre"
-        glyph={CrosshairIcon}
-        floating
-        onPress={() => map.current?.flyTo(place)}
-      />
-    </View>
-  );
-});
-
-interface MapCardProps extends Omit<MapButtonsProps, 'map'> {
-  zone: string;
-  source: RadarSource | null;
+interface MapCardProps {
+  place: Place;
+  view: RadarView;
+  tap: Tap;
   playback: Playback;
   send: (event: PlaybackEvent) => void;
-  active: boolean;
+  expanded: boolean;
+  onExpand: (expanded: boolean) => void;
   /** A message that stands over the map. */
   children: ReactNode;
 }
 
 export function MapCard({
   place,
-  zone,
-  source,
+  view: { reel, frames, scene, clock },
+  tap: { spot, setPosition },
   playback,
   send,
-  active,
   expanded,
   onExpand,
   children,
 }: MapCardProps): ReactNode {
-  const { scheme } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { water, land } = MAP_COLORS[useTheme().scheme];
+  const { wind } = useMeasures();
+  const now = useNow();
   const places = usePlaces();
+  const name = usePlaceName(place);
   const map = useRef<MapControls>(null);
-  const [tap, setTap] = useState<{ placeId: string; spot: Coordinates }>();
-  const probe = tap?.placeId === place.id ? tap.spot : null;
-  const marks = useMemo(() => marksOf(places, place, probe), [places, place, probe]);
+  const veiled = useLasted(!isMapWhole(playback) && !playback.mapless, VEIL_AFTER);
+
+  const { answer, motion } = scene;
+  const marks = useMemo(
+    () => marksOf(places, place, spot, isMoving(motion) ? motion : null),
+    [places, place, spot, motion],
+  );
+  const source = reel?.source ?? null;
   const frame = playback.shown ?? playback.frames[playback.index];
+  const spoken = [
+    `Rain around ${spot?.name ?? name}`,
+    motion && describeMotion(motion, wind, 'spoken'),
+    answer?.sentence.summary,
+  ];
 
   const { lat, lon } = place;
   useEffect(() => {
     map.current?.flyTo({ lat, lon });
   }, [lat, lon]);
 
-  const onPress = (pressed: Coordinates, zoom: number): void => {
-    const spot = coarsen({ lat: pressed.lat, lon: wrapLongitude(pressed.lon) });
-    const tapped = tappedPlace(places, spot, zoom);
+  const recentre = useCallback(() => {
+    setPosition(null);
+    map.current?.flyTo({ lat, lon });
+  }, [setPosition, lat, lon]);
+  const zoom = useCallback((levels: number) => map.current?.zoomBy(levels), []);
+
+  const onPress = (pressed: Coordinates, level: number): void => {
+    const tapped = tappedPlace(places, pressed, level);
     if (tapped) selectPlace(tapped.id);
-    setTap(tapped ? undefined : { placeId: place.id, spot });
+    setPosition(tapped ? null : pressed);
   };
 
   return (
     <View
-      style={[
-        styles.card,
-        expanded && styles.expanded,
-        { backgroundColor: MAP_COLORS[scheme].water },
-      ]}
+      testID="map-card"
+      style={[styles.card, expanded && styles.expanded, { backgroundColor: water }]}
     >
       <RainMap
         ref={map}
+        label={spoken.filter(Boolean).join('. ')}
         start={place}
         layers={rainLayers(playback)}
         tileZoom={source?.maxZoom ?? USUAL_TILE_ZOOM}
@@ -129,27 +132,49 @@ export function MapCard({
         onEvent={send}
         onPress={onPress}
       />
-      <View style={[styles.overlay, expanded && { marginTop: top }]}>
+      {/* Where rain is missing, a clear map would pass for a dry one. */}
+      {veiled && (
+        <View testID="map-veil" style={[styles.veil, { backgroundColor: `${land}80` }]}>
+          <Hatching gap={10} />
+        </View>
+      )}
+      <View style={styles.overlay}>
         <View style={styles.corners}>
-          <View style={[styles.stack, styles.labels]}>
+          <View style={styles.labels}>
             {frame && (
-              <FrameLabel frame={frame} zone={zone} buffering={awaited(playback) !== undefined} />
+              <FrameLabel
+                frame={frame}
+                clock={clock}
+                caveat={source && caveatOf(source, scanTimeOf(frames), now)}
+                buffering={awaited(playback) !== undefined}
+              />
             )}
-            {frame && probe && <Probe spot={probe} time={frame.time} active={active} />}
+            {spot && <BackButton name={name} onPress={recentre} />}
           </View>
           {!playback.mapless && (
-            <MapButtons map={map} place={place} expanded={expanded} onExpand={onExpand} />
+            <MapButtons
+              expanded={expanded}
+              onExpand={onExpand}
+              onRecentre={recentre}
+              onZoom={zoom}
+            />
           )}
         </View>
-        {children ?? (frame && <Legend gap={source?.kind === 'model' ? 'no data' : 'no radar'} />)}
+        {children ?? (
+          <View style={styles.keys}>
+            <ScaleBar />
+            <Legend gap={gapLabel(source)} />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 340, overflow: 'hidden', borderRadius: RADIUS.card },
-  expanded: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  card: { flexGrow: 1, minHeight: 280, overflow: 'hidden', borderRadius: RADIUS.card },
+  expanded: { borderRadius: 0 },
+  veil: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   overlay: {
     flexGrow: 1,
     justifyContent: 'space-between',
@@ -163,6 +188,9 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  stack: { gap: SPACE.sm, pointerEvents: 'box-none' },
-  labels: { flex: 1 },
+  labels: { flex: 1, alignItems: 'flex-start', gap: SPACE.xxs, pointerEvents: 'box-none' },
+  keys: { gap: SPACE.xs, pointerEvents: 'none' },
+  back: { maxWidth: '100%', minHeight: SIZE.touch, justifyContent: 'center' },
+  oneLine: { flexWrap: 'nowrap' },
+  shrinks: { flexShrink: 1 },
 });

@@ -14,10 +14,12 @@ export function MapChip({ style, ...props }: ViewProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: SPACE.sm,
+    columnGap: SPACE.sm,
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,

@@ -1,36 +1,47 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Place, sharedCoordinates } from '@/core/places';
-import { graphSamples } from '@/core/radar/rain';
-import { reelOf } from '@/core/radar/reel';
-import { rainSentence } from '@/core/radar/sentence';
-import { isKnownZone } from '@/core/time';
+import type { Place } from '@/core/places';
+import { hasRain } from '@/core/radar/answer';
+import { gapLabel } from '@/core/radar/labels';
+import { isStalled } from '@/core/radar/playback';
+import { isScanExpired, scanTimeOf } from '@/core/radar/reel';
+import { statusOf } from '@/core/radar/status';
 import { useNow } from '@/state/clock';
 import { useSelectedPlace } from '@/state/places';
 import { useIsForeground, useIsOnline } from '@/state/queries';
-import { useRadar } from '@/state/radar/queries';
+import { refreshRadar } from '@/state/radar/queries';
+import { useTap } from '@/state/radar/tapped-spot';
 import { usePlayback } from '@/state/radar/use-playback';
-import { useForecast } from '@/state/weather';
+import { type RadarView, useRadarView } from '@/state/radar/use-radar-view';
 import { SPACE } from '@/theme/metrics';
 
+import { Card } from '../kit/Card';
 import { layout, useTabBarRoom } from '../kit/layout';
-import { Text } from '../kit/Text';
 import { themedStyles } from '../kit/theme';
 import { NoPlacesScreen } from '../places/NoPlacesScreen';
 
+import { AnswerHeader } from './AnswerHeader';
+import { SmallGraph } from './graph/SmallGraph';
 import { MapCard } from './MapCard';
 import { MapCredit } from './MapCredit';
-import { RadarStatus, statusOf } from './RadarStatus';
-import { detailOf } from './RainCard';
+import { RadarStatus } from './RadarStatus';
 import { TimelineCard } from './TimelineCard';
 import { useFullScreen } from './use-full-screen';
 
 export function RadarScreen(): ReactNode {
   const place = useSelectedPlace();
   return place ? <PlaceRadar place={place} /> : <NoPlacesScreen title="Radar" />;
+}
+
+function whyNoAnswer({ scene, pending, frames, reel }: RadarView, now: number): string {
+  if (pending) return 'Checking for rain…';
+  if (frames.length > 0 && isScanExpired(scanTimeOf(frames), now)) return 'Radar is out of date';
+  const isHatched =
+    scene.samples.find(({ time }) => time === scanTimeOf(frames))?.mmPerHour === null;
+  return isHatched ? `${gapLabel(reel?.source ?? null)} here` : 'No rain forecast yet';
 }
 
 function PlaceRadar({ place }: { place: Place }): ReactNode {
@@ -43,83 +54,75 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
   const active = useIsForeground() && focused;
   const [expanded, setExpanded] = useFullScreen();
 
-  const snapshot = useForecast(place, { cachedOnly: !active }).data;
-  const radar = useRadar(sharedCoordinates(place), active);
-  const { list, point } = radar.data ?? {};
-  const frames = useMemo(() => (list ? reelOf(list) : []), [list]);
-  const samples = useMemo(() => graphSamples(point, snapshot), [point, snapshot]);
-  const [playback, send] = usePlayback(frames, active);
+  const tap = useTap(place, focused);
+  const view = useRadarView(place, tap.position, active);
+  const [playback, send] = usePlayback(view.frames, active);
+  const { reel, loading, scene, clock } = view;
+  const { answer } = scene;
 
-  const zone = snapshot?.zone ?? (isKnownZone(place.timezone) ? place.timezone : 'UTC');
-  const source = list?.source ?? null;
-  const sentence = useMemo(
-    () => rainSentence({ point, snapshot, zone }, now),
-    [point, snapshot, zone, now],
-  );
-  // Until the radar has answered, the forecast's sentence might be contradicted a moment later.
-  const answer = radar.isLoading ? null : sentence;
-  const status = statusOf({
-    online,
-    failed: radar.errorUpdatedAt > radar.dataUpdatedAt,
-    list,
-    mapless: playback.mapless,
-  });
+  const stalled = isStalled(playback);
+  // Tiles also stop coming when the backend has dropped the list's frames.
+  useEffect(() => {
+    if (stalled) void refreshRadar();
+  }, [stalled]);
+
+  const failed = view.failed || stalled;
+  const status = statusOf({ online, failed, loading, reel, mapless: playback.mapless });
+  const retry = (): Promise<void> => {
+    send({ type: 'timedOut' });
+    return refreshRadar();
+  };
 
   return (
-    <ScrollView
-      role="main"
-      style={styles.screen}
-      alwaysBounceVertical={false}
-      contentContainerStyle={[
-        styles.content,
-        expanded
-          ? { paddingBottom: insets.bottom + SPACE.sm }
-          : [
-              layout.column,
-              { paddingTop: insets.top + SPACE.lg, paddingBottom: tabBarRoom - SPACE.xs },
-            ],
-        styles.tight,
-      ]}
-    >
-      {!expanded && (
-        <View style={styles.answer}>
-          <Text testID="rain-sentence" variant="subtitle" role="heading" aria-level={1}>
-            {answer?.headline ?? 'Radar'}
-          </Text>
-          <Text variant="label" weight="medium" color="muted" maxScale={1.5}>
-            {[place.name, answer && detailOf(answer)].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      )}
-      <MapCard
-        place={place}
-        zone={zone}
-        source={source}
-        playback={playback}
-        send={send}
-        active={active}
-        expanded={expanded}
-        onExpand={setExpanded}
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {' '}
+      <ScrollView
+        role="main"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: expanded ? insets.bottom + SPACE.sm : tabBarRoom - SPACE.xs },
+        ]}
       >
-        {status && <RadarStatus status={status} onRetry={() => void radar.refetch()} />}
-      </MapCard>
-      <View style={[expanded && layout.column, styles.tight]}>
-        <TimelineCard
-          playback={playback}
-          send={send}
-          samples={samples}
-          source={source}
-          zone={zone}
-        />
-        <MapCredit source={source} />
-      </View>
-    </ScrollView>
+        <View style={layout.column}>
+          <AnswerHeader
+            place={place}
+            spot={tap.spot}
+            fallback={whyNoAnswer(view, now)}
+            sentence={answer?.sentence}
+          />
+          {scene.isApart && answer && hasRain(answer) && (
+            <Card style={styles.apart}>
+              <SmallGraph samples={answer.ahead} now={now} clock={clock} />
+            </Card>
+          )}
+        </View>
+        <View style={[styles.map, !expanded && layout.column]}>
+          <MapCard
+            place={place}
+            view={view}
+            tap={tap}
+            playback={playback}
+            send={send}
+            expanded={expanded}
+            onExpand={setExpanded}
+          >
+            {status && <RadarStatus status={status} onRetry={retry} />}
+          </MapCard>
+        </View>
+        <View style={[layout.column, styles.tight]}>
+          <TimelineCard view={view} playback={playback} send={send} low={expanded} />
+          <MapCredit source={reel?.source ?? null} />
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { backgroundColor: colors.page },
-  content: { flexGrow: 1 },
-  tight: { gap: SPACE.sm },
-  answer: { gap: SPACE.xxs, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: SPACE.sm },
+  map: { flexGrow: 1 },
+  apart: { paddingVertical: SPACE.sm },
+  tight: { gap: SPACE.xs },
 }));

@@ -1,64 +1,53 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { FrameList } from '@/core/radar/api';
+import type { Status } from '@/core/radar/status';
+import { SECOND } from '@/core/time';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
+import { useTheme } from '../kit/theme';
+import { useAnnouncement } from '../kit/use-announcement';
 
-export interface Status {
-  title: string;
-  message?: string;
-  retries?: boolean;
-}
+/** An attempt that fails at once would look like none at all. */
+const SHORTEST_ATTEMPT = SECOND;
 
-const NO_MAP = {
-  budget: "The server's allowance of model maps is used up for now.",
-  provider: "The weather model didn't answer.",
-};
-
-interface Circumstances {
-  online: boolean;
-  failed: boolean;
-  list: FrameList | undefined;
-  mapless: boolean;
-}
-
-/** What keeps the map from showing rain, if anything. */
-export function statusOf({ online, failed, list, mapless }: Circumstances): Status | null {
-  if (!online || failed) {
-    const message = online ? "The server didn't answer." : undefined;
-    return { title: 'Radar needs a connection', message, retries: true };
-  }
-  if (!list) return { title: 'Loading the radar…' };
-  if (list.past.length + list.nowcast.length === 0) {
-    const message = list.unavailable ? NO_MAP[list.unavailable] : 'No radar covers this place.';
-    return { title: 'No radar here', message, retries: list.unavailable !== undefined };
-  }
-  return mapless
-    ? {
-        title: "The map can't be shown here",
-        message: 'The graph below still tells when it rains.',
-      }
-    : null;
-}
-
-export function RadarStatus({
-  status,
-  onRetry,
-}: {
+interface RadarStatusProps {
   status: Status;
-  onRetry: () => void;
-}): ReactNode {
+  onRetry: () => Promise<unknown>;
+}
+
+export function RadarStatus({ status, onRetry }: RadarStatusProps): ReactNode {
+  const { colors } = useTheme();
+  const [trying, setTrying] = useState(false);
+  useAnnouncement(status.title);
+
+  async function retry(): Promise<void> {
+    setTrying(true);
+    await Promise.all([onRetry(), new Promise((done) => setTimeout(done, SHORTEST_ATTEMPT))]);
+    setTrying(false);
+  }
+
   return (
     <Card aria-live="polite" style={styles.card}>
       <View style={styles.words}>
-        <Text variant="row">{status.title}</Text>
-        {status.message ? <Text variant="caption">{status.message}</Text> : null}
+        <Text variant="row" maxScale={1.5}>
+          {status.title}
+        </Text>
+        {status.message && (
+          <Text variant="caption" maxScale={1.5}>
+            {trying ? 'Trying again…' : status.message}
+          </Text>
+        )}
       </View>
-      {status.retries && <Button label="Retry" onPress={onRetry} />}
+      {(trying || status.remedy === 'wait') && (
+        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      )}
+      {status.remedy === 'retry' && (
+        <Button label="Retry" disabled={trying} onPress={() => void retry()} />
+      )}
     </Card>
   );
 }
@@ -69,7 +58,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
+    paddingVertical: SPACE.md,
     borderRadius: SPACE.lg,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

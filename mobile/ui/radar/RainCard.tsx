@@ -3,31 +3,56 @@ import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
 import { SnowflakeIcon } from 'phosphor-react-native/src/icons/Snowflake';
 import { UmbrellaSimpleIcon } from 'phosphor-react-native/src/icons/UmbrellaSimple';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { hasRain, type RainAnswer } from '@/core/radar/answer';
 import { MODEL_LABEL } from '@/core/radar/labels';
-import type { RainSentence } from '@/core/radar/sentence';
+import type { Clock } from '@/core/time';
+import { useNow } from '@/state/clock';
+import { SPACE } from '@/theme/metrics';
 
-import { Card } from '../kit/Card';
+import { useCardStyle } from '../kit/Card';
 import { Row } from '../kit/Row';
+import { Touchable } from '../kit/Touchable';
 
-const GLYPHS = { rain: CloudRainIcon, snow: SnowflakeIcon, dry: UmbrellaSimpleIcon };
+import { SmallGraph } from './graph/SmallGraph';
 
-export function detailOf({ detail, basis }: RainSentence): string {
-  return [detail, basis === 'model' && MODEL_LABEL].filter(Boolean).join(' · ');
+const GLYPHS = { rain: CloudRainIcon, freezingRain: CloudRainIcon, snow: SnowflakeIcon };
+
+interface RainCardProps {
+  /** Null while the radar is being asked. */
+  answer: RainAnswer | null;
+  clock: Clock;
 }
 
 /** The radar's answer, on Home. */
-export function RainCard({ sentence }: { sentence: RainSentence }): ReactNode {
+export function RainCard({ answer, clock }: RainCardProps): ReactNode {
+  const now = useNow();
+  const { headline = 'Checking for rain…', detail, falls, basis } = answer?.sentence ?? {};
   return (
-    <Card flush testID="rain-card">
+    <Touchable
+      testID={answer ? 'rain-card' : 'rain-card-pending'}
+      accessibilityHint="Opens the radar"
+      onPress={() => router.navigate('/radar')}
+      style={[useCardStyle(), styles.card]}
+    >
       <Row
-        label={sentence.headline}
-        caption={detailOf(sentence)}
-        glyph={GLYPHS[sentence.falls ?? 'dry']}
-        glyphLook={sentence.falls ? { size: 28, color: 'rain', weight: 'fill' } : { size: 28 }}
+        label={headline}
+        caption={[detail, basis === 'model' && MODEL_LABEL].filter(Boolean).join(' · ')}
+        glyph={falls ? GLYPHS[falls] : UmbrellaSimpleIcon}
+        glyphLook={falls ? { size: 28, color: 'rain', weight: 'fill' } : { size: 28 }}
         opens
-        onPress={() => router.navigate('/radar')}
       />
-    </Card>
+      {answer && hasRain(answer) && (
+        <View style={styles.graph}>
+          <SmallGraph samples={answer.ahead} now={now} clock={clock} />
+        </View>
+      )}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  graph: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

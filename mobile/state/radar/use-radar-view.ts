@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+
+import { type Coordinates, sharesWeather } from '@/core/geo';
+import type { Place } from '@/core/places';
+import { isScanExpired, type Reel, type ReelFrame, scanTimeOf } from '@/core/radar/reel';
+import { placeScene, type Scene, spotScene } from '@/core/radar/scene';
+import { type Clock, isKnownZone } from '@/core/time';
+
+import { useNow } from '../clock';
+import { useClock, useMeasures } from '../settings';
+import { useForecast } from '../weather';
+
+import { useIsRadarPending, useReel, useSpotSeries } from './queries';
+
+const NO_FRAMES: ReelFrame[] = [];
+
+export interface RadarView {
+  reel: Reel | undefined;
+  frames: ReelFrame[];
+  scene: Scene;
+  /** Null until the place's zone is known: this phone may not know the one it was saved with. */
+  clock: Clock | null;
+  /** The map's frames are still to come. */
+  loading: boolean;
+  /** The answer is still to come. */
+  pending: boolean;
+  failed: boolean;
+}
+
+/** A reel's frames, without a forecast that was made too long ago. */
+function useFrames(reel: Reel | undefined, now: number): ReelFrame[] {
+  const all = reel?.frames ?? NO_FRAMES;
+  const expired = isScanExpired(scanTimeOf(all), now);
+  return useMemo(() => (expired ? all.filter(({ forecast }) => !forecast) : all), [all, expired]);
+}
+
+/** All that the radar screen knows of a place, or of a spot that was tapped on its map. */
+export function useRadarView(place: Place, spot: Coordinates | null, active: boolean): RadarView {
+  const now = useNow();
+  const { rainRate } = useMeasures();
+  const forecast = useForecast(place, { cachedOnly: !active });
+  const { reel, loading, failed } = useReel(place, active);
+  const tapped = useSpotSeries(spot, reel, active);
+  const isRadarPending = useIsRadarPending(place, active);
+
+  // After a move, the forecast is the old town's until the new one is in.
+  const snapshot = sharesWeather(forecast.spot, place) ? forecast.data : null;
+  const zone = snapshot?.zone ?? place.timezone;
+  const zoneClock = useClock(zone);
+  const clock = useMemo(() => (isKnownZone(zoneClock.zone) ? zoneClock : null), [zoneClock]);
+
+  const scene = useMemo(() => {
+    const context = clock && { snapshot, clock, rainRate };
+    return spot
+      ? spotScene(tapped.series, context, now)
+      : placeScene(reel, isRadarPending ? null : context, now);
+  }, [spot, tapped.series, reel, isRadarPending, snapshot, clock, rainRate, now]);
+
+  return {
+    reel,
+    frames: useFrames(reel, now),
+    scene,
+    clock,
+    loading,
+    pending: spot ? tapped.loading : isRadarPending || forecast.loading,
+    failed: failed || tapped.failed,
+  };
+}

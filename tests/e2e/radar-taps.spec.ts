@@ -1,0 +1,155 @@
+/** What is drawn at a spot is what is said of it. These run against the real backend. */
+
+import fc from 'fast-check';
+
+import { distanceKm } from '@/core/geo';
+import { RAIN_BANDS } from '@/core/radar/palette';
+import { HOUR, MINUTE } from '@/core/time';
+
+import { readTile, tileAt } from '../server/radar/support/tiles';
+import { seed } from '../support/browser';
+import { PORTO } from '../support/weather';
+
+import { expect, test } from './support/fixtures';
+import {
+  AT_SEA,
+  bandOfColor,
+  bandOfText,
+  DRY,
+  mapSettled,
+  pictureOf,
+  SLOW,
+  withReplay,
+} from './support/rain';
+
+const TAPS = 200;
+const HATCHED = 'No radar here';
+
+/** Hills of rain that reach every band, with dry valleys between them. */
+const hills = (east, north) =>
+  0.03 * 3000 ** Math.max(0, Math.sin(east / 17) * Math.cos(north / 23));
+
+/** Moving east, with nothing seen beyond 45 km east. */
+const hatchedHills = (east, north, minutes) => (east > 45 ? null : hills(east - minutes, north));
+
+/** Points of the page that show the map alone: clear of its labels, buttons, pin and arrow. */
+async function seededPoints(page, count) {
+  const { x, y, width, height } = await page.getByTestId('map-card').boundingBox();
+  const pairs = fc.tuple(fc.nat(width - 24), fc.nat(Math.floor(height) - 200));
+  return fc
+    .sample(pairs, { seed: 14, numRuns: 5 * count, unbiased: true })
+    .map(([across, down]) => [12 + across, 115 + down])
+    .filter(([across, down]) => Math.hypot(across - width / 2, down - height / 2) > 75)
+    .slice(0, count)
+    .map(([across, down]) => [Math.round(x + across), Math.round(y + down)]);
+}
+
+async function tap(page, [x, y]) {
+  const answered = page.waitForResponse('**/radar/point?*');
+  await page.mouse.click(x, y);
+  await answered;
+  const rate = page.getByTestId('radar-rate').filter({ hasNotText: '…' });
+  return rate.textContent();
+}
+
+/** Taps the points, and lists each whose answer is not in the drawn band or the next. */
+async function judgeTaps(page, count) {
+  await mapSettled(page);
+  const colorAt = await pictureOf(page);
+  const answers = new Set();
+  const wrong = [];
+  const points = await seededPoints(page, count);
+  for (const [x, y] of new Map(points.map((point) => [`${point}`, point])).values()) {
+    const said = await tap(page, [x, y]);
+    const row = (from, to) =>
+      Array.from({ length: to - from + 1 }, (_, n) => bandOfColor(colorAt(x + from + n, y)));
+    // A stripe is of no band, and one lies within 16 points to either side.
+    const isStriped = (bands) => bands.includes(undefined) && bands.includes(DRY);
+    const drawn = row(-2, 2).filter((band) => band !== undefined);
+    const agrees =
+      said === HATCHED
+        ? isStriped(row(0, 24))
+        : drawn.some((band) => Math.abs(band - bandOfText(said)) <= 1);
+    answers.add(said === HATCHED ? said : bandOfText(said));
+    if (!agrees) wrong.push({ x, y, said, drawn });
+  }
+  return { wrong, answers };
+}
+
+test.use({ hasTouch: true, isMobile: true, reducedMotion: 'reduce' });
+
+test(`${TAPS} taps on a replay say what is drawn, hatching too`, async ({ page }) => {
+  test.slow();
+  await withReplay(hatchedHills, async (url) => {
+    await seed(page, [AT_SEA]);
+    await page.goto(`${url}/radar`);
+    const { wrong, answers } = await judgeTaps(page, TAPS);
+    expect(wrong).toEqual([]);
+    expect(answers).toContain(HATCHED);
+    expect(answers.size).toBeGreaterThan(RAIN_BANDS.length);
+  });
+});
+
+test(`${TAPS} taps on a model map say what is drawn`, async ({ page, provider }) => {
+  test.slow();
+  provider.script.values = (_, { lat, lon }) => ({
+    precipMm: hills(40 * (lon - AT_SEA.lon) + 10, 90 * lat),
+  });
+  await seed(page, [AT_SEA]);
+  await page.goto('/radar');
+  const { wrong, answers } = await judgeTaps(page, TAPS);
+  expect(wrong).toEqual([]);
+  expect(answers.size).toBeGreaterThan(4);
+  await expect(page.getByTestId('spot-name')).toHaveText(/° [NS], 1[34]\d.\d\d° W$/);
+});
+
+test('a tap reads the oldest frame of the list on screen, and a forecast frame', async ({
+  page,
+}) => {
+  await withReplay(hatchedHills, async (url) => {
+    await seed(page, [AT_SEA]);
+    await page.goto(`${url}/radar`);
+    for (const keys of [['Home'], Array(7).fill('ArrowRight')]) {
+      for (const key of keys) await page.getByRole('slider').press(key, SLOW);
+      expect((await judgeTaps(page, 10)).wrong).toEqual([]);
+      await page.getByRole('button', { name: 'Back to Buoy' }).click();
+    }
+  });
+});
+
+test("on a model map, the pin has the colour of the place's own forecast in every frame", async ({
+  page,
+  provider,
+  request,
+}) => {
+  // A downpour every other hour, far too small for the model map's lattice.
+  const singapore = {
+    ...PORTO,
+    name: 'Singapore',
+    lat: 1.29,
+    lon: 103.85,
+    timezone: 'Asia/Singapore',
+  };
+  provider.script.values = (instant, spot) => ({
+    precipMm:
+      distanceKm(spot, singapore) < 2 && Math.floor((instant - MINUTE) / HOUR) % 2 ? 44 : 1.6,
+  });
+  await seed(page, [singapore]);
+  const listed = page.waitForResponse(/\/radar\/frames\?lat=[^&]+&lon=[^&]+$/, SLOW);
+  await page.goto('/radar');
+  const { host, past, nowcast, source } = await (await listed).json();
+  const { z, x, y, left, top } = tileAt(singapore, source.maxZoom);
+
+  const [said, drawn] = [[], []];
+  await page.getByRole('slider').press('Home');
+  for (const [index, { path }] of [...past, ...nowcast].entries()) {
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', `${index}`);
+    said.push(bandOfText(await page.getByTestId('radar-rate').textContent()));
+    const tile = await request.get(`${host}${path}/${z}/${x}/${y}.png`);
+    const pixel = readTile(await tile.body())(left, top);
+    drawn.push(RAIN_BANDS.findIndex(({ rgba }) => `${rgba}` === `${pixel}`));
+    await page.getByRole('slider').press('ArrowRight');
+  }
+  expect(said).toEqual(drawn);
+  expect(Math.max(...drawn) - Math.min(...drawn)).toBeGreaterThan(2);
+});
