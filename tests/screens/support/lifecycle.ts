@@ -3,7 +3,6 @@ import 'expo-router/testing-library';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
-import { useIsPositionOld } from '@/state/location/locate';
 import { usePlaceStore } from '@/state/places';
 import { queryClient } from '@/state/queries';
 import { useRemovals } from '@/state/removals';
@@ -30,7 +29,6 @@ beforeEach(async () => {
   useSession.setState(useSession.getInitialState());
   useSettings.setState(useSettings.getInitialState());
   useRemovals.setState(useRemovals.getInitialState());
-  useIsPositionOld.setState(false);
   await AsyncStorage.clear();
 });
 
