@@ -17,7 +17,7 @@ const DAMP: Band = { from: 85, word: 'Damp', tone: 'blue' };
 export const SATURATION: Scale<Band> = [DRY, MODERATE, HIGH, DAMP];
 
 export const COMFORT: Scale<Band> = [
-  { from: -10, word: 'Dry', tone: 'neutral' },
+  { from: -10, word: 'Not sticky', tone: 'neutral' },
   { from: 5, word: 'Comfortable', tone: 'teal' },
   { from: STICKY_FROM_C, word: 'A little sticky', tone: 'green' },
   { from: 16, word: 'Sticky', tone: 'yellow' },
@@ -41,5 +41,5 @@ export function dewPointWord(dewPointC: number, humidityPct: Value): string {
   if (humidityPct === null || band.from >= STICKY_FROM_C) return band.word;
   const saturation = bandOf(SATURATION, humidityPct);
   if (band !== COMFORT[0]) return saturation === DAMP ? 'Cool' : band.word;
-  return saturation === DAMP ? 'Raw' : saturation === HIGH ? 'Crisp' : band.word;
+  return saturation === DAMP ? 'Raw' : saturation === HIGH ? 'Crisp' : 'Dry';
 }

@@ -6,6 +6,11 @@ import type { Band, Drawing } from './reading';
 /** The band of a value on a scale of whole numbers. The user's unit plays no part. */
 export const bandOf = (bands: Scale<Band>, value: number): Band => classify(bands, round(value));
 
+/** A scale of whole numbers as a chart needs it: each band starts where values round up to it. */
+export function unrounded([first, ...rest]: Scale<Band>): Scale<Band> {
+  return [first, ...rest.map((band) => ({ ...band, from: band.from - 0.5 }))];
+}
+
 /** Equal segments, with marks that stay clear of the edges of their own. */
 export function scaleDrawing(
   { bands, top, ends }: { bands: Scale<Band>; top: number; ends: [string, string] },

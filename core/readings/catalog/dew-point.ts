@@ -5,7 +5,7 @@ import { type Line, trend } from '../lines';
 import { COMFORT, dewPointWord, MUGGY_FROM_C } from '../moisture';
 import type { Moment, Sample, Stretch } from '../moment';
 import type { Reading } from '../reading';
-import { scaleDrawing } from '../scales';
+import { scaleDrawing, unrounded } from '../scales';
 import { knownOf } from '../series';
 import { capitalized, sayTime } from '../speech';
 import { type Limit, saySpells, spellsOf } from '../spells';
@@ -55,7 +55,7 @@ export const dewPoint: Reading = {
   chart: {
     paint: 'warmth',
     leastSpan: 6,
-    bands: [{ ...COMFORT[0], word: 'Not sticky' }, ...COMFORT.slice(1)],
+    bands: unrounded(COMFORT),
     companion: { field: 'tempC', label: 'Air' },
   },
 

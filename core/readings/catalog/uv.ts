@@ -5,7 +5,7 @@ import { POLAR_WORDS } from '../../weather/forecast';
 import type { Line } from '../lines';
 import { AHEAD_HOURS, type Moment, type Stretch, stretchAhead } from '../moment';
 import type { Band, Reading } from '../reading';
-import { bandOf, scaleDrawing } from '../scales';
+import { bandOf, scaleDrawing, unrounded } from '../scales';
 import { isComplete, knownOf } from '../series';
 import { say, sayHour, sayTime } from '../speech';
 import { type Limit, saySpells, type Spell, spellsOf } from '../spells';
@@ -64,7 +64,7 @@ export const uv: Reading = {
   measure: () => INDEX,
   explanation:
     'How fast the sun can burn your skin. From 3, use shade, a hat and sunscreen: thin cloud lets most of it through.',
-  chart: { paint: 'bands', floor: 0, leastSpan: 4, bands: WHO_CLASSES },
+  chart: { paint: 'bands', floor: 0, leastSpan: 4, bands: unrounded(WHO_CLASSES) },
 
   word: (value) => bandOf(WHO_CLASSES, value).word,
   candidates: (at, ahead) => [protection(at, ahead), safety(ahead)],

@@ -1,4 +1,4 @@
-import { classify, round, type Scale } from '../../numbers';
+import { classify, type Scale } from '../../numbers';
 import { conditionOf, type Sky } from '../../weather/codes';
 import { type Line, trend } from '../lines';
 import type { Moment } from '../moment';
@@ -8,27 +8,24 @@ import { capitalized, say, sayHour } from '../speech';
 import { type Limit, saySpells, spellsOf, warning } from '../spells';
 
 const FOG_HUMIDITY = 90;
-const POOR_BELOW_M = 4000;
+const POOR_BELOW_M = 3950;
 
+/** The limits are 1, 4, 10, 20 and 40 km. Each class starts where a distance rounds up to its own. */
 const CLASSES: Scale<Band> = [
   { from: 0, word: 'Very poor', tone: 'red' },
-  { from: 1000, word: 'Poor', tone: 'orange' },
+  { from: 999.5, word: 'Poor', tone: 'orange' },
   { from: POOR_BELOW_M, word: 'Moderate', tone: 'yellow' },
-  { from: 10_000, word: 'Good', tone: 'green' },
-  { from: 20_000, word: 'Very good', tone: 'teal' },
-  { from: 40_000, word: 'Excellent', tone: 'blue' },
+  { from: 9950, word: 'Good', tone: 'green' },
+  { from: 19_500, word: 'Very good', tone: 'teal' },
+  { from: 39_500, word: 'Excellent', tone: 'blue' },
 ];
 
 const FALLING: Partial<Record<Sky, string>> = { rain: 'rain', thunder: 'rain', snow: 'snow' };
 
-/** The scale is read to the metre below 1 km, to a tenth of a km below 10, and then to the km. */
-function classOf(metres: number): Band {
-  const step = metres < 1000 ? 1 : metres < 10_000 ? 100 : 1000;
-  return classify(CLASSES, round(metres / step) * step);
-}
+const classOf = (metres: number): Band => classify(CLASSES, metres);
 
 const VERY_POOR: Limit = { isPast: (metres) => classOf(metres) === CLASSES[0], worse: 'down' };
-const POOR: Limit = { isPast: (metres) => classOf(metres).from < POOR_BELOW_M, worse: 'down' };
+const POOR: Limit = { isPast: (metres) => metres < POOR_BELOW_M, worse: 'down' };
 
 /** `fog`, `poor in snow` or `very poor`. Snow, a downpour or dust can hide as much as fog. */
 function nameMurk({ value, values: { code, humidityPct } }: Known): string {

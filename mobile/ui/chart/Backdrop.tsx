@@ -99,9 +99,10 @@ const styles = StyleSheet.create({
     width: STRIP_WIDTH,
     borderRadius: STRIP_WIDTH / 2,
   },
-  zone: { position: 'absolute', right: SPACE.xs },
-  below: { bottom: SPACE.xxs },
-  above: { top: SPACE.xxs },
+  zone: { position: 'absolute' },
+  // Out of the line's way: afternoons are warm, and nights cool.
+  below: { bottom: SPACE.xxs, left: '46%' },
+  above: { top: SPACE.xxs, left: SPACE.xs },
   value: {
     position: 'absolute',
     right: -GUTTER - SPACE.sm,

@@ -11,22 +11,26 @@ import type { Plot } from './plot';
 
 const VALUE_TICKS = 4;
 
+/** In points. A value nearer to the plot's edge would stick out of it. */
+const TICK_MARGIN = 6;
+
 export interface Tick {
   at: number;
   label: string;
 }
 
-/** `21°`, `60%` or `52`: a longer unit stands beside the chart. */
+/** `21°`, `60%` or `52`: a longer unit stands beside the chart, unless it varies with the value. */
 export function shortValue(value: number, measure: Measure): string {
   const { digits, symbol, text } = amount(value, measure);
-  return symbol.length === 1 || symbol !== measure.symbol ? text : digits;
+  return symbol.length === 1 || measure.fine ? text : digits;
 }
 
 /** Round numbers in the user's unit. */
-export function valueTicks({ y, measure, points }: Plot): Tick[] {
+export function valueTicks({ y, height, style, measure, points }: Plot): Tick[] {
   if (points.every(({ value }) => value === null)) return [];
+  const ends = [style.floor ?? y.invert(height - TICK_MARGIN), y.invert(TICK_MARGIN)];
   const shown = scaleLinear(
-    y.domain().map((end) => fromMetric(end, measure)),
+    ends.map((end) => fromMetric(end, measure)),
     [0, 1],
   );
   return shown.ticks(VALUE_TICKS).map((tick) => {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { conditionOf } from '@/core/weather/codes';
 import type { Conditions } from '@/core/weather/forecast';
-import { SPACE } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { skyGradient } from '@/theme/skies';
 
 import { layout, useTabBarRoom } from '../kit/layout';
@@ -14,8 +14,8 @@ import { useTheme } from '../kit/theme';
 import { Refresher } from './Refresher';
 import { TOP_PILL_ROOM } from './TopPill';
 
-/** Scrolled this far, the place's name and most of its temperature have left the screen. */
-const HEADER_GONE = 64;
+/** Scrolled this far, the place's name has left the screen. */
+const HEADER_GONE = 28;
 
 /** Told, as a page scrolls, whether its header is out of sight. */
 export const HeaderWatcher = createContext((_gone: boolean): void => {});
@@ -78,7 +78,11 @@ export function SkyScroll({
 
 const styles = StyleSheet.create({
   // Leaves sideways swipes in a browser to the pager.
-  scroll: { touchAction: 'pan-y' },
+  scroll: {
+    touchAction: 'pan-y',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
   content: { flexGrow: 1 },
   header: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   horizon: { paddingBottom: SPACE.gap },

@@ -5,15 +5,16 @@ import { clamp } from '@/core/numbers';
 import type { Stretch } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
 import { extremesOf, type Known, knownOf } from '@/core/readings/series';
+import { SPACE } from '@/theme/metrics';
 
 import { shortValue } from '../chart/axes';
 import { percent } from '../chart/geometry';
 import { Dot } from '../chart/marks';
 import { colorAt, percentDown, type Plot } from '../chart/plot';
 import { Text } from '../kit/Text';
-import { useTheme } from '../kit/theme';
+import { themedStyles, useTheme } from '../kit/theme';
 
-const LABEL = { width: 96, above: -25, below: 8 };
+const LABEL = { width: 96, above: -25, below: 10 };
 
 /** In percent of the width. A label nearer to an edge than this would stick out. */
 const EDGE = 9;
@@ -29,6 +30,7 @@ interface PeaksProps {
 
 /** Labels a day's high and low, and its strongest gust. */
 export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): ReactNode {
+  const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { x, y, height, measure, style } = plot;
   const extremes = extremesOf(knownOf(day, reading.field));
@@ -40,16 +42,11 @@ export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): Re
     return (
       <>
         <Dot x={x(time)} y={percentDown(plot, value)} color={color} size={11} />
-        <Text
-          variant="micro"
-          weight="bold"
-          color="heading"
-          align="center"
-          maxScale={1.2}
-          style={[styles.label, place]}
-        >
-          {`${name} ${shortValue(value, measure)}`}
-        </Text>
+        <View style={[styles.place, place]}>
+          <Text variant="micro" weight="bold" color="heading" maxScale={1.2} style={styles.label}>
+            {`${name} ${shortValue(value, measure)}`}
+          </Text>
+        </View>
       </>
     );
   };
@@ -70,6 +67,18 @@ export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): Re
   );
 });
 
-const styles = StyleSheet.create({
-  label: { position: 'absolute', width: LABEL.width, marginLeft: -LABEL.width / 2 },
-});
+const useStyles = themedStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    width: LABEL.width,
+    marginLeft: -LABEL.width / 2,
+    alignItems: 'center',
+  },
+  // Covers the cursor and the dashed line.
+  label: {
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+}));
