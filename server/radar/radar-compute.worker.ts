@@ -1,8 +1,8 @@
 import { demoRainRate } from '../demo/showers';
 
 import { type StoredScan, storeScan } from './frames/image';
+import { toCells } from './grid/cells';
 import { createGrid, type Geometry } from './grid/geometry';
-import { toCells } from './readers/composite';
 
 export { makeForecast } from './frames/forecast';
 

@@ -11,19 +11,13 @@ import type { Grid } from '../grid/geometry';
 import { frameTimes, usualStepMinutes } from './frame-times';
 import { describeSource, isStale, REACH, type SourceContext } from './source';
 
-export { usualStepMinutes };
-
 type Nowcast = Pick<Timeline, 'nowcast' | 'forecast'>;
 
 const NO_NOWCAST: Nowcast = { nowcast: [], forecast: undefined };
 
 export interface Sequence {
-  grid: Grid;
-  has: (time: number) => boolean;
-  newest: () => number | undefined;
-  add: (scan: StoredScan) => void;
   /** Serves these scans, oldest first, together with their nowcast. One call at a time. */
-  publish: (scans?: readonly StoredScan[]) => Promise<void>;
+  publish: (scans: readonly StoredScan[]) => Promise<void>;
   timeline: () => Timeline | null;
 }
 
@@ -33,7 +27,6 @@ export function createSequence(
   { workers, frameCache, now }: SourceContext,
 ): Sequence {
   const forecastGrid = forecastGridOf(grid);
-  let added: StoredScan[] = [];
   let served: Timeline | undefined;
   let latest: { basis: string; result: Nowcast } | undefined;
 
@@ -52,7 +45,7 @@ export function createSequence(
     return latest.result;
   }
 
-  async function publish(scans: readonly StoredScan[] = added): Promise<void> {
+  async function publish(scans: readonly StoredScan[]): Promise<void> {
     const times = scans.map(({ time }) => time);
     const shown = frameTimes(times);
     const past = scans.flatMap((scan) => (shown.includes(scan.time) ? makeFrame(scan, grid) : []));
@@ -75,16 +68,5 @@ export function createSequence(
     return { ...served, past, ...(isStale(past, now()) && NO_NOWCAST) };
   }
 
-  return {
-    grid,
-    publish,
-    timeline,
-    newest: () => added.at(-1)?.time,
-    has: (time) => added.some((scan) => scan.time === time),
-    add(scan) {
-      added = [...added, scan]
-        .filter(({ time }) => time >= now() - REACH)
-        .sort((a, b) => a.time - b.time);
-    },
-  };
+  return { publish, timeline };
 }

@@ -10,7 +10,7 @@ import { MINUTE, SECOND } from '@/core/time';
 import type { Context } from '../../../service';
 import { idOf, makeFrame, type RainFrame, type Timeline } from '../../frames/frame';
 import { storeScan } from '../../frames/image';
-import { toCells } from '../../readers/composite';
+import { toCells } from '../../grid/cells';
 import { describeSource, REACH, type SourceContext } from '../source';
 
 import { rainField } from './field';
