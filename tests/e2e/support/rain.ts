@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import type { Page } from '@playwright/test';
 import { decode, encode } from 'fast-png';
@@ -7,12 +8,15 @@ import { RAIN_BANDS } from '@/core/radar/palette';
 import { MINUTE } from '@/core/time';
 import { NO_DATA, UNITS_PER_MM } from '@/server/radar/grid/cells';
 import { writeEvent } from '@/server/radar/readers/event-folder';
-import { MAP_COLORS } from '@/theme/map';
-import { rainColor } from '@/theme/rain';
 
 import { scratchFolder, spawnBackend } from '../../support/process';
 import { radarReplies, type RadarScript } from '../../support/radar-replies';
 import { PORTO } from '../../support/weather';
+
+// The app's workspace is CommonJS, whose named exports Playwright can't import.
+const load = createRequire(import.meta.url);
+const { MAP_COLORS } = load('../../../mobile/theme/map');
+const { rainColor } = load('../../../mobile/theme/rain');
 
 export const SLOW = { timeout: 60_000 };
 
