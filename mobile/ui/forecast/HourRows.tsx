@@ -1,4 +1,3 @@
-
 import { formatHour } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
@@ -14,7 +13,9 @@ import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
-const DIGIT_WIDTH = 9;
+const DIGIT_WIDTH = 8.5;
+/** Room for rain and wind. Without it they take a second line, in every row alike. */
+const REST_WIDTH = 104;
 
 export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): ReactNode {
   const { temperature, rain, wind } = useMeasures();
@@ -44,18 +45,28 @@ export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): Reac
             aria-label={spoken.join(', ')}
             style={styles.row}
           >
-            <Text variant="label" color="muted" style={column(timeWidth)}>
-              {time}
-            </Text>
-            <WeatherGlyph code={hour.code} isDay={hour.isDay} />
-            <Text variant="figure" style={column(40)}>
-              {format(hour.tempC, temperature)}
-            </Text>
-            <Text variant="caption" color={hour.precipMm ? 'link' : 'muted'} style={styles.rain}>
-              {format(hour.precipProbPct, PERCENT)}
-              {hour.precipMm ? ` · ${format(hour.precipMm, rain)}` : ''}
-            </Text>
-            <Text variant="caption">{format(hour.windKmh, wind)}</Text>
+            <View style={styles.group}>
+              <Text variant="label" color="muted" style={column(timeWidth)}>
+                {time}
+              </Text>
+              <WeatherGlyph code={hour.code} isDay={hour.isDay} />
+              <Text variant="figure" style={column(36)}>
+                {format(hour.tempC, temperature)}
+              </Text>
+            </View>
+            <View style={[styles.group, styles.rest, { flexBasis: REST_WIDTH * fontScale }]}>
+              <View style={styles.rain}>
+                <Text variant="caption" color={hour.precipMm ? 'link' : 'muted'}>
+                  {format(hour.precipProbPct, PERCENT)}
+                </Text>
+                {hour.precipMm ? (
+                  <Text variant="caption" color="link">
+                    {format(hour.precipMm, rain)}
+                  </Text>
+                ) : null}
+              </View>
+              <Text variant="caption">{format(hour.windKmh, wind)}</Text>
+            </View>
           </View>
         );
       })}
@@ -68,9 +79,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.md,
+    columnGap: SPACE.sm,
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
-  rain: { flexGrow: 1 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  rest: { flexGrow: 1 },
+  rain: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });
