@@ -135,13 +135,6 @@ export function dayName(date: string, today: string): string {
   return ['Yesterday', 'Today', 'Tomorrow'][daysAhead + 1] ?? weekdayName(date);
 }
 
-/** @deprecated `formatDayAndTime` */
-export function formatMoment(instant: number, now: number, zone: string): string {
-  const date = localDate(instant, zone);
-  const clock = formatClock(instant, zone);
-  return date === localDate(now, zone) ? clock : `${shortWeekday(date)} ${clock}`;
-}
-
 export const TIME_FORMATS = ['24h', '12h'] as const;
 
 /** Whose time of day, written how. Every time that reaches a person is told by one. */

@@ -127,11 +127,3 @@ export function useCachedForecasts(places: readonly Place[]): (Snapshot | null)[
   }, [places]);
   return useMemo(() => held.map((entry) => unexpired(entry, now)?.data ?? null), [held, now]);
 }
-
-/** @deprecated `useCachedForecasts` */
-export const forecastCache = {
-  query: (id: string): UseQueryOptions<Held<Snapshot>> => ({
-    queryKey: [...FORECAST.queryKey, id],
-    enabled: false,
-  }),
-};
