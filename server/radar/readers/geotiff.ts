@@ -1,32 +1,20 @@
 /** GeoTIFF whose GDAL metadata says what it holds and when, as FMI's does. */
 
-import { inflateSync } from 'node:zlib';
-
-import { addDecoder, BaseDecoder, fromArrayBuffer, type GeoTIFFImage } from 'geotiff';
+import type { GeoTIFFImage } from 'geotiff';
 import { type GeoKeys, toProj4 } from 'geotiff-geokeys-to-proj4';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { HOUR, MINUTE } from '@/core/time';
 
 import type { Geometry } from '../grid/geometry';
-import { checkGridSize, checkPieceSize } from '../limits';
 
 import { type Coding, rateDecoder, type ValueType } from './coding';
-import {
-  ANONYMOUS_CREDIT,
-  type Composite,
-  parseNumber,
-  parseStamp,
-  type StoredValues,
-} from './composite';
+import { ANONYMOUS_CREDIT, type Composite, parseNumber, parseStamp } from './composite';
 import { accumulation, type Product, RATE, reflectivity } from './product';
+import { openTiff } from './tiff';
 
-const DEFLATE = [8, 32_946];
-const SAMPLE_KINDS: Record<number, ValueType['kind']> = { 1: 'unsigned', 2: 'signed', 3: 'float' };
 const PIXEL_IS_POINT = 2;
 const FINNISH_GRID = 3067;
-/** Four bands of float64. */
-const MOST_BYTES_PER_CELL = 32;
 
 interface Item {
   text: string;
@@ -35,24 +23,6 @@ interface Item {
 
 /** By their names in lower case. */
 type Items = Map<string, Item>;
-
-/** The library's own inflater is slower, and stops at no size. */
-class BoundedInflater extends BaseDecoder {
-  override decodeBlock(packed: ArrayBufferLike): ArrayBufferLike {
-    const maxOutputLength =
-      this.parameters.tileWidth * this.parameters.tileHeight * MOST_BYTES_PER_CELL;
-    return new Uint8Array(inflateSync(new Uint8Array(packed), { maxOutputLength })).buffer;
-  }
-}
-addDecoder(DEFLATE, async () => BoundedInflater);
-
-async function guarded<Result>(call: () => Result | Promise<Result>): Promise<Result> {
-  try {
-    return await call();
-  } catch {
-    throw new Error('its TIFF is damaged, incomplete or packed in an unknown way');
-  }
-}
 
 /** Each pass through GDAL wraps the items in another item, and escapes them once or twice more. */
 function itemsIn(xml: string): Items {
@@ -92,15 +62,12 @@ function productOf(items: Items): Product {
   return accumulation(Number(period?.text) * (period?.unit?.startsWith('m') ? MINUTE : HOUR));
 }
 
-function codingOf(image: GeoTIFFImage, items: Items): Coding {
-  const kind = SAMPLE_KINDS[image.getSampleFormat()];
-  const bytes = image.getBitsPerSample() / 8;
-  if (!kind || ![1, 2, 4, 8].includes(bytes)) throw new Error('its cells are not numbers');
+function codingOf(image: GeoTIFFImage, type: ValueType, items: Items): Coding {
   const dry = numberOf(items, 'undetect');
   // GDAL's flag is also used to make dry cells transparent.
   const hidden = image.getGDALNoData() ?? undefined;
   return {
-    type: { kind, bytes },
+    type,
     gain: numberOf(items, 'gain') ?? numberOf(items, 'scale'),
     offset: numberOf(items, 'offset'),
     noData: [numberOf(items, 'nodata'), hidden === dry ? undefined : hidden],
@@ -141,26 +108,13 @@ function geometryOf(image: GeoTIFFImage, keys: GeoKeys): Geometry {
 }
 
 export async function readGeoTiff(bytes: Uint8Array): Promise<Composite> {
-  const { image, keys, metadata, packedRows, pieceBytes } = await guarded(async () => {
-    const image = await (await fromArrayBuffer(new Uint8Array(bytes).buffer)).getImage();
-    const packedRows = image.getTileHeight();
-    const packedColumns = Math.max(image.getTileWidth(), image.getWidth());
-    return {
-      image,
-      keys: image.getGeoKeys() as GeoKeys | null,
-      metadata: String((await image.fileDirectory.loadValue('GDAL_METADATA')) ?? ''),
-      packedRows,
-      pieceBytes: packedRows * packedColumns * image.getBytesPerPixel(),
-    };
-  });
-  checkGridSize(image.getWidth(), image.getHeight());
-  checkPieceSize(pieceBytes);
+  const { image, keys, metadata, type, packedRows, read } = await openTiff(bytes);
   if (!keys) throw new Error('it is a TIFF without a place on Earth');
   const items = itemsIn(metadata);
   const product = productOf(items);
   return {
     time: timeOf(items),
-    geometry: geometryOf(image, keys),
+    geometry: geometryOf(image, keys as GeoKeys),
     product,
     credit:
       keys.ProjectedCSTypeGeoKey === FINNISH_GRID
@@ -168,11 +122,7 @@ export async function readGeoTiff(bytes: Uint8Array): Promise<Composite> {
         : ANONYMOUS_CREDIT,
     isForecast: false,
     packedRows,
-    read: ({ left, top, right, bottom }) =>
-      guarded(async () => {
-        const window = [left, top, right, bottom];
-        return (await image.readRasters({ window, samples: [0] }))[0] as StoredValues;
-      }),
-    rateOf: rateDecoder(codingOf(image, items), product),
+    read,
+    rateOf: rateDecoder(codingOf(image, type, items), product),
   };
 }

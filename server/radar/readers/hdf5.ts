@@ -31,7 +31,9 @@ function guarded<Result>(call: () => Result): Result {
   try {
     return call();
   } catch (error) {
-    throw new Error('its HDF5 is damaged or incomplete', { cause: String(error) });
+    throw new Error('its HDF5 is damaged, incomplete or packed in an unknown way', {
+      cause: String(error),
+    });
   }
 }
 

@@ -94,6 +94,12 @@ describe('GeoTIFF', () => {
     expect([time, grid.corners.xMin, grid.corners.yMax]).toEqual([NOON, 385_000, 6_673_000]);
   });
 
+  it('gives its first band, past a band of quality', async () => {
+    const cells = Uint8Array.from([...ECHOES].flatMap((value) => [value, 200]));
+    const tags = { 258: Uint16Array.of(8, 8), 277: Uint16Array.of(2), 339: Uint16Array.of(1, 1) };
+    expect(await ratesIn(geoTiffFile(cells, { tags }), TIFF_SPOTS)).toEqual(RATES);
+  });
+
   it('is read in degrees', async () => {
     const file = geoTiffFile(ECHOES, {
       keys: { 1024: 2, 2048: 4326, 3072: undefined },
