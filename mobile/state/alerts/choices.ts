@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   type AlertPrefs,
   CATEGORIES,
@@ -9,8 +7,11 @@ import {
 import { deviceZone } from '@/core/time';
 import type { Units } from '@/core/units';
 import { byField } from '@/core/weather/snapshot';
+import { z } from 'zod';
 
 import { createPersistedStore } from '../persisted-store';
+
+const NIGHT = { quietStart: '22:00', quietEnd: '07:00' };
 
 const categoriesSchema = z.object(byField(CATEGORIES, () => z.boolean().catch(true)));
 
@@ -21,12 +22,24 @@ export const useAlertChoices = createPersistedStore(
     categories: categoriesSchema.catch(categoriesSchema.parse({})),
     quietStart: clockTimeSchema.nullable().catch(null),
     quietEnd: clockTimeSchema.nullable().catch(null),
+    /** The quiet hours as they were when last switched off. */
+    lastQuiet: z
+      .object({ quietStart: clockTimeSchema, quietEnd: clockTimeSchema })
+      .optional()
+      .catch(undefined),
     /** Made when alerts are first switched on. A secret: it never goes in an address. */
     installId: z.uuid().nullable().catch(null),
     /** The current location as the backend knows it. */
     sentLocation: watchedPlaceSchema.nullable().catch(null),
   }),
 );
+
+export function switchQuietHours(on: boolean): void {
+  useAlertChoices.setState(({ quietStart, quietEnd, lastQuiet = NIGHT }) => {
+    const hours = quietStart && quietEnd ? { quietStart, quietEnd } : lastQuiet;
+    return on ? hours : { quietStart: null, quietEnd: null, lastQuiet: hours };
+  });
+}
 
 export function prefsOf(
   { enabled, categories, quietStart, quietEnd }: Omit<AlertPrefs, 'zone' | 'units'>,

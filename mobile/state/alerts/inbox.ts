@@ -1,12 +1,14 @@
 import PQueue from 'p-queue';
 import { z } from 'zod';
 
+import { positionSettled } from '../location/locate';
 import { createPersistedStore } from '../persisted-store';
 
 import { useAlertChoices } from './choices';
 import { fetchAlerts } from './http-gateway';
 import { notifier } from './notifier';
 import { flushOutbox } from './outbox';
+import { isWanted } from './wanted';
 
 const MOST_AT_ONCE = 500;
 
@@ -25,18 +27,24 @@ const turns = new PQueue({ concurrency: 1 });
 async function exchange(): Promise<void> {
   await Promise.all([useInbox.restored, flushOutbox()]);
   const { enabled, installId } = useAlertChoices.getState();
-  if (!enabled || !installId) return;
+  // An alert that the system would swallow must not count as shown.
+  if (!enabled || !installId || !(await notifier.isAllowed())) return;
 
   for (;;) {
-    const { alerts, unwatched, pushed } = await fetchAlerts(installId, useInbox.getState().shown);
     const confirmed = useInbox.getState().shown;
-    const fresh = alerts.filter(({ id }) => !confirmed.includes(id)).slice(0, MOST_AT_ONCE);
+    const { alerts, unwatched, pushed } = await fetchAlerts(installId, confirmed);
     useInbox.setState({ shown: [], unwatched, pushed });
-    if (fresh.length === 0) return;
-    for (const alert of fresh) {
+    // The user may have left the town that an alert is for.
+    await positionSettled();
+    const shown: string[] = [];
+    for (const alert of alerts) {
+      if (shown.length === MOST_AT_ONCE) break;
+      if (confirmed.includes(alert.id) || !(await isWanted(alert))) continue;
       await notifier.show(alert);
-      useInbox.setState(({ shown }) => ({ shown: [...shown, alert.id] }));
+      shown.push(alert.id);
+      useInbox.setState({ shown: [...shown] });
     }
+    if (shown.length === 0) return;
   }
 }
 

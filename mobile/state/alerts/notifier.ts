@@ -1,7 +1,14 @@
+import {
+  type AlertNotice,
+  type AlertSubject,
+  ANDROID_CHANNEL,
+  type DeviceToken,
+  subjectSchema,
+} from '@/core/alerts/api';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { type AlertNotice, ANDROID_CHANNEL, type DeviceToken } from '@/core/alerts/api';
+import { isWanted } from './wanted';
 
 /** The device's notifications. */
 export interface Notifier {
@@ -13,18 +20,44 @@ export interface Notifier {
   deviceToken: () => Promise<DeviceToken | null>;
   show: (notice: AlertNotice) => Promise<void>;
   /** Also reports the tap that launched the app. Returns the way to stop listening. */
-  onTap: (open: (placeId: string) => void) => () => void;
+  onTap: (open: (subject: AlertSubject) => void) => () => void;
+}
+
+function subjectOf({ request }: Notifications.Notification): AlertSubject | undefined {
+  return subjectSchema.safeParse(request.content.data).data;
 }
 
 // Without a handler, an alert that comes while the app is open is dropped.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification(notification) {
+    const subject = subjectOf(notification);
+    const show = !subject || (await isWanted(subject));
+    return {
+      shouldShowBanner: show,
+      shouldShowList: show,
+      shouldPlaySound: show,
+      shouldSetBadge: false,
+    };
+  },
 });
+
+async function allows(
+  permission: () => Promise<Notifications.NotificationPermissionsStatus>,
+): Promise<boolean> {
+  // Android asks only once there is a channel. One that exists comes back as the user has set it.
+  const channel =
+    Platform.OS === 'android'
+      ? await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+          name: 'Weather alerts',
+          importance: Notifications.AndroidImportance.HIGH,
+        })
+      : null;
+  const { granted, status } = await permission();
+  // On Android, `granted` doesn't look at the switch for all of the app's notifications.
+  return (
+    granted && status !== 'denied' && channel?.importance !== Notifications.AndroidImportance.NONE
+  );
+}
 
 export const notifier: Notifier = {
   caveat:
@@ -32,38 +65,28 @@ export const notifier: Notifier = {
       ? 'The app fetches alerts in the background, so they can come late, and they stop after you force-quit it.'
       : 'The app fetches alerts in the background, so they can come late.',
 
-  async ask() {
-    // Android asks only once there is a channel.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-        name: 'Weather alerts',
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
-    return (await Notifications.requestPermissionsAsync()).granted;
-  },
-
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  ask: () => allows(Notifications.requestPermissionsAsync),
+  isAllowed: () => allows(Notifications.getPermissionsAsync),
 
   async deviceToken() {
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return { channel: type === 'ios' ? 'apns' : 'fcm', value: data };
   },
 
-  async show({ id, placeId, title, body }) {
+  async show({ id, title, body, ...subject }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { placeId } },
+      content: { title, body, sound: true, data: subject },
       trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL } : null,
     });
   },
 
   onTap(open) {
     const handle = (response: Notifications.NotificationResponse | null): void => {
-      const placeId = response?.notification.request.content.data?.placeId;
-      if (typeof placeId !== 'string') return;
+      const subject = response && subjectOf(response.notification);
+      if (!subject) return;
       Notifications.clearLastNotificationResponse();
-      open(placeId);
+      open(subject);
     };
     handle(Notifications.getLastNotificationResponse());
     const taps = Notifications.addNotificationResponseReceivedListener(handle);

@@ -1,10 +1,12 @@
+import type { AlertSubject } from '@/core/alerts/api';
+
 import { notify } from '../notices';
 
 import type { Notifier } from './notifier';
 
 const isSupported = 'Notification' in window;
 
-let openPlace: ((placeId: string) => void) | undefined;
+let openPlace: ((subject: AlertSubject) => void) | undefined;
 
 export const notifier: Notifier = {
   caveat: 'In a browser, alerts come only while this page is open.',
@@ -12,11 +14,11 @@ export const notifier: Notifier = {
   isAllowed: async () => isSupported && Notification.permission === 'granted',
   deviceToken: async () => null,
 
-  async show({ id, placeId, title, body }) {
+  async show({ id, title, body, ...subject }) {
     try {
       new Notification(title, { body, tag: id }).onclick = () => {
         window.focus();
-        openPlace?.(placeId);
+        openPlace?.(subject);
       };
     } catch {
       // Browsers on phones grant the permission, yet let no page show a notification.

@@ -1,14 +1,21 @@
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
+import { z } from 'zod';
 
+import { notify } from '../notices';
+import { createPersistedStore } from '../persisted-store';
 import { unitsOf, useSettings } from '../settings';
 
 import { prefsOf, useAlertChoices } from './choices';
 import { notifier } from './notifier';
 import { enqueue } from './outbox';
 
+export const REFUSAL = 'Alerts are off because notifications are not allowed.';
+
 /** Whether the system's refusal is why alerts are off. */
-export const useNotificationsRefused = create<boolean>()(() => false);
+export const usePermission = createPersistedStore(
+  'alerts-permission',
+  z.object({ refused: z.boolean().catch(false) }),
+);
 
 /** The backend then deletes this install's places. */
 function switchOff(): void {
@@ -22,7 +29,7 @@ function switchOff(): void {
 export async function switchAlerts(on: boolean): Promise<void> {
   if (!on) return switchOff();
   const granted = await notifier.ask();
-  useNotificationsRefused.setState(!granted, true);
+  usePermission.setState({ refused: !granted });
   if (!granted) return;
   useAlertChoices.setState(({ installId }) => ({
     enabled: true,
@@ -30,9 +37,13 @@ export async function switchAlerts(on: boolean): Promise<void> {
   }));
 }
 
-/** Alerts that can't be shown must not look as though they were on. */
-export async function switchOffIfRevoked(): Promise<void> {
-  if (await notifier.isAllowed()) return;
-  useNotificationsRefused.setState(true, true);
+/** Alerts that can't be shown must not look as though they were on. It never prompts. */
+export async function followPermission(): Promise<void> {
+  await Promise.all([useAlertChoices.restored, usePermission.restored]);
+  if (!useAlertChoices.getState().enabled && !usePermission.getState().refused) return;
+  const refused = !(await notifier.isAllowed());
+  usePermission.setState({ refused });
+  if (!refused || !useAlertChoices.getState().enabled) return;
   switchOff();
+  notify(REFUSAL);
 }

@@ -1,9 +1,5 @@
-import { useEffect } from 'react';
-
-import type { WatchedPlace } from '@/core/alerts/api';
-import { sharesWeather } from '@/core/geo';
-import { type Place, sharedCoordinates } from '@/core/places';
 import { SECOND } from '@/core/time';
+import { useEffect } from 'react';
 
 import { usePlaces } from '../places';
 import { useIsForeground } from '../queries';
@@ -13,24 +9,14 @@ import { collectInBackground } from './background';
 import { prefsOf, useAlertChoices } from './choices';
 import { collectAlerts } from './inbox';
 import { notifier } from './notifier';
-import { enqueue, flushOutbox } from './outbox';
-import { switchOffIfRevoked } from './switch';
+import { enqueue, useOutbox } from './outbox';
+import { followPermission } from './switch';
+import { watchedPlaces } from './watched';
 
 const COLLECT_EVERY = 30 * SECOND;
 
 /** The backend looks at a change within a moment. */
 const FIRST_COLLECTION_AFTER = 4 * SECOND;
-
-/** The backend learns a new position only after a move of over 5 km. */
-function watched(place: Place): WatchedPlace {
-  const { id, name, isCurrent } = place;
-  const described = { id, name, isCurrent, ...sharedCoordinates(place) };
-  if (!isCurrent) return described;
-  const { sentLocation } = useAlertChoices.getState();
-  if (sentLocation?.id === id && sharesWeather(sentLocation, place)) return sentLocation;
-  useAlertChoices.setState({ sentLocation: described });
-  return described;
-}
 
 /** Keeps the backend up to date with the user's choices and places, and shows what it has pending. */
 export function useAlertSync(): void {
@@ -38,25 +24,33 @@ export function useAlertSync(): void {
   const units = useUnits();
   const places = usePlaces();
   const foreground = useIsForeground();
+  const prefsUnsent = useOutbox(({ prefs }) => prefs !== null);
+  // Until the backend has heard that alerts are off, it goes on pushing.
+  const hasWork = enabled || prefsUnsent;
 
   // Everything is sent again on foreground, so a backend that has lost it recovers.
   useEffect(() => {
     if (!enabled || !foreground) return;
+    const watched = watchedPlaces(places);
+    const sentLocation = watched.find(({ isCurrent }) => isCurrent);
+    if (sentLocation) useAlertChoices.setState({ sentLocation });
     let timer: ReturnType<typeof setTimeout>;
     void enqueue({
       prefs: prefsOf({ enabled, categories, quietStart, quietEnd }, units),
-      places: { places: places.filter((place) => place.alertsEnabled).map(watched) },
+      places: { places: watched },
     }).then(() => (timer = setTimeout(collectAlerts, FIRST_COLLECTION_AFTER)));
     return () => clearTimeout(timer);
   }, [enabled, categories, quietStart, quietEnd, units, places, foreground]);
 
   useEffect(() => {
     if (!foreground) return;
-    if (!enabled) return void flushOutbox();
-    void switchOffIfRevoked().then(collectAlerts);
+    void followPermission().then(collectAlerts);
+    if (!enabled) return;
     // Without a token just now, the one that the backend has stays.
     notifier.deviceToken().then(
-      (token) => enqueue({ registration: { token } }),
+      (token) => {
+        if (useAlertChoices.getState().enabled) void enqueue({ registration: { token } });
+      },
       () => {},
     );
   }, [enabled, foreground]);
@@ -64,9 +58,9 @@ export function useAlertSync(): void {
   useEffect(() => {
     if (!installId) return;
     // Where the system forbids background work, alerts still come on foreground.
-    collectInBackground(enabled).catch(() => {});
-    if (!enabled) return;
+    collectInBackground(hasWork).catch(() => {});
+    if (!hasWork) return;
     const timer = setInterval(collectAlerts, COLLECT_EVERY);
     return () => clearInterval(timer);
-  }, [enabled, installId]);
+  }, [hasWork, installId]);
 }

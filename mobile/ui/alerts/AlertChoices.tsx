@@ -1,7 +1,3 @@
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import type { ReactNode } from 'react';
-
 import { CATEGORIES, type Category } from '@/core/alerts/api';
 import { CATEGORY_NAMES } from '@/core/alerts/wording';
 import { format, type Measures } from '@/core/units';
@@ -12,11 +8,15 @@ import {
   HEAVY_SNOW_CM_PER_HOUR,
   POOR_AIR_AQI,
 } from '@/core/weather/thresholds';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import type { ReactNode } from 'react';
+
 import { useAlertChoices } from '@/state/alerts/choices';
 import { useInbox } from '@/state/alerts/inbox';
 import { notifier } from '@/state/alerts/notifier';
 import { useSyncFailed } from '@/state/alerts/outbox';
-import { switchAlerts, useNotificationsRefused } from '@/state/alerts/switch';
+import { REFUSAL, switchAlerts, usePermission } from '@/state/alerts/switch';
 import { useMeasures } from '@/state/settings';
 
 import { Section } from '../kit/Card';
@@ -40,7 +40,7 @@ function thresholds({ rain, snow, temperature }: Measures): Record<Category, str
 /** Everything on the Alerts screen above its places. */
 export function AlertChoices(): ReactNode {
   const { enabled, categories } = useAlertChoices();
-  const refused = useNotificationsRefused();
+  const { refused } = usePermission();
   const unsent = useSyncFailed();
   const pushed = useInbox((inbox) => inbox.pushed);
   const captions = thresholds(useMeasures());
@@ -51,7 +51,7 @@ export function AlertChoices(): ReactNode {
       <Rows>
         <ToggleRow
           label="Weather alerts"
-          caption={refused ? 'Alerts are off because notifications are not allowed.' : promise}
+          caption={refused ? REFUSAL : promise}
           glyph={BellIcon}
           value={enabled}
           onChange={switchAlerts}

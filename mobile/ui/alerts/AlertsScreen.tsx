@@ -1,9 +1,10 @@
+import type { Place } from '@/core/places';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useAlertChoices } from '@/state/alerts/choices';
 import { useInbox } from '@/state/alerts/inbox';
-import { putPlaces, usePlaces } from '@/state/places';
+import { putPlaces, usePlaceName, usePlaces } from '@/state/places';
 import { SPACE } from '@/theme/metrics';
 
 import { Card, Section } from '../kit/Card';
@@ -12,13 +13,26 @@ import { ToggleRow } from '../kit/ToggleRow';
 
 import { AlertChoices } from './AlertChoices';
 
-const UNWATCHED = "Not watched: the server can't fetch forecasts for more places.";
+const UNWATCHED = "Not watched: the server can't fetch a forecast for it.";
+
+function PlaceToggle({ place }: { place: Place }): ReactNode {
+  const name = usePlaceName(place);
+  const enabled = useAlertChoices((choices) => choices.enabled);
+  const unwatched = useInbox((inbox) => inbox.unwatched.includes(place.id));
+  return (
+    <Card flush style={styles.place}>
+      <ToggleRow
+        label={place.isCurrent ? 'Current location' : name}
+        caption={enabled && place.alertsEnabled && unwatched ? UNWATCHED : undefined}
+        value={place.alertsEnabled}
+        onChange={(alertsEnabled) => putPlaces({ ...place, alertsEnabled })}
+      />
+    </Card>
+  );
+}
 
 export function AlertsScreen(): ReactNode {
   const places = usePlaces();
-  const enabled = useAlertChoices((choices) => choices.enabled);
-  const unwatched = useInbox((inbox) => inbox.unwatched);
-
   return (
     <Page title="Alerts" scrolls={false}>
       <FlatList
@@ -33,20 +47,7 @@ export function AlertsScreen(): ReactNode {
             {places.length > 0 && <Section title="Places" />}
           </>
         }
-        renderItem={({ item: place }) => (
-          <Card flush style={styles.place}>
-            <ToggleRow
-              label={place.isCurrent ? 'Current location' : place.name}
-              caption={
-                enabled && place.alertsEnabled && unwatched.includes(place.id)
-                  ? UNWATCHED
-                  : undefined
-              }
-              value={place.alertsEnabled}
-              onChange={(alertsEnabled) => putPlaces({ ...place, alertsEnabled })}
-            />
-          </Card>
-        )}
+        renderItem={({ item }) => <PlaceToggle place={item} />}
       />
     </Page>
   );

@@ -1,10 +1,11 @@
+import { formatTime, localTime, MINUTE } from '@/core/time';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatClock, MINUTE } from '@/core/time';
-import { useAlertChoices } from '@/state/alerts/choices';
+import { switchQuietHours, useAlertChoices } from '@/state/alerts/choices';
+import { useClock } from '@/state/settings';
 
 import { IconButton } from '../kit/Button';
 import { Row, Rows } from '../kit/Row';
@@ -12,8 +13,6 @@ import { Text } from '../kit/Text';
 import { ToggleRow } from '../kit/ToggleRow';
 
 const STEP = 30 * MINUTE;
-const NIGHT = { quietStart: '22:00', quietEnd: '07:00' };
-const NEVER = { quietStart: null, quietEnd: null };
 
 interface TimeRowProps {
   label: string;
@@ -22,8 +21,9 @@ interface TimeRowProps {
 }
 
 function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
-  const shift = (by: number): void =>
-    onChange(formatClock(Date.parse(`2000-01-01T${time}Z`) + by, 'UTC'));
+  const clock = useClock('+00:00');
+  const instant = Date.parse(`2000-01-01T${time}Z`);
+  const shift = (by: number): void => onChange(localTime(instant + by, clock.zone));
   return (
     <Row label={label}>
       <View style={styles.time}>
@@ -35,7 +35,7 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
           onPress={() => shift(-STEP)}
         />
         <Text variant="figure" aria-live="polite">
-          {time}
+          {formatTime(instant, clock)}
         </Text>
         <IconButton
           label={`${label} later`}
@@ -58,7 +58,7 @@ export function QuietHours(): ReactNode {
         label="Quiet hours"
         caption="A warning waits until they end, if its weather is still ahead."
         value={quietStart !== null}
-        onChange={(on) => change(on ? NIGHT : NEVER)}
+        onChange={switchQuietHours}
       />
       {quietStart && (
         <TimeRow

@@ -1,5 +1,5 @@
 // The real module throws on import under the Android preset.
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn();
 export const requestPermissionsAsync = jest.fn();

@@ -1,15 +1,18 @@
 import type { AlertNotice, PushGateway } from '@/core/alerts/api';
 
+export const CHANGES = ['register', 'updatePlaces', 'setPrefs'];
+
 /** Stands in for the backend: it records the calls, and hands out the alerts that a test adds. */
 export const local = {
-  reachable: true,
+  /** The names of the calls that fail. */
+  failing: [] as string[],
   calls: [] as [name: string, payload: unknown][],
   pending: [] as AlertNotice[],
   last: (name: string) => local.calls.findLast(([called]) => called === name)?.[1],
 };
 
 const record = (name: string) => async (_installId: string, payload: unknown) => {
-  if (!local.reachable) throw new Error('Unreachable');
+  if (local.failing.includes(name)) throw new Error('Unreachable');
   local.calls.push([name, payload]);
 };
 
