@@ -18,10 +18,6 @@ import { launch, press, returnToApp, wait } from './support/launch';
 import { CHANGES, local } from './support/local-gateway';
 
 jest.mock('@/state/alerts/http-gateway', () => jest.requireActual('./support/local-gateway'));
-jest.mock('@/state/assets', () => ({
-  ...jest.requireActual('@/state/assets'),
-  readAsset: async () => 'Tokyo\t35.69\t139.69\nPorto\t41.15\t-8.61',
-}));
 
 const REFUSED = /notifications are not allowed/;
 
@@ -82,6 +78,9 @@ beforeEach(() => {
   Notifications.getLastNotificationResponse.mockReturnValue(null);
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'abc' });
 });
+
+// A fix that is left under way would keep the next test's alerts waiting.
+afterEach(() => wait(2000));
 
 test('nothing is sent until alerts are on; then the token, choices and places are', async () => {
   await launch({ places: [PORTO, TOKYO], url: '/alerts', settings: { tempUnit: 'F' } });
@@ -245,7 +244,7 @@ test.each([
   [PORTO, ['Snow · Porto']],
   [TOKYO, []],
 ])("Porto's waiting alert is shown only if the app opens there (%#)", async (town, titles) => {
-  standAt(PORTO);
+  standAt(setCurrentPlace(PORTO));
   await switchOn({ places: [UTRECHT], settings: { useCurrentLocation: true } });
   await wait(10_000);
   local.pending = [alertFor(local.last('updatePlaces')[0])];

@@ -55,8 +55,7 @@ export function flushOutbox(): Promise<void> {
     .then((failed) => useSyncFailed.setState(failed, true));
 }
 
-export async function enqueue(calls: Partial<Outbox>): Promise<void> {
-  await useOutbox.restored;
+export function enqueue(calls: Partial<Outbox>): Promise<void> {
   useOutbox.setState(calls);
-  await flushOutbox();
+  return flushOutbox();
 }

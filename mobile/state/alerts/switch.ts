@@ -21,9 +21,9 @@ export const usePermission = createPersistedStore(
 function switchOff(): void {
   const choices = useAlertChoices.getState();
   if (!choices.enabled) return;
-  useAlertChoices.setState({ enabled: false, sentLocation: null });
   const prefs = prefsOf({ ...choices, enabled: false }, unitsOf(useSettings.getState()));
   void enqueue({ prefs, places: null, registration: { token: null } });
+  useAlertChoices.setState({ enabled: false, sentLocation: null });
 }
 
 export async function switchAlerts(on: boolean): Promise<void> {

@@ -1,9 +1,9 @@
-import { formatTime, localTime, MINUTE } from '@/core/time';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatTime, localTime, MINUTE } from '@/core/time';
 import { switchQuietHours, useAlertChoices } from '@/state/alerts/choices';
 import { useClock } from '@/state/settings';
 
@@ -11,6 +11,7 @@ import { IconButton } from '../kit/Button';
 import { Row, Rows } from '../kit/Row';
 import { Text } from '../kit/Text';
 import { ToggleRow } from '../kit/ToggleRow';
+import { useAnnouncement } from '../kit/use-announcement';
 
 const STEP = 30 * MINUTE;
 
@@ -23,7 +24,15 @@ interface TimeRowProps {
 function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
   const clock = useClock('+00:00');
   const instant = Date.parse(`2000-01-01T${time}Z`);
-  const shift = (by: number): void => onChange(localTime(instant + by, clock.zone));
+  const shown = formatTime(instant, clock);
+  const [shifted, setShifted] = useState(false);
+  useAnnouncement(shifted ? shown : null);
+
+  function shift(by: number): void {
+    setShifted(true);
+    onChange(localTime(instant + by, clock.zone));
+  }
+
   return (
     <Row label={label}>
       <View style={styles.time}>
@@ -35,7 +44,7 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
           onPress={() => shift(-STEP)}
         />
         <Text variant="figure" aria-live="polite">
-          {formatTime(instant, clock)}
+          {shown}
         </Text>
         <IconButton
           label={`${label} later`}

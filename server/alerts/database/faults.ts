@@ -28,6 +28,12 @@ export function readFault(line: string): Fault | undefined {
   return fatal || BAD_FILES.test(code) ? { message: explain(cause), fatal } : undefined;
 }
 
+/** Windows and some network disks can't flush a folder, and that is no failure. */
+export function throwIfFlushFailed(error: unknown): void {
+  const { code } = error as NodeJS.ErrnoException;
+  if (code !== 'EPERM' && code !== 'EINVAL') throw error;
+}
+
 /** A query's error quotes its values. Its cause doesn't. */
 export function causeOf(error: Error): string {
   return (error.cause instanceof Error ? error.cause : error).message;
