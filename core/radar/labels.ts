@@ -29,9 +29,10 @@ export function relativeTime(instant: number, now: number): string {
   return instant > now ? `in ${duration(minutes)}` : `${duration(minutes)} ago`;
 }
 
-/** Rounded down, since it is a promise. */
+/** Rounded down, since it is a promise. It breaks only after "Dry". */
 export function drySpellLabel({ start, end, open }: DrySpell): string {
-  return `Dry ${duration(5 * Math.floor((end - start) / MINUTE / 5))}${open ? '+' : ''}`;
+  const span = duration(5 * Math.floor((end - start) / MINUTE / 5)).replaceAll(' ', '\u00A0');
+  return `Dry ${span}${open ? '+' : ''}`;
 }
 
 /** What the map is made from, and how old that is. */

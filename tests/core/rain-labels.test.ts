@@ -62,6 +62,6 @@ test.each([
 });
 
 test('a dry spell is never rounded up', () => {
-  const label = (minutes, open) => drySpellLabel({ start: 0, end: minutes * MINUTE, open });
+  const label = (minutes, open) => drySpellLabel({ start: 0, end: minutes * MINUTE, open }).replace(/\s/g, ' ');
   expect([label(39, false), label(118, true)]).toEqual(['Dry 35 min', 'Dry 1 h 55 min+']);
 });

@@ -54,12 +54,13 @@ test('header, icon and sky follow the radar, wet or dry, also after Refresh', as
 
 test("Home's first answer is the radar's, however late that comes", async ({ page }) => {
   const radar = await serveRadar(page, POURING);
-  const { promise, resolve } = Promise.withResolvers();
-  radar.hold = () => promise;
+  let arrive;
+  radar.hold = () => new Promise((resolve) => (arrive = resolve));
   await page.goto('/');
   await expect(page.getByText('Checking for rain…')).toBeVisible();
   await expect(page.getByText(/Model estimate/)).toBeHidden();
-  resolve(null);
+  await expect.poll(() => arrive).toBeDefined();
+  arrive();
   await expect(page.getByTestId('rain-card')).toContainText('Heavy rain now');
 });
 

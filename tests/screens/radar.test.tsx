@@ -21,6 +21,12 @@ jest.mock('@/ui/radar/map/unpack', () => ({
   }),
 }));
 
+// The names come from the map's archive, which these tests don't wait for.
+jest.mock('@/state/towns', () => ({
+  useTownName: (spot) => (spot ? 'Guimarães' : undefined),
+  townAt: async () => ({ name: 'Guimarães', admin1: 'Braga', country: 'Portugal', timezone: 'Europe/Lisbon' }),
+}));
+
 const HIDDEN = { includeHiddenElements: true };
 
 const sentence = () => screen.getByTestId('rain-sentence');

@@ -114,7 +114,7 @@ export function MapCard({
   const onPress = (pressed: Coordinates, level: number): void => {
     const tapped = tappedPlace(places, pressed, level);
     if (tapped) selectPlace(tapped.id);
-    setPosition(tapped ? null : pressed);
+    setPosition(tapped || frames.length === 0 ? null : pressed);
   };
 
   return (

@@ -28,7 +28,7 @@ import { SmallGraph } from './graph/SmallGraph';
 import { MapCard } from './MapCard';
 import { MapCredit } from './MapCredit';
 import { RadarStatus } from './RadarStatus';
-import { TimelineCard } from './TimelineCard';
+import { TimelineCard, TimelinePlaceholder } from './TimelineCard';
 import { useFullScreen } from './use-full-screen';
 
 export function RadarScreen(): ReactNode {
@@ -41,7 +41,7 @@ function whyNoAnswer({ scene, pending, frames, reel }: RadarView, now: number): 
   if (frames.length > 0 && isScanExpired(scanTimeOf(frames), now)) return 'Radar is out of date';
   const isHatched =
     scene.samples.find(({ time }) => time === scanTimeOf(frames))?.mmPerHour === null;
-  return isHatched ? `${gapLabel(reel?.source ?? null)} here` : 'No rain forecast yet';
+  return isHatched ? `${gapLabel(reel?.source ?? null)} here` : 'Rain outlook unavailable';
 }
 
 function PlaceRadar({ place }: { place: Place }): ReactNode {
@@ -68,6 +68,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
 
   const failed = view.failed || stalled;
   const status = statusOf({ online, failed, loading, reel, mapless: playback.mapless });
+  const waiting = status?.remedy === 'wait';
   const retry = (): Promise<void> => {
     send({ type: 'timedOut' });
     return refreshRadar();
@@ -91,7 +92,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
             fallback={whyNoAnswer(view, now)}
             sentence={answer?.sentence}
           />
-          {scene.isApart && answer && hasRain(answer) && (
+          {scene.isApart && !waiting && answer && hasRain(answer) && (
             <Card style={styles.apart}>
               <SmallGraph samples={answer.ahead} now={now} clock={clock} />
             </Card>
@@ -111,6 +112,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
           </MapCard>
         </View>
         <View style={[layout.column, styles.tight]}>
+          {waiting && <TimelinePlaceholder />}
           <TimelineCard view={view} playback={playback} send={send} low={expanded} />
           <MapCredit source={reel?.source ?? null} />
         </View>

@@ -41,6 +41,11 @@ const GRAPH_HEIGHT = { usual: 78, low: 54, bare: 8 };
 
 const NO_SPELLS: DrySpell[] = [];
 
+/** Holds the card's usual place while the frames load, so that the map doesn't jump. */
+export function TimelinePlaceholder(): ReactNode {
+  return <Card style={useStyles().placeholder} />;
+}
+
 interface TimelineCardProps {
   view: RadarView;
   playback: Playback;
@@ -158,6 +163,7 @@ export function TimelineCard({ view, playback, send, low }: TimelineCardProps): 
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: SPACE.xs, padding: SPACE.md },
+  placeholder: { height: 223 },
   graph: { marginTop: HEADROOM },
   row: { flexDirection: 'row' },
   gutter: { marginLeft: SPACE.xs, justifyContent: 'center' },

@@ -11,11 +11,6 @@ import { useTheme } from '../../kit/theme';
 
 import { GraphText } from './GraphText';
 
-const LABEL_BOX = 120;
-
-/** Under this much of the width, a bracket's words go on two lines, to stay off the bars. */
-const NARROW = 26;
-
 /** A bracket over each stretch in which one could set out. */
 export const DrySpells = memo(function DrySpells({
   spells,
@@ -27,7 +22,6 @@ export const DrySpells = memo(function DrySpells({
   const ink = DRY_INK[useTheme().scheme];
   return spells.map((spell) => {
     const [from, to] = [x(spell.start), Math.min(100, x(spell.end))];
-    const words = drySpellLabel(spell);
     return (
       <View
         key={spell.start}
@@ -35,7 +29,7 @@ export const DrySpells = memo(function DrySpells({
         style={[styles.spell, { left: percent(from), width: percent(to - from) }]}
       >
         <GraphText color={ink} weight="bold" align="center" numberOfLines={2} style={styles.label}>
-          {to - from < NARROW ? words.replace(' ', '\n') : words}
+          {drySpellLabel(spell)}
         </GraphText>
         <View style={[styles.bracket, { borderColor: ink }, spell.open && styles.open]} />
       </View>
@@ -44,10 +38,10 @@ export const DrySpells = memo(function DrySpells({
 });
 
 const styles = StyleSheet.create({
-  spell: { position: 'absolute', bottom: '36%', alignItems: 'center', paddingRight: SPACE.xs },
-  label: { width: LABEL_BOX },
+  spell: { position: 'absolute', bottom: '26%', paddingRight: SPACE.xs },
+  // Over a short spell it takes two lines, and a little more than the bracket's width.
+  label: { marginHorizontal: -SPACE.md },
   bracket: {
-    alignSelf: 'stretch',
     height: 5,
     marginTop: 1,
     borderWidth: 1.5,
