@@ -18,7 +18,9 @@ export function auditScreen(screen: Screen, renderer: Renderer, width: number): 
       return `A control without area: "${nameOf(view)}"`;
     }
     if (isControl(view) || isParagraph(view)) {
-      const scrollsSideways = ancestors.some((each) => isScrollView(each) && each.props.horizontal);
+      const scrollsSideways = ancestors.some(
+        (each) => isScrollView(each) && each.props.flexDirection === 'row',
+      );
       const isCutOff = frame.x < -SLACK || frame.x + frame.width > width + SLACK;
       if (isCutOff && !scrollsSideways) return `Beyond the screen's side: "${nameOf(view)}"`;
     }
