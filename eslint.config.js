@@ -18,6 +18,27 @@ const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   message: `${layer}/ may import ${allowed.join(', ') || 'nothing of ours'}.`,
 }));
 
+/** Rain flows one way through the radar: a part may import only those listed before it. */
+const RADAR_STEPS = [
+  ['grid'],
+  ['readers', 'nowcast'],
+  ['frames'],
+  ['sources'],
+  ['routes', 'commands'],
+];
+const inRadar = (part) => `server/radar/${part}`;
+
+const radarZones = RADAR_STEPS.flatMap((parts, step) =>
+  parts.map((part) => ({
+    target: inRadar(part),
+    from: RADAR_STEPS.slice(step)
+      .flat()
+      .filter((other) => other !== part)
+      .map(inRadar),
+    message: 'Imports point towards the grid: see docs/architecture.md.',
+  })),
+);
+
 const barrels = ['lodash', 'phosphor-react-native', '@expo-google-fonts/figtree'].map((name) => ({
   name,
   allowTypeImports: true,
@@ -30,7 +51,7 @@ export default defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
-      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-restricted-paths': ['error', { zones: [...zones, ...radarZones] }],
       'import/order': [
         'error',
         {
