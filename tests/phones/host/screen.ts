@@ -95,6 +95,11 @@ export function createScreen(renderer: Renderer) {
     emit(hit, 'topTouchEnd', { ...finger, touches: [], changedTouches: [finger] });
   }
 
+  async function tap(found: Promise<View>) {
+    const view = await found;
+    await vi.waitFor(() => touch(view), PATIENCE);
+  }
+
   const control = (name: Pattern) =>
     find(`control ${name}`, (view) => isControl(view) && matches(nameOf(view), name));
   const byId = (id: string) => find(`view ${id}`, ({ props }) => props.testID === id);
@@ -107,8 +112,8 @@ export function createScreen(renderer: Renderer) {
     scrollIntoView,
     text: (text: Pattern) =>
       find(`text ${text}`, (view) => isParagraph(view) && matches(textOf(view), text)),
-    tap: async (name: Pattern) => touch(await control(name)),
-    tapId: async (id: string) => touch(await byId(id)),
+    tap: (name: Pattern) => tap(control(name)),
+    tapId: (id: string) => tap(byId(id)),
     async type(text: string) {
       emit(await find('text field', isField), 'topChange', { text, eventCount: 1 });
     },
