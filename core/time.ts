@@ -79,11 +79,6 @@ function wallClock(instant: number, zone: string): Date {
   return new Date(instant + offsetAt(instant, zone));
 }
 
-/** @deprecated `formatTime` for people, `localTime` for data. */
-export function formatClock(instant: number, zone: string): string {
-  return localTime(instant, zone);
-}
-
 /** `HH:mm`, to store and compare. What people see or hear comes from `formatTime`. */
 export function localTime(instant: number, zone: string): string {
   return wallClock(instant, zone).toISOString().slice(11, 16);

@@ -121,29 +121,17 @@ export const INDEX: Measure = { symbol: '', spoken: ['', ''], factor: 1 };
 export const CONCENTRATION: Measure = { ...INDEX, ...TENTHS_BELOW_TEN, showsTraces: true };
 
 export type Measures = Record<
-  | 'temperature'
-  | 'temperatureGap'
-  | 'wind'
-  | 'pressure'
-  | 'pressureChange'
-  | 'distance'
-  | 'rain'
-  | 'rainRate'
-  | 'snow',
+  'temperature' | 'wind' | 'pressure' | 'distance' | 'rain' | 'rainRate' | 'snow',
   Measure
 > &
   Pick<Units, 'timeFormat'>;
 
 export function measuresFor(units: Units): Measures {
-  const temperature = TEMPERATURE[units.tempUnit];
-  const pressure = PRESSURE[units.pressureUnit];
   const rain = RAIN[units.distanceUnit];
   return {
-    temperature,
-    temperatureGap: { ...temperature, offset: 0 },
+    temperature: TEMPERATURE[units.tempUnit],
     wind: WIND[units.windUnit],
-    pressure,
-    pressureChange: { ...pressure, decimals: (pressure.decimals ?? 0) + 1 },
+    pressure: PRESSURE[units.pressureUnit],
     distance: DISTANCE[units.distanceUnit],
     rain,
     rainRate: {
@@ -168,8 +156,6 @@ export function toMetric(shown: number, { factor, offset = 0 }: Measure): number
 export interface Amount {
   /** `19` */
   value: number;
-  /** The shown value in the stored unit. Classifying this keeps word and number in step. */
-  metric: number;
   /** `"19"` */
   digits: string;
   /** `"kn"` */
@@ -193,7 +179,6 @@ export function amount(metric: number, measure: Measure): Amount {
   const name = measure.spoken[size === '1' ? 0 : 1];
   return {
     value,
-    metric: round(toMetric(value, measure), 6),
     digits,
     symbol,
     text: /^[a-z]/.test(symbol) ? `${digits} ${symbol}` : digits + symbol,

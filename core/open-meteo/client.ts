@@ -20,8 +20,6 @@ import { normalizeSearch, searchSchema } from './search';
 import { readAirQuality, readSnapshot } from './snapshot';
 import { AIR_VARIABLES, DAY_VARIABLES, HOUR_VARIABLES, variableList } from './variables';
 
-export { readSnapshot };
-
 /** The provider runs one request of a caller, queues four and refuses the next. */
 const CONCURRENCY = 4;
 

@@ -1,11 +1,11 @@
-import { regionalUnits } from '@/core/regional-units';
-import type { Clock } from '@/core/time';
-import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
 import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
+import { regionalUnits } from '@/core/regional-units';
+import type { Clock } from '@/core/time';
+import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
 
 import { createPersistedStore } from './persisted-store';
 import { hasEntries } from './storage';

@@ -1,6 +1,6 @@
-import { SECOND } from '@/core/time';
 import { useEffect, useState } from 'react';
 
+import { SECOND } from '@/core/time';
 
 import { refreshConfig } from './backend';
 import { placesRestored } from './places';

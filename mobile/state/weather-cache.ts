@@ -1,7 +1,7 @@
+import { z } from 'zod';
 
 import type { Place } from '@/core/places';
 import { isExpired } from '@/core/weather/freshness';
-import { z } from 'zod';
 
 import { queryClient } from './queries';
 import { CACHE_PREFIX, dropCached, readEntry, writeEntry } from './storage';

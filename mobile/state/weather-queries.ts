@@ -1,5 +1,11 @@
 /** One query for each place and kind of weather: storage starts it off, the provider renews it. */
 
+import {
+  CancelledError,
+  onlineManager,
+  queryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { Coordinates } from '@/core/geo';
 import { RequestError } from '@/core/http';
@@ -9,12 +15,6 @@ import { formatWait } from '@/core/time';
 import { type AirQuality, airQualitySchema } from '@/core/weather/air';
 import { isExpired } from '@/core/weather/freshness';
 import { type Snapshot, snapshotSchema } from '@/core/weather/snapshot';
-import {
-  CancelledError,
-  onlineManager,
-  queryOptions,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
 
 import { openMeteo } from './backend';
 import { notify } from './notices';

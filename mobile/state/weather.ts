@@ -1,3 +1,6 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
 import { type Coordinates, sharesWeather } from '@/core/geo';
 import { type Failure, RequestError } from '@/core/http';
 import type { Place } from '@/core/places';
@@ -5,8 +8,6 @@ import { MINUTE } from '@/core/time';
 import type { AirQuality } from '@/core/weather/air';
 import { isFresh } from '@/core/weather/freshness';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
 
 import { useNow } from './clock';
 import { usePlaceName } from './places';

@@ -11,7 +11,6 @@ test.each([
   [-0.4, 'temperature', {}, '0°', '0 degrees'],
   [-17.9, 'temperature', { tempUnit: 'F' }, '0°', '0 degrees'],
   [-0.5, 'temperature', {}, '−1°', 'minus 1 degree'],
-  [5, 'temperatureGap', { tempUnit: 'F' }, '9°', '9 degrees'],
   [36, 'wind', { windUnit: 'kn' }, '19 kn', '19 knots'],
   [36, 'wind', { windUnit: 'ms' }, '10 m/s', '10 metres per second'],
   [36, 'wind', { windUnit: 'mph' }, '22 mph', '22 miles per hour'],
@@ -46,7 +45,8 @@ test('every measure converts back, and shows the nearest number without a minus 
       const exact = fromMetric(value, measure);
       const shown = amount(value, measure);
       expect(toMetric(exact, measure)).toBeCloseTo(value, 6);
-      expect(Math.abs(fromMetric(shown.metric, measure) - exact)).toBeLessThan(0.50001);
+      const unit = shown.symbol === measure.symbol ? measure : measure.fine;
+      expect(Math.abs(shown.value - fromMetric(value, unit))).toBeLessThan(0.50001);
       expect(shown.digits).toMatch(/^(?!−0(\.0*)?$)[−<]?\d+(\.\d+)?$/);
     }),
   );

@@ -9,7 +9,6 @@ import { queryClient } from '@/state/queries';
 
 import { airReply, emptyReply, forecastReply, PORTO, TOKYO, UTRECHT } from '../support/weather';
 
-import './support/abort-signal';
 import { launch, press, wait } from './support/launch';
 import { network } from './support/network';
 

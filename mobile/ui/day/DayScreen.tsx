@@ -1,14 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { type Clock, formatDate, formatTime, weekdayName } from '@/core/time';
 import { DASH, format, INDEX, PERCENT } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Day, daylightOf, dayOn, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useLocalSearchParams } from 'expo-router';
-import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
-import type { ReactNode } from 'react';
-import { z } from 'zod';
-
 import { useNow } from '@/state/clock';
 import { useClock, useMeasures } from '@/state/settings';
 

@@ -1,9 +1,8 @@
-import { CONCENTRATION, DASH, format } from '@/core/units';
-import { airAt, type AirQuality, aqiBand } from '@/core/weather/air';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
+import { CONCENTRATION, DASH, format } from '@/core/units';
+import { airAt, type AirQuality, aqiBand } from '@/core/weather/air';
 import { useNow } from '@/state/clock';
 import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';

@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
 import { dayName, formatDate, localDate, shortWeekday } from '@/core/time';
@@ -5,10 +8,6 @@ import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Day, daysFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';

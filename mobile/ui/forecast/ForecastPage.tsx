@@ -1,9 +1,8 @@
-import type { Place } from '@/core/places';
-import type { Snapshot } from '@/core/weather/snapshot';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-
+import type { Place } from '@/core/places';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { usePlace } from '@/state/places';
 import { useForecast } from '@/state/weather';
 

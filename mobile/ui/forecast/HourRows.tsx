@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { formatHour } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import type { Hour } from '@/core/weather/forecast';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { useClock, useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
 

@@ -1,3 +1,7 @@
+import { router, useIsFocused } from 'expo-router';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Place } from '@/core/places';
 import { conditionsByRadar } from '@/core/radar/present';
@@ -6,11 +10,6 @@ import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Conditions, conditionsAt, type Hour, hoursFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { router, useIsFocused } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-
 import { useNow } from '@/state/clock';
 import { useFreshRadar } from '@/state/radar/queries';
 import { useClock, useMeasures } from '@/state/settings';

@@ -1,7 +1,7 @@
-import { formatDayAndTime } from '@/core/time';
-import type { Snapshot } from '@/core/weather/snapshot';
 import type { ReactNode } from 'react';
 
+import { formatDayAndTime } from '@/core/time';
+import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 import type { Weather } from '@/state/weather';

@@ -1,5 +1,4 @@
 import { formatWait } from '@/core/time';
-
 import type { Problem } from '@/state/weather';
 
 const EXPLANATIONS: Record<Problem, string> = {

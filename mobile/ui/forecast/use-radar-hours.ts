@@ -1,12 +1,11 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { hourByRadar } from '@/core/radar/present';
 import { reviseHours } from '@/core/weather/days';
 import { hoursFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
-
 import { useNow } from '@/state/clock';
 import { useFreshRadar } from '@/state/radar/queries';
 

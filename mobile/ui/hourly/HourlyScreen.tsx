@@ -1,9 +1,8 @@
+import type { ReactNode } from 'react';
 
 import { momentAt } from '@/core/readings/moment';
 import { dayName, formatDate, localDate } from '@/core/time';
 import { hoursFrom } from '@/core/weather/forecast';
-import type { ReactNode } from 'react';
-
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
 
