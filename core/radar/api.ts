@@ -12,7 +12,7 @@ const instant = z.codec(z.number(), z.number(), {
   encode: (time) => Math.round(time / SECOND),
 });
 
-export const radarSourceSchema = z.object({
+const radarSourceSchema = z.object({
   kind: z.enum(['radar', 'model', 'demo']),
   credit: z.string(),
   /** West, south, east, north. East exceeds 180 where the area crosses that meridian. */
@@ -22,20 +22,8 @@ export const radarSourceSchema = z.object({
   stepMinutes: z.number().default(5),
 });
 
-export const frameSchema = z.object({ time: z.number(), path: z.string() });
-
-export const frameListSchema = z.object({
-  host: z.string(),
-  past: z.array(frameSchema),
-  nowcast: z.array(frameSchema).default([]),
-  /** Null when the lists are empty. */
-  source: radarSourceSchema.nullable().default(null),
-  /** Why a point has no model map: today's calls are spent, or the provider didn't answer. */
-  unavailable: z.enum(['budget', 'provider']).optional(),
-});
-
-export const rainSampleSchema = z.object({
-  time: z.number(),
+const rainSampleSchema = z.object({
+  time: instant,
   /** Null where unknown, which is not the same as dry. */
   mmPerHour: z.number().nullable(),
   /** The chance of at least 0.5 mm/h, from 0 to 1. */
@@ -43,13 +31,6 @@ export const rainSampleSchema = z.object({
   /** The likely range of a forecast rate. */
   low: z.number().optional(),
   high: z.number().optional(),
-});
-
-export const pointSeriesSchema = z.object({
-  series: z.array(rainSampleSchema),
-  source: radarSourceSchema.nullable().default(null),
-  /** The latest scan. Samples after it are forecasts. */
-  scanTime: z.number().optional(),
 });
 
 const motionSchema = z.object({
@@ -64,20 +45,20 @@ export const pointReplySchema = z.object({
   source: radarSourceSchema.nullable().default(null),
   /** The latest scan. Samples after it are forecasts. */
   scanTime: instant.optional(),
-  series: z.array(rainSampleSchema.extend({ time: instant })).default([]),
+  series: z.array(rainSampleSchema).default([]),
   /** Null where no rain is seen to move, and on a model map. */
   motion: motionSchema.nullable().default(null),
 });
 
-const listedFrameSchema = z.object({ time: instant, path: z.string() });
+const frameSchema = z.object({ time: instant, path: z.string() });
 
 /** `GET /radar/frames`: the frames for a spot, and that spot's rain in those very frames. */
 export const framesReplySchema = pointReplySchema.extend({
   /** Names these frames to `/radar/point`. Null when there are none. */
   id: z.string().nullable().default(null),
   host: z.string(),
-  past: z.array(listedFrameSchema),
-  nowcast: z.array(listedFrameSchema).default([]),
+  past: z.array(frameSchema),
+  nowcast: z.array(frameSchema).default([]),
   /** Why a spot has no model map: today's calls are spent, or the provider didn't answer. */
   unavailable: z.enum(['budget', 'provider']).optional(),
 });
@@ -86,7 +67,4 @@ export type Motion = z.infer<typeof motionSchema>;
 export type PointReply = z.infer<typeof pointReplySchema>;
 export type FramesReply = z.infer<typeof framesReplySchema>;
 export type RadarSource = z.infer<typeof radarSourceSchema>;
-export type Frame = z.infer<typeof frameSchema>;
-export type FrameList = z.infer<typeof frameListSchema>;
 export type RainSample = z.infer<typeof rainSampleSchema>;
-export type PointSeries = z.infer<typeof pointSeriesSchema>;
