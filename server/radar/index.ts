@@ -27,23 +27,25 @@ export const startRadar: StartService = async (app, context) => {
   const { now, settings, sharedStore, announce } = context;
   const workers = createWorkers();
   const frameCache = createFrameCache(now);
+  const catalog = createCatalog(frameCache, sharedStore, now);
   const sourceContext = { workers, frameCache, now, announce, log: app.log };
-  const sources = await startSources(context, sourceContext).catch(async (error: unknown) => {
-    await workers.close();
-    throw error;
-  });
+  const sources = await startSources(context, sourceContext, catalog).catch(
+    async (error: unknown) => {
+      await workers.close();
+      throw error;
+    },
+  );
   app.addHook('onClose', async () => {
     sources.stop();
     await workers.close();
   });
 
-  const catalog = createCatalog(frameCache, sharedStore, now);
   addRadarRoutes(app, sources, catalog, settings.PUBLIC_URL);
   addTileRoute(app, catalog, createTileDrawer(workers.draw));
 
   return {
     health: async () => ({
-      feeds: sources.fixedSources.map((fixedSource) => sourceHealth(fixedSource, now())),
+      feeds: sources.fixedSources.map((source) => sourceHealth(source, now())),
       modelCallsToday: await sources.modelCallsToday(),
     }),
   };

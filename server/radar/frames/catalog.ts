@@ -26,11 +26,14 @@ export interface Catalog {
   /** Resolves to the timeline's id once every backend can find it and its frames. */
   register: (timeline: Timeline) => Promise<string>;
   findTimeline: (id: string) => Promise<Timeline | undefined>;
+  /** The feed's timeline that any backend handed out last. */
+  findLatest: (feedId: string) => Promise<Timeline | undefined>;
   findFrame: (id: string) => Promise<RainFrame | undefined>;
 }
 
 const listName = (id: string): string => `list-${FORMAT}-${id}`;
 const frameName = (id: string): string => `frame-${FORMAT}-${id}`;
+const latestName = (feedId: string): string => `latest-${FORMAT}-${feedId}`;
 const idsOf = (frames: RainFrame[]): string[] => frames.map(({ id }) => id);
 
 export function createCatalog(
@@ -56,6 +59,7 @@ export function createCatalog(
     for (const [name, value] of entries) {
       if (!present.has(name)) await store.write(name, value, until);
     }
+    if (list.feedId) await store.write(latestName(list.feedId), id, until);
   }
 
   async function loadFrame(id: string): Promise<RainFrame | undefined> {
@@ -79,8 +83,16 @@ export function createCatalog(
     return frames.every((frame) => frame !== undefined) ? frames : undefined;
   }
 
+  async function findTimeline(id: string): Promise<Timeline | undefined> {
+    const list = lists.get(id) ?? ((await store?.read(listName(id))) as StoredList | undefined);
+    if (!list) return undefined;
+    const [past, nowcast] = await Promise.all([list.past, list.nowcast].map(findFrames));
+    return past && nowcast && { ...list, past, nowcast };
+  }
+
   return {
     findFrame,
+    findTimeline,
 
     async register(timeline) {
       const frames = [...timeline.past, ...timeline.nowcast];
@@ -99,11 +111,9 @@ export function createCatalog(
       return id;
     },
 
-    async findTimeline(id) {
-      const list = lists.get(id) ?? ((await store?.read(listName(id))) as StoredList | undefined);
-      if (!list) return undefined;
-      const [past, nowcast] = await Promise.all([list.past, list.nowcast].map(findFrames));
-      return past && nowcast && { ...list, past, nowcast };
+    async findLatest(feedId) {
+      const id = await store?.read(latestName(feedId));
+      return typeof id === 'string' ? findTimeline(id) : undefined;
     },
   };
 }

@@ -35,6 +35,8 @@ export interface Timeline {
   nowcast: RainFrame[];
   /** What a nowcast holds besides its steps. */
   forecast?: Omit<Forecast, 'steps'>;
+  /** The feed that it is from, if any. */
+  feedId?: string;
 }
 
 /** The same on every backend for the same parts. */

@@ -1,4 +1,4 @@
-/** Starts the sources that the settings name, and picks the best of them for a point. */
+/** Starts the sources that the settings name, and picks the best of them for a spot. */
 
 import { statSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -8,12 +8,14 @@ import { SECOND } from '@/core/time';
 
 import type { Context } from '../../service';
 import { SetupError } from '../../settings';
-import type { Timeline } from '../frames/frame';
+import type { Catalog } from '../frames/catalog';
+import { idOf, type Timeline } from '../frames/frame';
 import { rateAt } from '../frames/rate';
 import type { Grid } from '../grid/geometry';
 
 import { createDemo } from './demo';
 import { openFeeds, startFeed } from './feed';
+import { withHandover } from './handover';
 import { createModel } from './model';
 import type { Unavailable } from './model/supply';
 import { startReplay } from './replay';
@@ -24,7 +26,7 @@ import { type FixedSource, isStale, reasonOf, type SourceContext } from './sourc
 const FIRST_SCANS_WAIT = 7 * SECOND;
 /** One radar missing one scan doesn't hand its area to another source. */
 const COVERAGE_SCANS = 2;
-/** Where the demo rains when no point is asked for: Utrecht. */
+/** Where the demo rains when no spot is asked for: Utrecht. */
 const DEMO_SPOT = { lat: 52.09, lon: 5.12 };
 
 export interface Choice {
@@ -71,6 +73,7 @@ function cellArea(timeline: Timeline): number {
 export async function startSources(
   context: Context,
   sourceContext: SourceContext,
+  catalog: Catalog,
 ): Promise<Sources> {
   const { RADAR_FEEDS, RADAR_REPLAY } = context.settings;
   const openedFeeds = openFeeds(RADAR_FEEDS);
@@ -80,7 +83,9 @@ export async function startSources(
 
   const replays = recording ? [startReplay(recording, sourceContext)] : [];
   await Promise.all(replays.map(({ ready }) => ready));
-  const feeds = openedFeeds.map((feed) => startFeed(feed, sourceContext));
+  const feeds = openedFeeds.map((feed, index) =>
+    withHandover(startFeed(feed, sourceContext), idOf(RADAR_FEEDS[index]), catalog, context.now),
+  );
   const fixedSources = [...feeds, ...replays];
   const firstScans = Promise.race([
     Promise.all(feeds.map(({ ready }) => ready)),
@@ -89,10 +94,10 @@ export async function startSources(
 
   async function radars(): Promise<Timeline[]> {
     await firstScans;
-    return fixedSources.flatMap((fixedSource) => fixedSource.timeline() ?? []);
+    return fixedSources.flatMap(({ timeline }) => timeline() ?? []);
   }
 
-  /** The finest radar that sees the spot, then the stand-in for radar, then one that is near. */
+  /** The finest radar that sees the spot, else the demo or the model, else any radar around it. */
   async function choose(
     spot: Coordinates,
     askModel: () => Promise<Timeline | Unavailable | null>,
@@ -115,8 +120,6 @@ export async function startSources(
     },
     withCachedModel: (spot) => choose(spot, () => model.cached(spot)),
     withNewModel: (spot, caller) => choose(spot, () => model.fetch(spot, caller)),
-    stop() {
-      fixedSources.forEach((fixedSource) => fixedSource.stop());
-    },
+    stop: () => fixedSources.forEach(({ stop }) => stop()),
   };
 }

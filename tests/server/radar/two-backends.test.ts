@@ -13,6 +13,7 @@ import { startStandIn } from '@/tests/support/stand-in';
 
 import { NOON, startBackend, tempFolder } from './support/backend';
 import { area, shower, stampOf } from './support/files';
+import { startProvider } from './support/provider';
 import { tileAt } from './support/tiles';
 
 const HOLLAND = area();
@@ -60,8 +61,8 @@ describe.skipIf(!hasPostgres)('backends on one PostgreSQL', () => {
     const { folder, drop } = startFolder(NOON);
     const { start, clock } = await setUp({ RADAR_FEEDS: folder });
     const first = await start();
+    await expect.poll(async () => (await first.frames(RAINY)).nowcast, PATIENCE).toHaveLength(24);
     const early = await first.frames(RAINY);
-    expect(early.nowcast).toHaveLength(24);
     clock.now += 2 * MINUTE;
     drop(2);
     const second = await start();
@@ -73,6 +74,32 @@ describe.skipIf(!hasPostgres)('backends on one PostgreSQL', () => {
     await expect
       .poll(async () => new Set((await lists()).map(({ id }) => id)).size, PATIENCE)
       .toBe(1);
+  });
+
+  it('list a feed straight after a restart, until they have read it themselves', async () => {
+    const scanAt = (minute: number) => {
+      const time = NOON + minute * MINUTE;
+      return [`/radar/${stampOf(time)}`, HOLLAND.file(time, shower(time))] as const;
+    };
+    const provider = await startProvider(Object.fromEntries([-10, -5, 0].map(scanAt)));
+    const { start, clock, standIn } = await setUp({ RADAR_FEEDS: `${provider.url}/radar/` });
+    const first = await start();
+    await expect
+      .poll(async () => (await first.get('/health')).json().radar.feeds[0].stale, PATIENCE)
+      .toBe(false);
+    const before = await first.frames(RAINY);
+    await first.app.close();
+
+    provider.intercept = (_request, response) => response.writeHead(503).end();
+    const restarted = await start();
+    expect(await restarted.frames(RAINY)).toEqual(before);
+    expect(standIn.requests).toEqual([]);
+
+    provider.intercept = () => false;
+    provider.files.set(...scanAt(5));
+    clock.now += 5 * MINUTE;
+    const latest = async () => (await restarted.frames(RAINY)).scanTime * 1000;
+    await expect.poll(latest, PATIENCE).toBe(clock.now);
   });
 
   it("serve each other's model maps, fetch each lattice once, and share one budget", async () => {
