@@ -18,7 +18,7 @@ function mark(ring: string, drop: string, echo: string): string {
 }
 
 function render(
-  name: string,
+  file: string,
   size: number,
   extent: number,
   body: string,
@@ -31,13 +31,20 @@ function render(
     fitTo: { mode: 'width', value: size },
     font: { loadSystemFonts: false },
   });
-  write(`mobile/assets/generated/${name}.png`, image.render().asPng());
+  write(`mobile/${file}.png`, image.render().asPng());
 }
 
 export function buildIcons(): void {
-  render('icon', 1024, 50, mark(rain, cream, sunGlyph), navy);
+  render('assets/generated/icon', 1024, 50, mark(rain, cream, sunGlyph), navy);
   // Android crops a third of an adaptive icon.
-  render('adaptive-icon', 1024, 70, mark(rain, cream, sunGlyph));
-  render('splash', 512, 42, mark(COLORS.light.accent, COLORS.light.accent, sunGlyph));
-  render('notification-icon', 96, 42, mark('#fff', '#fff', '#fff'));
+  render('assets/generated/adaptive-icon', 1024, 70, mark(rain, cream, sunGlyph));
+  render(
+    'assets/generated/splash',
+    512,
+    42,
+    mark(COLORS.light.accent, COLORS.light.accent, sunGlyph),
+  );
+  render('assets/generated/notification-icon', 96, 42, mark('#fff', '#fff', '#fff'));
+  for (const size of [192, 512])
+    render(`public/generated/icon-${size}`, size, 50, mark(rain, cream, sunGlyph), navy);
 }

@@ -4,6 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/generated/icon-192.png" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f4eee3" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0a1936" />
     <style>
       html,
       body,

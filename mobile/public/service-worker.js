@@ -1,22 +1,24 @@
-// Lets the web app open offline. The network always comes first, so it is never stale.
-self.importScripts('/shell-files.js');
+// Lets the web app open offline. The web build bundles this file and gives it the shell's files.
+import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { NetworkOnly } from 'workbox-strategies';
 
-const CACHE = 'shell';
+/** A proxy in front of a stopped backend answers too. */
+const serverErrorsFail = {
+  fetchDidSucceed: async ({ response }) => {
+    if (response.status >= 500) throw new Error(`The page was answered with ${response.status}.`);
+    return response;
+  },
+};
 
-self.addEventListener('install', (event) => {
-  const refill = async () => {
-    const cache = await caches.open(CACHE);
-    await cache.addAll(self.SHELL_FILES);
-    for (const request of await cache.keys()) {
-      if (!self.SHELL_FILES.includes(new URL(request.url).pathname)) await cache.delete(request);
-    }
-    await self.skipWaiting();
-  };
-  event.waitUntil(refill());
+// The page comes from the network, so it is never stale, unless that takes too long.
+const page = new NetworkOnly({
+  networkTimeoutSeconds: 3,
+  plugins: [serverErrorsFail, new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })],
 });
+registerRoute(new NavigationRoute(page));
+precacheAndRoute(self.SHELL_FILES);
 
-self.addEventListener('fetch', (event) => {
-  const path = event.request.mode === 'navigate' ? '/' : new URL(event.request.url).pathname;
-  if (!self.SHELL_FILES.includes(path)) return;
-  event.respondWith(fetch(event.request).catch(() => caches.match(path, { ignoreVary: true })));
-});
+self.addEventListener('install', () => self.skipWaiting());
+// Release 0.1.0 kept its files here.
+self.addEventListener('activate', (event) => event.waitUntil(caches.delete('shell')));
