@@ -4,7 +4,7 @@
 export const GLYPH_RANGES = ['0-255', '256-511'] as const;
 
 const WRITABLE = /^[ -~\u00a1-\u017e]*$/;
-const APOSTROPHES = /[\u02bb\u02bc\u2018\u2019]/g;
+const APOSTROPHES = /[\u02bb\u02bc\u2018-\u201d]/g;
 const DASHES = /[\u2010-\u2015]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
@@ -16,6 +16,7 @@ const TWINS: Record<string, string> = { ș: 'ş', Ș: 'Ş', ț: 'ţ', Ț: 'Ţ', 
  * map that misses a glyph never finishes drawing.
  */
 export function letter(name: string): string | null {
+  if (WRITABLE.test(name)) return name;
   const plain = name.normalize('NFC').replace(APOSTROPHES, "'").replace(DASHES, '-');
   const lettered = Array.from(plain.replace(/\s/g, ' '), (sign) =>
     WRITABLE.test(sign) ? sign : (TWINS[sign] ?? sign.normalize('NFD').replace(ACCENTS, '')),

@@ -1,22 +1,61 @@
-import { type Coordinates, distanceKm } from './geo';
+/** Names a spot from the bundled towns, so that no geocoder learns where the user is. */
 
-const IN_TOWN_KM = 5;
-const NEAR_TOWN_KM = 30;
-const KM_PER_DEGREE = 111;
+import { type Coordinates, distanceKm } from './geo';
+import type { Locality } from './places';
+
+/** Farther than this from every town, a spot has no name. */
+export const NEAR_TOWN_KM = 30;
+
+export interface Town extends Locality {
+  people: number;
+}
+
+export interface Whereabouts {
+  town: Town;
+  /** In the town, rather than near it. */
+  inside: boolean;
+}
 
 /**
- * Names a position from the bundled towns, so that no geocoder learns where the user is.
- * `towns` has a line for each, largest first: name, latitude and longitude, between tabs.
+ * About how far a town reaches from its centre: 1 km for 5,000 people, 4 km for 100,000 and 16 km
+ * for 3 million. Larger towns are denser, so it grows more slowly than the square root.
  */
-export function nameOfPosition(position: Coordinates, towns: string): string {
-  let nearest = { name: 'Current location', km: NEAR_TOWN_KM };
-  for (const line of towns.split('\n')) {
-    const [name, lat, lon] = line.split('\t');
-    if (Math.abs(Number(lat) - position.lat) * KM_PER_DEGREE > NEAR_TOWN_KM) continue;
-    const km = distanceKm(position, { lat: Number(lat), lon: Number(lon) });
-    // The largest town in reach wins, or a suburb would name half of a city.
-    if (name && km <= IN_TOWN_KM) return name;
-    if (km <= nearest.km) nearest = { name: `Near ${name}`, km };
-  }
-  return nearest.name;
+function radiusKm({ people }: Town): number {
+  return 0.03 * Math.max(people, 500) ** 0.42;
+}
+
+/** A town's listed centre is often this far from its real one. */
+const SLACK_KM = 0.5;
+
+/** How much farther a town counts if its clocks are not the phone's: a border lies between. */
+const OTHER_ZONE = 3;
+
+/**
+ * The town that someone at the spot is most likely standing in: the one that they are the fewest
+ * of its radii from. So a suburb keeps its own middle, and the city has what lies between.
+ * `zone` is the time zone at the spot, where that is known.
+ */
+export function whereabouts(
+  spot: Coordinates,
+  towns: readonly Town[],
+  zone?: string,
+): Whereabouts | null {
+  const near = towns
+    .map((town) => ({ town, km: distanceKm(spot, town), radius: radiusKm(town) }))
+    .filter(({ km }) => km <= NEAR_TOWN_KM);
+  const [around] = near
+    .filter(({ km, radius }) => km <= radius + SLACK_KM)
+    .map(({ town, km, radius }) => ({
+      town,
+      radii: (km / radius) * (town.timezone === zone ? 1 : OTHER_ZONE),
+    }))
+    .sort((a, b) => a.radii - b.radii);
+  if (around) return { town: around.town, inside: true };
+
+  const [nearestEdge] = near.sort((a, b) => a.km - a.radius - (b.km - b.radius));
+  return nearestEdge ? { town: nearestEdge.town, inside: false } : null;
+}
+
+export function nameOf({ town, inside }: Whereabouts): string {
+  return inside ? town.name : `Near ${town.name}`;
 }

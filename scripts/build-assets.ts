@@ -1,4 +1,4 @@
-/** Makes the icons and lists of towns from npm packages, so that none has to be committed. */
+/** Makes the icons and the demo's list of towns from npm packages, so that none has to be committed. */
 
 import { buildIcons } from './build-icons';
 import { readPackageFile, write } from './files';
@@ -7,17 +7,9 @@ import { readTowns } from './geonames';
 const SMALLEST_TOWN = 4000;
 const SMALLEST_WITH_ALIASES = 100_000;
 
-const towns = readTowns().filter((town) => !town.isDistrict && town.population >= SMALLEST_TOWN);
-const table = (row: (town: (typeof towns)[number]) => unknown[]): string =>
-  towns.map((town) => row(town).join('\t')).join('\n');
-
-write(
-  'mobile/assets/generated/towns.txt',
-  table(({ name, lat, lon }) => [name, lat.toFixed(2), lon.toFixed(2)]),
-);
-write(
-  'dist/demo-cities.tsv',
-  table((town) => [
+const cities = readTowns()
+  .filter((town) => !town.isDistrict && town.population >= SMALLEST_TOWN)
+  .map((town) => [
     town.name,
     town.ascii,
     town.region,
@@ -28,8 +20,9 @@ write(
     town.countryCode,
     town.regionCode,
     town.population >= SMALLEST_WITH_ALIASES ? town.aliases : '',
-  ]),
-);
+  ]);
+
+write('dist/demo-cities.tsv', cities.map((cells) => cells.join('\t')).join('\n'));
 write(
   'mobile/public/generated/maplibre-gl-worker.mjs',
   readPackageFile('maplibre-gl/dist/maplibre-gl-worker.mjs'),

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 /** Android can't read a bundled asset until it has been copied out. */
 export async function assetUri(asset: number): Promise<string> {
@@ -7,6 +7,17 @@ export async function assetUri(asset: number): Promise<string> {
   return localUri ?? uri;
 }
 
-export async function readAsset(asset: number): Promise<string> {
-  return new File(await assetUri(asset)).text();
+export async function readAssetRange(
+  asset: number,
+  offset: number,
+  length: number,
+): Promise<ArrayBuffer> {
+  // The default mode also asks to write, which an app may not do in its own bundle.
+  const handle = new File(await assetUri(asset)).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length).buffer;
+  } finally {
+    handle.close();
+  }
 }

@@ -1,5 +1,15 @@
 import { Asset } from 'expo-asset';
+import { FetchSource } from 'pmtiles';
 
-export async function readAsset(asset: number): Promise<string> {
-  return (await fetch(Asset.fromModule(asset).uri)).text();
+import { SECOND } from '@/core/time';
+
+const TIMEOUT = 10 * SECOND;
+
+export async function readAssetRange(
+  asset: number,
+  offset: number,
+  length: number,
+): Promise<ArrayBuffer> {
+  const source = new FetchSource(Asset.fromModule(asset).uri);
+  return (await source.getBytes(offset, length, AbortSignal.timeout(TIMEOUT))).data;
 }

@@ -16,6 +16,7 @@ jest.mock('@/ui/radar/map/unpack', () => ({ unpackMapFiles: jest.fn() }));
 
 const UTRECHT = { id: 'u', name: 'Utrecht', lat: 52.09, lon: 5.12 };
 const HANOI = { id: 'h', name: 'Hà Nội', lat: 21.02, lon: 105.84 };
+const MOSCOW = { id: 'm', name: 'Москва', lat: 55.75, lon: 37.62 };
 
 const layer = (name, attempt = 0) => {
   const tiles = `http://backend.test:8080/radar/tiles/${name}/{z}/{x}/{y}.png`;
@@ -64,7 +65,7 @@ function failTile({ id }, prefix = '') {
 
 beforeEach(() => {
   onEvent.mockClear();
-  unpackMapFiles.mockResolvedValue({ glyphs: 'file:///glyphs/{fontstack}/{range}.pbf' });
+  unpackMapFiles.mockResolvedValue({ tiles: { url: 'pmtiles://file:///a' }, folder: 'file:///' });
 });
 
 test('the map fills its card, whatever else is in it', async () => {
@@ -120,19 +121,20 @@ test('a map whose files fail to unpack, or whose style fails to load, comes back
   expect(events('mapFailed')).toHaveLength(2);
   await wait(3100);
   fireEvent(map(), 'didFinishLoadingStyle');
-  expect(onEvent).toHaveBeenLastCalledWith({ type: 'mapReady' });
+  expect(events('mapReady')).toHaveLength(1);
 });
 
 test('marks carry their names in letters that the map has, and the arrow goes to a tapped spot', async () => {
-  const spot = { lat: 52, lon: 5, name: 'Москва' };
-  await open({ marks: marksOf([UTRECHT, HANOI], UTRECHT, spot, { toward: 45, kmh: 35 }) });
+  const spot = { lat: 52, lon: 5 };
+  await open({ marks: marksOf([UTRECHT, HANOI, MOSCOW], UTRECHT, spot, { toward: 45, kmh: 35 }) });
   expect(drawnMarks().map(({ properties }) => properties)).toEqual([
-    { kind: 'pin', name: 'Utrecht' },
-    { kind: 'saved', name: 'Hà Noi' },
-    { kind: 'spot', name: '' },
+    { kind: 'pin', label: 'Utrecht' },
+    { kind: 'saved', label: 'Hà Noi' },
+    { kind: 'saved', label: '' },
+    { kind: 'spot' },
     { kind: 'motion', toward: 45, kmh: 35 },
   ]);
-  expect(drawnMarks()[3].geometry.coordinates).toEqual([5, 52]);
+  expect(drawnMarks()[4].geometry.coordinates).toEqual([5, 52]);
 });
 
 test('the scale bar follows the zoom and the unit', async () => {
@@ -156,6 +158,7 @@ test('a new theme keeps the view and the marks', async () => {
   await open();
   moveTo([6, 53], 9);
   act(() => changeSettings({ theme: 'dark' }));
+  await wait();
   expect(screen.UNSAFE_getByType('MLCamera').props.initialViewState).toEqual({
     center: [6, 53],
     zoom: 9,

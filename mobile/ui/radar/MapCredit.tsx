@@ -7,6 +7,8 @@ import type { RadarSource } from '@/core/radar/api';
 import { PROVIDER_SITE } from '../forecast/ProviderCredit';
 import { Text } from '../kit/Text';
 
+export const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
+
 export const MapCredit = memo(function MapCredit({
   source,
 }: {
@@ -21,7 +23,11 @@ export const MapCredit = memo(function MapCredit({
       ) : (
         source?.credit
       )}
-      {source?.credit && ' · '}Natural Earth · GeoNames
+      {source?.credit && ' · '}
+      <Link href={OSM_COPYRIGHT} target="_blank" rel="noreferrer" style={styles.link}>
+        © OpenStreetMap contributors
+      </Link>
+      {' · '}GeoNames
     </Text>
   );
 });

@@ -1,14 +1,24 @@
-import details from '@/assets/generated/map/details.geojson';
-import extended from '@/assets/generated/map/extended.pbf';
-import land from '@/assets/generated/map/land.geojson';
-import latin from '@/assets/generated/map/latin.pbf';
+import latin from '@/assets/generated/map/glyphs-0-255.pbf';
+import extended from '@/assets/generated/map/glyphs-256-511.pbf';
+import spriteIndex from '@/assets/generated/map/sprite-index.bin';
+import spriteSheet from '@/assets/generated/map/sprite-sheet.bin';
 
-export const SHAPES = { land, details };
+export const FONT = 'Figtree';
 
-/** Each range of characters, as the map asks for it. */
-export const GLYPHS = { '0-255': latin, '256-511': extended };
+/** The bundled files that a map asks for by name. One sprite serves screens of every density. */
+export const NAMED_FILES: Record<string, number> = {
+  [`${FONT}-0-255.pbf`]: latin,
+  [`${FONT}-256-511.pbf`]: extended,
+  'sprite.json': spriteIndex,
+  'sprite.png': spriteSheet,
+  'sprite@2x.json': spriteIndex,
+  'sprite@2x.png': spriteSheet,
+};
 
-export const FONT_STACK = 'Figtree';
-
-/** Where a map view finds the bundled files. */
-export type MapFiles = Record<keyof typeof SHAPES | 'glyphs', string>;
+/** Where a map finds the base map. */
+export interface MapFiles {
+  /** The address of the archive, or those of its tiles. */
+  tiles: { url: string } | { tiles: string[]; maxzoom: number };
+  /** The address of the folder with the named files, with its last slash. */
+  folder: string;
+}

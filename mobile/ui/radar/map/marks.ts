@@ -11,7 +11,7 @@ const TAP_RADIUS_POINTS = 22;
 
 export const MARKS_SOURCE = 'marks';
 
-export type MarkKind = 'pin' | 'saved' | 'spot' | 'motion';
+export type MarkKind = 'pin' | 'saved' | 'spot' | 'motion' | 'namesake';
 
 export type Marks = FeatureCollection<Point>;
 
@@ -23,9 +23,7 @@ export interface Motion {
   kmh: number;
 }
 
-type Spot = Coordinates & { name?: string };
-
-function mark(kind: MarkKind, { lon, lat }: Coordinates, details: object): Feature<Point> {
+export function mark(kind: MarkKind, { lon, lat }: Coordinates, details = {}): Feature<Point> {
   return {
     type: 'Feature',
     properties: { kind, ...details },
@@ -37,16 +35,16 @@ function mark(kind: MarkKind, { lon, lat }: Coordinates, details: object): Featu
 export function marksOf(
   places: Place[],
   selected: Place,
-  spot: Spot | null,
+  spot: Coordinates | null,
   motion: Motion | null = null,
 ): Marks {
-  const named = (kind: MarkKind, at: Spot): Feature<Point> =>
-    mark(kind, at, { name: letter(at.name ?? '') ?? '' });
+  const named = (place: Place): Feature<Point> =>
+    mark(place.id === selected.id ? 'pin' : 'saved', place, { label: letter(place.name) ?? '' });
   return {
     type: 'FeatureCollection',
     features: [
-      ...places.map((place) => named(place.id === selected.id ? 'pin' : 'saved', place)),
-      ...(spot ? [named('spot', spot)] : []),
+      ...places.map(named),
+      ...(spot ? [mark('spot', spot)] : []),
       ...(motion ? [mark('motion', spot ?? selected, motion)] : []),
     ],
   };

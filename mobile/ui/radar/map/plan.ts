@@ -4,8 +4,7 @@ import type { Coordinates } from '@/core/geo';
 import type { Playback, PlaybackEvent } from '@/core/radar/playback';
 
 import type { Marks } from './marks';
-
-export { marksOf, type Motion, tappedPlace } from './marks';
+import type { MapLook } from './style';
 
 /** How often a map that failed to load tries again. */
 export const RETRY_MAP_MS = 3000;
@@ -23,7 +22,6 @@ export interface MapControls {
   flyTo: (center: Coordinates) => void;
 }
 
-/** What the phone's map and the web's both take. */
 export interface RainMapProps {
   ref: Ref<MapControls>;
   /** What a screen reader says of the map. */
@@ -36,6 +34,11 @@ export interface RainMapProps {
   marks: Marks;
   onEvent: (event: PlaybackEvent) => void;
   onPress: (spot: Coordinates, zoom: number) => void;
+}
+
+/** What the phone's map and the web's both take. Neither follows a change of its look. */
+export interface CanvasProps extends RainMapProps {
+  look: MapLook;
 }
 
 export function rainLayers({ mounts, shown }: Playback): RainLayer[] {

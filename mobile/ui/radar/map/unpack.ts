@@ -1,22 +1,20 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { assetUri } from '@/state/assets';
+import { ARCHIVE } from '@/state/base-map';
 
-import { FONT_STACK, GLYPHS, type MapFiles, SHAPES } from './files';
+import { type MapFiles, NAMED_FILES } from './files';
 
-/** The map finds glyphs by folder and file name, which bundled assets don't keep. */
+/** Copies out the files that the map finds by name, which bundled assets don't keep. */
 export async function unpackMapFiles(): Promise<MapFiles> {
-  const root = new Directory(Paths.cache, 'glyphs');
-  const folder = new Directory(root, FONT_STACK);
-  folder.create({ intermediates: true, idempotent: true });
-  for (const [range, asset] of Object.entries(GLYPHS)) {
-    await new File(await assetUri(asset)).copy(new File(folder, `${range}.pbf`), {
-      overwrite: true,
-    });
-  }
-  return {
-    land: await assetUri(SHAPES.land),
-    details: await assetUri(SHAPES.details),
-    glyphs: `${root.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`,
-  };
+  const folder = new Directory(Paths.cache, 'map');
+  folder.create({ idempotent: true });
+  const unpack = async ([name, asset]: [string, number]): Promise<void> =>
+    new File(await assetUri(asset)).copy(new File(folder, name), { overwrite: true });
+  const [archive] = await Promise.all([
+    assetUri(ARCHIVE),
+    ...Object.entries(NAMED_FILES).map(unpack),
+  ]);
+  // It has to be a file: an `asset://` address inside `pmtiles://` crashes Android.
+  return { tiles: { url: `pmtiles://${archive}` }, folder: folder.uri.replace(/\/?$/, '/') };
 }

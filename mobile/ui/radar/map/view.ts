@@ -2,9 +2,8 @@
 
 import { create } from 'zustand';
 
-import { zoomFor } from '@/core/base-map';
+import { ALL_TOWNS_ZOOM, zoomFor } from '@/core/base-map';
 import type { Coordinates } from '@/core/geo';
-import { clamp } from '@/core/numbers';
 
 export const CAMERA_MS = 400;
 export const WORLD_ZOOM = 0;
@@ -14,23 +13,16 @@ const PHONE_POINTS = 358;
 const OPENING_KM = 150;
 const CLOSEST_KM = 15;
 
-/** The map ends here, short of the poles. */
-const FARTHEST_LATITUDE = 85;
-
 export interface MapView extends Coordinates {
   zoom: number;
 }
 
-function zoomToSpan(km: number, lat: number): number {
-  return zoomFor(km / PHONE_POINTS, clamp(lat, -FARTHEST_LATITUDE, FARTHEST_LATITUDE));
-}
-
 export function openingView({ lat, lon }: Coordinates): MapView {
-  return { lat, lon, zoom: zoomToSpan(OPENING_KM, lat) };
+  return { lat, lon, zoom: zoomFor(OPENING_KM / PHONE_POINTS, lat) };
 }
 
 export function closestZoom({ lat }: Coordinates): number {
-  return zoomToSpan(CLOSEST_KM, lat);
+  return Math.max(ALL_TOWNS_ZOOM, zoomFor(CLOSEST_KM / PHONE_POINTS, lat));
 }
 
 /** Null without a map. It changes throughout a gesture, so only the scale bar subscribes. */
@@ -38,4 +30,9 @@ export const useMapView = create<{ view: MapView | null }>(() => ({ view: null }
 
 export function setMapView(view: MapView | null): void {
   useMapView.setState({ view });
+}
+
+/** A map that replaces another, as for a new theme, goes on where that one looked. */
+export function currentView(start: Coordinates): MapView {
+  return useMapView.getState().view ?? openingView(start);
 }

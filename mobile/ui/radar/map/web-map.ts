@@ -1,46 +1,35 @@
 /** Drives maplibre-gl from the same plan that the phone's map renders. Loaded only with Radar. */
 
-import { Asset } from 'expo-asset';
 import type { GeoJSONSource } from 'maplibre-gl';
-import { Map as MapLibre, setWorkerCount, setWorkerUrl } from 'maplibre-gl';
-
-import type { Scheme } from '@/theme/colors';
+import { addProtocol, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 
 import { Failures } from './failures';
-import { GLYPHS, SHAPES } from './files';
+import { ABOVE_RAIN } from './ground-layers';
 import { MARKS_SOURCE } from './marks';
-import type { MapControls, RainMapProps } from './plan';
-import { ABOVE_RAIN, mapStyle, rainPaint, TILE_SIZE } from './style';
-import { CAMERA_MS, closestZoom, openingView, setMapView, WORLD_ZOOM } from './view';
+import type { CanvasProps, MapControls } from './plan';
+import { mapStyle, RAIN_TILE_POINTS, rainPaint } from './style';
+import { CAMERA_MS, closestZoom, currentView, openingView, setMapView, WORLD_ZOOM } from './view';
+import { loadBundled, PROTOCOL, WEB_FILES } from './web-files';
 
-export type Scene = Omit<RainMapProps, 'ref'> & { scheme: Scheme };
+export type Scene = Omit<CanvasProps, 'ref'>;
 
 export interface WebMap extends MapControls {
   update: (scene: Scene) => void;
   remove: () => void;
 }
 
-const address = (asset: number): string => new URL(Asset.fromModule(asset).uri, location.href).href;
+setWorkerUrl('/generated/maplibre-gl-worker.mjs');
+addProtocol(PROTOCOL, loadBundled);
 
-const files = {
-  land: address(SHAPES.land),
-  details: address(SHAPES.details),
-  glyphs: 'glyphs://{fontstack}/{range}',
-};
-
-function openMap(container: HTMLElement, { start, scheme, marks }: Scene): MapLibre {
-  setWorkerUrl('/generated/maplibre-gl-worker.mjs');
-  // One for each of the base map's two files.
-  setWorkerCount(2);
-  const style = mapStyle(scheme, files);
+function openMap(container: HTMLElement, { start, look }: Scene): MapLibre {
+  const { lon, lat, zoom } = currentView(start);
   const map = new MapLibre({
     container,
-    style: {
-      ...style,
-      sources: { ...style.sources, [MARKS_SOURCE]: { type: 'geojson', data: marks } },
-    },
-    center: [start.lon, start.lat],
-    zoom: openingView(start).zoom,
+    style: mapStyle(look, WEB_FILES),
+    // A test does that, once.
+    validateStyle: false,
+    center: [lon, lat],
+    zoom,
     minZoom: WORLD_ZOOM,
     maxZoom: closestZoom(start),
     // The browser's cache keeps tiles as small files, rather than as textures.
@@ -48,10 +37,6 @@ function openMap(container: HTMLElement, { start, scheme, marks }: Scene): MapLi
     attributionControl: false,
     dragRotate: false,
     touchPitch: false,
-    transformRequest: (url) => {
-      const glyphs = Object.entries(GLYPHS).find(([range]) => url.endsWith(`/${range}`));
-      return { url: glyphs ? address(glyphs[1]) : url };
-    },
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -69,39 +54,34 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
   const map = openMap(container, first);
   let scene = first;
   let drawn: Scene | undefined;
-  /** The map calls a source loaded before its first tile. */
+  /** The map calls a source loaded before its first tile, too. */
   const progress = new Map<string, 'waiting' | 'arriving'>();
   const failures = new Failures();
 
-  function draw(before: Scene): void {
-    failures.keep(scene.layers);
+  function drawRain({ layers, tileZoom }: Scene): void {
+    failures.keep(layers);
     for (const id of progress.keys()) {
-      if (scene.layers.some((layer) => layer.id === id)) continue;
+      if (layers.some((layer) => layer.id === id)) continue;
       map.removeLayer(id).removeSource(id);
       progress.delete(id);
     }
-    for (const { id, tiles, visible } of scene.layers) {
+    for (const { id, tiles, visible } of layers) {
+      const paint = rainPaint(visible);
       if (!progress.has(id)) {
         progress.set(id, 'waiting');
-        map.addSource(id, {
-          type: 'raster',
-          tiles: [tiles],
-          tileSize: TILE_SIZE,
-          maxzoom: scene.tileZoom,
-        });
-        map.addLayer({ id, type: 'raster', source: id, paint: rainPaint(visible) }, ABOVE_RAIN);
+        const size = { tileSize: RAIN_TILE_POINTS, maxzoom: tileZoom };
+        map.addSource(id, { type: 'raster', tiles: [tiles], ...size });
+        map.addLayer({ id, type: 'raster', source: id, paint }, ABOVE_RAIN);
       }
-      map.setPaintProperty(id, 'raster-opacity', rainPaint(visible)?.['raster-opacity']);
+      map.setPaintProperty(id, 'raster-opacity', paint['raster-opacity']);
     }
-    if (scene.marks !== before.marks)
+  }
+
+  function draw(): void {
+    drawRain(scene);
+    if (scene.marks !== drawn?.marks)
       void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(scene.marks);
-    if (scene.scheme !== before.scheme) {
-      for (const { id, paint = {} } of mapStyle(scene.scheme, files).layers) {
-        for (const [name, value] of Object.entries(paint))
-          map.setPaintProperty(id, name as never, value as never);
-      }
-    }
-    if (scene.start.lat !== before.start.lat) map.setMaxZoom(closestZoom(scene.start));
+    if (drawn && scene.start.lat !== drawn.start.lat) map.setMaxZoom(closestZoom(scene.start));
     if (scene.label) map.getCanvas().ariaLabel = scene.label;
     drawn = scene;
     map.triggerRepaint();
@@ -113,13 +93,14 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
   }
 
   map.once('style.load', () => {
-    draw(first);
+    draw();
     followCamera();
     scene.onEvent({ type: 'mapReady' });
+    // What an earlier map had loaded went with it.
+    scene.onEvent({ type: 'viewMoved' });
   });
-  map.on('move', followCamera);
   map.on('sourcedata', ({ sourceId, tile }) => {
-    if (tile && progress.get(sourceId) === 'waiting') progress.set(sourceId, 'arriving');
+    if (tile && progress.has(sourceId)) progress.set(sourceId, 'arriving');
   });
   map.on('error', (event) => {
     if ('sourceId' in event) failures.note(String(event.sourceId), scene);
@@ -132,6 +113,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     if (loaded.length > 0)
       scene.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
   });
+  map.on('move', followCamera);
   map.on('moveend', () => scene.onEvent({ type: 'viewMoved' }));
   map.on('click', ({ lngLat }) =>
     scene.onPress({ lat: lngLat.lat, lon: lngLat.lng }, map.getZoom()),
@@ -140,7 +122,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
   return {
     update(next) {
       scene = next;
-      if (drawn) draw(drawn);
+      if (drawn) draw();
     },
     zoomBy: (levels) => void map.zoomTo(map.getZoom() + levels, { duration: CAMERA_MS }),
     flyTo(center) {
@@ -149,7 +131,6 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     },
     remove() {
       failures.keep([]);
-      setMapView(null);
       map.remove();
     },
   };

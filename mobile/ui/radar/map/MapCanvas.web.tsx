@@ -7,15 +7,12 @@ import {
   useRef,
 } from 'react';
 
-import { useTheme } from '../../kit/theme';
-
-import { type RainMapProps, RETRY_MAP_MS } from './plan';
+import { type CanvasProps, RETRY_MAP_MS } from './plan';
 import type { WebMap } from './web-map';
 
-export function RainMap({ ref, ...props }: RainMapProps): ReactNode {
+export function MapCanvas({ ref, ...scene }: CanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<WebMap>(undefined);
-  const scene = { ...props, scheme: useTheme().scheme };
   const latest = useEffectEvent(() => scene);
 
   useEffect(() => {

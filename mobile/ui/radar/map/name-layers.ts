@@ -1,0 +1,143 @@
+/** The towns and the marks, with their names. */
+
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+
+import { ALL_TOWNS_ZOOM } from '@/core/base-map';
+import { MAP_COLORS, type MapPicture } from '@/theme/map';
+
+import { FONT } from './files';
+import { BASE_SOURCE } from './ground-layers';
+import { type MarkKind, MARKS_SOURCE } from './marks';
+import type { MapLook } from './style';
+
+const CITY_PEOPLE = 100_000;
+const METROPOLIS_PEOPLE = 1_000_000;
+const BRISK_KMH = 20;
+const FAST_KMH = 50;
+
+/** From the middle of a mark to the tip of the arrow that points at it. */
+const ARROW_GAP = 11;
+
+type Layout = SymbolLayerSpecification['layout'];
+type Paint = SymbolLayerSpecification['paint'];
+
+/** A name takes the first of these sides that has room. Its dot never moves. */
+const BESIDE: Layout = {
+  'text-field': ['get', 'label'],
+  'text-font': [FONT],
+  'text-variable-anchor': [
+    'left',
+    'right',
+    'top',
+    'bottom',
+    'top-left',
+    'bottom-left',
+    'top-right',
+    'bottom-right',
+  ],
+  'text-justify': 'auto',
+  'text-max-width': 9,
+};
+
+const picture = (name: MapPicture, { scheme }: MapLook): string => `${name}-${scheme}`;
+
+const ofKind = (kind: MarkKind): ExpressionSpecification => ['==', ['get', 'kind'], kind];
+
+function inked(color: string | ExpressionSpecification, { scheme }: MapLook): Paint {
+  return {
+    'text-color': color,
+    'text-halo-color': MAP_COLORS[scheme].halo,
+    'text-halo-width': 1.4,
+  };
+}
+
+/** The dot is the name's own icon, so that the two come and go together. */
+function towns(id: string, rank: '==' | '<', layout: Layout, look: MapLook): LayerSpecification {
+  const { town, district } = MAP_COLORS[look.scheme];
+  const size = (points: number): number => points * look.textScale;
+  const people: ExpressionSpecification = ['case', ['has', 'district'], 0, ['get', 'people']];
+  return {
+    id,
+    type: 'symbol',
+    source: BASE_SOURCE,
+    'source-layer': 'towns',
+    filter: [rank, ['get', 'rank'], ['floor', ['zoom']]],
+    layout: {
+      ...BESIDE,
+      'icon-image': ['step', people, picture('town', look), CITY_PEOPLE, picture('city', look)],
+      'icon-padding': 0,
+      'text-size': ['step', people, size(11), CITY_PEOPLE, size(12), METROPOLIS_PEOPLE, size(13)],
+      'text-radial-offset': 0.6,
+      'symbol-sort-key': ['-', 0, people],
+      ...layout,
+    },
+    paint: inked(['case', ['has', 'district'], district, town], look),
+  };
+}
+
+function marks(id: string, kind: MarkKind, layout: Layout, paint?: Paint): LayerSpecification {
+  return {
+    id,
+    type: 'symbol',
+    source: MARKS_SOURCE,
+    filter: ofKind(kind),
+    layout,
+    paint: paint ?? {},
+  };
+}
+
+/** Bottom first. Where two names want the same room, the higher layer's gets it. */
+export function nameLayers(look: MapLook): LayerSpecification[] {
+  const { pin } = MAP_COLORS[look.scheme];
+  const always = (name: MapPicture): Layout => ({
+    'icon-image': picture(name, look),
+    'icon-allow-overlap': true,
+    'icon-padding': 0,
+  });
+  const name = (points: number): Layout => ({
+    ...BESIDE,
+    'text-size': points * look.textScale,
+    'text-radial-offset': 0.95,
+    'text-padding': 0,
+  });
+  const arrow: Layout = {
+    ...always('slow'),
+    'icon-image': [
+      'step',
+      ['get', 'kmh'],
+      picture('slow', look),
+      BRISK_KMH,
+      picture('brisk', look),
+      FAST_KMH,
+      picture('fast', look),
+    ],
+    'icon-anchor': 'top',
+    'icon-offset': [0, ARROW_GAP],
+    'icon-rotate': ['get', 'toward'],
+  };
+
+  return [
+    {
+      id: 'pin-glow',
+      type: 'circle',
+      source: MARKS_SOURCE,
+      filter: ofKind('pin'),
+      paint: { 'circle-radius': 14, 'circle-color': pin, 'circle-opacity': 0.16 },
+    },
+    // Those that first appear at this zoom keep their distance, until all have to be found.
+    towns('new-towns', '==', { 'text-padding': ['step', ['zoom'], 11, ALL_TOWNS_ZOOM, 1] }, look),
+    marks('saved-names', 'saved', name(12.5), inked(pin, look)),
+    // It goes around the better-known towns, and overlaps one only if no side is free.
+    marks('pin-name', 'pin', { ...name(14.5), 'text-allow-overlap': true }, inked(pin, look)),
+    marks('arrow', 'motion', arrow),
+    towns('towns', '<', { 'text-padding': 2 }, look),
+    marks('namesake', 'namesake', always('town'), { 'icon-opacity': 0 }),
+    marks('saved', 'saved', always('saved')),
+    marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),
+    marks('pin', 'pin', always('pin')),
+  ];
+}
