@@ -8,7 +8,7 @@ import { clips, type Screen, stacked } from './screen';
 import { setParagraph } from './text';
 import { isField, isMap, isModal, isParagraph, type View } from './view';
 
-const STAND_IN_GREY = 'rgba(128,128,128,.35)';
+const STAND_IN_GREY = 'rgba(160,168,180,.8)';
 const ALIGNMENTS = { center: 0.5, right: 1 };
 
 /** React Native packs a colour as ARGB. */
@@ -17,6 +17,10 @@ function css(colour: unknown): string {
   const [alpha, ...rgb] = [24, 16, 8, 0].map((shift) => (colour >>> shift) & 255);
   return `rgba(${rgb},${alpha / 255})`;
 }
+
+/** A brush is a colour, a gradient or pattern, or the drawing's own colour. */
+const paint = (brush?: { type: number; payload?: number }): string =>
+  [css(brush?.payload), STAND_IN_GREY, 'currentColor'][brush?.type ?? 0];
 
 function element(name: string, attributes: object, content = ''): string {
   const given = Object.entries(attributes).filter(([, value]) => value !== undefined);
@@ -31,9 +35,8 @@ function shape({ type, props, children }: View): string {
     type === 'RNSVGGroup' ? 'g' : type.slice('RNSVG'.length).toLowerCase(),
     {
       ...{ d, x, y, width, height, rx, cx, cy, r, x1, y1, x2, y2, opacity },
-      // A brush of type 2 is the drawing's own colour.
-      fill: own('fill') && (props.fill?.type === 2 ? 'currentColor' : css(props.fill?.payload)),
-      stroke: own('stroke') && css(props.stroke?.payload),
+      fill: own('fill') && paint(props.fill),
+      stroke: own('stroke') && paint(props.stroke),
       'fill-opacity': props.fillOpacity,
       'stroke-width': props.strokeWidth,
       'stroke-dasharray': props.strokeDasharray,
@@ -86,15 +89,15 @@ export function drawScreen(
   function content(view: View, frame: Box): string {
     if (isParagraph(view) || isField(view)) return paragraph(view, frame, device.fontScale);
     if (view.type.startsWith('RNSVGSvgView')) return drawing(view, frame);
-    if (view.type.includes('LinearGradient')) return gradient(view, frame);
     if (isMap(view) && rain) {
       const href = `data:image/png;base64,${rain.toString('base64')}`;
       return element('image', { ...frame, href, preserveAspectRatio: 'none' });
     }
-    return stacked(view)
-      .filter((child) => !isModal(child))
-      .map(draw)
-      .join('');
+    const children = stacked(view).filter((child) => !isModal(child));
+    return (
+      (view.type.includes('LinearGradient') ? gradient(view, frame) : '') +
+      children.map(draw).join('')
+    );
   }
 
   function draw(view: View): string {

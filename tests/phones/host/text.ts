@@ -20,6 +20,8 @@ export interface Paragraph {
   spacing: number;
   lineHeight: number;
   lines: { text: string; width: number }[];
+  /** The words that are wider than a whole line. */
+  brokenWords: string[];
 }
 
 export function setParagraph(view: View, room: number, fontScale: number): Paragraph {
@@ -55,6 +57,7 @@ export function setParagraph(view: View, room: number, fontScale: number): Parag
     font,
     size,
     spacing,
+    brokenWords: words.filter((word: string) => !fits(word)),
     lineHeight: props.lineHeight ? props.lineHeight * scale : size * 1.2,
     lines: lines
       .slice(0, props.numberOfLines || undefined)
