@@ -70,6 +70,24 @@ test('acceptance 12: after a relaunch, the dark theme is on every screen', async
   }
 });
 
+test.describe('in an American browser', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a new install starts in its units', async ({ page }) => {
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Search a city' }).click();
+    await page.getByRole('textbox').or(page.getByRole('searchbox')).fill('Porto');
+    await page
+      .getByRole('button', { name: /^Porto\b/ })
+      .first()
+      .click();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    for (const name of ['°F', 'mph', 'inHg', 'miles, in', '24-hour']) {
+      await expect(page.getByRole('radio', { name })).toBeChecked();
+    }
+  });
+});
+
 test('a dark relaunch is dark before the app has loaded', async ({ page }) => {
   await seed(page, [PORTO], { settings: { theme: 'dark' } });
   await page.route('**/_expo/**', (route) => route.abort());

@@ -56,7 +56,10 @@ test('the 48 hours stand under their days, and say when they are from the cache'
 });
 
 test("the strip, the day and both details give the radar's chance", async () => {
-  network.answer('/radar/point', () => radarReplies({ rate: () => 3 }).point);
+  network.answer(
+    '/radar/frames',
+    () => radarReplies({ rate: (minutes) => (minutes > 0 ? 3 : 0) }).list,
+  );
   await launch();
   const chances = (id: string) =>
     screen
