@@ -29,6 +29,12 @@ export function relativeTime(instant: number, now: number): string {
   return instant > now ? `in ${duration(minutes)}` : `${duration(minutes)} ago`;
 }
 
+/** The same for a frame. A model's stands for the whole step that it begins. */
+export function frameAge(time: number, source: RadarSource | null, now: number): string {
+  const lasts = source?.kind === 'model' ? source.stepMinutes * MINUTE : 0;
+  return time <= now && now < time + lasts ? 'now' : relativeTime(time, now);
+}
+
 /** Rounded down, since it is a promise. It breaks only after "Dry". */
 export function drySpellLabel({ start, end, open }: DrySpell): string {
   const span = duration(5 * Math.floor((end - start) / MINUTE / 5)).replaceAll(' ', '\u00A0');

@@ -5,6 +5,7 @@ import {
   describeMotion,
   describeSample,
   drySpellLabel,
+  frameAge,
   relativeTime,
   sourceLabel,
 } from '@/core/radar/labels';
@@ -61,7 +62,17 @@ test.each([
   expect(describeSample(sample, isForecast, telling)).toEqual({ rate, odds });
 });
 
+test("a model's frame is the present for its whole quarter, and a scan only at its minute", () => {
+  const ages = [
+    frameAge(0, MODEL, 14 * MINUTE),
+    frameAge(0, MODEL, 15 * MINUTE),
+    frameAge(0, SOURCE, MINUTE),
+  ];
+  expect(ages).toEqual(['now', '15 min ago', '1 min ago']);
+});
+
 test('a dry spell is never rounded up', () => {
-  const label = (minutes, open) => drySpellLabel({ start: 0, end: minutes * MINUTE, open }).replace(/\s/g, ' ');
+  const label = (minutes, open) =>
+    drySpellLabel({ start: 0, end: minutes * MINUTE, open }).replace(/\s/g, ' ');
   expect([label(39, false), label(118, true)]).toEqual(['Dry 35 min', 'Dry 1 h 55 min+']);
 });

@@ -24,7 +24,12 @@ jest.mock('@/ui/radar/map/unpack', () => ({
 // The names come from the map's archive, which these tests don't wait for.
 jest.mock('@/state/towns', () => ({
   useTownName: (spot) => (spot ? 'Guimarães' : undefined),
-  townAt: async () => ({ name: 'Guimarães', admin1: 'Braga', country: 'Portugal', timezone: 'Europe/Lisbon' }),
+  townAt: async () => ({
+    name: 'Guimarães',
+    admin1: 'Braga',
+    country: 'Portugal',
+    timezone: 'Europe/Lisbon',
+  }),
 }));
 
 const HIDDEN = { includeHiddenElements: true };
@@ -147,7 +152,7 @@ test('the graph has a bar for each frame, a scale, half hours and the dry spells
   await open();
   const texts = (id) => screen.getAllByTestId(id, HIDDEN);
   expect(texts('rain-bar')).toHaveLength(49);
-  expect(texts('timeline')[0]).toHaveTextContent(/LightModerateHeavy.*Likely range/s);
+  expect(texts('timeline')[0]).toHaveTextContent(/LightModerateHeavy.*likely range/s);
   expect(texts('rain-times')[0]).toHaveTextContent(/Now09:3010:0010:3011:00$/);
   expect(texts('dry-spell').at(-1)).toHaveTextContent('Dry 1 h+');
   expect(texts('radar-slider')[0].props.value).toBe(25);

@@ -1,6 +1,6 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '@/core/places';
 import { MODEL_LABEL } from '@/core/radar/labels';
@@ -12,6 +12,9 @@ import { Button } from '../kit/Button';
 import { Text } from '../kit/Text';
 
 import { PlaceSwitcher } from './PlaceSwitcher';
+
+/** On a narrower screen the headline is a size smaller, to keep to one line. */
+const FULL_SIZE_FROM = 360;
 
 interface AnswerHeaderProps {
   place: Place;
@@ -28,6 +31,7 @@ export const AnswerHeader = memo(function AnswerHeader({
   sentence,
   fallback,
 }: AnswerHeaderProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < FULL_SIZE_FROM;
   return (
     <View style={styles.header}>
       <View style={styles.whose}>
@@ -68,7 +72,13 @@ export const AnswerHeader = memo(function AnswerHeader({
         )}
       </View>
       <View aria-live="polite" style={styles.words}>
-        <Text testID="rain-sentence" variant="subtitle" role="heading" aria-level={1}>
+        <Text
+          testID="rain-sentence"
+          variant={isNarrow ? 'value' : 'subtitle'}
+          maxScale={1.5}
+          role="heading"
+          aria-level={1}
+        >
           {sentence?.headline ?? fallback}
         </Text>
         <Text testID="rain-detail" variant="label" weight="medium" color="muted" maxScale={1.5}>

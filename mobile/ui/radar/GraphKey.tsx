@@ -40,7 +40,7 @@ export const GraphKey = memo(function GraphKey({ motion, hasRanges }: GraphKeyPr
         <View style={styles.entry}>
           <View style={styles.swatch} />
           <Text variant="caption" maxScale={1.5}>
-            Likely range
+            Top of likely range
           </Text>
         </View>
       )}

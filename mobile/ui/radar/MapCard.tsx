@@ -172,7 +172,7 @@ export function MapCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 280, overflow: 'hidden', borderRadius: RADIUS.card },
+  card: { flexGrow: 1, minHeight: 200, overflow: 'hidden', borderRadius: RADIUS.card },
   expanded: { borderRadius: 0 },
   veil: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   overlay: {

@@ -113,7 +113,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
         </View>
         <View style={[layout.column, styles.tight]}>
           {waiting && <TimelinePlaceholder />}
-          <TimelineCard view={view} playback={playback} send={send} low={expanded} />
+          <TimelineCard view={view} playback={playback} send={send} expanded={expanded} />
           <MapCredit source={reel?.source ?? null} />
         </View>
       </ScrollView>

@@ -2,11 +2,11 @@ import Slider from '@react-native-community/slider';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { nearestIndex } from '@/core/lists';
 import type { DrySpell } from '@/core/radar/answer';
-import { describeSample, relativeTime, sourceLabel } from '@/core/radar/labels';
+import { describeSample, frameAge, sourceLabel } from '@/core/radar/labels';
 import type { Playback, PlaybackEvent } from '@/core/radar/playback';
 import { isScanLate, scanTimeOf } from '@/core/radar/reel';
 import { formatTime } from '@/core/time';
@@ -39,6 +39,8 @@ const TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB / 2;
 const GUTTER = 50;
 const GRAPH_HEIGHT = { usual: 78, low: 54, bare: 8 };
 
+const TALL_SCREEN = 720;
+
 const NO_SPELLS: DrySpell[] = [];
 
 /** Holds the card's usual place while the frames load, so that the map doesn't jump. */
@@ -50,15 +52,16 @@ interface TimelineCardProps {
   view: RadarView;
   playback: Playback;
   send: (event: PlaybackEvent) => void;
-  /** Leaves more of the screen to the map. */
-  low: boolean;
+  /** In full screen, more is left to the map. */
+  expanded: boolean;
 }
 
-export function TimelineCard({ view, playback, send, low }: TimelineCardProps): ReactNode {
+export function TimelineCard({ view, playback, send, expanded }: TimelineCardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { rainRate } = useMeasures();
   const now = useNow();
+  const isLow = useWindowDimensions().height < TALL_SCREEN || expanded;
   const gutter = { width: GUTTER * useGraphTextScale() };
   const { frames, index, playing } = playback;
   const scanTime = scanTimeOf(frames);
@@ -73,7 +76,7 @@ export function TimelineCard({ view, playback, send, low }: TimelineCardProps): 
   const positions = frames.map(({ time }) => x(time));
   const seek = (to: number): void => send({ type: 'seek', index: to });
 
-  const when = [clock && formatTime(frame.time, clock), relativeTime(frame.time, now)];
+  const when = [clock && formatTime(frame.time, clock), frameAge(frame.time, source, now)];
   const sample = samples.find(({ time }) => time === frame.time);
   const [shown, spoken] = (['text', 'spoken'] as const).map(
     (voice) => sample && describeSample(sample, frame.forecast, { source, rainRate, voice }),
@@ -93,7 +96,7 @@ export function TimelineCard({ view, playback, send, low }: TimelineCardProps): 
         <View
           style={[
             styles.row,
-            { height: GRAPH_HEIGHT[hasGraph ? (low ? 'low' : 'usual') : 'bare'] },
+            { height: GRAPH_HEIGHT[hasGraph ? (isLow ? 'low' : 'usual') : 'bare'] },
           ]}
         >
           <View style={[styles.gutter, gutter]}>{hasGraph && <RateLabels />}</View>
@@ -156,7 +159,9 @@ export function TimelineCard({ view, playback, send, low }: TimelineCardProps): 
           </View>
         </View>
       </View>
-      {!low && <GraphKey motion={motion} hasRanges={samples.some(hasRange)} />}
+      {!expanded && source?.kind !== 'model' && (
+        <GraphKey motion={motion} hasRanges={samples.some(hasRange)} />
+      )}
     </Card>
   );
 }

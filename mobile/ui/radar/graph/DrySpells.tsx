@@ -28,9 +28,11 @@ export const DrySpells = memo(function DrySpells({
         testID="dry-spell"
         style={[styles.spell, { left: percent(from), width: percent(to - from) }]}
       >
-        <GraphText color={ink} weight="bold" align="center" numberOfLines={2} style={styles.label}>
-          {drySpellLabel(spell)}
-        </GraphText>
+        <View style={styles.label}>
+          <GraphText color={ink} weight="bold" align="center" numberOfLines={2}>
+            {drySpellLabel(spell)}
+          </GraphText>
+        </View>
         <View style={[styles.bracket, { borderColor: ink }, spell.open && styles.open]} />
       </View>
     );
@@ -40,7 +42,7 @@ export const DrySpells = memo(function DrySpells({
 const styles = StyleSheet.create({
   spell: { position: 'absolute', bottom: '26%', paddingRight: SPACE.xs },
   // Over a short spell it takes two lines, and a little more than the bracket's width.
-  label: { marginHorizontal: -SPACE.md },
+  label: { marginHorizontal: -SPACE.lg },
   bracket: {
     height: 5,
     marginTop: 1,

@@ -39,12 +39,9 @@ export function labelledTicks(x: Axis, now: number, clock: Clock | null, room: n
   const present = x(now);
   if (present >= 0 && present <= 100 + room / 4) {
     // "Now" leans aside a little for the next half hour, which is the one that people plan by.
-    const next = Math.min(...candidates.map(({ at }) => at).filter((at) => at > present));
-    const aside = Math.min(present, next - room);
-    ticks.push({
-      label: NOW_LABEL,
-      at: aside >= Math.max(0, present - room / 3) ? aside : present,
-    });
+    const furthest = Math.max(0, present - room / 3);
+    const clear = candidates.map(({ at }) => at - room).filter((at) => at >= furthest);
+    ticks.push({ label: NOW_LABEL, at: Math.min(present, ...clear) });
   }
   for (const tick of candidates) {
     if (ticks.every(({ at }) => Math.abs(at - tick.at) > 0.999 * room)) ticks.push(tick);
