@@ -51,7 +51,7 @@ export interface Outlook {
   arrival: Window | null;
 }
 
-/** On radar, one frame of light rain or of drizzle is a speck, and one frame without is no break. */
+/** In a nowcast, one frame of light rain or of drizzle is a speck, and one frame without is no break. */
 function kindsOf(known: readonly KnownSample[], basis: RainSeries['basis']): SpellKind[] {
   const reaches = (index: number, rate: number): boolean => (known[index]?.mmPerHour ?? 0) >= rate;
   const lasts = (index: number, rate: number): boolean =>
@@ -63,7 +63,8 @@ function kindsOf(known: readonly KnownSample[], basis: RainSeries['basis']): Spe
     const isCertain = index === 0 || intensityOf(mmPerHour) !== 'Light';
     if (mmPerHour >= RAIN_MM_PER_HOUR && isCertain) return 'wet';
     if (lasts(index, RAIN_MM_PER_HOUR)) return 'wet';
-    if (lasts(index, TRACE_MM_PER_HOUR)) return 'drizzle';
+    if (index === 0 ? reaches(0, TRACE_MM_PER_HOUR) : lasts(index, TRACE_MM_PER_HOUR))
+      return 'drizzle';
     return mmPerHour >= RAIN_MM_PER_HOUR || (chance ?? 0) >= REAL_CHANCE ? 'possible' : 'dry';
   });
 }
@@ -112,13 +113,12 @@ export function outlookOf({ basis, samples, scanTime }: RainSeries, now: number)
     const isDue = arrival && firstWet && index > 0 && time >= arrival.from && time < firstWet.time;
     return kind === 'dry' && isDue ? 'possible' : kind;
   });
-  const isFalling = kinds[0] === 'wet' || kinds[0] === 'drizzle';
   return {
     basis,
     scanTime,
     now,
     until: last.time,
-    rateNow: isFalling ? present.mmPerHour : 0,
+    rateNow: present.mmPerHour >= TRACE_MM_PER_HOUR ? present.mmPerHour : 0,
     spells: spellsOf(known, promised) as Outlook['spells'],
     arrival,
   };

@@ -9,6 +9,7 @@ import type { Falls } from './sentence-falls';
 
 /** Later than this, a time on the clock is easier to plan by. */
 const MOST_MINUTES = 45;
+const GRAIN = 5 * MINUTE;
 
 const NOUNS: Record<Falls, { plain: string; fine: string; shower: string }> = {
   rain: { plain: 'rain', fine: 'drizzle', shower: 'a shower' },
@@ -22,13 +23,13 @@ export interface Phrases {
   named: (mmPerHour: number) => string;
   /** `up to 12 mm/h` */
   upTo: (mmPerHour: number) => string;
-  /** The minutes from now that the words give for an instant. */
+  /** The minutes from now that `until`, `atLeast` and `from` give, which round a clock time down. */
   minutesTo: (instant: number) => number;
   isSoon: (instant: number) => boolean;
-  /** `20 min` */
-  minutes: (span: number) => string;
   /** `14:20` */
   time: (instant: number) => string;
+  /** `20 min` */
+  minutes: (span: number) => string;
   /** `in about 20 min`, `around 14:20` */
   about: (instant: number) => string;
   /** `for 20 min`, `until 14:20` */
@@ -51,18 +52,24 @@ export function phrasesFor(
 ): Phrases {
   const nouns = NOUNS[falls];
   const [min, to] = voice === 'text' ? ['min', '–'] : ['minutes', ' to '];
-  const time = (instant: number): string => formatTime(instant, clock);
   const exact = (instant: number): number => Math.round((instant - now) / MINUTE);
   const fives = (instant: number): number => Math.max(0, 5 * Math.round(exact(instant) / 5));
   const isSoon = (instant: number): boolean => fives(instant) <= MOST_MINUTES;
+  // Scans fall on odd minutes, but nothing here is known to the minute.
+  const nearest = (instant: number): number => Math.round(instant / GRAIN) * GRAIN;
+  const earlier = (instant: number): number => Math.floor(instant / GRAIN) * GRAIN;
+  const time = (instant: number): string => formatTime(nearest(instant), clock);
   const minutesTo = (instant: number): number =>
-    isSoon(instant) ? Math.max(5, fives(instant)) : exact(instant);
+    isSoon(instant) ? Math.max(5, fives(instant)) : exact(earlier(instant));
   const either =
-    (soon: string, later: string) =>
+    (soon: string, later: string, rounded = earlier) =>
     (instant: number): string =>
-      isSoon(instant) ? `${soon} ${minutesTo(instant)} ${min}` : `${later} ${time(instant)}`;
+      isSoon(instant)
+        ? `${soon} ${minutesTo(instant)} ${min}`
+        : `${later} ${time(rounded(instant))}`;
   const minutesOf = (window: Window): Window => {
-    const count = isSoon(window.to) ? fives : exact;
+    const count = (instant: number): number =>
+      isSoon(window.to) ? fives(instant) : exact(nearest(instant));
     return { from: count(window.from), to: count(window.to) };
   };
 
@@ -84,9 +91,9 @@ export function phrasesFor(
     upTo: (rate) => `up to ${amount(rate, rainRate)[voice]}`,
     minutesTo,
     isSoon,
+    time: (instant) => time(earlier(instant)),
     minutes: (span) => `${Math.round(span / MINUTE)} ${min}`,
-    time,
-    about: either('in about', 'around'),
+    about: either('in about', 'around', nearest),
     until: either('for', 'until'),
     atLeast: either('for at least', 'until at least'),
     from: either('after', 'from'),

@@ -9,6 +9,7 @@ import type { Phrases } from './sentence-phrases';
 
 /** A shorter break in the rain is an easing, and a shorter dry spell no time to go. */
 const USEFUL_BREAK = 20 * MINUTE;
+const FEW_DROPS = 7.5 * MINUTE;
 const LIKELY = 0.5;
 
 export interface Words {
@@ -21,6 +22,14 @@ export interface Words {
 
 function wetSpells({ spells }: Outlook): Spell[] {
   return spells.filter(({ kind }) => kind === 'wet');
+}
+
+/** When the dry weather ahead ends, if a few drops are all that comes first. Null without any. */
+function dryUntil({ spells, now, until }: Outlook): number | null {
+  const [present, following] = spells;
+  const isFewDrops = present.kind === 'drizzle' && (present.end ?? until) - now <= FEW_DROPS;
+  const dry = isFewDrops ? following : present;
+  return dry?.kind === 'dry' ? (dry.end ?? until) : null;
 }
 
 function again(next: Spell | undefined, say: Phrases): string | undefined {
@@ -96,7 +105,7 @@ function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
   const [present] = spells;
   const next = wetSpells(outlook)[1];
   const arrival = window ? say.minutesOf(window) : undefined;
-  const dryEnd = present.kind === 'dry' ? present.end : null;
+  const dryEnd = dryUntil(outlook);
   const dry = dryEnd !== null && dryEnd - now >= USEFUL_BREAK / 2 && `dry ${say.until(dryEnd)}`;
   const drizzle = present.kind === 'drizzle' && `${say.nouns.fine} now`;
   const odds = (spell.chance ?? 1) >= LIKELY ? 'likely' : 'possible';
@@ -129,7 +138,7 @@ function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
   if (dry && (!isNear || !window) && dryEnd - now >= USEFUL_BREAK) {
     return {
       headline: dry,
-      facts: [`${say.named(spell.peak)} ${when}`, again(next, say)],
+      facts: [`${say.named(spell.peak)} ${when}`, again(next, say), drizzle],
       ...said,
     };
   }
@@ -141,26 +150,28 @@ function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
 }
 
 function noRain(outlook: Outlook, say: Phrases): Words {
-  const { spells, until } = outlook;
-  const [present, following] = spells;
+  const { spells, now } = outlook;
+  const [present] = spells;
   const { fine, shower } = say.nouns;
-  if (present.kind === 'drizzle') {
-    return { headline: `${fine} now`, facts: [ending(present, outlook, say)] };
+  const dryEnd = dryUntil(outlook);
+  const drizzleNow = present.kind === 'drizzle' && `${fine} now`;
+  if (drizzleNow && (dryEnd ?? now) - now < USEFUL_BREAK) {
+    return { headline: drizzleNow, facts: [ending(present, outlook, say)] };
   }
-  if (present.kind === 'possible') {
-    return { headline: 'mostly dry', facts: [`${shower} is possible at any time`] };
+  const drizzle = spells.slice(1).find(({ kind }) => kind === 'drizzle');
+  const drizzleLater = drizzle && `${fine} ${say.about(drizzle.start)}`;
+  if (dryEnd === null) {
+    return { headline: 'mostly dry', facts: [`${shower} is possible at any time`, drizzleLater] };
   }
-  if (!following) {
-    return { headline: `dry ${say.atLeast(until)}`, facts: [], dryMinutes: say.minutesTo(until) };
+  const dryMinutes = say.minutesTo(dryEnd);
+  if (drizzleLater) {
+    return { headline: `dry ${say.until(dryEnd)}`, facts: [drizzleNow, drizzleLater], dryMinutes };
   }
-  const dryMinutes = say.minutesTo(following.start);
-  const drizzle = spells.find(({ kind }) => kind === 'drizzle');
-  if (drizzle) {
-    const facts = [`${fine} ${say.about(drizzle.start)}`];
-    return { headline: `dry ${say.until(following.start)}`, facts, dryMinutes };
+  if (spells.some(({ kind }) => kind === 'possible')) {
+    const facts = [drizzleNow, `${shower} is possible ${say.from(dryEnd)}`];
+    return { headline: 'mostly dry', facts, dryMinutes };
   }
-  const facts = [`${shower} is possible ${say.from(following.start)}`];
-  return { headline: 'mostly dry', facts, dryMinutes };
+  return { headline: `dry ${say.atLeast(dryEnd)}`, facts: [drizzleNow], dryMinutes };
 }
 
 export function wordsFor(outlook: Outlook, say: Phrases): Words {

@@ -8,7 +8,7 @@ import { MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
 
 import { SetupError } from '../../settings';
-import { forecastAt, forecastGridOf, forecastJob, makeForecast } from '../frames/forecast';
+import { forecastGridOf, forecastJob, forecastReader, makeForecast } from '../frames/forecast';
 import type { StoredScan } from '../frames/image';
 import { unpackCells } from '../frames/raster';
 import { NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
@@ -55,13 +55,12 @@ function wordPoints(grid: Grid, history: StoredScan[], spots: Coordinates[]): ob
   const { time, exact } = history.at(-1)!;
   const scanned = unpackCells(exact);
   const job = forecastJob(grid, history);
-  const forecast = job && makeForecast(job);
-  const forecastGrid = forecastGridOf(grid);
+  const read = job && forecastReader(makeForecast(job), forecastGridOf(grid));
   const points = spots.map((spot) => {
     const cell = grid.cellAt(spot);
     const units = cell ? scanned[cell.row * grid.width + cell.col]! : NO_DATA;
     const mmPerHour = units === NO_DATA ? null : units / UNITS_PER_MM;
-    const ahead = forecast ? forecastAt(forecast, forecastGrid, spot).samples : [];
+    const ahead = read?.(spot).samples ?? [];
     return { ...spot, ...wordsAtScan([{ time, mmPerHour, chance: null }, ...ahead]) };
   });
   return { time: isoSeconds(time), points };
@@ -94,10 +93,8 @@ async function writeFrames(
   const start = history.at(-1)!.time;
   const scans = history.map(({ time, exact }) => ({ time, cells: unpackCells(exact) }));
   function* frames(): Generator<Scan> {
-    let step = 0;
-    for (const cells of nowcast(grid, scans, leads)) {
-      yield { time: start + leads[step++]! * MINUTE, cells };
-    }
+    const { at } = nowcast(grid, scans);
+    for (const lead of leads) yield { time: start + lead * MINUTE, cells: at(lead).cells };
   }
   const description = {
     ...geometryOf(grid),

@@ -1,23 +1,34 @@
 /** A grid's forecast as it is kept and shared: plain data, the same for the same scans. */
 
-import type { Coordinates } from '@/core/geo';
+import { type Coordinates, distanceKm, radians, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 import type { Motion } from '@/core/radar/api';
 import type { Sample } from '@/core/radar/rain';
 import { MINUTE } from '@/core/time';
 
 import type { GridShape } from '../grid/cells';
-import { coarserGrid, type Grid } from '../grid/geometry';
-import { nowcast, pickHistory, rainOutlook } from '../nowcast';
+import { coarserGrid, type Grid, type Position } from '../grid/geometry';
+import {
+  doubtAt,
+  type Lattice,
+  type Model,
+  nowcast,
+  type Nowcast,
+  pickHistory,
+  sample,
+  type Step,
+} from '../nowcast';
 
-import { rateOfCode } from './codes';
+import { NO_DATA_CODE, rateOfCode } from './codes';
 import { type FrameImage, makeFrameImage, type StoredScan } from './image';
-import { cellReader, type Raster, unpackCells } from './raster';
+import { cellReader, cutBlocks, packBlocks, type Raster, unpackCells } from './raster';
 
 /** Every five minutes for two hours. */
 const LEADS_MINUTES = Array.from({ length: 24 }, (_, step) => 5 * (step + 1));
 /** A larger grid is forecast from every other cell, which is the size the nowcast works at anyway. */
 const MOST_CELLS = 9_000_000;
+/** Slower rain has no direction worth telling. */
+const LEAST_KMH = 3;
 
 export interface ForecastJob {
   shape: GridShape;
@@ -30,13 +41,15 @@ export interface ForecastJob {
 export interface ForecastStep {
   time: number;
   image: FrameImage;
+  /** The chance of rain and its likely range, on a coarser lattice. */
+  doubt: Raster & Lattice;
 }
 
 export interface Forecast {
   /** The time of the scan that it starts from. */
   start: number;
   steps: ForecastStep[];
-  motion: Raster | null;
+  motion: Nowcast['motion'];
 }
 
 const strideOf = ({ width, height }: GridShape): number => (width * height > MOST_CELLS ? 2 : 1);
@@ -58,35 +71,83 @@ export function forecastJob(grid: Grid, scans: ForecastJob['history']): Forecast
   return { shape: { width, height, cellKm }, stride: strideOf(grid), history };
 }
 
-/** Takes seconds on a large grid, so it belongs in a worker. */
-export function makeForecast({ shape, stride, history }: ForecastJob): Forecast {
-  const scans = history.map(({ time, exact }) => ({ time, cells: unpackCells(exact, stride) }));
-  const start = scans.at(-1)!.time;
-  const steps = Array.from(nowcast(shape, scans, LEADS_MINUTES), (cells, step) => ({
-    time: start + LEADS_MINUTES[step]! * MINUTE,
-    image: makeFrameImage(cells, shape),
-  }));
-  return { start, steps, motion: null };
+function packDoubt({
+  cells,
+  step,
+  offset,
+  ...size
+}: ReturnType<Step['doubt']>): ForecastStep['doubt'] {
+  const blocks = cutBlocks(cells, size, 0, (block) =>
+    typeof block === 'number' ? block : new Uint8Array(block),
+  );
+  return { ...packBlocks(blocks, { level: 1 }), step, offset };
 }
 
-/** A sample for each step, with the rate that is drawn there. `grid` is the forecast's own. */
-export function forecastAt(
-  { start, steps }: Forecast,
-  grid: Grid,
-  spot: Coordinates,
-): { samples: Sample[]; motion: Motion | null } {
-  const { col, row } = grid.cellAt(spot) ?? { col: -1, row: -1 };
-  const samples = steps.map(({ time, image }): Sample => {
-    const read = cellReader(image.levels[0]);
-    const rateAt = (east: number, north: number): number | null =>
-      rateOfCode(
-        read(col + Math.round(east / grid.cellKm.x), row - Math.round(north / grid.cellKm.y)) ??
-          255,
-      );
-    const outlook = rainOutlook(rateAt, (time - start) / MINUTE);
-    if (!outlook) return { time, mmPerHour: null, chance: null };
-    const [chance, low, high] = [outlook.chance, outlook.low, outlook.high].map((n) => round(n, 2));
-    return { time, mmPerHour: rateAt(0, 0), chance: chance!, low, high };
+/** Takes seconds on a large grid, so it belongs in a worker. */
+export function makeForecast({ shape, stride, history }: ForecastJob, model?: Model): Forecast {
+  const scans = history.map(({ time, exact }) => ({ time, cells: unpackCells(exact, stride) }));
+  const start = scans.at(-1)!.time;
+  const { motion, at } = nowcast(shape, scans, model);
+  const steps = LEADS_MINUTES.map((lead) => {
+    const { cells, doubt } = at(lead);
+    return {
+      time: start + lead * MINUTE,
+      image: makeFrameImage(cells, shape),
+      doubt: packDoubt(doubt()),
+    };
   });
-  return { samples, motion: null };
+  return { start, steps, motion };
+}
+
+function onLattice({ step, offset }: Lattice, { col, row }: Position): [x: number, y: number] {
+  return [(col - offset) / step, (row - offset) / step];
+}
+
+/** A grid's north is seldom true north, so the motion is measured on the ground. */
+function motionAt(motion: Forecast['motion'], grid: Grid, position: Position): Motion | null {
+  const east = sample(motion.east, ...onLattice(motion, position));
+  const south = sample(motion.south, ...onLattice(motion, position));
+  if (Number.isNaN(east)) return null;
+  const from = grid.coordinatesAt(position);
+  const to = grid.coordinatesAt({ col: position.col + east, row: position.row + south });
+  const kmh = 60 * distanceKm(from, to);
+  const across = wrapLongitude(to.lon - from.lon) * Math.cos(radians(from.lat));
+  const toward = Math.atan2(across, to.lat - from.lat) / radians(1);
+  return kmh >= LEAST_KMH ? { toward: round(toward + 360) % 360, kmh: round(kmh) } : null;
+}
+
+function stepReader({ time, image, doubt }: ForecastStep): (centre: Position) => Sample {
+  const [readRate, readDoubt] = [cellReader(image.levels[0]), cellReader(doubt)];
+  return (centre) => {
+    const code = readRate(Math.floor(centre.col), Math.floor(centre.row));
+    const mmPerHour = rateOfCode(code ?? NO_DATA_CODE);
+    if (mmPerHour === null) return { time, mmPerHour, chance: null };
+    const { chance, low, high } = doubtAt(doubt, readDoubt, ...onLattice(doubt, centre));
+    return {
+      time,
+      mmPerHour,
+      chance: round(chance, 2),
+      low: round(Math.min(low, mmPerHour), 2),
+      high: round(Math.max(high, mmPerHour), 2),
+    };
+  };
+}
+
+/**
+ * Gives a spot's sample for each step, with the rate that is drawn there. `grid` is the forecast's
+ * own. A reader keeps what it has unpacked, so that many spots are quick.
+ */
+export function forecastReader(
+  { steps, motion }: Forecast,
+  grid: Grid,
+): (spot: Coordinates) => { samples: Sample[]; motion: Motion | null } {
+  const readers = steps.map(stepReader);
+  return (spot) => {
+    const cell = grid.cellAt(spot);
+    const centre = { col: (cell?.col ?? -1) + 0.5, row: (cell?.row ?? -1) + 0.5 };
+    return {
+      samples: readers.map((read) => read(centre)),
+      motion: cell && motionAt(motion, grid, centre),
+    };
+  };
 }

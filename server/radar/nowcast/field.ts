@@ -1,12 +1,15 @@
 /** A plain grid of numbers, and the few operations that the nowcast needs of it. */
 
-export interface Field {
+export interface Size {
   width: number;
   height: number;
+}
+
+export interface Field extends Size {
   values: Float32Array;
 }
 
-export function createField(width: number, height: number): Field {
+export function createField({ width, height }: Size): Field {
   return { width, height, values: new Float32Array(width * height) };
 }
 
@@ -32,7 +35,8 @@ export function rescale(position: number, ratio: number): number {
 
 /** Half the size, smoothed by the kernel 1 3 3 1. */
 export function halve({ width, height, values }: Field): Field {
-  const half = createField((width + 1) >> 1, (height + 1) >> 1);
+  const half = createField({ width: (width + 1) >> 1, height: (height + 1) >> 1 });
+  const out = half.values;
   const line = new Float32Array(width + 3);
   const start = (row: number): number => Math.max(0, Math.min(height - 1, row)) * width;
   for (let row = 0; row < half.height; row++) {
@@ -44,8 +48,7 @@ export function halve({ width, height, values }: Field): Field {
       line[x + 1] = values[a + x]! + 3 * (values[b + x]! + values[c + x]!) + values[d + x]!;
     }
     line[0] = line[1]!;
-    line.fill(line[width]!, width + 1);
-    const out = half.values;
+    line[width + 1] = line[width + 2] = line[width]!;
     for (let x = 0, at = row * half.width; x < width; x += 2, at++) {
       out[at] = (line[x]! + 3 * (line[x + 1]! + line[x + 2]!) + line[x + 3]!) / 64;
     }
@@ -53,11 +56,18 @@ export function halve({ width, height, values }: Field): Field {
   return half;
 }
 
-/** Sets `out` to `coarse` at double size, plus `weight` times `detail`. */
-export function enlarge(coarse: Field, detail: Field, weight: number, out: Field): Field {
-  const { width, height, values } = out;
+/** The field, and `count` ever halved copies. */
+export function halvings(field: Field, count: number): Field[] {
+  const fields = [field];
+  while (fields.length <= count) fields.push(halve(fields.at(-1)!));
+  return fields;
+}
+
+/** Twice the size, bilinear. */
+export function enlarge(coarse: Field, size: Size): Field {
+  const field = createField(size);
+  const { width, height, values } = field;
   const source = coarse.values;
-  const fine = detail.values;
   const last = coarse.width - 1;
   for (let row = 0; row < height; row++) {
     const near = (row >> 1) * coarse.width;
@@ -68,32 +78,76 @@ export function enlarge(coarse: Field, detail: Field, weight: number, out: Field
     let before = here;
     for (let x = 0, at = row * width; x <= last; x++, at += 2) {
       const next = x < last ? 0.75 * source[near + x + 1]! + 0.25 * source[far + x + 1]! : here;
-      values[at] = 0.75 * here + 0.25 * before + weight * fine[at]!;
-      if (at + 1 < end) values[at + 1] = 0.75 * here + 0.25 * next + weight * fine[at + 1]!;
+      values[at] = 0.75 * here + 0.25 * before;
+      if (at + 1 < end) values[at + 1] = 0.75 * here + 0.25 * next;
       before = here;
       here = next;
     }
   }
-  return out;
+  return field;
 }
 
-/** Spreads each value with tails that fall off by e every `radius` cells, at a cost that doesn't depend on it. */
-export function blur({ width, height, values }: Field, radius: number): Field {
-  const out = values.slice();
-  const keep = Math.exp(-1 / radius);
-  const sweep = (first: number, stride: number, count: number): void => {
-    let carried = 0;
-    for (let step = 0, at = first; step < count; step++, at += stride) {
-      out[at] = carried = out[at]! + (carried - out[at]!) * keep;
-    }
-  };
+/** Blurs over about one cell, by the kernel 1 4 6 4 1. */
+export function smooth(field: Field): Field {
+  const { width, height, values } = field;
+  const result = createField(field);
+  const out = result.values;
+  const line = new Float32Array(width + 4);
+  const start = (row: number): number => Math.max(0, Math.min(height - 1, row)) * width;
   for (let row = 0; row < height; row++) {
-    sweep(row * width, 1, width);
-    sweep((row + 1) * width - 1, -1, width);
+    const a = start(row - 2);
+    const b = start(row - 1);
+    const c = row * width;
+    const d = start(row + 1);
+    const e = start(row + 2);
+    for (let x = 0; x < width; x++) {
+      line[x + 2] =
+        values[a + x]! +
+        4 * (values[b + x]! + values[d + x]!) +
+        6 * values[c + x]! +
+        values[e + x]!;
+    }
+    line[0] = line[1] = line[2]!;
+    line[width + 2] = line[width + 3] = line[width + 1]!;
+    for (let x = 0; x < width; x++) {
+      out[c + x] =
+        (line[x]! + 4 * (line[x + 1]! + line[x + 3]!) + 6 * line[x + 2]! + line[x + 4]!) / 256;
+    }
   }
-  for (let column = 0; column < width; column++) {
-    sweep(column, width, height);
-    sweep((height - 1) * width + column, -width, height);
-  }
-  return { width, height, values: out };
+  return result;
+}
+
+/** Blurs over about `2 ** octaves` cells, at the field's own size. */
+export function spread(field: Field, octaves: number): Field {
+  return octaves === 0 ? smooth(field) : enlarge(spread(halve(field), octaves - 1), field);
+}
+
+/** `a` times `share`, plus `b` times `otherShare`. */
+export function blend(a: Field, share: number, b: Field, otherShare: number): Field {
+  const result = createField(a);
+  const [out, first, second] = [result.values, a.values, b.values];
+  for (let at = 0; at < out.length; at++) out[at] = share * first[at]! + otherShare * second[at]!;
+  return result;
+}
+
+export function multiply(a: Field, b: Field): Field {
+  const result = createField(a);
+  const [out, first, second] = [result.values, a.values, b.values];
+  for (let at = 0; at < out.length; at++) out[at] = first[at]! * second[at]!;
+  return result;
+}
+
+/** `a` over `b`, which tends to 0 where `b` is less than `least`. */
+export function divide(a: Field, b: Field, least: number): Field {
+  const result = createField(a);
+  const [out, first, second] = [result.values, a.values, b.values];
+  for (let at = 0; at < out.length; at++) out[at] = first[at]! / (second[at]! + least);
+  return result;
+}
+
+export function mapField(field: Field, change: (value: number) => number): Field {
+  const result = createField(field);
+  const [out, values] = [result.values, field.values];
+  for (let at = 0; at < out.length; at++) out[at] = change(values[at]!);
+  return result;
 }

@@ -1,69 +1,95 @@
+/** The nowcast: pure functions from a few scans to the rain, and its chances, at each lead. */
+
 import { nearestIndex } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
 import type { GridShape, Scan } from '../grid/cells';
 
-import { advect, createAdvected } from './advect';
-import { binScan } from './bins';
-import { createEvolution } from './evolution';
-import { estimateMotion, MOTION_LEVEL } from './motion';
-import { PARAMETERS } from './parameters';
-import { buildPyramid, LEVELS, logTable } from './pyramid';
+import { analyse } from './analysis';
+import type { Field } from './field';
+import { FITTED_MODEL, type Model } from './model';
+import { MOTION_LEVEL } from './motion';
+import { createOdds } from './odds';
+import { createPaths } from './paths';
+import { atLevel, finestCells } from './pyramid';
+import { type Doubt, doubtOf, drawnRain } from './rates';
 import { createRenderer } from './render';
-import { cornersOf, traceBack } from './trajectories';
 
-export { type Outlook, rainOutlook } from './outlook';
+export { sample } from './field';
+export type { Model } from './model';
+export { doubtAt } from './rates';
 
-/** An older scan says too little about the present motion. */
+/** The earlier scans that are used, by their age. */
+const HISTORY_MINUTES = [5, 10, 20, 30, 60];
+/** An older scan says too little about the present. */
 const OLDEST_USEFUL = 65 * MINUTE;
 
 /** The scan times that the nowcast uses, oldest first and with the newest. */
 export function pickHistory(times: readonly number[]): number[] {
   const newest = Math.max(...times);
   const earlier = times.filter((time) => time < newest && newest - time <= OLDEST_USEFUL);
-  const picked = PARAMETERS.historyMinutes.flatMap(
+  const picked = HISTORY_MINUTES.flatMap(
     (age) => earlier[nearestIndex(earlier, newest - age * MINUTE)] ?? [],
   );
   return times.filter((time) => time === newest || picked.includes(time)).sort((a, b) => a - b);
 }
 
-/**
- * Forecasts from the last of the scans, which come oldest first, for each of the rising leads.
- * Every frame is yielded in the same buffer.
- */
-export function* nowcast(
+/** Values at nodes that lie `step` grid cells apart, the first at `offset` from the grid's corner. */
+export interface Lattice {
+  step: number;
+  offset: number;
+}
+
+export interface Step {
+  /** The rain on the grid. The next step reuses this buffer. */
+  cells: Uint16Array;
+  /** Worked out on demand, for `doubtAt`. */
+  doubt: () => Doubt & Lattice;
+}
+
+export interface Nowcast {
+  /** In grid cells per minute. NaN where no rain is near enough to show it. */
+  motion: { east: Field; south: Field } & Lattice;
+  at: (leadMinutes: number) => Step;
+}
+
+/** With less log rain than this within some 36 km, there is no motion to speak of. */
+const LEAST_MOVING_RAIN = 0.002;
+
+/** Forecasts from the last of the scans, which come oldest first. */
+export function nowcast(
   shape: GridShape,
   scans: readonly Scan[],
-  leadsMinutes: readonly number[],
-): Generator<Uint16Array> {
-  const latest = scans.at(-1);
-  if (!latest) throw new RangeError('A nowcast needs at least one scan');
-  const gridKm = Math.sqrt(shape.cellKm.x * shape.cellKm.y);
-  const factor = Math.max(1, Math.round(PARAMETERS.workingCellKm / gridKm));
-  const cellKm = factor * gridKm;
+  model: Model = FITTED_MODEL,
+): Nowcast {
+  const analysis = analyse(shape, scans);
+  const { factor } = finestCells(shape);
+  const pathsAt = createPaths(analysis);
+  const oddsAt = createOdds(analysis, model);
+  const render = createRenderer(shape, scans.at(-1)!.cells, analysis.levels[1]!.rain);
 
-  const logs = logTable();
-  const levels = buildPyramid(shape, latest.cells, factor, LEVELS, logs);
-  const earlier = scans.slice(0, -1).map(({ time, cells }) => ({
-    coarseLevels: buildPyramid(shape, cells, factor, LEVELS, logs).slice(1),
-    ageMinutes: (latest.time - time) / MINUTE,
-  }));
-  const motion = estimateMotion(levels, earlier, cellKm);
-  const evolve = createEvolution(levels, earlier, motion, cellKm);
-
-  const start = {
-    bins: binScan(shape, latest.cells, factor, levels, logs),
-    coverage: levels[0]!.coverage,
-    broad: levels[MOTION_LEVEL]!.rain,
+  const nearby = atLevel(analysis.rain(4), 4, MOTION_LEVEL, analysis.levels).values;
+  const inGridCells = (part: Field): Field => ({
+    ...part,
+    values: part.values.map((speed, at) =>
+      nearby[at]! < LEAST_MOVING_RAIN ? NaN : speed * factor,
+    ),
+  });
+  const motionStep = factor * 2 ** MOTION_LEVEL;
+  return {
+    motion: {
+      east: inGridCells(analysis.motion.east),
+      south: inGridCells(analysis.motion.south),
+      step: motionStep,
+      offset: motionStep / 2,
+    },
+    at(lead) {
+      const paths = pathsAt(lead);
+      const odds = oddsAt(paths, lead);
+      return {
+        cells: render(drawnRain(odds), odds, paths, lead),
+        doubt: () => ({ ...doubtOf(odds), step: 2 * factor * odds.spacing, offset: factor }),
+      };
+    },
   };
-  const origins = cornersOf(levels[0]!.rain);
-  const advected = createAdvected(levels[0]!.rain);
-  const render = createRenderer(shape, factor);
-  let traced = 0;
-  for (const lead of leadsMinutes) {
-    traceBack(origins, motion, lead - traced);
-    traced = lead;
-    advect(start, evolve(lead), origins, lead, advected);
-    yield render(advected, lead);
-  }
 }

@@ -1,11 +1,18 @@
+/** A scan as log rain, on cells of about 2 km and at ever halved sizes. */
+
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
-import { createField, type Field, halve, rescale, sample } from './field';
-import { PARAMETERS } from './parameters';
+import { createField, enlarge, type Field, halvings } from './field';
 
-/** From the working cell up to one 32 times as large. */
-export const LEVELS = 6;
+/** Finer detail doesn't outlive the first step. */
+const FINEST_KM = 2;
+/** Level 0 has the finest cells, and each level after it cells twice as wide. */
+export const TOP_LEVEL = 5;
 
+/** Rates count linearly below this, and logarithmically above. */
+const KNEE_MM_PER_HOUR = 0.5;
+/** Higher rates are hail or clutter, and would only mislead. */
+export const HIGHEST_MM_PER_HOUR = 150;
 /** With less coverage than this, a cell takes its rain from the next larger one. */
 const LEAST_COVERAGE = 0.02;
 
@@ -16,44 +23,41 @@ export interface Level {
   coverage: Field;
 }
 
-export function toLog(units: number): number {
-  return Math.log1p(units / UNITS_PER_MM / PARAMETERS.kneeMmPerHour);
+export function toLog(mmPerHour: number): number {
+  return Math.log1p(Math.min(mmPerHour, HIGHEST_MM_PER_HOUR) / KNEE_MM_PER_HOUR);
 }
 
 export function fromLog(log: number): number {
-  return Math.expm1(log) * PARAMETERS.kneeMmPerHour * UNITS_PER_MM;
+  return Math.expm1(log) * KNEE_MM_PER_HOUR;
 }
 
-/** `toLog` for every possible cell. */
-export function logTable(): Float32Array {
-  const table = new Float32Array(NO_DATA + 1);
-  for (let units = 1; units < NO_DATA; units++) table[units] = toLog(units);
-  return table;
+export const LOG_OF_CELL = Float32Array.from({ length: NO_DATA }, (_, cell) =>
+  toLog(cell / UNITS_PER_MM),
+);
+
+/** How many of a grid's cells make one of level 0, each way, and how wide that one is. */
+export function finestCells({ cellKm }: GridShape): { factor: number; km: number } {
+  const gridKm = Math.sqrt(cellKm.x * cellKm.y);
+  const factor = Math.max(1, Math.round(FINEST_KM / gridKm));
+  return { factor, km: factor * gridKm };
 }
 
 /** Averages squares of `factor` cells, with no-data counting as nothing. */
-function average(
-  { width, height }: GridShape,
-  cells: Uint16Array,
-  factor: number,
-  logs: Float32Array,
-): Level {
-  const size = [Math.ceil(width / factor), Math.ceil(height / factor)] as const;
-  const rain = createField(...size);
-  const coverage = createField(...size);
-  const sums = rain.values;
-  const seen = coverage.values;
+function average({ width, height }: GridShape, cells: Uint16Array, factor: number): Level {
+  const size = { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
+  const [rain, coverage] = [createField(size), createField(size)];
+  const [sums, seen] = [rain.values, coverage.values];
   const share = 1 / factor ** 2;
   for (let row = 0; row < height; row++) {
     const end = (row + 1) * width;
-    let out = Math.floor(row / factor) * rain.width;
+    let out = Math.floor(row / factor) * size.width;
     for (let at = row * width; at < end; out++) {
       let sum = 0;
       let count = 0;
       for (const stop = Math.min(end, at + factor); at < stop; at++) {
         const cell = cells[at]!;
         if (cell === NO_DATA) continue;
-        sum += logs[cell]!;
+        sum += LOG_OF_CELL[cell]!;
         count++;
       }
       sums[out]! += sum * share;
@@ -64,29 +68,28 @@ function average(
 }
 
 function fillGaps({ rain, coverage }: Level, coarser: Level | undefined): void {
-  const { width, height, values } = rain;
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at++) {
-      const seen = coverage.values[at]!;
-      if (seen > LEAST_COVERAGE) values[at]! /= seen;
-      else values[at] = coarser ? sample(coarser.rain, rescale(x, 2), rescale(y, 2)) : 0;
-    }
+  const [values, seen] = [rain.values, coverage.values];
+  const around = (coarser ? enlarge(coarser.rain, rain) : createField(rain)).values;
+  for (let at = 0; at < values.length; at++) {
+    values[at] = seen[at]! > LEAST_COVERAGE ? values[at]! / seen[at]! : around[at]!;
   }
 }
 
-/** A scan at ever halved sizes, finest first. Its first level has cells of `factor` grid cells. */
-export function buildPyramid(
-  shape: GridShape,
-  cells: Uint16Array,
-  factor: number,
-  count: number,
-  logs: Float32Array,
-): Level[] {
-  const levels = [average(shape, cells, factor, logs)];
-  while (levels.length < count) {
-    const { rain, coverage } = levels.at(-1)!;
-    levels.push({ rain: halve(rain), coverage: halve(coverage) });
-  }
-  for (let index = count - 1; index >= 0; index--) fillGaps(levels[index]!, levels[index + 1]);
+/** With `first` at 1, level 0 is left out, which saves most of the memory. */
+export function buildPyramid(shape: GridShape, cells: Uint16Array, first: 0 | 1 = 0): Level[] {
+  const finest = average(shape, cells, finestCells(shape).factor);
+  const coverages = halvings(finest.coverage, TOP_LEVEL);
+  const levels = halvings(finest.rain, TOP_LEVEL).map((rain, level) => ({
+    rain,
+    coverage: coverages[level]!,
+  }));
+  for (let level = TOP_LEVEL; level >= first; level--) fillGaps(levels[level]!, levels[level + 1]);
+  if (first > 0) delete levels[0];
   return levels;
+}
+
+/** A field of one level, at the size of another. */
+export function atLevel(field: Field, from: number, to: number, levels: readonly Level[]): Field {
+  if (from <= to) return halvings(field, to - from).at(-1)!;
+  return atLevel(enlarge(field, levels[from - 1]!.rain), from - 1, to, levels);
 }

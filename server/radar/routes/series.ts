@@ -4,7 +4,7 @@ import type { Coordinates } from '@/core/geo';
 import type { PointReply, RainSample } from '@/core/radar/api';
 import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 
-import { forecastAt } from '../frames/forecast';
+import { forecastReader } from '../frames/forecast';
 import type { RainFrame, Timeline } from '../frames/frame';
 import { fitToTiles, rateAt } from '../frames/rate';
 
@@ -39,7 +39,7 @@ function radarRain({ past, nowcast, forecast }: Timeline, spot: Coordinates): Ra
   const seen = past.map((frame) => scanSample(frame, spot));
   if (!forecast || !nowcast[0]) return { series: seen, motion: null };
   const steps = nowcast.map(({ time, image, odds }) => ({ time, image, ...odds! }));
-  const { samples, motion } = forecastAt({ ...forecast, steps }, nowcast[0].grid, spot);
+  const { samples, motion } = forecastReader({ ...forecast, steps }, nowcast[0].grid)(spot);
   const ahead = samples.map((sample, step) => fitted(sample, nowcast[step]!, spot));
   return { series: [...seen, ...ahead], motion };
 }
