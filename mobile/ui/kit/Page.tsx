@@ -44,7 +44,7 @@ export function Page({
     <View role="main" style={[styles.page, { paddingTop: top }]}>
       <View style={[layout.column, styles.header, tab && styles.wraps]}>
         {!tab && <IconButton label="Back" glyph={CaretLeftIcon} floating onPress={goBack} />}
-        <View style={styles.titles}>
+        <View style={[styles.titles, tab ? layout.growsOrWraps : layout.fill]}>
           <Text variant={tab ? 'title' : 'subtitle'} role="heading" aria-level={1}>
             {title}
           </Text>
@@ -75,6 +75,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     paddingVertical: SPACE.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
+  titles: { paddingHorizontal: SPACE.xs },
   wraps: { flexWrap: 'wrap' },
 }));

@@ -6,6 +6,7 @@ import { SPACE } from '@/theme/metrics';
 
 import { Card, Divider } from './Card';
 import { type Glyph, Icon, type IconProps } from './Icon';
+import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,7 +36,7 @@ export function Row({
     <Container style={styles.row} {...(onPress && { onPress })}>
       {glyph && <Icon glyph={glyph} {...glyphLook} />}
       <View style={styles.content}>
-        <View style={styles.words}>
+        <View style={[layout.growsOrWraps, styles.words]}>
           <Text variant="row">{label}</Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
@@ -70,5 +71,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xxs },
+  words: { gap: SPACE.xxs },
 });

@@ -5,6 +5,11 @@ import { SIZE, SPACE } from '@/theme/metrics';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /**
+   * The growing part of a row that wraps. It must not shrink too: Yoga measures a row's only
+   * flexible child as empty, so that on a phone nothing would ever wrap.
+   */
+  growsOrWraps: { flexGrow: 1, maxWidth: '100%' },
   /** The centred column that every screen's content stands in. */
   column: {
     width: '100%',

@@ -17,6 +17,7 @@ import { SPACE } from '@/theme/metrics';
 
 import { AqiBadge } from '../forecast/AqiBadge';
 import { Icon } from '../kit/Icon';
+import { layout } from '../kit/layout';
 import { openHome } from '../kit/navigation';
 import { Text } from '../kit/Text';
 import { Touchable, type TouchableProps } from '../kit/Touchable';
@@ -62,7 +63,7 @@ export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): R
       style={styles.summary}
       {...props}
     >
-      <View style={styles.words}>
+      <View style={[layout.growsOrWraps, styles.words]}>
         <View style={styles.line}>
           {place.isCurrent && (
             <Icon glyph={NavigationArrowIcon} size={14} color="link" weight="fill" />
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     paddingLeft: SPACE.lg,
   },
-  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+  words: { gap: SPACE.xs },
   name: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wraps: { flexWrap: 'wrap' },
