@@ -61,7 +61,7 @@ async function renewPosition(attempt: Attempt): Promise<LocateOutcome> {
   const position = await fix(attempt);
   const { current } = usePlaceStore.getState();
   if (!current || distanceKm(current, position) > NOTICEABLE_MOVE_KM) {
-    const name = (await townName(position)) ?? 'Current location';
+    const name = (await townName(position, deviceZone())) ?? 'Current location';
     setCurrentPlace({ ...position, name, admin1: null, country: '', timezone: deviceZone() });
   }
   return 'found';
