@@ -35,7 +35,7 @@ export default {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     moduleNameMapper: {
-      '\\.(bin|geojson|pbf|pmtiles|txt)$': '<rootDir>/../tests/screens/support/asset.ts',
+      '\\.(bin|pbf|pmtiles)$': '<rootDir>/../tests/screens/support/asset.ts',
       // As Metro resolves it. The compiled copy has lost its worklets.
       'handler/ReanimatedSwipeable$':
         '<rootDir>/../node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',

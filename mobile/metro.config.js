@@ -4,6 +4,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(module.path);
 config.watchFolders.push(path.join(module.path, '../core'));
-config.resolver.assetExts.push('bin', 'geojson', 'pbf', 'pmtiles', 'txt');
+config.resolver.assetExts.push('bin', 'pbf', 'pmtiles');
 
 module.exports = config;
