@@ -4,7 +4,6 @@ import { type StoredScan, storeScan } from './frames/image';
 import { createGrid, type Geometry, geometryOf } from './grid/geometry';
 import { withComposite } from './readers';
 import type { Composite } from './readers/composite';
-import { readEventScan } from './readers/event-folder';
 import { ratesAt, unpack } from './readers/unpack';
 
 export type FileScan = Pick<Composite, 'geometry' | 'product' | 'credit'> & { scan: StoredScan };
@@ -34,6 +33,7 @@ export async function readEventFrame(job: {
   geometry: Geometry;
   time: number;
 }): Promise<StoredScan> {
+  const { readEventScan } = await import('./readers/event-folder');
   const { time, cells } = await readEventScan(job.folder, job.geometry, job.time);
   return storeScan(time, cells, job.geometry);
 }

@@ -1,7 +1,6 @@
-import { SetupError } from '../../settings';
-import { reasonOf } from '../sources/source';
 import { createWorkers, type Workers } from '../workers';
 
+/** Any failure becomes one line that starts with `failure`. */
 export async function withWorkers<Result>(
   failure: string,
   work: (workers: Workers) => Promise<Result>,
@@ -10,7 +9,8 @@ export async function withWorkers<Result>(
   try {
     return await work(workers);
   } catch (error) {
-    throw error instanceof SetupError ? error : new SetupError(`${failure}: ${reasonOf(error)}.`);
+    const { reasonOf } = await import('../sources/source');
+    throw new Error(`${failure}: ${reasonOf(error)}.`);
   } finally {
     await workers.close();
   }

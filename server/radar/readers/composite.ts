@@ -4,8 +4,6 @@ import type { Geometry } from '../grid/geometry';
 
 import type { Product } from './product';
 
-export { toCells } from '../grid/cells';
-
 /** Numbers as a file stores them, row by row. */
 export type StoredValues =
   | Uint8Array
@@ -42,15 +40,6 @@ export interface Composite {
 
 /** For a file that doesn't say who made it. */
 export const ANONYMOUS_CREDIT = 'Weather radar';
-
-/** From `YYYYMMDDHHmm` with or without seconds, in UTC. */
-export function parseStamp(stamp: string): number {
-  const [, year, month, day, hour, minute, second = '00'] =
-    /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(stamp) ?? [];
-  const time = year ? Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`) : NaN;
-  if (Number.isNaN(time)) throw new Error('its time is not a time');
-  return time;
-}
 
 /** Also reads the ways in which C and Python print numbers that aren't finite. */
 export function parseNumber(text: string): number {

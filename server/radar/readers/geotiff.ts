@@ -9,9 +9,10 @@ import { HOUR, MINUTE } from '@/core/time';
 import type { Geometry } from '../grid/geometry';
 
 import { type Coding, rateDecoder, type ValueType } from './coding';
-import { ANONYMOUS_CREDIT, type Composite, parseNumber, parseStamp } from './composite';
+import { ANONYMOUS_CREDIT, type Composite, parseNumber } from './composite';
 import { accumulation, type Product, RATE, reflectivity } from './product';
 import { openTiff } from './tiff';
+import { parseStamp } from './time';
 
 const PIXEL_IS_POINT = 2;
 const FINNISH_GRID = 3067;

@@ -4,9 +4,10 @@ import { DEGREES, type Geometry } from '../grid/geometry';
 import { checkGridSize, checkPieceSize } from '../limits';
 
 import { type Coding, rateDecoder } from './coding';
-import { type Composite, parseStamp, type StoredValues, type Window } from './composite';
+import { type Composite, type StoredValues, type Window } from './composite';
 import { decodeGreyPng, type GreyImage } from './grey-png';
 import { RATE } from './product';
+import { parseStamp } from './time';
 
 /** Each with the least length that holds the fields that are read. */
 const SECTION = {

@@ -3,10 +3,11 @@
 import type { Geometry } from '../grid/geometry';
 
 import { type Coding, rateDecoder } from './coding';
-import { type Composite, parseNumber, parseStamp } from './composite';
+import { type Composite, parseNumber } from './composite';
 import type { Hdf5, Hdf5Grid } from './hdf5';
 import { placeGrid, tidyProjection } from './placement';
 import { accumulation, type Product, RATE, reflectivity } from './product';
+import { parseStamp } from './time';
 
 const IMAGE = /^image\d+$/;
 /** As in `ACCUMULATED_PRECIPITATION_[MM]`. Other images hold heights, quality and adjustments. */

@@ -5,10 +5,11 @@ import { MINUTE } from '@/core/time';
 import type { Geometry } from '../grid/geometry';
 
 import { rateDecoder } from './coding';
-import { ANONYMOUS_CREDIT, type Composite, parseNumber, parseStamp } from './composite';
+import { ANONYMOUS_CREDIT, type Composite, parseNumber } from './composite';
 import type { Hdf5, Hdf5Grid } from './hdf5';
 import { CORNER_NAMES, placeGrid, type StatedGrid, tidyProjection } from './placement';
 import { accumulation, type Product, RATE, reflectivity } from './product';
+import { parseStamp } from './time';
 
 /** From the most direct measure of the rain rate to the least. */
 const QUANTITIES = ['RATE', 'ACRR', 'DBZH', 'DBZ', 'TH'];

@@ -210,6 +210,7 @@ describe('the choice of source', () => {
     ['RADAR_FEEDS', 'user:secret,2@localhost/radar'],
     ['RADAR_FEEDS', 'http://user:secret/2@localhost/radar'],
     ['RADAR_FEEDS', 'localhost/radar?key=secret'],
+    ['RADAR_FEEDS', `user:${'secret'.repeat(50)}@localhost`],
     ['RADAR_FEEDS', 'http://user:secret@localhost/{HH}/'],
     ['RADAR_FEEDS', 'http://user:secret@localhost/*/rain/'],
     ['RADAR_REPLAY', '/no/such/folder'],

@@ -3,6 +3,7 @@
 import { chunks } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
+import { MEGABYTE } from '../../limits';
 import { REACH, reasonOf, type SourceContext } from '../source';
 
 import type { Contents, DatedFile, ListedFile } from './directory';
@@ -14,6 +15,8 @@ const BATCH = 6;
 /** The newest files of each series show which product it is, and its step. */
 const SAMPLES_PER_SERIES = 2;
 const MOST_SAMPLES = 4 * BATCH;
+/** Samples that weigh more than this are served at once, before the rest of the batch. */
+const HEAVY_SAMPLES = MEGABYTE;
 /** A scan that is only a little early needs no remark. */
 const NOTABLY_EARLY = 5 * MINUTE;
 
@@ -48,6 +51,7 @@ export function createCollector(
   let outcomes = new Map<string, Outcome>();
   let contents: Contents = { dated: [], undated: [] };
   let polls = 0;
+  let bytesRead = 0;
 
   function scanIn({ location }: ListedFile): { productKey: string; time: number } | undefined {
     const outcome = outcomes.get(location);
@@ -84,6 +88,7 @@ export function createCollector(
     try {
       const content = await file.read();
       hasArrived = true;
+      bytesRead += content.length;
       const read = await workers.readFile(content);
       const { time } = read.scan;
       outcomes.set(file.location, { version, time, productKey: store.add(read, file) });
@@ -144,7 +149,9 @@ export function createCollector(
     const rest = due.filter(
       (job) => !first.includes(job) && (samples.has(job.file) || !unwanted.has(job.file.series)),
     );
-    await openAll(rest.splice(0, BATCH - Math.min(first.length, SAMPLES_PER_SERIES)));
+    if (polls > 1 || bytesRead <= HEAVY_SAMPLES) {
+      await openAll(rest.splice(0, BATCH - Math.min(first.length, SAMPLES_PER_SERIES)));
+    }
     store.forgetOutOfReach(now());
     return rest.length > 0 || filesInReach().length > files.length;
   }

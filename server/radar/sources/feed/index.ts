@@ -7,8 +7,9 @@ import type { StoredScan } from '../../frames/image';
 import { createSequence, type Sequence } from '../sequence';
 import { type FixedSource, isStale, REACH, reasonOf, repeat, type SourceContext } from '../source';
 
+import { isSafeToPrint } from './address';
 import { createCollector } from './collector';
-import { isSafeToPrint, type Listing, openListing } from './listing';
+import { type Listing, openListing } from './listing';
 import type { ProductScans } from './products';
 import { describeProduct, summaryOf } from './summary';
 
@@ -41,6 +42,7 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
   let passedOver = new Set<string>();
   /** What was last said of the feed's state, and when. */
   let said: { state: string; at: number } | undefined;
+  let updating: Promise<void> | undefined;
   let isStopped = false;
 
   function warn(text: string): void {
@@ -56,6 +58,7 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
       same?.scans.length === scans.length && same.scans.every((scan, at) => scan === scans[at]);
     if (isUnchanged) return;
     const sequence = same?.sequence ?? createSequence(grid, { kind: 'radar', credit }, context);
+    // The scans are served even where their nowcast fails.
     await sequence.publish(scans).catch((error: unknown) => warn(`no nowcast: ${reasonOf(error)}`));
     served = { key, sequence, scans };
   }
@@ -80,23 +83,35 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
     said = { state, at: now() };
   }
 
-  const { ready, stop } = repeat(async () => {
+  async function update(fault: string | undefined, hasBacklog: boolean): Promise<void> {
+    const [best, ...others] = collector.products();
+    await serve(best);
+    notePassedOver(others);
+    if (best || !hasBacklog) report(best, fault);
+  }
+
+  /** The reading of a backlog goes on while the scans so far get their nowcast. */
+  async function step(): Promise<number> {
     let fault: string | undefined;
     const hasBacklog = await collector.poll().catch((error: unknown) => {
       fault = reasonOf(error);
       return false;
     });
+    if (!hasBacklog) await updating;
     if (isStopped) return 0;
-    const [best, ...others] = collector.products();
-    await serve(best);
-    notePassedOver(others);
-    if (best || !hasBacklog) report(best, fault);
-    return hasBacklog ? 0 : listing.pollEvery;
-  });
+    updating ??= update(fault, hasBacklog)
+      .catch((error: unknown) => warn(`not updated: ${reasonOf(error)}`))
+      .finally(() => (updating = undefined));
+    if (hasBacklog) return 0;
+    await updating;
+    return listing.pollEvery;
+  }
+
+  const { ready, stop } = repeat(step);
 
   return {
     name,
-    ready,
+    ready: ready.then(() => updating),
     timeline: () => served?.sequence.timeline() ?? null,
     newest: () => collector.products()[0]?.scans.at(-1)?.time,
     stop() {

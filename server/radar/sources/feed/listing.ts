@@ -1,6 +1,6 @@
 /** From a feed's address, with its dates and its name pattern, to the files that it has now. */
 
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { unescape } from 'node:querystring';
 
@@ -11,6 +11,7 @@ import { SECOND } from '@/core/time';
 import { expandHome } from '../../../setting-types';
 import { REACH } from '../source';
 
+import { isWebAddress, onDay } from './address';
 import { openBucket } from './bucket';
 import {
   type Contents,
@@ -28,30 +29,6 @@ export interface Listing {
   pollEvery: number;
   /** Ends the downloads that are under way. */
   close: () => void;
-}
-
-const WEB = /^https?:\/\//i;
-/** A browser's address bar escapes the braces. */
-const DATE_FIELD = /(?:\{|%7B)(YYYY|MM|DD)(?:\}|%7D)/gi;
-
-export function isWebAddress(address: string): boolean {
-  return WEB.test(address);
-}
-
-/** True if the address holds a date or a name pattern. */
-export function isTemplate(address: string): boolean {
-  return /[{*]/.test(address);
-}
-
-/** Anything else could be an address that has lost its scheme and kept its password. */
-export function isSafeToPrint(address: string): boolean {
-  return !/:\/\/|:[^\\].*@|\?/.test(address);
-}
-
-function onDay(address: string, time: number): string {
-  const [YYYY, MM, DD] = new Date(time).toISOString().split(/[-T]/);
-  const fields: Record<string, string | undefined> = { YYYY, MM, DD };
-  return address.replace(DATE_FIELD, (_, field: string) => fields[field.toUpperCase()]!);
 }
 
 /** Splits off a last part that has a `*`. */
@@ -78,16 +55,17 @@ function openDirectory(address: string, stopped: AbortSignal): Directory {
   return openBucket(url, matches, stopped);
 }
 
-/** The part of a folder's address that no date or pattern changes. */
-function fixedFolder(address: string): string {
-  return isTemplate(address) ? path.dirname(address.replace(/[{*].*/s, '_')) : address;
+/** True if the part of the path that no date or pattern changes is a folder. */
+function startsInFolder(address: string): boolean {
+  const [fixed = '', rest] = address.split(/[{*]/);
+  const folder = rest === undefined ? fixed : path.dirname(`${fixed}_`);
+  return existsSync(folder) && statSync(folder).isDirectory();
 }
 
 function checkAddress(address: string): void {
-  const exists = isWebAddress(address)
-    ? URL.canParse(onDay(address, 0))
-    : statSync(fixedFolder(address), { throwIfNoEntry: false })?.isDirectory();
-  if (!exists) throw new Error('is neither a folder nor an http(s) address');
+  if (!(isWebAddress(address) ? URL.canParse(onDay(address, 0)) : startsInFolder(address))) {
+    throw new Error('is neither a folder nor an http(s) address');
+  }
   if (/\{\w*\}/.test(onDay(address, 0).replace(/\/\/[^/]*@/, ''))) {
     throw new Error('may hold no field but {YYYY}, {MM} and {DD}');
   }

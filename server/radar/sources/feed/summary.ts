@@ -5,8 +5,8 @@ import { DAY, HOUR, MINUTE } from '@/core/time';
 
 import type { Grid } from '../../grid/geometry';
 import { ANONYMOUS_CREDIT } from '../../readers/composite';
-import { isoSeconds } from '../../readers/event-folder';
 import { productName } from '../../readers/product';
+import { isoSeconds } from '../../readers/time';
 import { usualStepMinutes } from '../frame-times';
 import { isStale } from '../source';
 
