@@ -96,6 +96,32 @@ test('a grip drags at once, and a row dropped exactly on its slot is saved', asy
   await expect.poll(() => names(page)).toEqual(['Tokyo', 'Porto', 'Utrecht']);
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a grip drags at once, and the rest of a row scrolls', async ({ page, context }) => {
+    await seed(page, numbered(20));
+    await page.goto('/places');
+    const browser = await context.newCDPSession(page);
+    const swipe = async (locator, yDistance) => {
+      const { x, y } = await locator.boundingBox();
+      const touch = (type, touchPoints) =>
+        browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await touch('touchStart', [{ x: x + 20, y: y + 30 }]);
+      for (let step = 1; step <= 20; step++) {
+        await touch('touchMove', [{ x: x + 20, y: y + 30 + (yDistance * step) / 20 }]);
+      }
+      await touch('touchEnd', []);
+    };
+
+    await swipe(page.getByLabel('Position of P0'), 190);
+    await expect.poll(async () => (await names(page)).slice(0, 3)).toEqual(['P1', 'P2', 'P0']);
+
+    await swipe(page.getByTestId('place').nth(5), -300);
+    await expect(page.getByText('P1', { exact: true })).not.toBeInViewport();
+  });
+});
+
 test('a slow tap opens a place', async ({ page }) => {
   await seed(page, [PORTO, TOKYO]);
   await page.goto('/places');
