@@ -11,10 +11,14 @@ export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), 'weather-test
 export type BackendProcess = Awaited<ReturnType<typeof spawnBackend>>;
 
 /** The built backend in its own process. `serve` must be given a stand-in, to stay on loopback. */
-export async function spawnBackend(verb: 'serve' | 'demo', env: Record<string, string> = {}) {
+export async function spawnBackend(
+  verb: 'serve' | 'demo',
+  env: Record<string, string> = {},
+  cli = CLI,
+) {
   if (verb === 'serve' && !env.OPEN_METEO_URL) throw new Error('Set OPEN_METEO_URL');
   const scratch = scratchFolder();
-  const child = spawn(process.execPath, [CLI, verb], {
+  const child = spawn(process.execPath, [cli, verb], {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...env },
   });
   const exited = once(child, 'close').finally(() => rmSync(scratch, { recursive: true }));
