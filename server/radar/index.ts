@@ -6,7 +6,7 @@ import type { StartService } from '../service';
 import { createFrameCache } from './frames/cache';
 import { createCatalog } from './frames/catalog';
 import { createTileDrawer } from './frames/tiles';
-import { isoSeconds } from './readers/event-folder';
+import { isoSeconds } from './readers/time';
 import { addRadarRoutes } from './routes';
 import { addTileRoute } from './routes/tiles';
 import { startSources } from './sources';

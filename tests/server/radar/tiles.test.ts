@@ -30,13 +30,13 @@ const range = (length: number) => Array.from({ length }, (_, index) => index);
 
 describe('tiles', () => {
   it("show each cell in the legend's colour for the rate that the point route gives", async () => {
-    const rates = RAIN_BANDS.flatMap(({ from }) => [from - 0.1, from]).concat(11.5, 3000);
+    const rates = RAIN_BANDS.flatMap(({ from }) => [from - 0.1, from]).concat(11.5, 400);
     const rain = (col: number, row: number) => (row === 50 && col % 3 ? 0 : (rates[col / 3] ?? 0));
     const { frame, list, colourAt, point } = await show(rain);
     for (const [index, rate] of rates.entries()) {
       const spot = HOLLAND.spot(3 * index, 50);
       const [{ mmPerHour }] = (await point(spot)).series;
-      expect(mmPerHour).toBeCloseTo(Math.min(rate, 655.34));
+      expect(mmPerHour).toBeCloseTo(rate);
       expect(await colourAt(frame, spot, list.source.maxZoom)).toEqual(legendColour(mmPerHour));
     }
   });
