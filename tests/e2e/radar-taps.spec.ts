@@ -33,15 +33,15 @@ const hills = (east, north) =>
 const hatchedHills = (east, north, minutes) => (east > 45 ? null : hills(east - minutes, north));
 
 /** Points of the page that show the map alone: clear of its labels, buttons, pin and arrow. */
-async function seededPoints(page, count) {
+async function seededPoints(page, count, seed) {
   const { x, y, width, height } = await page.getByTestId('map-card').boundingBox();
   const pairs = fc.tuple(fc.nat(width - 24), fc.nat(Math.floor(height) - 200));
-  return fc
-    .sample(pairs, { seed: 14, numRuns: 5 * count, unbiased: true })
+  const points = fc
+    .sample(pairs, { seed, numRuns: 5 * count, unbiased: true })
     .map(([across, down]) => [12 + across, 115 + down])
     .filter(([across, down]) => Math.hypot(across - width / 2, down - height / 2) > 75)
-    .slice(0, count)
     .map(([across, down]) => [Math.round(x + across), Math.round(y + down)]);
+  return [...new Map(points.map((point) => [`${point}`, point])).values()].slice(0, count);
 }
 
 async function tap(page, [x, y]) {
@@ -53,19 +53,23 @@ async function tap(page, [x, y]) {
 }
 
 /** Taps the points, and lists each whose answer is not in the drawn band or the next. */
-async function judgeTaps(page, count) {
+async function judgeTaps(page, count, seed = 1) {
   await mapSettled(page);
   const colorAt = await pictureOf(page);
   const answers = new Set();
   const wrong = [];
-  const points = await seededPoints(page, count);
-  for (const [x, y] of new Map(points.map((point) => [`${point}`, point])).values()) {
+  const points = await seededPoints(page, count, seed);
+  expect(points).toHaveLength(count);
+  for (const [x, y] of points) {
     const said = await tap(page, [x, y]);
-    const row = (from, to) =>
-      Array.from({ length: to - from + 1 }, (_, n) => bandOfColor(colorAt(x + from + n, y)));
+    const row = (from, to, down = 0) =>
+      Array.from({ length: to - from + 1 }, (_, n) => bandOfColor(colorAt(x + from + n, y + down)));
     // A stripe is of no band, and one lies within 16 points to either side.
     const isStriped = (bands) => bands.includes(undefined) && bands.includes(DRY);
-    const drawn = row(-2, 2).filter((band) => band !== undefined);
+    // At a band's edge the map blends two colours, so the nearest pure ones count.
+    const drawn = [-2, 0, 2]
+      .flatMap((down) => row(-2, 2, down))
+      .filter((band) => band !== undefined);
     const agrees =
       said === HATCHED
         ? isStriped(row(0, 24))
@@ -111,7 +115,7 @@ test('a tap reads the oldest frame of the list on screen, and a forecast frame',
     await page.goto(`${url}/radar`);
     for (const keys of [['Home'], Array(7).fill('ArrowRight')]) {
       for (const key of keys) await page.getByRole('slider').press(key, SLOW);
-      expect((await judgeTaps(page, 10)).wrong).toEqual([]);
+      expect((await judgeTaps(page, 10, keys.length)).wrong).toEqual([]);
       await page.getByRole('button', { name: 'Back to Buoy' }).click();
     }
   });

@@ -40,7 +40,7 @@ const time = () => screen.getByTestId('radar-time');
 const sources = () => screen.UNSAFE_queryAllByType('MLRasterSource');
 const visible = () =>
   sources()
-    .filter((source) => source.findByType('MLLayer').props.paint['raster-opacity'] > 0)
+    .filter((source) => source.findByType('MLLayer').props.paint['raster-opacity'] !== 0)
     .map((source) => source.props.tiles[0].split('/')[2]);
 
 async function finishRendering(rounds = 5) {
@@ -190,7 +190,11 @@ test("a tap makes the answer that spot's, until the user goes back or saves it",
 
   await tap(-8.29612, 41.44443);
   await press('Save');
-  expect(usePlaceStore.getState().saved[1]).toMatchObject({ name: 'Guimarães', lat: 41.4444 });
+  expect(usePlaceStore.getState().saved[1]).toMatchObject({
+    name: 'Guimarães',
+    admin1: 'Braga',
+    lat: 41.4444,
+  });
   expect(screen.getByRole('button', { name: 'Guimarães' })).toBeOnTheScreen();
 });
 

@@ -5,7 +5,7 @@ import { round } from '@/core/numbers';
 import type { Place } from '@/core/places';
 
 import { savePlace } from '../places';
-import { useTownName } from '../towns';
+import { townAt, useTownName } from '../towns';
 
 /** About ten metres: well within a pixel at the closest zoom. */
 const DECIMALS = 4;
@@ -55,5 +55,6 @@ export function useTap(place: Place, active: boolean): Tap {
 
 /** Saves it as a place, and selects that. Far from any town, its zone comes with its forecast. */
 export async function saveSpot(spot: TappedSpot): Promise<void> {
-  savePlace({ admin1: null, country: '', timezone: '', ...spot });
+  const { admin1 = null, country = '', timezone = '' } = (await townAt(spot)) ?? {};
+  savePlace({ ...spot, admin1, country, timezone });
 }
