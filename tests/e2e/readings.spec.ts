@@ -44,13 +44,11 @@ test('a sheet is scrubbed by key and pointer, and closed by Escape and Back', as
   await page.goto('/');
   await page.getByTestId('reading-pressure').click();
   const [chart, readout] = [page.getByRole('slider'), page.getByTestId('readout')];
+  await page.getByRole('radio', { name: 'Yesterday' }).click();
   await chart.press('Home');
-  await expect(readout).toContainText(/Yesterday|day \d/);
-  await chart.click({ position: { x: 200, y: 50 } });
-  await expect(chart).toHaveAttribute(
-    'aria-valuetext',
-    /^(Today|Tomorrow) \d\d:00: \d+ hectopascals/,
-  );
+  await expect(readout).toContainText('Yesterday 00:00');
+  await chart.click({ position: { x: 195, y: 50 } });
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Yesterday 15:00: \d+ hectopascals/);
   await expect(page.getByTestId('rank')).toHaveCount(2);
 
   await page.keyboard.press('Escape');
@@ -60,6 +58,56 @@ test('a sheet is scrubbed by key and pointer, and closed by Escape and Back', as
   await page.goBack();
   await expect(readout).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Porto' })).toBeAttached();
+});
+
+test('a double tap opens a sheet, and presses nothing in it', async ({ page }) => {
+  await page.goto('/');
+  // The tile ends up under the sheet's scrim.
+  await page.getByTestId('reading-wind').evaluate((tile) => tile.scrollIntoView());
+  await page.getByTestId('reading-wind').dblclick({ position: { x: 60, y: 15 } });
+  await expect(page.getByTestId('tap-guard')).toBeHidden();
+  await expect(page.getByTestId('readout')).toContainText('Now');
+  await page.mouse.click(100, 75);
+  await expect(page.getByTestId('readout')).toBeHidden();
+});
+
+test('the page scrolls below the pill, which then names the place', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('reading-wind').evaluate((tile) => tile.scrollIntoView());
+  const pill = page.getByTestId('pill-name');
+  await expect(pill).toContainText('Porto');
+  const [name, tile] = [
+    await pill.boundingBox(),
+    await page.getByTestId('reading-wind').boundingBox(),
+  ];
+  expect(tile.y).toBeGreaterThan(name.y + name.height);
+  await page.getByRole('button', { name: /^Show Tokyo/ }).click();
+  await expect(pill).toContainText('Tokyo');
+  await page.getByRole('button', { name: 'Refresh' }).click();
+});
+
+test('with 41 places, every row of the ranking that is on screen fills in', async ({ context }) => {
+  const page = await context.newPage();
+  await seed(
+    page,
+    Array.from({ length: 41 }, (_, n) => ({ ...PORTO, name: `Town ${n}`, lat: n })),
+  );
+  await page.goto('/');
+  await page.getByTestId('reading-temperature').click();
+  await page.getByRole('slider').hover();
+  const emptyOnScreen = () =>
+    page.getByTestId('rank').evaluateAll(
+      (rows) =>
+        rows.filter((row) => {
+          const { top } = row.getBoundingClientRect();
+          return top > 180 && top < innerHeight - 5 && !/\d°/.test(row.lastChild.textContent);
+        }).length,
+    );
+  for (let screenful = 0; screenful < 3; screenful++) {
+    await page.mouse.wheel(0, 600);
+    await expect.poll(() => page.getByTestId('rank').count()).toBeGreaterThan(10 * (screenful + 1));
+    await expect.poll(emptyOnScreen).toBe(0);
+  }
 });
 
 test('a tile that is dragged to the top stays there after a relaunch', async ({ page }) => {

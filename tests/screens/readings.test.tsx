@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { selectionAsync } from 'expo-haptics';
-import { screen, within } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { HOUR } from '@/core/time';
 import { resetArrangement } from '@/state/arrangement';
@@ -12,6 +12,11 @@ import { launch, press, step, wait } from './support/launch';
 import { network } from './support/network';
 
 const tileIds = () => screen.getAllByTestId(/^reading-/).map((tile) => tile.props.testID.slice(8));
+
+const rankedNames = () =>
+  screen.getAllByTestId('rank').map((row) => row.props['aria-label'].split(',')[0]);
+
+const HIDDEN = { includeHiddenElements: true };
 
 beforeEach(resetArrangement);
 
@@ -72,6 +77,77 @@ test("a sheet starts at the tile's value, steps by hour and reading, and ranks t
   expect(within(screen.getByTestId('readout')).getByText('High')).toBeOnTheScreen();
   await press('Close');
   expect(screen.queryByTestId('readout')).toBeNull();
+});
+
+test('a hazard is named above the grid and marked on its tile, and mild weather is not', async () => {
+  const dusk = Date.now() + 11 * HOUR;
+  network.answer('/v1/forecast', ({ searchParams }) =>
+    forecastReply(
+      searchParams.get('latitude') === '41.15' ? { tempC: (time) => (time < dusk ? 4 : -3) } : {},
+    ),
+  );
+  await launch({ places: [PORTO, TOKYO] });
+  expect(screen.getByTestId('hazards')).toHaveTextContent('Frost within 24 hours');
+  expect(screen.getByTestId('hazard', HIDDEN)).toHaveTextContent('Frost from 20:00, to −3°');
+  expect(within(screen.getByTestId('reading-temperature')).getByText('0°', HIDDEN)).toBeTruthy();
+
+  await press(/^Show Tokyo/);
+  expect(screen.queryByTestId(/^hazard/, HIDDEN)).toBeNull();
+});
+
+test('a value that the forecast fills in is marked on its own tile', async () => {
+  network.answer('/v1/forecast', () => {
+    const reply = forecastReply();
+    return { ...reply, current: { ...reply.current, wind_speed_10m: null } };
+  });
+  await launch();
+  expect(screen.getAllByText(/estimated/)).toHaveLength(1);
+  expect(screen.getByText('Fresh breeze · estimated')).toBeOnTheScreen();
+});
+
+test('the readout, sentence and ranking all follow the cursor to another day', async () => {
+  const midnight = Date.now() + 14 * HOUR;
+  network.answer('/v1/forecast', ({ searchParams }) => {
+    const turning = (today, tomorrow) => (time) => (time <= midnight ? today : tomorrow);
+    return forecastReply(
+      searchParams.get('latitude') === '41.15'
+        ? { windKmh: turning(36, 15), windDirDeg: turning(225, 45), gustKmh: turning(59, 22) }
+        : { windKmh: 25 },
+    );
+  });
+  await launch({ places: [PORTO, TOKYO] });
+  await press(/^Wind/);
+  expect(screen.getAllByRole('radio')).toHaveLength(11);
+  expect(screen.getByTestId('readout')).toHaveTextContent(/NowFresh breezeFrom SW, gusts 59$/);
+  expect(rankedNames()).toEqual(['Porto', 'Tokyo']);
+
+  await press('Tomorrow', 'radio');
+  const sentence = 'Up to 15 km/h from the north-east, with gusts to 22';
+  expect(screen.getByTestId('readout')).toHaveTextContent(
+    /Tomorrow 00:00Gentle breezeFrom NE, gusts 22$/,
+  );
+  expect(screen.getByTestId('day-sentence')).toHaveTextContent(sentence);
+  expect(
+    screen.getByLabelText(
+      /^Wind by hour. Tomorrow: Up to 15 kilometres per hour from the north-east/,
+    ),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Your places · Tomorrow 00:00')).toBeOnTheScreen();
+  expect(rankedNames()).toEqual(['Tokyo', 'Porto']);
+
+  await press('Today', 'radio');
+  expect(screen.getByTestId('readout')).toHaveTextContent(/Now/);
+});
+
+test('the pill names the place while its header is scrolled away', async () => {
+  await launch();
+  const scrollTo = (y) =>
+    fireEvent.scroll(screen.getByTestId('reading-wind'), { nativeEvent: { contentOffset: { y } } });
+  expect(screen.queryByTestId('pill-name')).toBeNull();
+  scrollTo(400);
+  expect(screen.getByTestId('pill-name')).toHaveTextContent('Porto · 20°');
+  scrollTo(0);
+  expect(screen.queryByTestId('pill-name')).toBeNull();
 });
 
 test('tiles are moved, hidden, stored and reset', async () => {

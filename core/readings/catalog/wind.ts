@@ -16,6 +16,7 @@ const STRONG_GUSTS: Limit = { isPast: (kmh) => beaufortForce(kmh) >= GALE, worse
 
 /** About two forces. */
 const CHANGE_KMH = 12;
+const LEAST_TREND_KMH = 8;
 const LEAST_GUST_KMH = 5;
 
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
@@ -120,7 +121,7 @@ export const wind: Reading = {
   candidates: (at, ahead) => [
     gusts(at, ahead),
     change(at, ahead),
-    trend(at, ahead, 'windKmh', at.measures.wind, CHANGE_KMH / 2),
+    trend(at, ahead, 'windKmh', at.measures.wind, LEAST_TREND_KMH),
   ],
 
   drawing: (value, at) => ({

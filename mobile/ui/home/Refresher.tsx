@@ -20,7 +20,10 @@ export function Refresher({ onRefresh, ...scrollView }: RefresherProps): ReactNo
     <RefreshControl
       refreshing={refreshing}
       onRefresh={refresh}
+      // iOS draws a bare spinner on the sky, and Android one on a disc.
       tintColor={colors.onSky}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
       {...scrollView}
     />
   );

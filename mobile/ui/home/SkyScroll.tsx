@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { conditionOf } from '@/core/weather/codes';
 import type { Conditions } from '@/core/weather/forecast';
-import { RADIUS, SPACE } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { skyGradient } from '@/theme/skies';
 
 import { layout, useTabBarRoom } from '../kit/layout';
@@ -78,11 +78,7 @@ export function SkyScroll({
 
 const styles = StyleSheet.create({
   // Leaves sideways swipes in a browser to the pager.
-  scroll: {
-    touchAction: 'pan-y',
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
+  scroll: { touchAction: 'pan-y' },
   content: { flexGrow: 1 },
   header: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   horizon: { paddingBottom: SPACE.gap },

@@ -49,7 +49,11 @@ const DayChip = memo(function DayChip({
     >
       <View style={[styles.chip, marked && styles.marked, chosen && styles.chosen]}>
         {marked && <HazardMark size={13} color={chosen ? 'onButton' : 'warning'} />}
-        <Text variant="label" color={chosen ? 'onButton' : marked ? 'warning' : 'body'}>
+        <Text
+          variant="label"
+          maxScale={1.5}
+          color={chosen ? 'onButton' : marked ? 'warning' : 'body'}
+        >
           {label}
         </Text>
       </View>
