@@ -116,7 +116,7 @@ test('the readout, sentence and ranking all follow the cursor to another day', a
     );
   });
   await launch({ places: [PORTO, TOKYO] });
-  await press(/^Wind/);
+  await press(/^Wind: /);
   expect(screen.getAllByRole('radio')).toHaveLength(11);
   expect(screen.getByTestId('readout')).toHaveTextContent(/NowFresh breezeFrom SW, gusts 59$/);
   expect(rankedNames()).toEqual(['Porto', 'Tokyo']);
