@@ -49,6 +49,15 @@ test('the sky follows the condition and the time of day', async () => {
   expect(screen.getByTestId('sky-thunder-night')).toBeOnTheScreen();
 });
 
+test("a hole in the current reading shows its hour's value, marked as estimated", async () => {
+  const reply = forecastReply();
+  reply.current.relative_humidity_2m = null;
+  network.answer('/v1/forecast', () => reply);
+  await launch();
+  expect(screen.getByTestId('reading-humidity')).toHaveTextContent(/60.*estimated/);
+  expect(screen.getByTestId('reading-wind')).not.toHaveTextContent(/estimated/);
+});
+
 describe('when only the air quality fails', () => {
   const card = () => within(screen.getByTestId('air-quality'));
 
