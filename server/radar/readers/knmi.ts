@@ -87,7 +87,8 @@ function geometryOf(file: Hdf5, { width, height }: Hdf5Grid): Geometry {
   const byOffsets = { xMin, yMax, xMax: xMin + width * x, yMin: yMax - height * y };
 
   const degrees = file.attribute('geographic', 'geo_product_corners')?.split(',').map(Number) ?? [];
-  if (degrees.length !== 8) return { proj, corners: byOffsets, width, height };
+  if (degrees.length !== 8 || !degrees.some(Boolean))
+    return { proj, corners: byOffsets, width, height };
   const [LL, UL, UR, LR] = [0, 2, 4, 6].map((at) => ({ lon: degrees[at]!, lat: degrees[at + 1]! }));
   const placed = placeGrid({
     proj,
@@ -99,7 +100,8 @@ function geometryOf(file: Hdf5, { width, height }: Hdf5Grid): Geometry {
     cellSize: { x, y },
   });
   const sides = ['xMin', 'xMax', 'yMin', 'yMax'] as const;
-  const agrees = sides.every((side) => Math.abs(placed.corners[side] - byOffsets[side]) < x);
+  const cell = (placed.corners.xMax - placed.corners.xMin) / width;
+  const agrees = sides.every((side) => Math.abs(placed.corners[side] - byOffsets[side]) < cell);
   return agrees ? { ...placed, corners: byOffsets } : placed;
 }
 

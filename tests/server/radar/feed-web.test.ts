@@ -36,6 +36,21 @@ describe('an S3 bucket', () => {
     expect([provider.downloads.length, feed.warnings]).toEqual([downloads, []]);
   });
 
+  it('is listed from its recent keys on, and still shows a backfill', async () => {
+    const provider = await startProvider(
+      under('/b/', await operaFiles('RATE', [-600, -195, -180, 0])),
+    );
+    const starts = [];
+    provider.intercept = ({ url }) =>
+      void starts.push(new URL(url, provider.url).searchParams.get('start-after'));
+    const feed = collectorAt(`${provider.url}/b?prefix=`);
+    await feed.collect();
+    const [name, content] = await operaFile('RATE', -120);
+    provider.files.set(`/b/${name}`, content);
+    expect(await feed.collect()).toEqual([-120, 0]);
+    expect(starts.filter(Boolean)).toEqual(['OPERA@20270106T0845@0@RATE.h5']);
+  });
+
   it.each([
     ['not an S3 listing', '<html>Welcome</html>'],
     ['breaks off', '<ListBucketResult><IsTruncated>true</IsTruncated></ListBucketResult>'],

@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -33,7 +33,10 @@ async function startFeed(minutes: number[], env = {}, rain?: Rain) {
   const backend = await startBackend({ RADAR_FEEDS: folder, ...env });
   const past = async () => minutesOf((await backend.frames()).past);
   await expect.poll(past, PATIENCE).toContain(minutes.at(-1));
-  const drop = (name: string, content: Buffer) => writeFileSync(path.join(folder, name), content);
+  function drop(name: string, content: Buffer) {
+    writeFileSync(path.join(folder, '.draft'), content);
+    renameSync(path.join(folder, '.draft'), path.join(folder, name));
+  }
   return { ...backend, folder, past, drop };
 }
 

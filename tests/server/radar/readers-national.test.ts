@@ -24,6 +24,7 @@ describe("KNMI's HDF5", () => {
       'with attributes in arrays',
       calibration({ calibration_formulas: ['GEO=0.5*PV-32'], calibration_out_of_image: [255] }),
     ],
+    ['with its corners left blank', { geographic: { geo_product_corners: Array(8).fill(0) } }],
     ['with exponents', calibration({ calibration_formulas: 'GEO=5.0e-01*PV+-3.2e+01' })],
   ])('gives reflectivity %s', async (_, groups) => {
     const file = await knmiFile(ECHOES, groups);

@@ -1,5 +1,7 @@
 /** A place that lists radar files: a folder, a web server's index page or part of an S3 bucket. */
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { mayBeRadar, type Stamp, stampOf } from './file-names';
 
 export interface ListedFile {
@@ -22,13 +24,15 @@ export interface Contents {
   leftOut?: string;
 }
 
-export type Directory = () => Promise<Contents>;
+export type Directory = (now: number) => Promise<Contents>;
 
 export type NameFilter = (name: string) => boolean;
 
 /** Each is far more than two hours of any feed. An archive's older files are never looked at. */
 const MOST_DATED = 2000;
 export const MOST_UNDATED = 200;
+/** Requests are answered between turns, however many names there are. */
+const NAMES_PER_TURN = 1000;
 
 /** Not a fault at first sight: a day's directory is made only with its first file. */
 export class NoSuchDirectory extends Error {}
@@ -38,15 +42,16 @@ export function newestFirst(a: Stamp, b: Stamp): number {
 }
 
 /** The undated files keep the order of `items`, and are all there. */
-export function contentsOf<Item extends { name: string }>(
+export async function contentsOf<Item extends { name: string }>(
   items: Item[],
   matches: NameFilter,
   fileOf: (item: Item) => ListedFile,
-): Contents {
+): Promise<Contents> {
   const dated: (Stamp & { item: Item })[] = [];
   const undated: ListedFile[] = [];
   let leftOut: string | undefined;
-  for (const item of items) {
+  for (const [index, item] of items.entries()) {
+    if (index % NAMES_PER_TURN === NAMES_PER_TURN - 1) await nextTurn();
     if (!mayBeRadar(item.name) || !matches(item.name)) {
       leftOut = item.name;
       continue;

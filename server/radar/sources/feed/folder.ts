@@ -3,6 +3,7 @@
 import type { Stats } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { chunks } from '@/core/lists';
 import { SECOND } from '@/core/time';
@@ -12,7 +13,6 @@ import { checkFileSize } from '../../limits';
 import {
   type Contents,
   contentsOf,
-  type Directory,
   type ListedFile,
   MOST_UNDATED,
   type NameFilter,
@@ -52,29 +52,35 @@ function listedFile(folder: string, name: string): ListedFile {
 }
 
 /** Its names are read again only when it changes, so that an archive costs nothing while idle. */
-export function openFolder(folder: string, matches: NameFilter = () => true): Directory {
+export function openFolder(
+  folder: string,
+  matches: NameFilter = () => true,
+): () => Promise<Contents> {
   let known: { contents: Contents; change: string; trustedUntil: number } | undefined;
   let writtenAt = new Map<string, number>();
 
   async function lastWrittenFirst(files: ListedFile[]): Promise<ListedFile[]> {
     const times = new Map<string, number>();
+    const written: { file: ListedFile; time: number }[] = [];
     for (const some of chunks(files, STATS_AT_ONCE)) {
-      const looks = some.map(async ({ name, location }) => {
-        const time = writtenAt.get(name) ?? (await fileStats(location))?.mtimeMs;
-        if (time !== undefined) times.set(name, time);
+      const looks = some.map(async (file) => {
+        const time = writtenAt.get(file.name) ?? (await fileStats(file.location))?.mtimeMs;
+        if (time === undefined) return;
+        times.set(file.name, time);
+        written.push({ file, time });
       });
-      await Promise.all(looks);
+      await Promise.all([...looks, nextTurn()]);
     }
     writtenAt = times;
-    return files
-      .filter(({ name }) => times.has(name))
-      .sort((a, b) => times.get(b.name)! - times.get(a.name)!)
-      .slice(0, MOST_UNDATED);
+    return written
+      .sort((a, b) => b.time - a.time)
+      .slice(0, MOST_UNDATED)
+      .map(({ file }) => file);
   }
 
   async function list(): Promise<Contents> {
     const names = (await readdir(folder)).map((name) => ({ name }));
-    const contents = contentsOf(names, matches, ({ name }) => listedFile(folder, name));
+    const contents = await contentsOf(names, matches, ({ name }) => listedFile(folder, name));
     return { ...contents, undated: await lastWrittenFirst(contents.undated) };
   }
 

@@ -60,7 +60,7 @@ export function openIndexPage(address: URL, matches: NameFilter, stopped: AbortS
       throw isMissing ? new NoSuchDirectory(error.message) : error;
     });
     const files = filesIn(html.toString(), folder);
-    const contents = contentsOf(files, matches, ({ name, url, details }) => ({
+    const contents = await contentsOf(files, matches, ({ name, url, details }) => ({
       name,
       location: url.href,
       // A dated file is written once. Any other may be replaced at each scan.

@@ -90,7 +90,7 @@ export function openListing(typed: string): Listing {
   async function list(now: number): Promise<Contents> {
     const days = new Set([now, now - REACH].map((time) => onDay(address, time)));
     directories = new Map([...days].map((day) => [day, directories.get(day) ?? open(day)]));
-    const results = await Promise.allSettled([...directories.values()].map((read) => read()));
+    const results = await Promise.allSettled([...directories.values()].map((read) => read(now)));
     const found = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
     const faults = results.flatMap((result) => (result.status === 'rejected' ? result.reason : []));
     if (found.length > 0) return merged(found);

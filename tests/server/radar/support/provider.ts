@@ -15,6 +15,7 @@ function indexPage(paths: string[], folder: string) {
 function bucketPage(files: Map<string, Buffer>, bucket: string, query: URLSearchParams) {
   const keys = [...files.keys()]
     .filter((path) => path.startsWith(bucket + query.get('prefix')))
+    .filter((path) => path > bucket + (query.get('start-after') ?? ''))
     .sort();
   const from = Number(query.get('continuation-token')?.split('+/=&')[1] ?? 0);
   const to = from + KEYS_PER_PAGE;
