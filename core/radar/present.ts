@@ -57,16 +57,17 @@ export function conditionsByRadar(
 export function hourByRadar(hour: Hour, radar: RainSeries | null, now: number): Hour {
   const end = hour.time + HOUR;
   if (!radar || end <= now || hour.time > (radar.samples.at(-1)?.time ?? 0)) return hour;
-  const known = knownFrom(radar.samples, Math.max(hour.time, now)).filter(
-    ({ time }) => time <= end,
-  );
-  if (!sampleAt(known, end)) return hour;
-  const rates = known.map(({ mmPerHour }) => (mmPerHour < TRACE_MM_PER_HOUR ? 0 : mmPerHour));
-  const mean = rates.reduce((sum, rate) => sum + rate) / rates.length;
+  const onward = knownFrom(radar.samples, Math.max(hour.time, now));
+  if (!sampleAt(onward, end)) return hour;
+  const known = onward.filter(({ time }, index) => index === 0 || time < end);
+  const rates = known.map(({ mmPerHour }) => mmPerHour);
+  const [peak, mean] = [Math.max(...rates), rates.reduce((sum, rate) => sum + rate) / rates.length];
+  // A few passing drops don't make a wet hour.
+  const isWet = peak >= RAIN_MM_PER_HOUR || mean >= TRACE_MM_PER_HOUR;
   return {
     ...hour,
-    code: codeFor(Math.max(...rates), hour),
-    precipMm: (mean * (end - Math.max(hour.time, now))) / HOUR,
+    code: codeFor(isWet ? peak : 0, hour),
+    precipMm: isWet ? (mean * (end - Math.max(hour.time, now))) / HOUR : 0,
     precipProbPct: round(100 * Math.max(...known.map(({ chance }) => chance ?? 0))),
   };
 }

@@ -64,10 +64,16 @@ describe('the present', () => {
     const radar = reelWith({ scan: now, rate: (minutes) => (minutes <= 25 ? 0 : 4) }).series;
     const hours = hoursFrom(snapshotOf({ code: 0, precipMm: 9 }), now, 3);
     expect(hours.map((hour) => hourByRadar(hour, radar, now))).toMatchObject([
-      { precipProbPct: 80 },
+      { code: 0, precipMm: 0, precipProbPct: 0 },
       { code: 63, precipMm: 4, precipProbPct: 80 },
       { code: 0, precipMm: 9, precipProbPct: 10 },
     ]);
+  });
+
+  test('a few passing drops leave an hour dry', () => {
+    const radar = reelWith({ rate: (minutes) => (minutes === 20 ? 0.3 : 0) }).series;
+    const [hour] = hoursFrom(snapshotOf({ code: 63, precipMm: 2 }), NOW, 1);
+    expect(hourByRadar(hour, radar, NOW)).toMatchObject({ code: 3, precipMm: 0 });
   });
 
   test('the sky is wet exactly when the sentence has something falling now', () => {

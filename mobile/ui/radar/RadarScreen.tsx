@@ -76,7 +76,6 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {' '}
       <ScrollView
         role="main"
         alwaysBounceVertical={false}

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: SPACE.lg,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexBasis: 120 },
 });

@@ -81,7 +81,7 @@ export const RainGraph = memo(function RainGraph({
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { position: 'absolute', justifyContent: 'center' },
+  row: { position: 'absolute', left: 0, right: -SPACE.md, justifyContent: 'center' },
   forecast: {
     position: 'absolute',
     top: -HEADROOM,
