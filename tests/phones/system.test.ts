@@ -12,6 +12,14 @@ import { stored, withDemo } from './support';
 const launch = withDemo();
 
 const LOCATION_ON = { settings: { useCurrentLocation: true } };
+const SINGAPORE = {
+  ...TOKYO,
+  name: 'Singapore',
+  lat: 1.29,
+  lon: 103.85,
+  timezone: 'Asia/Singapore',
+};
+const KOLKATA = { ...TOKYO, name: 'Kolkata', lat: 22.56, lon: 88.36, timezone: 'Asia/Kolkata' };
 const EL_PASO = { latitude: 31.759, longitude: -106.487 };
 
 describe.each(PLATFORMS)('on %s', (platform) => {
@@ -36,6 +44,22 @@ describe.each(PLATFORMS)('on %s', (platform) => {
         .filter((view) => roleOf(view) === 'heading')
         .map(textOf),
     ).toContain('Tokyo');
+  });
+
+  test('alerts show once in the open app, collected or pushed, and not for a deleted place', async () => {
+    const phone = launch({ platform, system: { storage: stored([SINGAPORE]) } });
+    const titles = () => phone.system.notifications.map(({ title }) => title);
+    await phone.tap('Settings');
+    await phone.tap('Alerts');
+    await phone.tap(/^Weather alerts/);
+    await expect.poll(titles, { timeout: 60_000 }).toContain('Heavy rain · Singapore');
+
+    for (const placeId of ['deleted', 'p0']) {
+      phone.notifications.push(placeId, { title: placeId, body: '', data: { placeId } });
+    }
+    await expect.poll(titles, PATIENCE).toContain('p0');
+    expect(titles()).not.toContain('deleted');
+    expect(new Set(titles()).size).toBe(titles().length);
   });
 
   test('a start in the background waits for the user before it asks for anything', async () => {
@@ -80,4 +104,33 @@ test('with Location off, Android offers to switch it on only after a tap', async
   await phone.text(/^Couldn't find your location/);
   await sleep(500);
   expect(phone.system.locationOffers).toBe(1);
+});
+
+test("in a zone that Hermes rejects, Radar tells the place's time or none", async () => {
+  const minutesOf = (text: string) => {
+    const [, hours, minutes] = /(\d\d):(\d\d)/.exec(text) ?? [];
+    return Number(hours) * 60 + Number(minutes);
+  };
+  let release: () => void;
+  const held = new Promise<void>((resolve) => (release = resolve));
+  const intercept = (url: URL) =>
+    url.pathname.endsWith('/v1/forecast') ? held.then(() => fetch(url)) : undefined;
+  const phone = launch({ platform: 'ios', system: { storage: stored([KOLKATA]), intercept } });
+  const shownTime = () =>
+    minutesOf(
+      phone
+        .views()
+        .filter(({ props }) => props.testID === 'radar-time')
+        .map(textOf)
+        .join(),
+    );
+
+  await phone.tap('Radar');
+  await expect.poll(() => phone.map.shown().picture, PATIENCE).toBeDefined();
+  expect(shownTime()).toBeNaN();
+
+  release();
+  await expect.poll(shownTime, PATIENCE).not.toBeNaN();
+  const now = minutesOf(new Date().toLocaleTimeString('en-GB', { timeZone: KOLKATA.timezone }));
+  expect((now - shownTime() + 1440) % 1440).toBeLessThan(30);
 });
