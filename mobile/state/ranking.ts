@@ -7,6 +7,10 @@ import { conditionsAt, valueAt } from '@/core/weather/forecast';
 import { useCachedForecasts } from './weather';
 
 export interface Rank {
+  /**
+   * Its position, so that rows stay put while places move through them. A list in a browser
+   * loses sight of a row that moves, which then would never be fetched.
+   */
   id: string;
   place: Place;
   /** The length of its bar, from 0 to 1. Null without a value. */
@@ -34,8 +38,9 @@ export function useRanking(
     return places
       .map((place, index) => {
         const value = values[index] ?? null;
-        return { id: place.id, place, share: value === null ? null : (value - foot) / reach };
+        return { place, share: value === null ? null : (value - foot) / reach };
       })
-      .sort((a, b) => (b.share ?? -1) - (a.share ?? -1));
+      .sort((a, b) => (b.share ?? -1) - (a.share ?? -1))
+      .map((rank, index) => ({ ...rank, id: String(index) }));
   }, [places, snapshots, field, chart, now, time]);
 }

@@ -177,6 +177,11 @@ describe('the line', () => {
       EVENING,
     ],
     ['Turning muggy by 13:00', 'dew-point', { dewPointC: steps(12, [4, 19]) }],
+    [
+      'Down to 5.0 km by 11:00',
+      'visibility',
+      { visibilityM: steps(12_000, [2, 5000], [5, 40_000]) },
+    ],
     ['Down 9 by Thu 05:00', 'pressure', { pressureHpa: steps(1007, [20, 998]) }],
     ['Down 0.27 by Thu 5\u00A0AM', 'pressure', { pressureHpa: steps(1007, [20, 998]) }, US],
   ])('says "%s" on %s, without a warning', (text, id, script, options?) => {

@@ -1,7 +1,7 @@
 import { classify, type Scale } from '../../numbers';
 import { conditionOf, type Sky } from '../../weather/codes';
 import { type Line, trend } from '../lines';
-import type { Moment } from '../moment';
+import type { Moment, Stretch } from '../moment';
 import type { Band, Reading } from '../reading';
 import { type Known, knownOf } from '../series';
 import { capitalized, say, sayHour } from '../speech';
@@ -62,12 +62,15 @@ export const visibility: Reading = {
 
   candidates(at, ahead) {
     const series = knownOf(ahead, 'visibilityM');
-    // A change matters in proportion to what can be seen.
-    const least = (at.values.visibilityM ?? 0) / 3;
+    const present = at.values.visibilityM ?? 0;
+    // A change matters in proportion to what can be seen, and a drop more than any rise.
+    const trendOver = (hours: Stretch): Line | null =>
+      trend(at, hours, 'visibilityM', at.measures.distance, present / 3);
     return [
       murk(at, series, VERY_POOR),
       murk(at, series, POOR),
-      trend(at, ahead, 'visibilityM', at.measures.distance, least),
+      trendOver(series.filter(({ value }) => value <= present)),
+      trendOver(ahead),
     ];
   },
 

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION, RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 import { useCloseOnBack } from './close-on-back';
+import { layout } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -104,7 +105,7 @@ export function SheetTitle({ title, subtitle, children }: SheetTitleProps): Reac
   useAnnouncement(title);
   return (
     <View style={styles.titleRow}>
-      <View aria-live="polite" style={styles.titles}>
+      <View aria-live="polite" style={layout.growsOrWraps}>
         <Text variant="subtitle" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -133,7 +134,6 @@ const useStyles = themedStyles((colors) => ({
   tall: { height: '88%' },
   header: { gap: SPACE.sm, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  titles: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
   handle: {
     width: 38,

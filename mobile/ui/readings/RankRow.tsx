@@ -11,6 +11,7 @@ import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { percent } from '../chart/geometry';
 import { colorAt } from '../chart/plot';
+import { layout } from '../kit/layout';
 import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 
@@ -59,7 +60,7 @@ export const RankRow = memo(function RankRow({
         .join(', ')}
       style={styles.row}
     >
-      <View style={styles.words}>
+      <View style={[layout.growsOrWraps, hasBar && styles.besideBar]}>
         <Text weight={own ? 'bold' : 'medium'} color="heading">
           {name}
         </Text>
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     paddingVertical: SPACE.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  besideBar: { flexBasis: '40%' },
   track: { width: '20%' },
   bar: { minWidth: 6, height: 6, borderRadius: RADIUS.pill },
   value: { minWidth: 78, alignItems: 'flex-end' },

@@ -51,7 +51,7 @@ export function Ranking({ header, ownId, ...props }: RankingProps): ReactNode {
         reading={reading}
         present={present}
         time={time}
-        own={id === ownId}
+        own={place.id === ownId}
         visible={visible.has(id)}
       />
     ),
