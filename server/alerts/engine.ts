@@ -56,6 +56,7 @@ export async function startEngine(
 
   async function check(run: Run): Promise<void> {
     const complete = await evaluate(run, store, fetchForecasts, context).catch(report);
+    if (stopping.signal.aborted) return;
     await boss.send('push');
     await warnOfFullQuota(run);
     if (complete) return;

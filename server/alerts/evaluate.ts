@@ -1,4 +1,4 @@
-import type { WatchedPlace } from '@/core/alerts/api';
+import { CATEGORIES, type WatchedPlace } from '@/core/alerts/api';
 import { chunks } from '@/core/lists';
 import { DAY, MINUTE } from '@/core/time';
 
@@ -19,6 +19,9 @@ const CALLS_PER_CELL = 2;
 /** The share of the quota for runs between the regular ones, which no install can overdraw. */
 const CATCH_UP_SHARE = 0.1;
 
+/** An install's further cells wait for the regular run, so that it holds up no other's catch-up. */
+const CATCH_UP_CELLS = 100;
+
 const INSTALLS_AT_ONCE = 500;
 
 /** A regular run takes every install. A catch-up takes those that changed, or were missed. */
@@ -32,20 +35,28 @@ function allowanceOf(run: Run, perDay: number, now: number): number {
   return Math.floor(run === 'regular' ? callsPerRun(perDay) * runsSoFar : perDay * CATCH_UP_SHARE);
 }
 
+function cellsFor(run: Run, install: Install): string[] {
+  const cells = [...new Set(distinctPlaces(install).map(cellOf))];
+  return run === 'regular' ? cells : cells.slice(0, CATCH_UP_CELLS);
+}
+
 async function reviewAll(
   installs: Install[],
   store: AlertStore,
   forecastOf: ForecastOf,
   now: number,
 ): Promise<void> {
-  const events = new Map<string, AlertEvent[]>(installs.map(({ key }) => [key, []]));
-  for (const event of await store.eventsOf([...events.keys()]))
-    events.get(event.installKey)?.push(event);
-  const reviews = installs.map((install) =>
-    review(install, events.get(install.key) ?? [], forecastOf, now),
-  );
-  await store.withdraw(reviews.flatMap(({ withdrawn }) => withdrawn));
-  await store.record(reviews.flatMap(({ changed }) => changed));
+  // A category at a time, so that an install with thousands of places takes little memory.
+  for (const category of CATEGORIES) {
+    const events = new Map<string, AlertEvent[]>(installs.map(({ key }) => [key, []]));
+    for (const event of await store.eventsOf([...events.keys()], category))
+      events.get(event.installKey)?.push(event);
+    const reviews = installs.map((install) =>
+      review(install, category, events.get(install.key) ?? [], forecastOf, now),
+    );
+    await store.withdraw(reviews.flatMap(({ withdrawn }) => withdrawn));
+    await store.record(reviews.flatMap(({ changed }) => changed));
+  }
 }
 
 /** Brings the waiting alerts up to date. False when some forecasts couldn't be had. */
@@ -68,7 +79,7 @@ export async function evaluate(
   );
   let complete = true;
   const fetchFor = async (feed: Feed, needing: Install[]): Promise<Forecasts> => {
-    const needed = new Set(needing.flatMap(distinctPlaces).map(cellOf));
+    const needed = new Set(needing.flatMap((install) => cellsFor(run, install)));
     const cells = [...watched].filter(([cell]) => needed.has(cell));
     const found = await fetchForecasts(feed, cells, (calls) =>
       store.spend(run, calls, allowanceOf(run, perDay, now), now),

@@ -56,5 +56,8 @@ export const startAlerts: StartService = async (app, context) => {
     channels,
     context.now,
   );
-  return { health: async () => (hasDatabase() ? healthOf(await engine()) : NOTHING_WATCHED) };
+  return {
+    health: async () =>
+      hasDatabase() || supervisor?.isDown() ? healthOf(await engine()) : NOTHING_WATCHED,
+  };
 };

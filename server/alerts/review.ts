@@ -1,8 +1,9 @@
 /** Works out, from the newest forecast, which alerts should be waiting for an install. */
 
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { CATEGORIES, type Category, type WatchedPlace } from '@/core/alerts/api';
+import { type Category, type WatchedPlace } from '@/core/alerts/api';
 import { findSpells, latestEnd, type Spell, spellToAnnounce } from '@/core/alerts/rules';
 
 import { EventsByArea } from './areas';
@@ -39,60 +40,60 @@ function eventId(
   return createHash('sha256').update(cause.join()).digest('hex').slice(0, 32);
 }
 
+/** `events` are the install's, of that category. */
 export function review(
   install: Install,
+  category: Category,
   events: AlertEvent[],
   forecastOf: ForecastOf,
   now: number,
 ): Review {
-  const places = distinctPlaces(install);
   // An alert that lapsed without reaching the phone has told nobody anything.
   const isWaiting = ({ deliveredAt, end }: AlertEvent): boolean =>
     deliveredAt === null && end > now;
+  const byArea = new EventsByArea(events);
   const changed = new Map<string, AlertEvent>();
   const upheld = new Set<string>();
 
-  for (const category of CATEGORIES.filter((name) => install.prefs?.categories[name])) {
-    const byArea = new EventsByArea(events.filter((event) => event.category === category));
-    for (const place of places) {
-      const forecast = forecastOf(place, category);
-      if (!forecast) {
-        // Nothing speaks against its own alert.
-        for (const { id, placeId } of byArea.about(place)) if (placeId === place.id) upheld.add(id);
-        continue;
-      }
-      const spells = findSpells(category, forecast.hours, now);
-      if (spells.length === 0) continue;
-
-      const nearby = byArea.about(place);
-      const past = nearby.filter(({ deliveredAt }) => deliveredAt !== null);
-      for (const event of past) {
-        const end = latestEnd(event, spells, now);
-        if (end > (changed.get(event.id) ?? event).end) changed.set(event.id, { ...event, end });
-      }
-
-      const spell = spellToAnnounce(spells, past, now);
-      const waiting = nearby.filter(isWaiting);
-      if (!spell || waiting.some(({ id }) => upheld.has(id))) continue;
-      // One that is waiting keeps its id: the phone may have shown it, and not said so yet.
-      const event: AlertEvent = {
-        id: eventId(install.key, category, place, spell, past),
-        installKey: install.key,
-        category,
-        zone: forecast.zone,
-        sentAt: now,
-        deliveredAt: null,
-        attempts: 0,
-        nextTryAt: 0,
-        ...waiting[0],
-        ...spell,
-        placeId: place.id,
-        spot: waiting[0]?.spot ?? { lat: place.lat, lon: place.lon },
-      };
-      byArea.add(event);
-      upheld.add(event.id);
-      changed.set(event.id, event);
+  for (const place of install.prefs?.categories[category] ? distinctPlaces(install) : []) {
+    const forecast = forecastOf(place, category);
+    if (!forecast) {
+      // Nothing speaks against its own alert.
+      for (const { id, placeId } of byArea.about(place)) if (placeId === place.id) upheld.add(id);
+      continue;
     }
+    const spells = findSpells(category, forecast.hours, now);
+    if (spells.length === 0) continue;
+
+    const nearby = byArea.about(place);
+    const past = nearby.filter(({ deliveredAt }) => deliveredAt !== null);
+    for (const event of past) {
+      const end = latestEnd(event, spells, now);
+      if (end > (changed.get(event.id) ?? event).end) changed.set(event.id, { ...event, end });
+    }
+
+    const spell = spellToAnnounce(spells, past, now);
+    if (!spell || nearby.some((event) => isWaiting(event) && upheld.has(event.id))) continue;
+    // One that is waiting keeps its id: the phone may have shown it, and not said so yet.
+    const waiting = nearby.find(isWaiting);
+    const event: AlertEvent = {
+      id: eventId(install.key, category, place, spell, past),
+      installKey: install.key,
+      category,
+      zone: forecast.zone,
+      sentAt: now,
+      deliveredAt: null,
+      attempts: 0,
+      nextTryAt: 0,
+      ...waiting,
+      ...spell,
+      placeId: place.id,
+      spot: waiting?.spot ?? { lat: place.lat, lon: place.lon },
+    };
+    upheld.add(event.id);
+    if (isDeepStrictEqual(event, waiting)) continue;
+    byArea.add(event);
+    changed.set(event.id, event);
   }
 
   const withdrawn = events.filter((event) => isWaiting(event) && !upheld.has(event.id));

@@ -14,7 +14,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import type { AlertPrefs, DeviceToken, WatchedPlace } from '@/core/alerts/api';
+import type { AlertPrefs, Category, DeviceToken, WatchedPlace } from '@/core/alerts/api';
 import { chunks } from '@/core/lists';
 import { DAY, HOUR } from '@/core/time';
 
@@ -109,8 +109,11 @@ export class AlertStore {
       .where(and(eq(installs.key, key), sql`${installs.token}->>'value' = ${token.value}`));
   }
 
-  eventsOf(keys: string[]): Promise<AlertEvent[]> {
-    return this.db.select().from(alertEvents).where(inArray(alertEvents.installKey, keys));
+  eventsOf(keys: string[], category: Category): Promise<AlertEvent[]> {
+    return this.db
+      .select()
+      .from(alertEvents)
+      .where(and(inArray(alertEvents.installKey, keys), eq(alertEvents.category, category)));
   }
 
   /** Adds events or rewrites them, except for one that has been delivered since it was read. */
@@ -145,12 +148,14 @@ export class AlertStore {
     return and(isNull(alertEvents.deliveredAt), gt(alertEvents.end, now));
   }
 
+  /** The soonest. An app asks again once it has shown them. */
   pendingEvents(key: string, now: number): Promise<AlertEvent[]> {
     return this.db
       .select()
       .from(alertEvents)
       .where(and(eq(alertEvents.installKey, key), AlertStore.isPending(now)))
-      .orderBy(alertEvents.start);
+      .orderBy(alertEvents.start)
+      .limit(ROWS_PER_STATEMENT);
   }
 
   private static isPushDue(key: string | typeof installs.key, now: number): SQL | undefined {

@@ -10,6 +10,7 @@ const RESTART_AFTER = 5 * SECOND;
 export interface Supervisor {
   /** Rejects with the reason while the engine is down. */
   engine: () => Promise<Engine>;
+  isDown: () => boolean;
   stop: () => Promise<void>;
 }
 
@@ -43,6 +44,7 @@ export function supervise(
   const running = keepRunning();
   return {
     engine: () => (outage ? Promise.reject(outage) : current),
+    isDown: () => outage !== undefined,
     async stop() {
       stopping.abort();
       await running;

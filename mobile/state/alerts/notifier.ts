@@ -1,3 +1,6 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
 import {
   type AlertNotice,
   type AlertSubject,
@@ -5,8 +8,6 @@ import {
   type DeviceToken,
   subjectSchema,
 } from '@/core/alerts/api';
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 
 import { isWanted } from './wanted';
 
@@ -62,7 +63,7 @@ async function allows(
 export const notifier: Notifier = {
   caveat:
     Platform.OS === 'ios'
-      ? 'The app fetches alerts in the background, so they can come late, and they stop after you force-quit it.'
+      ? 'The app fetches alerts in the background, so they can come late, and they stop once you or iOS close it.'
       : 'The app fetches alerts in the background, so they can come late.',
 
   ask: () => allows(Notifications.requestPermissionsAsync),

@@ -64,6 +64,15 @@ describe('the provider', () => {
     expect((await greedy.collect()).unwatched).toHaveLength(3000 - 44);
   });
 
+  test("a catch-up fetches an install's first hundred areas, and the regular run the rest", async () => {
+    await start({ ALERT_CALLS_PER_DAY: '1000000' });
+    const install = await registered(spread(150), NO_AIR);
+    await run(0, 'catchUp');
+    expect([callsMade(), (await titles(install)).length]).toEqual([100, 100]);
+    await run(30 * MINUTE);
+    expect(await titles(install)).toHaveLength(50);
+  });
+
   test("the day's quota is never overdrawn", async () => {
     expect([
       await store.spend('a', 6, 10, clock.now),
