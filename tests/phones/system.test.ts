@@ -52,7 +52,8 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await phone.tap('Settings');
     await phone.tap('Alerts');
     await phone.tap(/^Weather alerts/);
-    await expect.poll(titles, { timeout: 60_000 }).toContain('Heavy rain · Singapore');
+    // The backend first creates its database, which on a busy machine outlasts the first try.
+    await expect.poll(titles, { timeout: 100_000 }).toContain('Heavy rain · Singapore');
 
     for (const placeId of ['deleted', 'p0']) {
       phone.notifications.push(placeId, { title: placeId, body: '', data: { placeId } });
