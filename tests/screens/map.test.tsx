@@ -7,7 +7,7 @@ import { changeSettings } from '@/state/settings';
 import { ThemeProvider } from '@/ui/kit/theme';
 import { marksOf } from '@/ui/radar/map/marks';
 import { RainMap } from '@/ui/radar/map/RainMap';
-import { ScaleBar } from '@/ui/radar/map/ScaleBar';
+import { MapFoot } from '@/ui/radar/map/MapFoot';
 import { unpackMapFiles } from '@/ui/radar/map/unpack';
 
 import { wait } from './support/launch';
@@ -34,6 +34,7 @@ const scene = (props) => (
     <ThemeProvider>
       <RainMap
         ref={null}
+        label="Rain around Utrecht"
         start={UTRECHT}
         layers={[A, B]}
         tileZoom={10}
@@ -42,7 +43,7 @@ const scene = (props) => (
         onPress={() => {}}
         {...props}
       />
-      <ScaleBar />
+      <MapFoot />
     </ThemeProvider>
   </QueryClientProvider>
 );

@@ -159,7 +159,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
           </View>
         </View>
       </View>
-      {hasGraph && !expanded && source?.kind !== 'model' && (
+      {!expanded && source?.kind !== 'model' && (
         <GraphKey motion={motion} hasRanges={samples.some(hasRange)} />
       )}
     </Card>

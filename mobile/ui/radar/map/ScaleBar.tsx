@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,12 +6,10 @@ import { kmPerPoint } from '@/core/base-map';
 import { amount, fromMetric, type Measure, toMetric } from '@/core/units';
 import { useMeasures } from '@/state/settings';
 import { MAP_COLORS } from '@/theme/map';
-import { SPACE } from '@/theme/metrics';
 
-import { Text } from '../../kit/Text';
 import { useTheme } from '../../kit/theme';
-import { MAP_TEXT_SCALE } from '../MapChip';
 
+import { MapNote } from './MapNote';
 import { type MapView, useMapView } from './view';
 
 const LONGEST_POINTS = 84;
@@ -26,36 +24,21 @@ function scaleOf({ zoom, lat }: MapView, distance: Measure): { metres: number; p
   return { metres, points: Math.round(metres / metresPerPoint) };
 }
 
-export const ScaleBar = memo(function ScaleBar(): ReactNode {
-  const { town, halo } = MAP_COLORS[useTheme().scheme];
+export function ScaleBar(): ReactNode {
+  const { town } = MAP_COLORS[useTheme().scheme];
   const { distance } = useMeasures();
   const scale = useMapView(useShallow(({ view }) => view && scaleOf(view, distance)));
   if (!scale) return null;
 
   const { value, symbol } = amount(scale.metres, distance);
   return (
-    <View testID="map-scale" aria-hidden style={[styles.scale, { backgroundColor: `${halo}CC` }]}>
-      <Text variant="micro" color={town} maxScale={MAP_TEXT_SCALE}>
-        {value} {symbol}
-      </Text>
+    <MapNote testID="map-scale" text={`${value} ${symbol}`}>
       <View
         testID="map-scale-bar"
         style={[styles.bar, { width: scale.points, borderColor: town }]}
       />
-    </View>
+    </MapNote>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  scale: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-end',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: 1,
-    borderRadius: SPACE.sm,
-    pointerEvents: 'none',
-  },
-  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
-});
+const styles = StyleSheet.create({ bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 } });

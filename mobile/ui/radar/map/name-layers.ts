@@ -6,7 +6,6 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
-import { ALL_TOWNS_ZOOM } from '@/core/base-map';
 import { MAP_COLORS, type MapPicture } from '@/theme/map';
 
 import { FONT } from './files';
@@ -18,6 +17,9 @@ const CITY_PEOPLE = 100_000;
 const METROPOLIS_PEOPLE = 1_000_000;
 const BRISK_KMH = 20;
 const FAST_KMH = 50;
+
+/** From the middle of a town's dot to its name. */
+const NAME_GAP = 7;
 
 /** From the middle of a mark to the tip of the arrow that points at it. */
 const ARROW_GAP = 11;
@@ -56,7 +58,7 @@ function inked(color: string | ExpressionSpecification, { scheme }: MapLook): Pa
 }
 
 /** The dot is the name's own icon, so that the two come and go together. */
-function towns(id: string, rank: '==' | '<', layout: Layout, look: MapLook): LayerSpecification {
+function towns(id: string, rank: '==' | '<', padding: number, look: MapLook): LayerSpecification {
   const { town, district } = MAP_COLORS[look.scheme];
   const size = (points: number): number => points * look.textScale;
   const people: ExpressionSpecification = ['case', ['has', 'district'], 0, ['get', 'people']];
@@ -71,22 +73,23 @@ function towns(id: string, rank: '==' | '<', layout: Layout, look: MapLook): Lay
       'icon-image': ['step', people, picture('town', look), CITY_PEOPLE, picture('city', look)],
       'icon-padding': 0,
       'text-size': ['step', people, size(11), CITY_PEOPLE, size(12), METROPOLIS_PEOPLE, size(13)],
-      'text-radial-offset': 0.6,
+      'text-padding': padding,
+      // In ems. The padding pushes a name away from its dot, too.
+      'text-radial-offset': (NAME_GAP - padding) / size(12),
       'symbol-sort-key': ['-', 0, people],
-      ...layout,
     },
     paint: inked(['case', ['has', 'district'], district, town], look),
   };
 }
 
-function marks(id: string, kind: MarkKind, layout: Layout, paint?: Paint): LayerSpecification {
+function marks(id: string, kind: MarkKind, layout: Layout, paint: Paint = {}): LayerSpecification {
   return {
     id,
     type: 'symbol',
     source: MARKS_SOURCE,
     filter: ofKind(kind),
     layout,
-    paint: paint ?? {},
+    paint,
   };
 }
 
@@ -128,13 +131,13 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
       filter: ofKind('pin'),
       paint: { 'circle-radius': 14, 'circle-color': pin, 'circle-opacity': 0.16 },
     },
-    // Those that first appear at this zoom keep their distance, until all have to be found.
-    towns('new-towns', '==', { 'text-padding': ['step', ['zoom'], 11, ALL_TOWNS_ZOOM, 1] }, look),
+    // Those that first appear at this zoom keep their distance, which keeps the map calm.
+    towns('new-towns', '==', NAME_GAP, look),
     marks('saved-names', 'saved', name(12.5), inked(pin, look)),
     // It goes around the better-known towns, and overlaps one only if no side is free.
     marks('pin-name', 'pin', { ...name(14.5), 'text-allow-overlap': true }, inked(pin, look)),
     marks('arrow', 'motion', arrow),
-    towns('towns', '<', { 'text-padding': 2 }, look),
+    towns('towns', '<', 2, look),
     marks('namesake', 'namesake', always('town'), { 'icon-opacity': 0 }),
     marks('saved', 'saved', always('saved')),
     marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),

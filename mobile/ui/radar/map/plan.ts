@@ -25,7 +25,7 @@ export interface MapControls {
 export interface RainMapProps {
   ref: Ref<MapControls>;
   /** What a screen reader says of the map. */
-  label?: string;
+  label: string;
   /** Where it opens. Later moves go through the controls. */
   start: Coordinates;
   layers: RainLayer[];

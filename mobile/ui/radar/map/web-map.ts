@@ -82,7 +82,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     if (scene.marks !== drawn?.marks)
       void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(scene.marks);
     if (drawn && scene.start.lat !== drawn.start.lat) map.setMaxZoom(closestZoom(scene.start));
-    if (scene.label) map.getCanvas().ariaLabel = scene.label;
+    map.getCanvas().ariaLabel = scene.label;
     drawn = scene;
     map.triggerRepaint();
   }
