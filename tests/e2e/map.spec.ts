@@ -1,0 +1,154 @@
+import { readFileSync, statSync } from 'node:fs';
+
+import { decode, encode } from 'fast-png';
+import { PMTiles } from 'pmtiles';
+
+import { distanceKm } from '@/core/geo';
+
+import { readTowns } from '../../scripts/geonames';
+import { seed } from '../support/browser';
+import { UTRECHT } from '../support/weather';
+
+import { expect, test } from './support/fixtures';
+import { SLOW } from './support/rain';
+
+const FOLDER = 'mobile/assets/generated/map';
+const DUSSELDORF = { ...UTRECHT, name: 'Düsseldorf', lat: 51.22172, lon: 6.77616 };
+
+const isGreen = (data, at) => data[at] < 60 && data[at + 1] > 200 && data[at + 2] < 60;
+
+/** Paints the sprite pure green, which nothing else on the map is, and keeps the rain away. */
+async function showSymbolsInGreen(page) {
+  const sheet = decode(readFileSync(`${FOLDER}/sprite-sheet.bin`));
+  const data = sheet.data.map((value, at) => [0, 255, 0, value][at % 4]);
+  const body = Buffer.from(encode({ ...sheet, data }));
+  await page.route('**/sprite-sheet*', (route) => route.fulfill({ body }));
+  await page.route('**/radar/frames?*', (route) => route.fulfill({ json: { host: '', past: [] } }));
+}
+
+/** The middle of each whole green dot, in points east and south of the map's middle. */
+async function drawnDots(page) {
+  const style = '[data-testid=rain-map] ~ * { display: none }';
+  const { data, width, height, channels } = decode(
+    await page.getByTestId('rain-map').screenshot({ style }),
+  );
+  const green = new Set<number>();
+  for (let pixel = 0; pixel < width * height; pixel++)
+    if (isGreen(data, pixel * channels)) green.add(pixel);
+
+  const dots = [];
+  for (const first of green) {
+    const blob = [first];
+    green.delete(first);
+    for (const pixel of blob)
+      blob.push(
+        ...[1, -1, width, -width].map((step) => pixel + step).filter((p) => green.delete(p)),
+      );
+    const mean = (of) => blob.reduce((sum, pixel) => sum + of(pixel) + 0.5, 0) / blob.length;
+    dots.push({
+      x: mean((pixel) => pixel % width) - width / 2,
+      y: mean((pixel) => Math.floor(pixel / width)) - height / 2,
+    });
+  }
+  const margin = 12;
+  return dots.filter(
+    ({ x, y }) => Math.abs(x) < width / 2 - margin && Math.abs(y) < height / 2 - margin,
+  );
+}
+
+/** Web Mercator, at the opening scale of 150 km to 358 points. */
+function spotAt({ x, y }, middle) {
+  const radians = Math.PI / 180;
+  const perPoint = 150 / 358 / (6378.137 * Math.cos(middle.lat * radians));
+  const north = Math.asinh(Math.tan(middle.lat * radians)) - y * perPoint;
+  return { lat: Math.atan(Math.sinh(north)) / radians, lon: middle.lon + (x * perPoint) / radians };
+}
+
+async function expectDots(page, count) {
+  await expect.poll(async () => (await drawnDots(page)).length, SLOW).toBeGreaterThan(count);
+}
+
+test('a hundred drawn dots each lie within 1 km of a town', async ({ page }) => {
+  await page.setViewportSize({ width: 792, height: 2900 });
+  await showSymbolsInGreen(page);
+  await seed(page, [DUSSELDORF]);
+  await page.goto('/radar');
+  await expectDots(page, 100);
+
+  // Only towns large enough for this zoom count, or a stray dot would often hit a hamlet.
+  const towns = readTowns().filter(
+    (town) => town.population >= 2000 && distanceKm(town, DUSSELDORF) < 500,
+  );
+  const misses = (await drawnDots(page))
+    .map((dot) => spotAt(dot, DUSSELDORF))
+    .filter((spot) => !towns.some((town) => distanceKm(town, spot) <= 1));
+  expect(misses).toEqual([]);
+});
+
+test("a pin away from its town's centre takes that town's place, and hides no other", async ({
+  page,
+}) => {
+  const hasDotAt = async (middle, town) =>
+    (await drawnDots(page)).some((dot) => distanceKm(spotAt(dot, middle), town) <= 1);
+  const outskirts = { ...UTRECHT, lat: 52.0667, lon: 5.1986 };
+  const centre = { lat: 52.09083, lon: 5.12222 };
+  await showSymbolsInGreen(page);
+  await seed(page, [{ ...outskirts, name: 'Bunnik' }]);
+  await page.goto('/radar');
+  await expect.poll(() => hasDotAt(outskirts, centre), SLOW).toBe(true);
+
+  await page.evaluate(() => {
+    localStorage.setItem('place:p0', localStorage.getItem('place:p0').replace('Bunnik', 'Utrecht'));
+  });
+  await page.reload();
+  await expectDots(page, 5);
+  await expect.poll(() => hasDotAt(outskirts, centre), SLOW).toBe(false);
+});
+
+test('a map that failed to load comes back with the connection, file by file', async ({ page }) => {
+  const cut = new Set([/web-map/, /\.pmtiles/, /\.pbf/, /sprite-index/]);
+  const refused = new Set<RegExp>();
+  for (const file of cut) {
+    await page.route(file, (route) =>
+      cut.has(file) && refused.add(file) ? route.abort() : route.fallback(),
+    );
+  }
+  await showSymbolsInGreen(page);
+  await page.unroute('**/radar/frames?*');
+  await seed(page, [UTRECHT]);
+  await page.goto('/radar');
+  const message = page.getByText("The map can't be shown here");
+  await expect(message).toBeVisible(SLOW);
+
+  for (const file of [...cut]) {
+    await expect.poll(() => refused.has(file), SLOW).toBe(true);
+    cut.delete(file);
+  }
+  await expect(message).toBeHidden();
+  await expectDots(page, 5);
+});
+
+test('the current location is named from the archive, on either side of a border', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48.5724, longitude: 7.8107 });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByRole('heading', { name: 'Kehl' })).toBeVisible();
+});
+
+test('the archive stays under 20 MB, and states its licence', async () => {
+  const file = `${FOLDER}/world.pmtiles`;
+  expect(statSync(file).size).toBeLessThanOrEqual(20e6);
+  const { buffer } = new Uint8Array(readFileSync(file));
+  const archive = new PMTiles({
+    getKey: () => file,
+    getBytes: async (offset, length) => ({ data: buffer.slice(offset, offset + length) }),
+  });
+  expect(await archive.getMetadata()).toMatchObject({
+    attribution: expect.stringContaining('© OpenStreetMap contributors'),
+    license: expect.stringContaining('Open Database License'),
+  });
+});
