@@ -35,8 +35,8 @@ function sharpChange(at: Moment, series: Known[]): Line | null {
     const change = to.value - from.value;
     if (Math.abs(change) < SHARP.changeC) return false;
     const [start, end] = [dayBefore(from), dayBefore(to)];
-    const usual = start === null || end === null ? 0 : end - start;
-    return Math.sign(change) * (change - usual) >= SHARP.beyondUsualC;
+    if (start === null || end === null) return false;
+    return Math.sign(change) * (change - (end - start)) >= SHARP.beyondUsualC;
   });
   const [from, to] = best(sharp, ([a, b]) => Math.abs(b.value - a.value)) ?? [];
   if (!from || !to) return null;

@@ -1,5 +1,5 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { shownInOrder } from '@/core/readings/arrangement';
@@ -47,10 +47,15 @@ export const ReadingsGrid = memo(function ReadingsGrid({
   const present = useMemo(() => momentAt(snapshot, now, measures), [snapshot, now, measures]);
   const readings = useMemo(() => shownInOrder(arrangement), [arrangement]);
   const summaries = useMemo(() => summarize(readings, present), [readings, present]);
+  // On a change of place the top row comes first. The others are mostly below the fold.
+  const earlier = useDeferredValue(summaries);
+  const tiles = summaries.map((summary, index) =>
+    index >= columns && earlier[index]?.reading === summary.reading ? earlier[index] : summary,
+  );
   const hazards = listHazards(summaries);
   const allEstimated = present.estimated.length === STATE_FIELDS.length;
-  const rows = Array.from({ length: Math.ceil(summaries.length / columns) }, (_, row) =>
-    Array.from({ length: columns }, (_, column) => summaries[row * columns + column]),
+  const rows = Array.from({ length: Math.ceil(tiles.length / columns) }, (_, row) =>
+    Array.from({ length: columns }, (_, column) => tiles[row * columns + column]),
   );
 
   return (
