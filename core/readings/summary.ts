@@ -19,10 +19,9 @@ export interface Verdict {
 export interface Summary extends Verdict {
   reading: Reading;
   present: Moment;
+  ahead: Stretch;
   line: Line | null;
   drawing: Drawing | null;
-  /** The whole tile in words, a hazard first. */
-  spoken: string;
 }
 
 export function verdictOf(reading: Reading, at: Moment): Verdict {
@@ -44,7 +43,8 @@ export function speakVerdict(reading: Reading, at: Moment): string {
   return [shown?.spoken, word, ...details, estimated && 'estimated'].filter(Boolean).join(', ');
 }
 
-function speakTile(reading: Reading, present: Moment, ahead: Stretch): string {
+/** The whole tile in words, a hazard first. */
+export function speakTile({ reading, present, ahead }: Summary): string {
   const verdict = speakVerdict(reading, present);
   const line = weightiest(reading.candidates(aloud(present), ahead));
   if (line?.weight === 'hazard') return `${reading.title} warning: ${line.text}. Now ${verdict}.`;
@@ -60,9 +60,9 @@ export function summarize(readings: readonly Reading[], present: Moment): Summar
       ...verdict,
       reading,
       present,
+      ahead,
       line,
       drawing: verdict.value === null ? null : reading.drawing(verdict.value, present, line),
-      spoken: speakTile(reading, present, ahead),
     };
   });
 }

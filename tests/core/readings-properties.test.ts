@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { READINGS } from '@/core/readings/catalog';
 import { chartDays, describeDay } from '@/core/readings/days';
 import { dewPointWord, humidityWord } from '@/core/readings/moisture';
-import { summarize } from '@/core/readings/summary';
+import { speakTile, summarize } from '@/core/readings/summary';
 import { HOUR, MINUTE } from '@/core/time';
 import { amount, measuresFor, METRIC } from '@/core/units';
 
@@ -140,13 +140,14 @@ function comingValues({ snapshot: { hourly }, time: now, values }, field) {
 test('no tile leaves out a hazard of the next 24 hours, or invents one', () => {
   const seen = new Set();
   forAnyWeather((present) => {
-    for (const { reading, line, spoken } of summarize(READINGS, present)) {
+    for (const summary of summarize(READINGS, present)) {
+      const { reading, line } = summary;
       if (!(reading.id in HAZARDS)) continue;
       const [fields, isHazard, name] = HAZARDS[reading.id];
       const comes = fields.some((field) => comingValues(present, field).some(isHazard));
       seen.add(`${reading.id} ${comes}`);
       expect(line?.weight === 'hazard', `${reading.id}: ${line?.text}`).toBe(comes);
-      expect(spoken.startsWith(`${reading.title} warning`)).toBe(comes);
+      expect(speakTile(summary).startsWith(`${reading.title} warning`)).toBe(comes);
       if (comes) expect(line.text).toMatch(name);
     }
   });
@@ -184,7 +185,7 @@ test('nothing shows a broken value, over extreme and missing ones in odd zones',
   forAnyWeather((present) => {
     const tiles = summarize(READINGS, present);
     const all = JSON.stringify(
-      [sentencesOf(present), tiles.map(({ shown, spoken, drawing }) => [shown, spoken, drawing])],
+      [sentencesOf(present), tiles.map((tile) => [tile.shown, speakTile(tile), tile.drawing])],
       (_, value) => (typeof value === 'number' && !Number.isFinite(value) ? 'NaN' : value),
     );
     expect(all).not.toMatch(

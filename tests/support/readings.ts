@@ -1,7 +1,7 @@
 import { readSnapshot } from '@/core/open-meteo/snapshot';
 import { READINGS } from '@/core/readings/catalog';
 import { momentAt } from '@/core/readings/moment';
-import { summarize } from '@/core/readings/summary';
+import { speakTile, summarize } from '@/core/readings/summary';
 import { HOUR } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
 
@@ -21,8 +21,10 @@ export function presentOf(
 
 export const reading = (id: string) => READINGS.find((each) => each.id === id);
 
-export const tile = (id: string, script: Script, options?) =>
-  summarize([reading(id)], presentOf(script, options))[0];
+export function tile(id: string, script: Script, options?) {
+  const [summary] = summarize([reading(id)], presentOf(script, options));
+  return { ...summary, spoken: speakTile(summary) };
+}
 
 /** A script by the hour of the day. */
 export const daily = (of) => (time: number) => of((time / HOUR) % 24);

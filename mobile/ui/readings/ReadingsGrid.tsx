@@ -2,11 +2,12 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { chunks } from '@/core/lists';
 import { shownInOrder } from '@/core/readings/arrangement';
 import { momentAt } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
 import { clockOf } from '@/core/readings/speech';
-import { listHazards, summarize } from '@/core/readings/summary';
+import { listHazards, summarize, type Summary } from '@/core/readings/summary';
 import { formatTime } from '@/core/time';
 import { type Snapshot, STATE_FIELDS } from '@/core/weather/snapshot';
 import { useArrangement } from '@/state/arrangement';
@@ -23,7 +24,36 @@ import { ArrangeSheet } from './ArrangeSheet';
 import { columnCount, TILE_GAP } from './columns';
 import { HazardList } from './HazardList';
 import { ReadingSheet } from './ReadingSheet';
-import { Tile } from './Tile';
+import { Tile, type TileProps } from './Tile';
+
+interface TileRowsProps extends Omit<TileProps, 'summary'> {
+  summaries: Summary[];
+  from: number;
+  to: number;
+  columns: number;
+}
+
+/** A short last row keeps its empty slots, so that tiles never stretch. */
+const TileRows = memo(function TileRows({
+  summaries,
+  from,
+  to,
+  columns,
+  ...tile
+}: TileRowsProps): ReactNode {
+  return chunks(summaries.slice(from, to), columns).map((row, index) => (
+    <View key={index} style={styles.row}>
+      {Array.from({ length: columns }, (_, column) => {
+        const summary = row[column];
+        return (
+          <View key={summary?.reading.id ?? column} style={styles.slot}>
+            {summary && <Tile summary={summary} {...tile} />}
+          </View>
+        );
+      })}
+    </View>
+  ));
+});
 
 interface ReadingsGridProps {
   placeId: string;
@@ -48,15 +78,10 @@ export const ReadingsGrid = memo(function ReadingsGrid({
   const readings = useMemo(() => shownInOrder(arrangement), [arrangement]);
   const summaries = useMemo(() => summarize(readings, present), [readings, present]);
   // On a change of place the top row comes first. The others are mostly below the fold.
-  const earlier = useDeferredValue(summaries);
-  const tiles = summaries.map((summary, index) =>
-    index >= columns && earlier[index]?.reading === summary.reading ? earlier[index] : summary,
-  );
+  const lower = useDeferredValue(summaries);
   const hazards = listHazards(summaries);
   const allEstimated = present.estimated.length === STATE_FIELDS.length;
-  const rows = Array.from({ length: Math.ceil(tiles.length / columns) }, (_, row) =>
-    Array.from({ length: columns }, (_, column) => tiles[row * columns + column]),
-  );
+  const rows = { columns, marksEstimate: !allEstimated, onOpen: setOpen };
 
   return (
     <Section
@@ -80,17 +105,8 @@ export const ReadingsGrid = memo(function ReadingsGrid({
     >
       <View style={styles.grid}>
         {hazards && <HazardList hazards={hazards} />}
-        {rows.map((row, index) => (
-          <View key={index} style={styles.row}>
-            {row.map((summary, column) => (
-              <View key={summary?.reading.id ?? column} style={styles.slot}>
-                {summary && (
-                  <Tile summary={summary} marksEstimate={!allEstimated} onOpen={setOpen} />
-                )}
-              </View>
-            ))}
-          </View>
-        ))}
+        <TileRows {...rows} summaries={summaries} from={0} to={columns} />
+        <TileRows {...rows} summaries={lower} from={columns} to={lower.length} />
       </View>
       {open && (
         <ReadingSheet

@@ -1,9 +1,9 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { Line } from '@/core/readings/lines';
 import type { Reading } from '@/core/readings/reading';
-import type { Summary } from '@/core/readings/summary';
+import { speakTile, type Summary } from '@/core/readings/summary';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { useCardStyle } from '../kit/Card';
@@ -51,7 +51,7 @@ function TileLine({ line }: { line: Line | null }): ReactNode {
   );
 }
 
-interface TileProps {
+export interface TileProps {
   summary: Summary;
   /** False where the grid's heading says so for all tiles. */
   marksEstimate: boolean;
@@ -60,7 +60,8 @@ interface TileProps {
 
 export const Tile = memo(function Tile({ summary, marksEstimate, onOpen }: TileProps): ReactNode {
   const styles = useStyles();
-  const { reading, shown, word, estimated, line, spoken } = summary;
+  const { reading, shown, word, estimated, line } = summary;
+  const spoken = useMemo(() => speakTile(summary), [summary]);
   // On a change of place the words come first, and the picture can follow a frame later.
   const drawn = useDeferredValue(summary);
   return (
