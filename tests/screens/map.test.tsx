@@ -5,9 +5,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { queryClient } from '@/state/queries';
 import { changeSettings } from '@/state/settings';
 import { ThemeProvider } from '@/ui/kit/theme';
+import { MapFoot } from '@/ui/radar/map/MapFoot';
 import { marksOf } from '@/ui/radar/map/marks';
 import { RainMap } from '@/ui/radar/map/RainMap';
-import { MapFoot } from '@/ui/radar/map/MapFoot';
 import { unpackMapFiles } from '@/ui/radar/map/unpack';
 
 import { wait } from './support/launch';

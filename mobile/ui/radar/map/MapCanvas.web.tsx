@@ -8,6 +8,8 @@ import {
 } from 'react';
 
 import { type CanvasProps, RETRY_MAP_MS } from './plan';
+import { openingView } from './view';
+import { preload } from './web-files';
 import type { WebMap } from './web-map';
 
 export function MapCanvas({ ref, ...scene }: CanvasProps): ReactNode {
@@ -33,6 +35,7 @@ export function MapCanvas({ ref, ...scene }: CanvasProps): ReactNode {
         .catch(fail);
     };
     open();
+    preload(openingView(latest().start));
     return () => {
       clearTimeout(retry);
       map.current?.remove();

@@ -3,15 +3,17 @@
 import { Asset } from 'expo-asset';
 import type { AddProtocolAction } from 'maplibre-gl';
 
-import { DEEPEST_TILES } from '@/core/base-map';
+import { DEEPEST_TILES, tilePosition } from '@/core/base-map';
 import { SECOND } from '@/core/time';
 import { readBaseTile } from '@/state/base-map';
 
-import { type MapFiles, NAMED_FILES } from './files';
+import { FONT, type MapFiles, NAMED_FILES } from './files';
 import { RETRY_MAP_MS } from './plan';
+import type { MapView } from './view';
 
 const TIMEOUT = 10 * SECOND;
 
+export const WORKER_ADDRESS = '/generated/maplibre-gl-worker.mjs';
 export const PROTOCOL = 'bundled';
 const FOLDER = `${PROTOCOL}://map/`;
 
@@ -29,6 +31,17 @@ async function read(name: string): Promise<object> {
   const reply = await fetch(Asset.fromModule(asset).uri, { signal: AbortSignal.timeout(TIMEOUT) });
   if (!reply.ok) throw new Error(`The map's ${name} was answered with ${reply.status}.`);
   return name.endsWith('.json') ? reply.json() : reply.arrayBuffer();
+}
+
+/** The map asks for these one after another, so the browser's cache gets them while its code loads. */
+export function preload(view: MapView): void {
+  const z = Math.min(Math.floor(view.zoom), DEEPEST_TILES);
+  const { x, y } = tilePosition(view, z);
+  void Promise.allSettled([
+    fetch(WORKER_ADDRESS).then((reply) => reply.blob()),
+    readBaseTile(z, Math.floor(x), Math.floor(y)),
+    read(`${FONT}-0-255.pbf`),
+  ]);
 }
 
 /** The map never asks again for what failed, so this keeps trying for as long as it is wanted. */

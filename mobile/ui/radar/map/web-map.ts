@@ -9,7 +9,7 @@ import { MARKS_SOURCE } from './marks';
 import type { CanvasProps, MapControls } from './plan';
 import { mapStyle, RAIN_TILE_POINTS, rainPaint } from './style';
 import { CAMERA_MS, closestZoom, currentView, openingView, setMapView, WORLD_ZOOM } from './view';
-import { loadBundled, PROTOCOL, WEB_FILES } from './web-files';
+import { loadBundled, PROTOCOL, WEB_FILES, WORKER_ADDRESS } from './web-files';
 
 export type Scene = Omit<CanvasProps, 'ref'>;
 
@@ -18,7 +18,7 @@ export interface WebMap extends MapControls {
   remove: () => void;
 }
 
-setWorkerUrl('/generated/maplibre-gl-worker.mjs');
+setWorkerUrl(WORKER_ADDRESS);
 addProtocol(PROTOCOL, loadBundled);
 
 function openMap(container: HTMLElement, { start, look }: Scene): MapLibre {
