@@ -47,7 +47,13 @@ async function seededPoints(page, count, seed) {
 async function tap(page, [x, y]) {
   const answered = page.waitForResponse('**/radar/point?*');
   await page.mouse.click(x, y);
-  await answered;
+  const { searchParams } = new URL((await answered).url());
+  // At sea a spot is named by its degrees.
+  const degrees = ['lat', 'lon'].map((name) => Math.abs(searchParams.get(name)).toFixed(2));
+  await page
+    .getByTestId('spot-name')
+    .filter({ hasText: new RegExp(`^${degrees.join('.*')}`) })
+    .waitFor();
   const rate = page.getByTestId('radar-rate').filter({ hasNotText: '…' });
   return rate.textContent();
 }

@@ -23,7 +23,7 @@ jest.mock('@/ui/radar/map/unpack', () => ({
 
 // The names come from the map's archive, which these tests don't wait for.
 jest.mock('@/state/towns', () => ({
-  useTownName: (spot) => (spot ? 'Guimarães' : undefined),
+  townName: async () => 'Guimarães',
   townAt: async () => ({
     name: 'Guimarães',
     admin1: 'Braga',

@@ -1,6 +1,6 @@
 /** Every request for radar. Home and Radar share them, so that they can't disagree. */
 
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Coordinates } from '@/core/geo';
@@ -100,6 +100,23 @@ export function useReel(place: Place, active: boolean): ReelRequest {
   };
 }
 
+export function spotQuery(
+  spot: Coordinates | null,
+  reel: Reel | undefined,
+): UseQueryOptions<RainSeries | null> {
+  const list = reel?.id;
+  return {
+    ...SECOND_TRY,
+    queryKey: ['radar', 'spot', spot, list],
+    staleTime: Infinity,
+    queryFn: async ({ signal }) => {
+      if (!spot || !list) return null;
+      const path = `/radar/point?${at(spot)}&list=${encodeURIComponent(list)}`;
+      return seriesOf(await requestBackend(path, pointReplySchema, { signal }));
+    },
+  };
+}
+
 export interface SpotRequest {
   /** Undefined until the backend has answered. */
   series: RainSeries | null | undefined;
@@ -113,20 +130,12 @@ export function useSpotSeries(
   reel: Reel | undefined,
   active: boolean,
 ): SpotRequest {
-  const list = reel?.id;
-  const query = useQuery<RainSeries | null>({
-    ...SECOND_TRY,
-    queryKey: ['radar', 'spot', spot, list],
-    enabled: active && spot !== null && reel !== undefined,
-    staleTime: Infinity,
+  const query = useQuery({
+    ...spotQuery(spot, reel),
+    enabled: active && spot !== null,
     refetchInterval: ({ state }) => (state.error ? RETRY : false),
     // A refreshed list doesn't blank the spot's answer while it is asked for again.
     placeholderData: (before, asked) => (asked?.queryKey[2] === spot ? before : undefined),
-    queryFn: async ({ signal }) => {
-      if (!spot || !list) return null;
-      const path = `/radar/point?${at(spot)}&list=${encodeURIComponent(list)}`;
-      return seriesOf(await requestBackend(path, pointReplySchema, { signal }));
-    },
   });
 
   const isListGone = query.error instanceof RequestError && query.error.status === GONE;

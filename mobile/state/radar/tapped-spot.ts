@@ -1,14 +1,22 @@
-import { useMemo, useState } from 'react';
+import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
 
 import { type Coordinates, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 import type { Place } from '@/core/places';
+import type { Reel } from '@/core/radar/reel';
 
 import { savePlace } from '../places';
-import { townAt, useTownName } from '../towns';
+import { queryClient } from '../queries';
+import { townAt, townName } from '../towns';
+
+import { spotQuery } from './queries';
 
 /** About ten metres: well within a pixel at the closest zoom. */
 const DECIMALS = 4;
+
+/** A tap's answer gets this head start, so that a quick one shows without a blank before it. */
+const HEAD_START_MS = 200;
 
 export interface TappedSpot extends Coordinates {
   name: string;
@@ -21,40 +29,55 @@ function inDegrees({ lat, lon }: Coordinates): string {
   return `${part(lat, 'NS')}, ${part(lon, 'EW')}`;
 }
 
+function nameQuery(position: Coordinates | null): UseQueryOptions<string> {
+  return {
+    queryKey: ['spot-name', position],
+    queryFn: position ? async () => (await townName(position)) ?? inDegrees(position) : skipToken,
+    staleTime: Infinity,
+    networkMode: 'always',
+  };
+}
+
 export interface Tap {
   position: Coordinates | null;
-  /** The same, once with its name. */
+  /** The same, with its name. */
   spot: TappedSpot | null;
-  setPosition: (position: Coordinates | null) => void;
+  choose: (pressed: Coordinates, reel: Reel) => Promise<void>;
+  clear: () => void;
 }
 
 /** The spot that the user tapped on a place's map. Leaving the place or the screen forgets it. */
 export function useTap(place: Place, active: boolean): Tap {
-  const [tapped, setTapped] = useState<Coordinates | null>(null);
-  const [tappedFor, setTappedFor] = useState(place.id);
-  if (tappedFor !== place.id || (tapped && !active)) {
-    setTappedFor(place.id);
-    setTapped(null);
+  const [position, setPosition] = useState<Coordinates | null>(null);
+  const [placeId, setPlaceId] = useState(place.id);
+  if (placeId !== place.id || (position && !active)) {
+    setPlaceId(place.id);
+    setPosition(null);
+  }
+  const { data: name = '…' } = useQuery(nameQuery(position));
+
+  async function choose({ lat, lon }: Coordinates, reel: Reel): Promise<void> {
+    const chosen = { lat: round(lat, DECIMALS), lon: round(wrapLongitude(lon), DECIMALS) };
+    const answer = Promise.all([
+      queryClient.prefetchQuery(spotQuery(chosen, reel)),
+      queryClient.prefetchQuery(nameQuery(chosen)),
+    ]);
+    await Promise.race([answer, new Promise((done) => setTimeout(done, HEAD_START_MS))]);
+    setPosition(chosen);
   }
 
-  const position = useMemo(
-    () =>
-      tapped && {
-        lat: round(tapped.lat, DECIMALS),
-        lon: round(wrapLongitude(tapped.lon), DECIMALS),
-      },
-    [tapped],
-  );
-  const town = useTownName(position);
-  const spot = useMemo(
-    () => position && { ...position, name: town === null ? inDegrees(position) : (town ?? '…') },
-    [position, town],
-  );
-  return { position, spot, setPosition: setTapped };
+  return {
+    position,
+    spot: useMemo(() => position && { ...position, name }, [position, name]),
+    choose,
+    clear: useCallback(() => setPosition(null), []),
+  };
 }
 
 /** Saves it as a place, and selects that. Far from any town, its zone comes with its forecast. */
-export async function saveSpot(spot: TappedSpot): Promise<void> {
-  const { admin1 = null, country = '', timezone = '' } = (await townAt(spot)) ?? {};
-  savePlace({ ...spot, admin1, country, timezone });
+export async function saveSpot({ lat, lon }: Coordinates): Promise<void> {
+  const position = { lat, lon };
+  const name = await queryClient.fetchQuery(nameQuery(position));
+  const { admin1 = null, country = '', timezone = '' } = (await townAt(position)) ?? {};
+  savePlace({ ...position, name, admin1, country, timezone });
 }

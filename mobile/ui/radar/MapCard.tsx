@@ -24,10 +24,10 @@ import { Touchable } from '../kit/Touchable';
 import { FrameLabel } from './FrameLabel';
 import { Hatching } from './Hatching';
 import { Legend } from './Legend';
+import { MapFoot } from './map/MapFoot';
 import { marksOf, tappedPlace } from './map/marks';
 import { type MapControls, rainLayers } from './map/plan';
 import { RainMap } from './map/RainMap';
-import { ScaleBar } from './map/ScaleBar';
 import { MapButtons } from './MapButtons';
 import { MAP_TEXT_SCALE, MapChip } from './MapChip';
 import { useLasted } from './use-lasted';
@@ -72,7 +72,7 @@ interface MapCardProps {
 export function MapCard({
   place,
   view: { reel, frames, scene, clock },
-  tap: { spot, setPosition },
+  tap: { position, spot, choose, clear },
   playback,
   send,
   expanded,
@@ -89,8 +89,8 @@ export function MapCard({
 
   const { answer, motion } = scene;
   const marks = useMemo(
-    () => marksOf(places, place, spot, isMoving(motion) ? motion : null),
-    [places, place, spot, motion],
+    () => marksOf(places, place, position, isMoving(motion) ? motion : null),
+    [places, place, position, motion],
   );
   const source = reel?.source ?? null;
   const frame = playback.shown ?? playback.frames[playback.index];
@@ -106,15 +106,17 @@ export function MapCard({
   }, [lat, lon]);
 
   const recentre = useCallback(() => {
-    setPosition(null);
+    clear();
     map.current?.flyTo({ lat, lon });
-  }, [setPosition, lat, lon]);
+  }, [clear, lat, lon]);
   const zoom = useCallback((levels: number) => map.current?.zoomBy(levels), []);
 
   const onPress = (pressed: Coordinates, level: number): void => {
     const tapped = tappedPlace(places, pressed, level);
-    if (tapped) selectPlace(tapped.id);
-    setPosition(tapped || frames.length === 0 ? null : pressed);
+    if (tapped) {
+      selectPlace(tapped.id);
+      clear();
+    } else if (reel?.id) void choose(pressed, reel);
   };
 
   return (
@@ -160,12 +162,10 @@ export function MapCard({
             />
           )}
         </View>
-        {children ?? (
-          <View style={styles.keys}>
-            <ScaleBar />
-            <Legend gap={gapLabel(source)} />
-          </View>
-        )}
+        <View style={styles.keys}>
+          {!playback.mapless && <MapFoot />}
+          {children ?? <Legend gap={gapLabel(source)} />}
+        </View>
       </View>
     </View>
   );
@@ -189,7 +189,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   labels: { flex: 1, alignItems: 'flex-start', gap: SPACE.xxs, pointerEvents: 'box-none' },
-  keys: { gap: SPACE.xs, pointerEvents: 'none' },
+  keys: { gap: SPACE.xs, pointerEvents: 'box-none' },
   back: { maxWidth: '100%', minHeight: SIZE.touch, justifyContent: 'center' },
   oneLine: { flexWrap: 'nowrap' },
   shrinks: { flexShrink: 1 },
