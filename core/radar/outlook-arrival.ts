@@ -4,61 +4,53 @@ import { MINUTE } from '../time';
 
 import type { KnownSample } from './rain';
 
-/** The share of rain at one step that is the same rain as at the step before. */
-const PERSISTENCE = 0.9;
-/** A window grows until it is this likely to hold the rain's start, */
-const AMPLE = 0.85;
-/** and is stated only if it is at least this likely. */
-const FIRM = 0.55;
+/** A window is stated only if it is at least this likely to hold the start of the rain. */
+const FIRM = 0.53;
+/** It is narrowed as long as it stays this likely, and nearly as likely as the widest. */
+const AMPLE = 0.75;
+const NEARLY = 0.02;
 
 const STEP = 5 * MINUTE;
-const WIDTHS = [10, 15, 20, 25].map((minutes) => minutes * MINUTE);
-/** However sharp the chances, timing is doubted by this share of the time since the scan. */
+const WIDTHS = [10, 15, 20, 25, 30].map((minutes) => minutes * MINUTE);
+/** However sharp the chances, a window spans this share of the time from the scan to the rain. */
 const LEAST_DOUBT = 0.4;
+/** Lasting rain tends to begin a little after the map's first colour. */
+const LAG = 2 * MINUTE;
+/** What a window loses in merit for each step that it lies off that time. */
+const OFF_CENTRE = 0.03;
 
 export interface Window {
   from: number;
   to: number;
 }
 
-/** For each sample, the chance that the rain begins with it. */
-function startChances(samples: readonly KnownSample[]): number[] {
-  let stillDry = 1;
-  return samples.map(({ chance }, index) => {
-    if (index === 0) return 0;
-    const carried = index === 1 ? 0 : PERSISTENCE * (samples[index - 1]?.chance ?? 0);
-    const starts = (stillDry * Math.max(0, (chance ?? 0) - carried)) / (1 - carried);
-    stillDry -= starts;
-    return starts;
-  });
-}
-
 /**
- * The narrowest window that is likely enough to hold the start of the rain, or null if none is.
- * The first sample is the present. `drawn` is when the map has the rain arrive.
+ * A window that is likely to hold the start of the rain, or null if none is. The first sample is
+ * the present, and `drawn` is when the map has the rain arrive.
  */
 export function arrivalWindow(
-  samples: readonly KnownSample[],
+  [present, ...ahead]: readonly KnownSample[],
   drawn: number,
   scanTime: number,
 ): Window | null {
-  const chances = startChances(samples);
-  const first = samples[0]?.time ?? drawn;
-  const chanceOf = ({ from, to }: Window): number =>
-    samples.reduce((sum, { time }, at) => sum + (time >= from && time <= to ? chances[at]! : 0), 0);
-  // Of windows that are about as likely, the one around the map's own time is best.
+  // The chance that rain has begun is taken as the highest chance of rain so far.
+  const begunBy = (instant: number): number =>
+    Math.max(0, ...ahead.map(({ time, chance }) => (time <= instant ? (chance ?? 0) : 0)));
+  const chanceOf = ({ from, to }: Window): number => begunBy(to) - begunBy(from - STEP);
   const merit = (window: Window): number =>
-    chanceOf(window) - (0.05 * Math.abs((window.from + window.to) / 2 - drawn)) / STEP;
+    chanceOf(window) - (OFF_CENTRE * Math.abs((window.from + window.to) / 2 - drawn - LAG)) / STEP;
 
-  const widest = Math.max(...WIDTHS);
-  const narrowest = Math.min(widest, LEAST_DOUBT * (drawn - scanTime));
+  const narrowest = Math.min(Math.max(...WIDTHS), LEAST_DOUBT * (drawn - scanTime));
   const windows = WIDTHS.filter((width) => width >= narrowest).map((width) =>
-    Array.from({ length: width / STEP + 1 }, (_, steps) => Math.max(first, drawn - steps * STEP))
+    Array.from({ length: width / STEP + 1 }, (_, steps) => drawn - steps * STEP)
+      .map((from) => Math.max(from, present?.time ?? from))
       .map((from) => ({ from, to: from + width }))
       .reduce((best, window) => (merit(window) > merit(best) ? window : best)),
   );
-  const window = windows.find((each) => chanceOf(each) >= AMPLE) ?? windows.at(-1);
-  return window && chanceOf(window) >= FIRM ? window : null;
+  const widest = windows.at(-1)!;
+  const enough = Math.max(AMPLE, chanceOf(widest) - NEARLY);
+  const window = windows.find((each) => chanceOf(each) >= enough) ?? widest;
+  return chanceOf(window) >= FIRM ? window : null;
 }
 
 /** The window around a turn in rain that is already falling, which has no chances of its own. */

@@ -19,7 +19,7 @@ const LEAST_KNOWN = 10 * MINUTE;
 /** A model's sample stands at the start of its quarter, which began up to 15 minutes ago. */
 const HALF_QUARTER = 7.4 * MINUTE;
 /** Dry weather is promised only while the chance of rain stays under this. */
-const REAL_CHANCE = 0.1;
+const REAL_CHANCE = 0.09;
 
 /** `possible` has a real chance of rain, but none on the map. Only `dry` is a promise. */
 export type SpellKind = 'dry' | 'possible' | 'drizzle' | 'wet';
@@ -45,10 +45,16 @@ export interface Outlook {
   until: number;
   /** In mm/h, and 0 when the words call it dry. */
   rateNow: number;
+  /** Until when nothing heavier than drizzle is expected. Null if that isn't so now. */
+  noRainUntil: number | null;
   /** From now on, in order and without gaps. */
   spells: [Spell, ...Spell[]];
   /** When the first rain begins, if none is falling and the chances are firm enough to say. */
   arrival: Window | null;
+}
+
+function mayRain({ mmPerHour, chance }: KnownSample): boolean {
+  return mmPerHour >= RAIN_MM_PER_HOUR || (chance ?? 0) >= REAL_CHANCE;
 }
 
 /** In a nowcast, one frame of light rain or of drizzle is a speck, and one frame without is no break. */
@@ -59,13 +65,13 @@ function kindsOf(known: readonly KnownSample[], basis: RainSeries['basis']): Spe
       ? reaches(index, rate)
       : [-1, 0, 1].filter((step) => reaches(index + step, rate)).length > 1;
 
-  return known.map(({ mmPerHour, chance }, index) => {
+  return known.map(({ mmPerHour }, index) => {
     const isCertain = index === 0 || intensityOf(mmPerHour) !== 'Light';
     if (mmPerHour >= RAIN_MM_PER_HOUR && isCertain) return 'wet';
     if (lasts(index, RAIN_MM_PER_HOUR)) return 'wet';
     if (index === 0 ? reaches(0, TRACE_MM_PER_HOUR) : lasts(index, TRACE_MM_PER_HOUR))
       return 'drizzle';
-    return mmPerHour >= RAIN_MM_PER_HOUR || (chance ?? 0) >= REAL_CHANCE ? 'possible' : 'dry';
+    return mayRain(known[index]!) ? 'possible' : 'dry';
   });
 }
 
@@ -113,12 +119,15 @@ export function outlookOf({ basis, samples, scanTime }: RainSeries, now: number)
     const isDue = arrival && firstWet && index > 0 && time >= arrival.from && time < firstWet.time;
     return kind === 'dry' && isDue ? 'possible' : kind;
   });
+  const doubted = known.find((sample, index) => mayRain(sample) || kinds[index] === 'wet');
   return {
     basis,
     scanTime,
     now,
     until: last.time,
     rateNow: present.mmPerHour >= TRACE_MM_PER_HOUR ? present.mmPerHour : 0,
+    noRainUntil:
+      doubted === present ? null : Math.min((doubted ?? last).time, arrival?.from ?? Infinity),
     spells: spellsOf(known, promised) as Outlook['spells'],
     arrival,
   };

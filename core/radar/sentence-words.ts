@@ -11,13 +11,19 @@ import type { Phrases } from './sentence-phrases';
 const USEFUL_BREAK = 20 * MINUTE;
 const FEW_DROPS = 7.5 * MINUTE;
 const LIKELY = 0.5;
+const MOST_FACTS = 2;
 
 export interface Words {
   headline: string;
-  /** The most useful first. Only two are shown. */
+  /** The most useful first. */
   facts: (string | false | null | undefined)[];
   arrival?: Window;
   dryMinutes?: number;
+}
+
+/** The facts that a detail line has room for. */
+export function shown(facts: Words['facts']): string[] {
+  return facts.flatMap((fact) => fact || []).slice(0, MOST_FACTS);
 }
 
 function wetSpells({ spells }: Outlook): Spell[] {
@@ -57,27 +63,22 @@ function underWay(outlook: Outlook, say: Phrases): Words {
       facts: [easing || ends, again(next, say), easing && ends, say.upTo(spell.peak)],
     };
   }
-  if (heavy) {
-    const when =
-      basis === 'model' ? say.about(heavy.start) : say.during(windowAround(heavy.start, scanTime));
+  const turnsHeavy = heavy ?? next?.heavy;
+  const isEasing = next !== undefined && next.start - (end ?? next.start) < USEFUL_BREAK;
+  if (turnsHeavy) {
+    const { start } = turnsHeavy;
+    const { peak } = heavy || !next ? spell : next;
+    const when = basis === 'model' ? say.about(start) : say.during(windowAround(start, scanTime));
+    const first = isEasing ? 'easing, then heavier' : `${present} ${say.until(end ?? start)}`;
     return {
-      headline: `${say.named(spell.peak)} ${when}`,
-      facts: [say.upTo(spell.peak), again(next, say), `${present} now`],
+      headline: `${say.named(peak)} ${when}`,
+      facts: heavy ? [say.upTo(peak), again(next, say), `${present} now`] : [first, say.upTo(peak)],
     };
   }
-  if (next && end !== null && next.start - end < USEFUL_BREAK) {
-    const isHeavier = next.peak > spell.peak;
+  if (isEasing) {
     return {
-      headline: `easing, then ${isHeavier ? 'heavier' : `more ${say.nouns.plain}`}`,
-      facts: next.heavy
-        ? [again(next, say), say.upTo(next.peak)]
-        : [`${present} ${say.until(end)}`, again(next, say)],
-    };
-  }
-  if (next?.heavy) {
-    return {
-      headline: `${say.named(next.peak)} ${say.about(next.heavy.start)}`,
-      facts: [`${present} ${say.until(end ?? next.start)}`, say.upTo(next.peak)],
+      headline: `easing, then ${next.peak > spell.peak ? 'heavier' : `more ${say.nouns.plain}`}`,
+      facts: [`${present} ${say.until(end ?? next.start)}`, again(next, say)],
     };
   }
   const grows = intensityOf(spell.peak) !== intensityOf(rateNow) && 'turning heavier';
@@ -85,14 +86,14 @@ function underWay(outlook: Outlook, say: Phrases): Words {
     const facts = [ending(spell, outlook, say), again(next, say), grows];
     return { headline: `${present} ${hedge}now`, facts };
   }
-  const isEasing = spells[1]?.kind === 'drizzle';
   return {
     headline: `${present} ${say.until(end)}`,
-    facts: [again(next, say), grows, isEasing ? `then ${say.nouns.fine}` : !next && after(spells)],
+    facts: [grows, again(next, say) ?? after(spells[1], say)],
   };
 }
 
-function after([, following]: Outlook['spells']): string {
+function after(following: Spell | undefined, say: Phrases): string {
+  if (following?.kind === 'drizzle') return `then ${say.nouns.fine}`;
   return following?.kind === 'dry' ? 'then dry' : 'then mostly dry';
 }
 
@@ -102,76 +103,94 @@ function lasting({ start, end }: Spell, say: Phrases): string | false {
 
 function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
   const { spells, arrival: window, scanTime, now } = outlook;
-  const [present] = spells;
   const next = wetSpells(outlook)[1];
-  const arrival = window ? say.minutesOf(window) : undefined;
-  const dryEnd = dryUntil(outlook);
-  const dry = dryEnd !== null && dryEnd - now >= USEFUL_BREAK / 2 && `dry ${say.until(dryEnd)}`;
-  const drizzle = present.kind === 'drizzle' && `${say.nouns.fine} now`;
+  const second = again(next, say);
+  const dryEnd = dryUntil(outlook) ?? now;
+  const dry = dryEnd - now >= USEFUL_BREAK / 2 && `dry ${say.until(dryEnd)}`;
+  const drizzle = spells[0].kind === 'drizzle' && `${say.nouns.fine} now`;
   const odds = (spell.chance ?? 1) >= LIKELY ? 'likely' : 'possible';
   const when = window ? say.during(window) : `${odds} ${say.about(spell.start)}`;
-  // A window promises that it stays dry until it opens.
-  const dryMinutes = dry ? say.minutesTo(dryEnd) : 0;
-  const said = { arrival, dryMinutes };
+
+  /** Dry weather is promised where the words name it, or a window that opens after it. */
+  function saying(headline: string, ...facts: Words['facts']): Words {
+    const isPromised = dry && (window || [headline, ...shown(facts)].includes(dry));
+    return {
+      headline,
+      facts,
+      arrival: window ? say.minutesOf(window) : undefined,
+      dryMinutes: isPromised ? say.minutesTo(dryEnd) : 0,
+    };
+  }
 
   const worst = spell.heavy ? spell : next;
   if (worst?.heavy) {
-    const heavy = say.named(worst.peak);
-    if (worst === spell && worst.heavy.start - spell.start <= USEFUL_BREAK / 2) {
-      const headline = `${heavy} ${window ? when : say.about(spell.start)}`;
-      const second = again(next, say);
-      const facts = [say.upTo(worst.peak), second, dry, drizzle];
-      return { headline, facts, arrival, dryMinutes: second && !window ? 0 : dryMinutes };
+    const [heavy, peak] = [say.named(worst.peak), say.upTo(worst.peak)];
+    const { start } = worst.heavy;
+    if (start - spell.start <= USEFUL_BREAK / 2) {
+      return saying(`${heavy} ${window ? when : say.about(start)}`, peak, second, dry, drizzle);
     }
-    const heavyWhen = window
-      ? say.during(windowAround(worst.heavy.start, scanTime))
-      : say.about(worst.heavy.start);
-    const second = worst === spell && again(next, say);
+    return saying(
+      `${heavy} ${window ? say.during(windowAround(start, scanTime)) : say.about(start)}`,
+      `first ${say.nouns.plain} ${when}`,
+      worst === spell && second,
+      peak,
+    );
+  }
+  if (dry && dryEnd - now >= USEFUL_BREAK && !(window && say.isSoon(window.to))) {
+    return saying(dry, `${say.named(spell.peak)} ${when}`, second, drizzle);
+  }
+  const strength = [intensityOf(spell.peak), lasting(spell, say)].filter(Boolean).join(', ');
+  if (window) return saying(`${say.nouns.plain} ${when}`, strength, second, drizzle);
+  return saying(
+    `${say.nouns.plain} ${odds}`,
+    `${say.named(spell.peak)} ${say.about(spell.start)}`,
+    second,
+    dry,
+    drizzle,
+  );
+}
+
+/** Drizzle doesn't stop anybody, so the promise goes on through it while rain is unlikely. */
+function onlyDrizzle(drizzle: Spell, outlook: Outlook, say: Phrases): Words {
+  const { noRainUntil, now } = outlook;
+  const { fine, shower } = say.nouns;
+  const dryEnd = dryUntil(outlook);
+  const holds = noRainUntil !== null && noRainUntil - Math.max(now, drizzle.start) >= USEFUL_BREAK;
+  const promise = holds && `nothing heavier ${say.until(noRainUntil)}`;
+  const promised = holds ? noRainUntil : dryEnd;
+  const dryMinutes = promised === null ? 0 : say.minutesTo(promised);
+  const later = `${fine} ${say.about(drizzle.start)}`;
+  if (drizzle === outlook.spells[0]) {
+    const stops = drizzle.end !== null && `ending ${say.about(drizzle.end)}`;
+    const risk = noRainUntil !== outlook.until && `${shower} is possible`;
     return {
-      headline: `${heavy} ${heavyWhen}`,
-      facts: [`first ${say.nouns.plain} ${when}`, second || say.upTo(worst.peak)],
-      arrival,
-      dryMinutes: window ? dryMinutes : 0,
+      headline: `${fine} now`,
+      facts: [stops, promise || risk],
+      dryMinutes: holds ? dryMinutes : 0,
     };
   }
-  const isNear = window ? say.isSoon(window.to) : say.isSoon(spell.start);
-  if (dry && (!isNear || !window) && dryEnd - now >= USEFUL_BREAK) {
-    return {
-      headline: dry,
-      facts: [`${say.named(spell.peak)} ${when}`, again(next, say), drizzle],
-      ...said,
-    };
-  }
-  const span = lasting(spell, say);
-  const strength = intensityOf(spell.peak) + (span ? `, ${span}` : '');
-  const headline = `${say.nouns.plain} ${when}`;
-  const facts = [strength, again(next, say), drizzle];
-  return { headline, facts, arrival, dryMinutes: window ? dryMinutes : 0 };
+  if (dryEnd === null)
+    return { headline: later, facts: [promise || `${shower} is possible`], dryMinutes };
+  return { headline: `dry ${say.until(dryEnd)}`, facts: [later, promise], dryMinutes };
 }
 
 function noRain(outlook: Outlook, say: Phrases): Words {
   const { spells, now } = outlook;
-  const [present] = spells;
   const { fine, shower } = say.nouns;
   const dryEnd = dryUntil(outlook);
-  const drizzleNow = present.kind === 'drizzle' && `${fine} now`;
-  if (drizzleNow && (dryEnd ?? now) - now < USEFUL_BREAK) {
-    return { headline: drizzleNow, facts: [ending(present, outlook, say)] };
-  }
-  const drizzle = spells.slice(1).find(({ kind }) => kind === 'drizzle');
-  const drizzleLater = drizzle && `${fine} ${say.about(drizzle.start)}`;
-  if (dryEnd === null) {
-    return { headline: 'mostly dry', facts: [`${shower} is possible at any time`, drizzleLater] };
-  }
+  const isFewDrops = spells[0].kind === 'drizzle' && (dryEnd ?? now) - now >= USEFUL_BREAK;
+  const drizzle = spells.slice(isFewDrops ? 1 : 0).find(({ kind }) => kind === 'drizzle');
+  if (drizzle) return onlyDrizzle(drizzle, outlook, say);
+  if (dryEnd === null)
+    return { headline: 'mostly dry', facts: [`${shower} is possible at any time`] };
+
+  const drops = isFewDrops && `${fine} now`;
   const dryMinutes = say.minutesTo(dryEnd);
-  if (drizzleLater) {
-    return { headline: `dry ${say.until(dryEnd)}`, facts: [drizzleNow, drizzleLater], dryMinutes };
-  }
   if (spells.some(({ kind }) => kind === 'possible')) {
-    const facts = [drizzleNow, `${shower} is possible ${say.from(dryEnd)}`];
+    const facts = [drops, `${shower} is possible ${say.from(dryEnd)}`];
     return { headline: 'mostly dry', facts, dryMinutes };
   }
-  return { headline: `dry ${say.atLeast(dryEnd)}`, facts: [drizzleNow], dryMinutes };
+  return { headline: `dry ${say.atLeast(dryEnd)}`, facts: [drops], dryMinutes };
 }
 
 export function wordsFor(outlook: Outlook, say: Phrases): Words {

@@ -7,9 +7,7 @@ import type { Snapshot } from '../weather/snapshot';
 import type { Outlook } from './outlook';
 import { type Falls, fallsAt, isNamedFalling } from './sentence-falls';
 import { type Phrases, phrasesFor } from './sentence-phrases';
-import { spellsInWords, type Words, wordsFor } from './sentence-words';
-
-const MOST_FACTS = 2;
+import { shown, spellsInWords, type Words, wordsFor } from './sentence-words';
 
 export interface SentenceContext {
   /** The place's forecast, which says whether it is rain, snow or freezing rain. */
@@ -39,7 +37,7 @@ export interface RainSentence {
 const capital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 function factsOf({ facts }: Words): string[] {
-  return facts.flatMap((fact) => (fact ? capital(fact) : [])).slice(0, MOST_FACTS);
+  return shown(facts).map(capital);
 }
 
 export function sentenceOf(outlook: Outlook, context: SentenceContext): RainSentence {

@@ -15,6 +15,7 @@ import { finestCells } from '@/server/radar/nowcast/pyramid';
 
 import { historyOf, type LoadedEvent } from './events';
 import { pickIndex, type Random } from './random';
+import { createVariation } from './variation';
 
 const STARTS = 24;
 const LEADS_PER_START = 8;
@@ -22,8 +23,6 @@ const NODES_PER_LEAD = 350;
 /** Three leads in four are at most this long: that is where there is most to learn. */
 const USUAL_LEAD_MINUTES = 70;
 const LEAST_AHEAD_MINUTES = 30;
-/** Radars' calibrations differ, so each start's rates are scaled by up to this factor, either way. */
-const MOST_SCALE = 1.8;
 
 export type Group = 'source' | 'place' | 'path' | 'lead';
 
@@ -67,15 +66,6 @@ export function inputsAt(analysis: Analysis, paths: Paths, x: number, y: number)
   );
 }
 
-function scaled({ time, cells }: Scan, scale: number): Scan {
-  const result = new Uint16Array(cells.length);
-  for (let at = 0; at < cells.length; at++) {
-    const cell = cells[at]!;
-    result[at] = cell === NO_DATA ? cell : Math.min(NO_DATA - 1, cell * scale + 0.5);
-  }
-  return { time, cells: result };
-}
-
 /** A feed may have just begun, so one history in four is cut short. */
 function historyAt(scans: Scan[], start: number, random: Random): Scan[] {
   const first = random() < 0.25 ? start - 1 - pickIndex(random, 4) : 0;
@@ -86,17 +76,17 @@ function historyAt(scans: Scan[], start: number, random: Random): Scan[] {
 export function drawExamples({ grid, scans, stepMinutes }: LoadedEvent, random: Random): Examples {
   const lastStart = scans.length - 1 - Math.ceil(LEAST_AHEAD_MINUTES / stepMinutes);
   if (lastStart < 1) throw new Error(`An event must last over ${LEAST_AHEAD_MINUTES} minutes`);
-  const side = 2 * finestCells(grid).factor;
   const rows: number[] = [];
   let inputs: Examples['inputs'] = [];
 
   for (let order = 0; order < STARTS; order++) {
     const start = 1 + Math.floor(((order + random()) / STARTS) * lastStart);
-    const scale = MOST_SCALE ** (2 * random() - 1);
-    const history = historyAt(scans, start, random).map((scan) => scaled(scan, scale));
-    const analysis = analyse(grid, history);
+    const { shape, rateScale, timeScale, vary } = createVariation(grid, random);
+    const history = historyAt(scans, start, random).map(vary);
+    const side = 2 * finestCells(shape).factor;
+    const analysis = analyse(shape, history);
     const pathsAt = createPaths(analysis);
-    const leadOf = ({ time }: Scan): number => (time - scans[start]!.time) / MINUTE;
+    const leadOf = ({ time }: Scan): number => (timeScale * (time - scans[start]!.time)) / MINUTE;
     inputs = inputsOf(analysis);
 
     for (let draw = 0; draw < LEADS_PER_START; draw++) {
@@ -112,10 +102,10 @@ export function drawExamples({ grid, scans, stepMinutes }: LoadedEvent, random: 
       ) {
         const [column, row] = [pickIndex(random, grid.width), pickIndex(random, grid.height)];
         const at = row * grid.width + column;
-        if (outcome.cells[at] === NO_DATA || scans[start]!.cells[at] === NO_DATA) continue;
+        if (outcome.cells[at] === NO_DATA || history.at(-1)!.cells[at] === NO_DATA) continue;
         const values = inputsAt(analysis, paths, Math.floor(column / side), Math.floor(row / side));
         if (!values) continue;
-        rows.push(...values, (outcome.cells[at]! * scale) / UNITS_PER_MM);
+        rows.push(...values, (outcome.cells[at]! * rateScale) / UNITS_PER_MM);
         found++;
       }
     }

@@ -8,7 +8,7 @@ import { pickIndex, type Random } from './random';
 
 export const TRAINING = {
   /** A multiple of four. */
-  units: 24,
+  units: 16,
   steps: 4000,
   batch: 512,
   rate: 0.01,

@@ -78,11 +78,11 @@ describe('from radar', () => {
       radar((minutes) => (minutes === 20 ? 0 : between(-30, 45, 1)(minutes))),
     ],
     [
-      'Dry until 15:35 | Light rain due 15:35–16:00 · Drizzle now',
+      'Dry until 15:30 | Light rain due 15:30–16:00 · Drizzle now',
       radar(both(between(0, 5, 0.2), between(65, 90, 1))),
     ],
     [
-      'Dry until 3:35\u00A0PM | Light rain due 3:35–4:00\u00A0PM',
+      'Dry until 3:30\u00A0PM | Light rain due 3:30–4:00\u00A0PM',
       radar(between(65, 90, 1)),
       { timeFormat: '12h' },
     ],
@@ -92,7 +92,26 @@ describe('from radar', () => {
     ],
     ['Mostly dry | A shower is possible from 15:40', radar(() => 0, between(60, 90, 0.3))],
     ['Mostly dry | A shower is possible after 30 min', radar(between(30, 35, 1))],
-    ['Drizzle now | Lasting until at least 16:40', radar(() => 0.49)],
+    ['Drizzle now | Nothing heavier until 16:40', radar(() => 0.49)],
+    [
+      'Heavy rain in 25–35 min | Easing, then heavier · Up to 12 mm/h',
+      radar((minutes) => (minutes < 20 ? 1 : minutes < 30 ? 0.4 : 12)),
+    ],
+    [
+      'Heavy rain due 15:10–15:30 | First rain in 10–20 min · Up to 12 mm/h',
+      radar(both(between(15, 60, 1), between(40, 50, 12))),
+    ],
+    [
+      'Rain possible | Light rain in about 15 min · Dry for 15 min',
+      radar(between(15, 50, 1), between(15, 50, 0.3)),
+    ],
+    [
+      'Drizzle now | A shower is possible',
+      radar(
+        () => 0.3,
+        () => 0.3,
+      ),
+    ],
     ['Dry until at least 16:40', radar(() => 0)],
     ['Dry for at least 40 min', radar((minutes) => (minutes > 40 ? null : 0))],
     [null, radar((minutes) => (minutes > 5 ? null : 0))],
@@ -107,8 +126,8 @@ describe('from radar', () => {
       dryMinutes: 15,
     });
     expect(sentence(radar(between(65, 90, 1)), { later: 2 })).toMatchObject({
-      arrival: { from: 53, to: 78 },
-      dryMinutes: 53,
+      arrival: { from: 48, to: 78 },
+      dryMinutes: 48,
     });
     expect(sentence(radar(between(30, 50, 1), between(30, 50, 0.3))).arrival).toBeNull();
   });
@@ -156,7 +175,7 @@ test('whatever the rain, the words are short, whole and true to it', () => {
       const said = sentence(series, given);
       if (!said) return;
       expect(Object.values(said).join()).not.toMatch(/NaN|undefined|false|Infinity|\b0 min/);
-      expect(said.headline.length).toBeLessThanOrEqual(38);
+      expect(said.headline.length).toBeLessThanOrEqual(32);
       // Words round to five minutes.
       for (let minutes = 0; minutes < given.later + said.dryMinutes - 3; minutes += 5) {
         if (minutes < given.later) continue;

@@ -14,7 +14,8 @@ import { unpackCells } from '../frames/raster';
 import { NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
 import { geometryOf, type Grid } from '../grid/geometry';
 import { nowcast, pickHistory } from '../nowcast';
-import { EVENT_FILE, frameFile, isoSeconds, readEvent, writeEvent } from '../readers/event-folder';
+import { EVENT_FILE, frameFile, readEvent, writeEvent } from '../readers/event-folder';
+import { isoSeconds } from '../readers/time';
 import { openRecording, type Recording } from '../sources/replay/recording';
 
 import { withWorkers } from './with-workers';

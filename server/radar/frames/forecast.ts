@@ -8,20 +8,12 @@ import { MINUTE } from '@/core/time';
 
 import type { GridShape } from '../grid/cells';
 import { coarserGrid, type Grid, type Position } from '../grid/geometry';
-import {
-  doubtAt,
-  type Lattice,
-  type Model,
-  nowcast,
-  type Nowcast,
-  pickHistory,
-  sample,
-  type Step,
-} from '../nowcast';
+import { type Model, nowcast, type Nowcast, onLattice, pickHistory, sample } from '../nowcast';
 
 import { NO_DATA_CODE, rateOfCode } from './codes';
+import { doubtReader, packDoubt, type StoredDoubt } from './forecast-doubt';
 import { type FrameImage, makeFrameImage, type StoredScan } from './image';
-import { cellReader, cutBlocks, packBlocks, type Raster, unpackCells } from './raster';
+import { cellReader, unpackCells } from './raster';
 
 /** Every five minutes for two hours. */
 const LEADS_MINUTES = Array.from({ length: 24 }, (_, step) => 5 * (step + 1));
@@ -42,7 +34,7 @@ export interface ForecastStep {
   time: number;
   image: FrameImage;
   /** The chance of rain and its likely range, on a coarser lattice. */
-  doubt: Raster & Lattice;
+  doubt: StoredDoubt;
 }
 
 export interface Forecast {
@@ -71,18 +63,6 @@ export function forecastJob(grid: Grid, scans: ForecastJob['history']): Forecast
   return { shape: { width, height, cellKm }, stride: strideOf(grid), history };
 }
 
-function packDoubt({
-  cells,
-  step,
-  offset,
-  ...size
-}: ReturnType<Step['doubt']>): ForecastStep['doubt'] {
-  const blocks = cutBlocks(cells, size, 0, (block) =>
-    typeof block === 'number' ? block : new Uint8Array(block),
-  );
-  return { ...packBlocks(blocks, { level: 1 }), step, offset };
-}
-
 /** Takes seconds on a large grid, so it belongs in a worker. */
 export function makeForecast({ shape, stride, history }: ForecastJob, model?: Model): Forecast {
   const scans = history.map(({ time, exact }) => ({ time, cells: unpackCells(exact, stride) }));
@@ -99,10 +79,6 @@ export function makeForecast({ shape, stride, history }: ForecastJob, model?: Mo
   return { start, steps, motion };
 }
 
-function onLattice({ step, offset }: Lattice, { col, row }: Position): [x: number, y: number] {
-  return [(col - offset) / step, (row - offset) / step];
-}
-
 /** A grid's north is seldom true north, so the motion is measured on the ground. */
 function motionAt(motion: Forecast['motion'], grid: Grid, position: Position): Motion | null {
   const east = sample(motion.east, ...onLattice(motion, position));
@@ -117,12 +93,12 @@ function motionAt(motion: Forecast['motion'], grid: Grid, position: Position): M
 }
 
 function stepReader({ time, image, doubt }: ForecastStep): (centre: Position) => Sample {
-  const [readRate, readDoubt] = [cellReader(image.levels[0]), cellReader(doubt)];
+  const [readRate, readDoubt] = [cellReader(image.levels[0]), doubtReader(doubt)];
   return (centre) => {
     const code = readRate(Math.floor(centre.col), Math.floor(centre.row));
     const mmPerHour = rateOfCode(code ?? NO_DATA_CODE);
     if (mmPerHour === null) return { time, mmPerHour, chance: null };
-    const { chance, low, high } = doubtAt(doubt, readDoubt, ...onLattice(doubt, centre));
+    const { chance, low, high } = readDoubt(centre);
     return {
       time,
       mmPerHour,

@@ -9,10 +9,9 @@ import {
   blend,
   createField,
   divide,
-  enlarge,
   type Field,
-  halve,
   halvings,
+  magnitude,
   mapField,
   multiply,
   smooth,
@@ -49,7 +48,6 @@ export interface Analysis {
   /** Read where it arrives. */
   place: Layer[];
   rain: Blurred;
-  change: Blurred;
   coverage: Blurred;
 }
 
@@ -63,7 +61,6 @@ function blurred(field: Field): Blurred {
 }
 
 const difference = (a: Field, b: Field): Field => blend(a, 1, b, -1);
-const size = (field: Field): Field => mapField(field, Math.abs);
 const root = (field: Field): Field => mapField(field, (value) => Math.sqrt(Math.max(0, value)));
 
 function length({ east, south }: Velocity): Field {
@@ -87,15 +84,34 @@ function dot(a: Velocity, b: Velocity): Field {
   return blend(multiply(a.east, b.east), 1, multiply(a.south, b.south), 1);
 }
 
-/** At level 1, the share of each cell with about this rate or more. */
-function wetShare(finest: Field, mmPerHour: number): Field {
-  const share = createField(finest);
-  const [out, values, threshold] = [share.values, finest.values, toLog(mmPerHour)];
-  for (let at = 0; at < out.length; at++) {
-    const ramp = (values[at]! / threshold - 0.6) / 0.8;
-    if (ramp > 0) out[at] = ramp < 1 ? ramp : 1;
+/**
+ * What level 0 shows within each cell of level 1: the shares with a trace, with rain and with
+ * heavy rain, the mean square, and how far it strays from level 1.
+ */
+function describeCells(
+  levels: Level[],
+): Record<'trace' | 'wet' | 'heavy' | 'squares' | 'grain', Field> {
+  const { width, height, values } = levels[0]!.rain;
+  const coarse = levels[1]!.rain;
+  const field = (): Field => createField(coarse);
+  const [trace, wet, heavy, squares, grain] = [field(), field(), field(), field(), field()];
+  const [traceLog, wetLog, heavyLog] = [toLog(0.1), toLog(0.5), toLog(4)];
+  // A ramp, not a step, since each radar rounds its rates differently.
+  const reaches = (ratio: number): number => Math.max(0, Math.min(1, (ratio - 0.6) / 0.8));
+  for (let y = 0; y < 2 * coarse.height; y++) {
+    const row = Math.min(y, height - 1) * width;
+    for (let x = 0; x < 2 * coarse.width; x++) {
+      const at = (y >> 1) * coarse.width + (x >> 1);
+      if (coarse.values[at] === 0) continue;
+      const log = values[row + Math.min(x, width - 1)]!;
+      trace.values[at]! += reaches(log / traceLog) / 4;
+      wet.values[at]! += reaches(log / wetLog) / 4;
+      heavy.values[at]! += reaches(log / heavyLog) / 4;
+      squares.values[at]! += (log * log) / 4;
+      grain.values[at]! += Math.abs(log - coarse.values[at]!) / 4;
+    }
   }
-  return halve(share);
+  return { trace, wet, heavy, squares, grain };
 }
 
 /** How the rain of level 1 has changed since the scans nearest to some ages. */
@@ -156,28 +172,22 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
   const broadMotion = averageOverRain(motion, levels[MOTION_LEVEL]!.rain);
   const toBroad = mix(broadMotion, 1, motion, -1);
 
-  const finest = levels[0]!.rain;
   const sharp = levels[1]!;
   const rain = blurred(sharp.rain);
   const coverage = blurred(sharp.coverage);
-  const [sharpTrace, sharpWet] = [wetShare(finest, 0.1), wetShare(finest, 0.5)];
-  const [trace, wet, heavy] = [
-    blurred(sharpTrace),
-    blurred(sharpWet),
-    blurred(wetShare(finest, 4)),
-  ];
-  const squares = blurred(halve(multiply(finest, finest)));
-  const grain = blurred(halve(size(difference(finest, enlarge(sharp.rain, finest)))));
-  const lumps = blurred(size(difference(sharp.rain, rain(1))));
+  const cells = describeCells(levels);
+  const [trace, wet, heavy] = [blurred(cells.trace), blurred(cells.wet), blurred(cells.heavy)];
+  const [squares, grain] = [blurred(cells.squares), blurred(cells.grain)];
+  const lumps = blurred(magnitude(difference(sharp.rain, rain(1))));
 
   const { moving, resting } = measureChanges(levels, earlier, motion);
   const [sharpChange10, sharpChange20] = [moving(10), moving(20)];
   const [change10, change20] = [blurred(sharpChange10), blurred(sharpChange20)];
   const change60 = blurred(moving(60));
-  const churn = blurred(size(sharpChange10));
-  const broadChurn = blurred(size(change20(1)));
+  const churn = blurred(magnitude(sharpChange10));
+  const broadChurn = blurred(magnitude(change20(1)));
   // Above zero where moving explains the change, and below for clutter and rain on hills.
-  const mobility = blurred(difference(size(resting(20)), size(sharpChange20)));
+  const mobility = blurred(difference(magnitude(resting(20)), magnitude(sharpChange20)));
 
   const relative = (of: Blurred, level: number): Field => divide(of(level), rain(level), 0.06);
   const everyLevel = (level: number): Record<string, Field> => ({
@@ -218,8 +228,8 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
       ...everyLevel(1),
       sharpRain: sharp.rain,
       sharpCoverage: sharp.coverage,
-      sharpTrace,
-      sharpWet,
+      sharpTrace: cells.trace,
+      sharpWet: cells.wet,
       sharpChange10,
     }),
     ...[2, 3, 4, 5].flatMap((level) => layersAt(level, broadLevel(level))),
@@ -230,10 +240,9 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
       spreading: smooth(spreading),
     }),
   ];
-  const place = [
-    ...layersAt(1, { sharpRain: sharp.rain }),
-    ...source.filter(({ name }) => /^(rain|trace|coverage|mobility|change\d+) [1-4]/.test(name)),
-  ];
+  const place = source.filter(({ name }) =>
+    /^(rain|trace|coverage|mobility|change\d+) [2-4]/.test(name),
+  );
   const spanMinutes = earlier.at(-1)?.ageMinutes ?? 0;
   return {
     levels,
@@ -243,7 +252,6 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
     source,
     place,
     rain,
-    change: change20,
     coverage,
   };
 }

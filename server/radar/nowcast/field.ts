@@ -145,6 +145,14 @@ export function divide(a: Field, b: Field, least: number): Field {
   return result;
 }
 
+export function magnitude(field: Field): Field {
+  const result = createField(field);
+  const [out, values] = [result.values, field.values];
+  for (let at = 0; at < out.length; at++) out[at] = Math.abs(values[at]!);
+  return result;
+}
+
+/** Slower than the operations above, so for small fields. */
 export function mapField(field: Field, change: (value: number) => number): Field {
   const result = createField(field);
   const [out, values] = [result.values, field.values];

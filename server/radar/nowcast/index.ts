@@ -4,20 +4,25 @@ import { nearestIndex } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
 import type { GridShape, Scan } from '../grid/cells';
+import type { Position } from '../grid/geometry';
 
 import { analyse } from './analysis';
 import type { Field } from './field';
+import { blendKeys, type Key, keysAround } from './keys';
 import { FITTED_MODEL, type Model } from './model';
 import { MOTION_LEVEL } from './motion';
 import { createOdds } from './odds';
 import { createPaths } from './paths';
 import { atLevel, finestCells } from './pyramid';
-import { type Doubt, doubtOf, drawnRain } from './rates';
+import { type Doubt, doubtOf, drawnRain, DRY_LOG } from './rates';
 import { createRenderer } from './render';
+import { survey } from './survey';
 
 export { sample } from './field';
 export type { Model } from './model';
-export { doubtAt } from './rates';
+export { fromLog } from './pyramid';
+export type { Doubt } from './rates';
+export type { Field } from './field';
 
 /** The earlier scans that are used, by their age. */
 const HISTORY_MINUTES = [5, 10, 20, 30, 60];
@@ -40,17 +45,30 @@ export interface Lattice {
   offset: number;
 }
 
+export function onLattice(
+  { step, offset }: Lattice,
+  { col, row }: Position,
+): [x: number, y: number] {
+  return [(col - offset) / step, (row - offset) / step];
+}
+
 export interface Step {
   /** The rain on the grid. The next step reuses this buffer. */
   cells: Uint16Array;
-  /** Worked out on demand, for `doubtAt`. */
-  doubt: () => Doubt & Lattice;
+  /** Worked out on demand. */
+  doubt: () => Doubt<Field> & Lattice;
 }
 
 export interface Nowcast {
   /** In grid cells per minute. NaN where no rain is near enough to show it. */
   motion: { east: Field; south: Field } & Lattice;
   at: (leadMinutes: number) => Step;
+}
+
+/** What the network says at a key lead. */
+interface Verdict {
+  rain: Field;
+  doubt: () => Doubt<Field>;
 }
 
 /** With less log rain than this within some 36 km, there is no motion to speak of. */
@@ -66,7 +84,20 @@ export function nowcast(
   const { factor } = finestCells(shape);
   const pathsAt = createPaths(analysis);
   const oddsAt = createOdds(analysis, model);
-  const render = createRenderer(shape, scans.at(-1)!.cells, analysis.levels[1]!.rain);
+  const render = createRenderer(shape, scans.at(-1)!.cells, analysis);
+  const { coverage } = analysis.levels[1]!;
+
+  const keys = new Map<number, Verdict>();
+  function verdictAt(lead: number): Verdict {
+    const known = keys.get(lead);
+    if (known) return known;
+    const paths = pathsAt(lead);
+    const odds = oddsAt(paths, survey(analysis.coverage(1), paths).nodes);
+    let doubt: Doubt<Field> | undefined;
+    const verdict = { rain: drawnRain(odds, lead), doubt: () => (doubt ??= doubtOf(odds)) };
+    keys.set(lead, verdict);
+    return verdict;
+  }
 
   const nearby = atLevel(analysis.rain(4), 4, MOTION_LEVEL, analysis.levels).values;
   const inGridCells = (part: Field): Field => ({
@@ -85,10 +116,26 @@ export function nowcast(
     },
     at(lead) {
       const paths = pathsAt(lead);
-      const odds = oddsAt(paths, lead);
+      const surveyed = survey(analysis.coverage(1), paths);
+      const [before, after] = keysAround(lead);
+      for (const passed of keys.keys()) if (passed < before) keys.delete(passed);
+      const between = (part: (key: Verdict) => Field, elsewhere: number): Field => {
+        const keyAt = (key: number): Key => ({ lead: key, field: part(verdictAt(key)) });
+        return blendKeys([keyAt(before), keyAt(after)], paths, surveyed.nodes, coverage, elsewhere);
+      };
       return {
-        cells: render(drawnRain(odds), odds, paths, lead),
-        doubt: () => ({ ...doubtOf(odds), step: 2 * factor * odds.spacing, offset: factor }),
+        cells: render(
+          between(({ rain }) => rain, DRY_LOG),
+          surveyed,
+          paths,
+        ),
+        doubt: () => ({
+          chance: between(({ doubt }) => doubt().chance, 0),
+          low: between(({ doubt }) => doubt().low, 0),
+          high: between(({ doubt }) => doubt().high, 0),
+          step: 2 * factor,
+          offset: factor,
+        }),
       };
     },
   };

@@ -1,47 +1,42 @@
-/** Runs the network on a lattice of nodes, for one lead at a time. */
+/** Runs the network on its nodes, for one lead at a time. */
 
 import type { Analysis } from './analysis';
-import type { Size } from './field';
+import { rescale, type Size } from './field';
 import { type Model, RATES, weightsOf } from './model';
 import { LEAD_INPUTS, PATH_INPUTS, type Paths } from './paths';
-import { addProducts, addSums, project } from './projection';
+import { addSums, project } from './projection';
 
-/** After this the chances are too smooth to need every cell of level 1. */
-const DENSE_MINUTES = 60;
 /** Each rate is at least this much less likely than the one before, in log odds. */
 const LEAST_GAP = 0.1;
 
 export interface Odds extends Size {
-  /** Node `i` is the cell `i × spacing` of level 1, each way. */
-  spacing: number;
-  /** The nodes where it may rain. All others are dry. */
   nodes: Int32Array;
-  /** For each of those, the log odds of reaching each of `RATES`. */
+  /** For each of the nodes, the log odds of reaching each of `RATES`. */
   logOdds: Float32Array;
-  /** For every node, 1 if its weather comes from where the radar can't see. */
-  unseen: Uint8Array;
 }
 
-function survey(size: Size, paths: Paths, spacing: number): Omit<Odds, 'logOdds'> {
-  const [width, height] = [Math.ceil(size.width / spacing), Math.ceil(size.height / spacing)];
-  const { velocity, reach, mayRain, isUnseen } = paths;
-  const [east, south] = [velocity.east.values, velocity.south.values];
-  const nodes = new Int32Array(width * height);
-  const unseen = new Uint8Array(width * height);
-  let count = 0;
-  for (let y = 0, node = 0; y < size.height; y += spacing) {
-    for (let x = 0; x < size.width; x += spacing, node++) {
-      const fromX = x - reach * east[y * size.width + x]!;
-      const fromY = y - reach * south[y * size.width + x]!;
-      if (isUnseen(fromX, fromY)) unseen[node] = 1;
-      if (mayRain(x, y, fromX, fromY)) nodes[count++] = node;
-    }
-  }
-  return { width, height, spacing, nodes: nodes.subarray(0, count), unseen };
-}
-
-/** Writes the log odds for the units' sums. `output` has a last row for the constant. */
-function writeOdds(sums: Float32Array, output: Float32Array, into: Float32Array, at: number): void {
+/**
+ * Finishes the units' sums with the path's inputs, whose weights lie unit by unit, and writes the
+ * log odds. This is the nowcast's hottest loop, so both are spelled out to stay in registers.
+ */
+function writeOdds(
+  sums: Float64Array,
+  path: Float32Array,
+  weights: Float64Array,
+  output: Float64Array,
+  into: Float32Array,
+  at: number,
+): void {
+  const p0 = path[0]!;
+  const p1 = path[1]!;
+  const p2 = path[2]!;
+  const p3 = path[3]!;
+  const p4 = path[4]!;
+  const p5 = path[5]!;
+  const p6 = path[6]!;
+  const p7 = path[7]!;
+  const p8 = path[8]!;
+  const p9 = path[9]!;
   const last = sums.length * RATES.length;
   let a = output[last]!;
   let b = output[last + 1]!;
@@ -49,9 +44,14 @@ function writeOdds(sums: Float32Array, output: Float32Array, into: Float32Array,
   let d = output[last + 3]!;
   let e = output[last + 4]!;
   let f = output[last + 5]!;
-  for (let unit = 0, row = 0; unit < sums.length; unit++, row += RATES.length) {
-    const sum = sums[unit]!;
+  for (let unit = 0; unit < sums.length; unit++) {
+    const w = unit * PATH_INPUTS.length;
+    let sum = sums[unit]! + p0 * weights[w]! + p1 * weights[w + 1]! + p2 * weights[w + 2]!;
+    sum += p3 * weights[w + 3]! + p4 * weights[w + 4]! + p5 * weights[w + 5]!;
+    sum +=
+      p6 * weights[w + 6]! + p7 * weights[w + 7]! + p8 * weights[w + 8]! + p9 * weights[w + 9]!;
     if (sum <= 0) continue;
+    const row = unit * RATES.length;
     a += sum * output[row]!;
     b += sum * output[row + 1]!;
     c += sum * output[row + 2]!;
@@ -67,40 +67,45 @@ function writeOdds(sums: Float32Array, output: Float32Array, into: Float32Array,
   into[at + 5] = Math.min(f, e - LEAST_GAP);
 }
 
-export function createOdds(analysis: Analysis, model: Model): (paths: Paths, lead: number) => Odds {
+export function createOdds(
+  analysis: Analysis,
+  model: Model,
+): (paths: Paths, nodes: Int32Array) => Odds {
   const units = model.bias.length;
-  const source = project(analysis.source, model.source, units);
-  const place = project(analysis.place, model.place, units);
-  const pathWeights = Float32Array.from(PATH_INPUTS.flatMap((name) => weightsOf(model.path, name)));
-  const leadWeights = Float32Array.from(LEAD_INPUTS.flatMap((name) => weightsOf(model.lead, name)));
+  const source = project(analysis.source, model.source, units, 1);
+  const place = project(analysis.place, model.place, units, 2);
+  const pathWeights = Float64Array.from(
+    model.bias.flatMap((_, unit) => PATH_INPUTS.map((name) => weightsOf(model.path, name)[unit]!)),
+  );
+  const leadWeights = LEAD_INPUTS.map((name) => weightsOf(model.lead, name));
   const perLead = model.outputPerLead.flat();
   const inputs = new Float32Array(PATH_INPUTS.length);
-  const sums = new Float32Array(units);
+  const sums = new Float64Array(units);
 
-  return (paths, lead) => {
+  return (paths, nodes) => {
     const { velocity, reach, leadInputs, read } = paths;
-    const bias = Float32Array.from(model.bias);
-    addProducts(Float32Array.from(leadInputs), leadWeights, units, bias, 0);
-    const output = Float32Array.from(
+    const bias = Float64Array.from(model.bias, (own, unit) =>
+      leadInputs.reduce((sum, input, at) => sum + input * leadWeights[at]![unit]!, own),
+    );
+    const output = Float64Array.from(
       model.output.flat(),
       (weight, at) => weight + leadInputs[1] * perLead[at]!,
     );
-    const lattice = survey(source, paths, lead <= DENSE_MINUTES ? 1 : 2);
-    const { width, spacing, nodes } = lattice;
+    const { width, height } = source;
+    const [east, south] = [velocity.east.values, velocity.south.values];
     const logOdds = new Float32Array(nodes.length * RATES.length);
 
     for (let index = 0; index < nodes.length; index++) {
-      const x = (nodes[index]! % width) * spacing;
-      const y = ((nodes[index]! / width) | 0) * spacing;
-      const fromX = x - reach * velocity.east.values[y * source.width + x]!;
-      const fromY = y - reach * velocity.south.values[y * source.width + x]!;
-      const own = place.startOf(x, y);
-      for (let unit = 0; unit < units; unit++) sums[unit] = bias[unit]! + place.sums[own + unit]!;
-      addSums(source, fromX, fromY, units, sums, 0);
+      const node = nodes[index]!;
+      const y = (node / width) | 0;
+      const x = node - y * width;
+      const fromX = x - reach * east[node]!;
+      const fromY = y - reach * south[node]!;
+      addSums(place, rescale(x, 2), rescale(y, 2), bias, sums);
+      addSums(source, fromX, fromY, sums, sums);
       read(x, y, fromX, fromY, inputs);
-      addProducts(inputs, pathWeights, units, sums, 0);
-      writeOdds(sums, output, logOdds, index * RATES.length);
+      writeOdds(sums, inputs, pathWeights, output, logOdds, index * RATES.length);
     }
-    return { ...lattice, logOdds };
+    return { width, height, nodes, logOdds };
   };
 }

@@ -14,7 +14,7 @@ export const PATH_INPUTS = [
   'rain far behind',
   'rain by local motion',
   'rain by broad motion',
-  'change halfway',
+  'rain on the spot',
   'distance beyond the grid',
   'distance',
 ] as const;
@@ -28,9 +28,11 @@ export const LONGEST_LEAD_MINUTES = 120;
 /** With less rain than this around, a place is dry without asking the network. */
 const FAINTEST = 0.01;
 /** Where rain comes from is unseen with less coverage around it, or this far beyond the grid. */
-const UNSEEN = { coverage: 0.1, cells: 3 };
+const UNSEEN = { coverage: 0.18, cells: 4 };
 
 export interface Paths {
+  /** In minutes. */
+  lead: number;
   /** The velocity of the rain that arrives in each cell, in cells of level 0 per minute. */
   velocity: Velocity;
   /** A velocity times this is the way back in cells of level 1. */
@@ -41,10 +43,10 @@ export interface Paths {
   read: (x: number, y: number, fromX: number, fromY: number, into: Float32Array) => void;
 }
 
-/** The nearest value of a field of level 2. */
-function near({ width, height, values }: Field, x: number, y: number): number {
-  const column = x < 0 ? 0 : Math.min(width - 1, (x + 0.5) >> 1);
-  const row = y < 0 ? 0 : Math.min(height - 1, (y + 0.5) >> 1);
+/** The nearest value of a field of level 1 or 2. */
+function near({ width, height, values }: Field, level: 1 | 2, x: number, y: number): number {
+  const column = x < 0 ? 0 : Math.min(width - 1, (x + 0.5) >> (level - 1));
+  const row = y < 0 ? 0 : Math.min(height - 1, (y + 0.5) >> (level - 1));
   return values[row * width + column]!;
 }
 
@@ -52,14 +54,17 @@ export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths 
   const { levels, motion, broadMotion, spanMinutes } = analysis;
   const finest = levels[0]!.rain;
   const [fine, soft] = [analysis.rain(1), analysis.rain(2)];
-  const [change, coverage] = [analysis.change(2), analysis.coverage(2)];
+  const sharp = levels[1]!.rain.values;
+  const coverage = atLevel(analysis.coverage(3), 3, 1, levels);
   const [wide, wider] = [3, 4].map((level) => atLevel(analysis.rain(level), level, 2, levels));
   const local = velocityAt(motion, 1, levels);
   const { width, height } = fine;
   const softly = (field: Field, x: number, y: number): number =>
     sample(field, rescale(x, 2), rescale(y, 2));
   const beyond = (x: number, y: number): number =>
-    Math.max(0, -x, -y, x - width + 1, y - height + 1);
+    x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1
+      ? 0
+      : Math.max(-x, -y, x - width + 1, y - height + 1);
   const broad = velocityAt(broadMotion, MOTION_LEVEL - 1, levels);
 
   return (lead) => {
@@ -68,13 +73,14 @@ export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths 
     // The later it is, the further away may be the rain that matters.
     const around = blend(soft, 1, blend(wide!, 1, wider!, judged / 60), Math.min(1, lead / 30));
     return {
+      lead,
       velocity: velocityAt(arriving(motion, lead), 1, levels),
       reach,
       leadInputs: [judged / 60, Math.log(Math.max(judged, 2) / 30), Math.log(5 + spanMinutes)],
       mayRain: (x, y, fromX, fromY) =>
-        near(around, fromX, fromY) > FAINTEST || near(soft, x, y) > 3 * FAINTEST,
+        near(around, 2, fromX, fromY) > FAINTEST || near(soft, 2, x, y) > 3 * FAINTEST,
       isUnseen: (fromX, fromY) =>
-        beyond(fromX, fromY) > UNSEEN.cells || near(coverage, fromX, fromY) < UNSEEN.coverage,
+        beyond(fromX, fromY) > UNSEEN.cells || near(coverage, 1, fromX, fromY) < UNSEEN.coverage,
       read(x, y, fromX, fromY, into) {
         const [dx, dy, at] = [fromX - x, fromY - y, y * width + x];
         into[0] = sample(finest, 2 * fromX + 0.5, 2 * fromY + 0.5);
@@ -89,10 +95,10 @@ export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths 
         );
         into[6] = softly(
           soft,
-          x - reach * near(broad.east, x, y),
-          y - reach * near(broad.south, x, y),
+          x - reach * near(broad.east, 2, x, y),
+          y - reach * near(broad.south, 2, x, y),
         );
-        into[7] = softly(change, x + 0.5 * dx, y + 0.5 * dy);
+        into[7] = sharp[at]!;
         into[8] = Math.sqrt(beyond(fromX, fromY));
         into[9] = Math.sqrt(Math.sqrt(dx * dx + dy * dy));
       },

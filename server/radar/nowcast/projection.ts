@@ -4,44 +4,48 @@
  */
 
 import type { Layer } from './analysis';
-import { rescale } from './field';
+import { rescale, type Size } from './field';
 import { weightsOf } from './model';
 
-export interface Projection {
-  width: number;
-  height: number;
+export interface Projection extends Size {
   /** For each cell, a sum for each unit. */
   sums: Float32Array;
-  /** Where a cell's sums start, after making sure of them. */
-  startOf: (x: number, y: number) => number;
+  isDone: Uint8Array;
+  workOut: (cell: number) => void;
 }
 
-/** Adds the sums at a position between cells to `into`, from `start` on. */
+/** Sets `into` to `base` plus the sums at a position between cells. */
 export function addSums(
-  { width, height, sums, startOf }: Projection,
+  { width, height, sums, isDone, workOut }: Projection,
   x: number,
   y: number,
-  units: number,
-  into: Float32Array,
-  start: number,
+  base: Float64Array,
+  into: Float64Array,
 ): void {
   const u = x < 0 ? 0 : x > width - 1 ? width - 1 : x;
   const v = y < 0 ? 0 : y > height - 1 ? height - 1 : y;
   const left = u | 0;
   const top = v | 0;
-  const right = left < width - 1 ? left + 1 : left;
-  const bottom = top < height - 1 ? top + 1 : top;
-  const a = startOf(left, top);
-  const b = startOf(right, top);
-  const c = startOf(left, bottom);
-  const d = startOf(right, bottom);
+  const cell = top * width + left;
+  const right = left < width - 1 ? 1 : 0;
+  const below = top < height - 1 ? cell + width : cell;
+  if (!isDone[cell]) workOut(cell);
+  if (!isDone[cell + right]) workOut(cell + right);
+  if (!isDone[below]) workOut(below);
+  if (!isDone[below + right]) workOut(below + right);
+
+  const units = into.length;
+  const a = (cell * units) | 0;
+  const b = ((cell + right) * units) | 0;
+  const c = (below * units) | 0;
+  const d = ((below + right) * units) | 0;
   const ofD = (u - left) * (v - top);
   const ofB = u - left - ofD;
   const ofC = v - top - ofD;
   const ofA = 1 - ofB - ofC - ofD;
   for (let unit = 0; unit < units; unit++) {
-    into[start + unit]! +=
-      ofA * sums[a + unit]! + ofB * sums[b + unit]! + ofC * sums[c + unit]! + ofD * sums[d + unit]!;
+    const upper = ofA * sums[a + unit]! + ofB * sums[b + unit]!;
+    into[unit] = base[unit]! + upper + (ofC * sums[c + unit]! + ofD * sums[d + unit]!);
   }
 }
 
@@ -78,7 +82,7 @@ export function project(
   layers: Layer[],
   group: Record<string, number[]>,
   units: number,
-  level = 1,
+  level: number,
 ): Projection {
   const own = layers.filter((layer) => layer.level === level);
   const hasCoarser = layers.some((layer) => layer.level > level);
@@ -89,19 +93,17 @@ export function project(
   const inputs = new Float32Array(own.length);
   const sums = new Float32Array(width * height * units);
   const isDone = new Uint8Array(width * height);
+  const [none, inherited] = [new Float64Array(units), new Float64Array(units)];
 
-  function workOut(x: number, y: number, at: number): void {
-    isDone[at] = 1;
-    for (let input = 0; input < fields.length; input++) inputs[input] = fields[input]![at]!;
-    addProducts(inputs, weights, units, sums, at * units);
-    if (coarser) addSums(coarser, rescale(x, 2), rescale(y, 2), units, sums, at * units);
+  function workOut(cell: number): void {
+    isDone[cell] = 1;
+    if (coarser) {
+      addSums(coarser, rescale(cell % width, 2), rescale((cell / width) | 0, 2), none, inherited);
+      for (let unit = 0; unit < units; unit++) sums[cell * units + unit] = inherited[unit]!;
+    }
+    for (let input = 0; input < fields.length; input++) inputs[input] = fields[input]![cell]!;
+    addProducts(inputs, weights, units, sums, cell * units);
   }
 
-  function startOf(x: number, y: number): number {
-    const at = y * width + x;
-    if (!isDone[at]) workOut(x, y, at);
-    return at * units;
-  }
-
-  return { width, height, sums, startOf };
+  return { width, height, sums, isDone, workOut };
 }

@@ -35,6 +35,12 @@ export const LOG_OF_CELL = Float32Array.from({ length: NO_DATA }, (_, cell) =>
   toLog(cell / UNITS_PER_MM),
 );
 
+/** One sum of these gives both how many cells have data, in multiples of `SEEN`, and their log rain. */
+const SEEN = 2 ** 20;
+const TALLY_OF_CELL = Float64Array.from({ length: NO_DATA + 1 }, (_, cell) =>
+  cell === NO_DATA ? 0 : SEEN + LOG_OF_CELL[cell]!,
+);
+
 /** How many of a grid's cells make one of level 0, each way, and how wide that one is. */
 export function finestCells({ cellKm }: GridShape): { factor: number; km: number } {
   const gridKm = Math.sqrt(cellKm.x * cellKm.y);
@@ -46,22 +52,20 @@ export function finestCells({ cellKm }: GridShape): { factor: number; km: number
 function average({ width, height }: GridShape, cells: Uint16Array, factor: number): Level {
   const size = { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
   const [rain, coverage] = [createField(size), createField(size)];
-  const [sums, seen] = [rain.values, coverage.values];
+  const [sums, seen, tallies] = [rain.values, coverage.values, TALLY_OF_CELL];
   const share = 1 / factor ** 2;
-  for (let row = 0; row < height; row++) {
-    const end = (row + 1) * width;
-    let out = Math.floor(row / factor) * size.width;
-    for (let at = row * width; at < end; out++) {
-      let sum = 0;
-      let count = 0;
-      for (const stop = Math.min(end, at + factor); at < stop; at++) {
-        const cell = cells[at]!;
-        if (cell === NO_DATA) continue;
-        sum += LOG_OF_CELL[cell]!;
-        count++;
-      }
-      sums[out]! += sum * share;
-      seen[out]! += count * share;
+  const line = new Float64Array(size.width * factor);
+  for (let y = 0, out = 0; y < size.height; y++) {
+    line.fill(0);
+    for (let row = y * factor; row < Math.min(height, (y + 1) * factor); row++) {
+      for (let x = 0, at = row * width; x < width; x++, at++) line[x]! += tallies[cells[at]!]!;
+    }
+    for (let x = 0; x < line.length; out++) {
+      let tally = 0;
+      for (const end = x + factor; x < end; x++) tally += line[x]!;
+      const count = Math.floor(tally / SEEN);
+      sums[out] = share * (tally - count * SEEN);
+      seen[out] = share * count;
     }
   }
   return { rain, coverage };

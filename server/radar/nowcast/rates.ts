@@ -2,24 +2,28 @@
 
 import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 
-import { createField, type Field, sample, type Size, spread } from './field';
+import { createField, type Field, sample, spread } from './field';
 import { RATES } from './model';
 import type { Odds } from './odds';
-import { fromLog, toLog } from './pyramid';
+import { toLog } from './pyramid';
 
 const COUNT = RATES.length;
 const LOGS = Float32Array.from(RATES, toLog);
 const RAIN = RATES.indexOf(RAIN_MM_PER_HOUR);
 
 /**
- * A rate is drawn where its chance passes this share of the root of its usual chance nearby. A
- * fixed bar would wipe out scattered showers, of which none is likely but some are certain.
+ * Each rate is drawn where its chance passes a bar: this share of the root of its usual chance
+ * nearby. A fixed bar would wipe out scattered showers, of which none is likely but some are sure.
  */
-export const BARS = [0.52, 0.5, 0.5, 0.5, 0.56, 0.6];
+const BAR_SHARES = [0.4, 0.4, 0.39, 0.37, 0.44, 0.45];
+/** The shares rise by this over the first hour: a near miss soon is better than a false alarm later. */
+const BAR_RISE = 0.12;
 /** "Nearby" is summed in squares of this many cells of level 1, and blurred over two of them. */
-const SQUARE = 8;
-/** A few nodes' worth of this chance is added, so that a faint chance doesn't set its own bar. */
-export const PRIOR = { chance: 0.3, nodes: 0.3 };
+const SQUARE = 12;
+/** So many nodes of this chance are added, so that a faint chance doesn't set its own bar. */
+const PRIOR = { chance: 0.2, nodes: 0.05 };
+
+const NEGLIGIBLE = 0.001;
 
 /** How log rain falls off below the lowest rate, and grows above the highest, per log odds. */
 const SLOPE = { below: 0.25, above: 0.3 };
@@ -53,23 +57,26 @@ function crossing(logOdds: Float32Array, start: number, bars: Float32Array): num
 }
 
 /** For each rate, its bar in log odds in each square. */
-function localBars({ width, height, spacing, nodes, logOdds }: Odds): Field[] {
-  const side = SQUARE / spacing;
-  const size = { width: Math.ceil(width / side), height: Math.ceil(height / side) };
-  const squareOf = nodes.map(
-    (node) => ((node / width / side) | 0) * size.width + (((node % width) / side) | 0),
-  );
-  return BARS.map((share, rate) => {
-    const [sums, squares] = [createField(size), createField(size)];
-    for (let index = 0; index < nodes.length; index++) {
+function localBars({ width, height, nodes, logOdds }: Odds, lead: number): Field[] {
+  const size = { width: Math.ceil(width / SQUARE), height: Math.ceil(height / SQUARE) };
+  const sums = RATES.map(() => createField(size));
+  const squares = RATES.map(() => createField(size));
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index]!;
+    const square = ((node / width / SQUARE) | 0) * size.width + (((node % width) / SQUARE) | 0);
+    for (let rate = 0; rate < COUNT; rate++) {
       const chance = chanceOf(logOdds[index * COUNT + rate]!);
-      sums.values[squareOf[index]!]! += chance;
-      squares.values[squareOf[index]!]! += chance * chance;
+      if (chance < NEGLIGIBLE) break;
+      sums[rate]!.values[square]! += chance;
+      squares[rate]!.values[square]! += chance * chance;
     }
-    const [total, bars] = [spread(sums, 1).values, spread(squares, 1)];
-    const prior = PRIOR.nodes / spacing ** 2;
+  }
+  const rise = BAR_RISE * Math.min(1, lead / 60);
+  return BAR_SHARES.map((share, rate) => {
+    const [total, bars] = [spread(sums[rate]!, 1).values, spread(squares[rate]!, 1)];
     bars.values.forEach((square, at) => {
-      const bar = share * Math.sqrt((square + prior * PRIOR.chance) / (total[at]! + prior));
+      const usual = (square + PRIOR.nodes * PRIOR.chance) / (total[at]! + PRIOR.nodes);
+      const bar = (share + rise) * Math.sqrt(usual);
       bars.values[at] = Math.log(bar / (1 - bar));
     });
     return bars;
@@ -77,17 +84,16 @@ function localBars({ width, height, spacing, nodes, logOdds }: Odds): Field[] {
 }
 
 /** Log rain at each node. It goes on below zero, so that edges fall between nodes. */
-export function drawnRain(odds: Odds): Field {
-  const { width, spacing, nodes, logOdds } = odds;
-  const fields = localBars(odds);
+export function drawnRain(odds: Odds, lead: number): Field {
+  const { width, nodes, logOdds } = odds;
+  const fields = localBars(odds, lead);
   const rain = createField(odds);
   rain.values.fill(DRY_LOG);
   const bars = new Float32Array(COUNT);
-  const side = SQUARE / spacing;
   for (let index = 0; index < nodes.length; index++) {
     const node = nodes[index]!;
-    const x = ((node % width) + 0.5) / side - 0.5;
-    const y = (((node / width) | 0) + 0.5) / side - 0.5;
+    const x = ((node % width) + 0.5) / SQUARE - 0.5;
+    const y = (((node / width) | 0) + 0.5) / SQUARE - 0.5;
     for (let rate = 0; rate < COUNT; rate++) {
       bars[rate] = sample(fields[rate]!, x, y);
       if (logOdds[index * COUNT + rate]! < bars[rate]!) break;
@@ -97,47 +103,19 @@ export function drawnRain(odds: Odds): Field {
   return rain;
 }
 
-/** Three whole numbers under 256 for each node, side by side: its chance, its low and its high. */
-export interface Doubt extends Size {
-  cells: Uint16Array;
-}
+/** How sure the forecast is: the chance of rain, and the likely range in log rain. */
+export type Doubt<Value> = Record<'chance' | 'low' | 'high', Value>;
 
-const CHANCE_STEPS = 200;
-const STEPS_PER_LOG = 40;
-
-export function doubtOf({ width, height, nodes, logOdds }: Odds): Doubt {
-  const cells = new Uint16Array(3 * width * height);
-  const low = new Float32Array(COUNT).fill(RANGE_LOG_ODDS);
-  const high = new Float32Array(COUNT).fill(-RANGE_LOG_ODDS);
-  const code = (log: number): number =>
-    log < LOGS[0]! ? 0 : Math.min(255, Math.round(log * STEPS_PER_LOG));
+export function doubtOf(odds: Odds): Doubt<Field> {
+  const { nodes, logOdds } = odds;
+  const [chance, low, high] = [createField(odds), createField(odds), createField(odds)];
+  const lowBars = new Float32Array(COUNT).fill(RANGE_LOG_ODDS);
+  const highBars = new Float32Array(COUNT).fill(-RANGE_LOG_ODDS);
   for (let index = 0; index < nodes.length; index++) {
-    const [at, start] = [3 * nodes[index]!, index * COUNT];
-    cells[at] = Math.round(CHANCE_STEPS * chanceOf(logOdds[start + RAIN]!));
-    cells[at + 1] = code(crossing(logOdds, start, low));
-    cells[at + 2] = code(crossing(logOdds, start, high));
+    const node = nodes[index]!;
+    chance.values[node] = chanceOf(logOdds[index * COUNT + RAIN]!);
+    low.values[node] = Math.max(0, crossing(logOdds, index * COUNT, lowBars));
+    high.values[node] = Math.max(0, crossing(logOdds, index * COUNT, highBars));
   }
-  return { width: 3 * width, height, cells };
-}
-
-/** The chance of rain and the likely range in mm/h, at a position among a `Doubt`'s nodes. */
-export function doubtAt(
-  size: Size,
-  read: (column: number, row: number) => number | undefined,
-  x: number,
-  y: number,
-): { chance: number; low: number; high: number } {
-  const left = Math.max(0, Math.min(Math.floor(x), size.width / 3 - 1));
-  const top = Math.max(0, Math.min(Math.floor(y), size.height - 1));
-  const between = (part: number): number => {
-    const own = read(3 * left + part, top) ?? 0;
-    const corners = [0, 1, 2, 3].map((at) => read(3 * (left + (at & 1)) + part, top + (at >> 1)));
-    const values = Float32Array.from(corners, (corner) => corner ?? own);
-    return sample({ width: 2, height: 2, values }, x - left, y - top);
-  };
-  return {
-    chance: between(0) / CHANCE_STEPS,
-    low: fromLog(between(1) / STEPS_PER_LOG),
-    high: fromLog(between(2) / STEPS_PER_LOG),
-  };
+  return { chance, low, high };
 }

@@ -4,106 +4,133 @@ import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
-import { type Field, rescale, sample } from './field';
-import type { Odds } from './odds';
+import type { Analysis } from './analysis';
+import { blend, enlarge, type Field, rescale, sample, type Size } from './field';
 import type { Paths } from './paths';
 import { finestCells, fromLog, HIGHEST_MM_PER_HOUR, LOG_OF_CELL, toLog } from './pyramid';
+import type { Survey } from './survey';
 
 /** Texture is true at first. It fades to a share that keeps rain looking like rain. */
-export const TEXTURE = { minutes: 12, lasting: 0.25 };
+const TEXTURE = { minutes: 12, lasting: 0.2 };
+/** The network blurs out lumps of a few km over time, so a share of them is put back likewise. */
+const LUMPS = { minutes: 45, lasting: 0.2 };
 /** Where all the nodes around are below this, no texture lifts a cell into rain. */
 const BARE_LOG = -0.5;
 
 const STEPS_PER_LOG = 256;
-const CELL_OF_STEP = Uint16Array.from(
-  { length: Math.ceil(toLog(HIGHEST_MM_PER_HOUR) * STEPS_PER_LOG) },
-  (_, step) => {
-    const rate = fromLog((step + 0.5) / STEPS_PER_LOG);
-    return rate < TRACE_MM_PER_HOUR ? 0 : Math.round(rate * UNITS_PER_MM);
-  },
+const FIRST_STEP = Math.ceil(toLog(TRACE_MM_PER_HOUR) * STEPS_PER_LOG);
+const LAST_STEP = Math.floor(toLog(HIGHEST_MM_PER_HOUR) * STEPS_PER_LOG);
+const CELL_OF_STEP = Uint16Array.from({ length: LAST_STEP + 1 }, (_, step) =>
+  Math.round(fromLog((step + 0.5) / STEPS_PER_LOG) * UNITS_PER_MM),
 );
 
-/** For each cell, the log rain that level 1 misses. */
-function textureOf(
-  shape: GridShape,
-  cells: Uint16Array,
-  coarse: Field,
-  side: number,
-): Float32Array {
-  const texture = new Float32Array(cells.length);
-  for (let row = 0, at = 0; row < shape.height; row++) {
-    const y = rescale(row, side);
-    const nearest = Math.floor(row / side) * coarse.width;
-    for (let column = 0; column < shape.width; column++, at++) {
-      const cell = cells[at]!;
-      if (cell === NO_DATA || coarse.values[nearest + ((column / side) | 0)] === 0) continue;
-      texture[at] = LOG_OF_CELL[cell]! - sample(coarse, rescale(column, side), y);
-    }
-  }
-  return texture;
+/** A scan as the painting needs it. */
+interface Canvas extends Size {
+  /** How many cells make one of level 1, each way. */
+  side: number;
+  /** Dry where the radar sees, and without data elsewhere. */
+  blank: Uint16Array;
+  /** For each cell, the log rain that level 1 misses. */
+  texture: Float32Array;
+  frame: Uint16Array;
 }
 
-/** Each call reuses one frame. */
-export function createRenderer(
-  shape: GridShape,
-  scan: Uint16Array,
-  coarse: Field,
-): (rain: Field, odds: Odds, paths: Paths, lead: number) => Uint16Array {
+function createCanvas(shape: GridShape, cells: Uint16Array, coarse: Field): Canvas {
   const { width, height } = shape;
   const side = 2 * finestCells(shape).factor;
-  const texture = textureOf(shape, scan, coarse, side);
-  const blank = scan.map((cell) => (cell === NO_DATA ? NO_DATA : 0));
-  const frame = new Uint16Array(scan.length);
+  const [blank, texture] = [new Uint16Array(cells.length), new Float32Array(cells.length)];
+  for (let row = 0, at = 0; row < height; row++) {
+    const y = rescale(row, side);
+    const nearest = Math.floor(row / side) * coarse.width;
+    for (let column = 0; column < width; column++, at++) {
+      const cell = cells[at]!;
+      if (cell === NO_DATA) blank[at] = NO_DATA;
+      else if (cell > 0 || coarse.values[nearest + ((column / side) | 0)]! > 0) {
+        texture[at] = LOG_OF_CELL[cell]! - sample(coarse, rescale(column, side), y);
+      }
+    }
+  }
+  return { width, height, side, blank, texture, frame: new Uint16Array(cells.length) };
+}
 
-  return ({ values }, { width: across, height: down, spacing, unseen }, paths, lead) => {
-    const share = TEXTURE.lasting + (1 - TEXTURE.lasting) * Math.exp(-lead / TEXTURE.minutes);
-    const step = side * spacing;
-    const [east, south] = [paths.velocity.east.values, paths.velocity.south.values];
+function addLumps(rain: Field, nodes: Int32Array, lumps: Field, paths: Paths, share: number): void {
+  const { velocity, reach } = paths;
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index]!;
+    if (rain.values[node]! < BARE_LOG) continue;
+    const x = node % rain.width;
+    const y = (node / rain.width) | 0;
+    const fromX = x - reach * velocity.east.values[node]!;
+    const fromY = y - reach * velocity.south.values[node]!;
+    rain.values[node]! += share * sample(lumps, fromX, fromY);
+  }
+}
 
-    /** The cells between a node and the three to its east and south. */
-    function paintSquare(x: number, y: number, isUnseen: boolean): void {
-      const top = Math.max(0, y) * across;
-      const bottom = Math.min(down - 1, y + 1) * across;
+/** Paints the squares between the nodes. The outermost reach beyond them, to the grid's edge. */
+function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, share: number): void {
+  const { width, height, side, texture, frame } = canvas;
+  const { width: across, height: down, values } = rain;
+  const [east, south] = [paths.velocity.east.values, paths.velocity.south.values];
+  const [reach, perCell] = [side * paths.reach, 1 / side];
+  // Locals are quicker than a module's constants.
+  const [cellOfStep, first, last, noData] = [CELL_OF_STEP, FIRST_STEP, LAST_STEP, NO_DATA];
+
+  for (let y = -1; y < down; y++) {
+    const top = Math.max(0, y) * across;
+    const bottom = Math.min(down - 1, y + 1) * across;
+    const firstRow = y * side + (side >> 1);
+    const lastRow = Math.min(height, firstRow + side);
+    for (let x = -1; x < across; x++) {
       const left = Math.max(0, x);
       const right = Math.min(across - 1, x + 1);
       const a = values[top + left]!;
       const b = values[top + right]!;
       const c = values[bottom + left]!;
       const d = values[bottom + right]!;
+      const dry = unseen[top + left] ? NO_DATA : 0;
       const isBare = a < BARE_LOG && b < BARE_LOG && c < BARE_LOG && d < BARE_LOG;
-      if (isBare && !isUnseen) return;
+      if (isBare && dry === 0) continue;
 
-      const own = (Math.max(0, y) * coarse.width + left) * spacing;
-      const backX = Math.round(side * paths.reach * east[own]!);
-      const backY = Math.round(side * paths.reach * south[own]!);
-      const firstColumn = x * step + side / 2;
-      const firstRow = y * step + side / 2;
-      const lastColumn = Math.min(width, firstColumn + step);
-      const dry = isUnseen ? NO_DATA : 0;
-      for (let row = Math.max(0, firstRow); row < Math.min(height, firstRow + step); row++) {
-        const lower = (row - firstRow + 0.5) / step;
+      const backX = Math.floor(reach * east[top + left]! + 0.5) | 0;
+      const backY = Math.floor(reach * south[top + left]! + 0.5) | 0;
+      const firstColumn = x * side + (side >> 1);
+      const from = Math.max(0, firstColumn);
+      const to = Math.min(width, firstColumn + side);
+      const hasTexture = !isBare && from >= backX && to - backX <= width;
+      for (let row = Math.max(0, firstRow); row < lastRow; row++) {
+        const lower = (row - firstRow + 0.5) * perCell;
         const start = a + (c - a) * lower;
-        const rise = (b + (d - b) * lower - start) / step;
-        const from = row >= backY && row - backY < height ? (row - backY) * width - backX : null;
-        for (let column = Math.max(0, firstColumn); column < lastColumn; column++) {
-          const at = row * width + column;
-          if (frame[at] === NO_DATA) continue;
-          let log = start + rise * (column - firstColumn + 0.5);
-          if (from !== null && !isBare && column >= backX && column - backX < width) {
-            log += share * texture[from + column]!;
-          }
-          const index = Math.min(CELL_OF_STEP.length - 1, (log * STEPS_PER_LOG) | 0);
-          frame[at] = (index > 0 && CELL_OF_STEP[index]!) || dry;
+        const rise = (b + (d - b) * lower - start) * perCell;
+        const isInside = hasTexture && row >= backY && row - backY < height;
+        const back = isInside ? backY * width + backX : 0;
+        const grain = isInside ? share : 0;
+        let log = start + rise * (from - firstColumn + 0.5);
+        for (let at = row * width + from, end = row * width + to; at < end; at++, log += rise) {
+          if (frame[at] === noData) continue;
+          const index = ((log + grain * texture[at - back]!) * STEPS_PER_LOG) | 0;
+          frame[at] = index < first ? dry : cellOfStep[index < last ? index : last]!;
         }
       }
     }
+  }
+}
 
-    frame.set(blank);
-    for (let y = -1; y < down; y++) {
-      for (let x = -1; x < across; x++) {
-        paintSquare(x, y, unseen[Math.max(0, y) * across + Math.max(0, x)] === 1);
-      }
-    }
-    return frame;
+/** Each call reuses one frame. */
+export function createRenderer(
+  shape: GridShape,
+  scan: Uint16Array,
+  analysis: Analysis,
+): (rain: Field, survey: Survey, paths: Paths) => Uint16Array {
+  const coarse = analysis.levels[1]!.rain;
+  const canvas = createCanvas(shape, scan, coarse);
+  const lumps = blend(coarse, 1, enlarge(analysis.rain(2), coarse), -1);
+
+  return (rain, { nodes, unseen }, paths) => {
+    const { lead } = paths;
+    addLumps(rain, nodes, lumps, paths, -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes));
+    canvas.frame.set(canvas.blank);
+    const fresh = Math.exp(-lead / TEXTURE.minutes);
+    paint(canvas, rain, unseen, paths, fresh + (1 - fresh) * TEXTURE.lasting);
+    return canvas.frame;
   };
 }

@@ -9,10 +9,17 @@ import { z } from 'zod';
 import { NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
 import { MAX_CELLS } from '../limits';
 
+import { isoSeconds } from './time';
+
 export const EVENT_FILE = 'event.json';
 
 const size = z.int().positive();
-const instant = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+/** Also as data frames write them: with a space for the T, or an offset without its colon. */
+const instant = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => Date.parse(text));
 
 const eventSchema = z
   .looseObject({
@@ -34,11 +41,6 @@ const eventSchema = z
   .refine(({ width, height }) => width * height <= MAX_CELLS, 'its grid is too large');
 
 export type RadarEvent = z.infer<typeof eventSchema>;
-
-/** Such as 2016-09-28T14:45:00Z. */
-export function isoSeconds(time: number): string {
-  return `${new Date(time).toISOString().slice(0, 19)}Z`;
-}
 
 export function frameFile(folder: string, time: number): string {
   return path.join(folder, `${isoSeconds(time).replace(/\D/g, '').slice(0, 12)}.u16.gz`);

@@ -1,0 +1,59 @@
+/** The network runs at a few key leads. Between two of them, its results are blended along the way. */
+
+import { createField, type Field, sample } from './field';
+import type { Paths } from './paths';
+
+/** After the last of these, a key follows at each further span of the same length. */
+const KEY_MINUTES = [0, 5, 15, 30, 60];
+const LATER_SPAN_MINUTES = 30;
+
+/** The keys on either side of a lead. Both are the lead itself if that is a key. */
+export function keysAround(lead: number): [before: number, after: number] {
+  const after = KEY_MINUTES.find((key) => key >= lead);
+  if (after !== undefined) return [KEY_MINUTES.findLast((key) => key <= lead) ?? after, after];
+  const spans = lead / LATER_SPAN_MINUTES;
+  return [Math.floor(spans) * LATER_SPAN_MINUTES, Math.ceil(spans) * LATER_SPAN_MINUTES];
+}
+
+export interface Key {
+  lead: number;
+  field: Field;
+}
+
+/** Where the rain is out of the radar's sight at one key, the other one decides. */
+function sightOf({ width, height, values }: Field, x: number, y: number): number {
+  const isInside = x > -0.5 && y > -0.5 && x < width - 0.5 && y < height - 0.5;
+  return 1e-3 + (isInside ? values[((y + 0.5) | 0) * width + ((x + 0.5) | 0)]! : 0);
+}
+
+/** A new field for the paths' lead, which is `elsewhere` beyond the given nodes. */
+export function blendKeys(
+  [before, after]: [Key, Key],
+  { lead, velocity }: Paths,
+  nodes: Int32Array,
+  coverage: Field,
+  elsewhere: number,
+): Field {
+  if (before.lead === after.lead) return { ...after.field, values: after.field.values.slice() };
+  const result = createField(coverage);
+  const { width, values } = result;
+  const [east, south] = [velocity.east.values, velocity.south.values];
+  const [since, until] = [lead - before.lead, after.lead - lead];
+  values.fill(elsewhere);
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index]!;
+    const y = (node / width) | 0;
+    const x = node - y * width;
+    // A velocity counts in cells of level 0, which are half as wide.
+    const wasX = x - (since / 2) * east[node]!;
+    const wasY = y - (since / 2) * south[node]!;
+    const nextX = x + (until / 2) * east[node]!;
+    const nextY = y + (until / 2) * south[node]!;
+    const ofBefore = until * sightOf(coverage, wasX, wasY);
+    const ofAfter = since * sightOf(coverage, nextX, nextY);
+    values[node] =
+      (ofBefore * sample(before.field, wasX, wasY) + ofAfter * sample(after.field, nextX, nextY)) /
+      (ofBefore + ofAfter);
+  }
+  return result;
+}
