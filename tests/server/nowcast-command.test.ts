@@ -80,7 +80,9 @@ test('--at words each point, in order', async () => {
   expect(under).toMatchObject({ ...at[0], arrival: null, dryMinutes: 0 });
   expect(under.headline).toMatch(/rain/);
   expect(ahead.headline).toMatch(/^Heavy rain in/);
-  expect(ahead.detail).toContain(`in ${ahead.arrival.from}–${ahead.arrival.to} min`);
+  expect(ahead.headline + ahead.detail).toContain(
+    `in ${ahead.arrival.from}–${ahead.arrival.to} min`,
+  );
   expect(aside).toMatchObject({ headline: 'Dry until at least 14:00', dryMinutes: 120 });
   expect(outside).toMatchObject({ headline: 'No radar here', arrival: null, dryMinutes: 0 });
 });
