@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { selectionAsync } from 'expo-haptics';
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { HOUR } from '@/core/time';
 import { resetArrangement } from '@/state/arrangement';
@@ -137,6 +138,21 @@ test('the readout, sentence and ranking all follow the cursor to another day', a
 
   await press('Today', 'radio');
   expect(screen.getByTestId('readout')).toHaveTextContent(/Now/);
+});
+
+test('a sheet takes no touch until a double tap is over, and then follows a finger', async () => {
+  await launch();
+  await press(/^Pressure: /);
+  expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
+  await wait(400);
+  expect(screen.queryByTestId('tap-guard')).toBeNull();
+
+  fireEvent(screen.getByLabelText(/^Pressure by hour/), 'layout', {
+    nativeEvent: { layout: { width: 240 } },
+  });
+  await wait();
+  act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 90 }, { x: 100 }, { x: 182 }]));
+  expect(screen.getByTestId('readout')).toHaveTextContent(/Today 18:00/);
 });
 
 test('the pill names the place while its header is scrolled away', async () => {

@@ -34,6 +34,7 @@ export function Scrub({ label, times, span, index, valueText, onChange }: ScrubP
     onChange(nearest);
   };
   const slide = Gesture.Pan()
+    .withTestId('scrub')
     .runOnJS(true)
     .activeOffsetX([-SPACE.xs, SPACE.xs])
     .failOffsetY([-SPACE.lg, SPACE.lg])

@@ -58,7 +58,9 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
 
   return (
     <Card>
-      <Text variant="row">{when}</Text>
+      <Text variant="row" style={styles.when}>
+        {when}
+      </Text>
       <TimeChart plot={plot} tickHours={12} cursor={{ time: hour.time, value: hour.tempC }}>
         <Canvas>
           {hours.slice(0, -1).map(({ time, precipMm }) => {
@@ -98,4 +100,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
   );
 }
 
-const styles = StyleSheet.create({ keys: { gap: SPACE.xs, marginTop: SPACE.md } });
+const styles = StyleSheet.create({
+  when: { marginBottom: SPACE.sm },
+  keys: { gap: SPACE.xs, marginTop: SPACE.md },
+});
