@@ -49,7 +49,7 @@ interface BackdropProps {
 /** Everything that stands still while the cursor moves. */
 export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
   const { colors } = useTheme();
-  const { x, y, height } = plot;
+  const { x, y, height, present, samples } = plot;
   const [values, hours] = [valueTicks(plot), hourTicks(plot, tickHours)];
   const rules = [
     ...values.map(({ at }) => `M0 ${y(at)}H100`),
@@ -63,6 +63,9 @@ export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProp
         <Path d={nights.join('')} fill={colors.night} />
         <Zones plot={plot} />
         <Stroke path={rules.join('')} color={colors.divider} width={1} />
+        {samples.includes(present) && (
+          <Stroke path={`M${x(present.time)} 0V${height}`} color={colors.accent} width={1} dashed />
+        )}
         <Curves plot={plot} />
       </Canvas>
       <BandStrip plot={plot} />
