@@ -1,5 +1,6 @@
 import { HttpError } from '../http-error';
 import type { StartService } from '../service';
+import { SetupError } from '../settings';
 
 import { openChannels } from './channels';
 import { hasEmbeddedDatabase, lockDataDir, openEmbedded } from './database/embedded';
@@ -36,9 +37,13 @@ export const startAlerts: StartService = async (app, context) => {
     return startEngine(connection, channels, context, app.log);
   }
 
+  function report(error: Error): void {
+    // The command prints that one itself, and stops.
+    if (!(error instanceof SetupError)) app.log.error(causeOf(error));
+  }
+
   let supervisor: Supervisor | undefined;
-  const engine = (): Promise<Engine> =>
-    (supervisor ??= supervise(start, (error) => app.log.error(causeOf(error)))).engine();
+  const engine = (): Promise<Engine> => (supervisor ??= supervise(start, report)).engine();
 
   app.addHook('onClose', async () => {
     await supervisor?.stop();

@@ -111,6 +111,15 @@ describe('the provider', () => {
     expect(await titles(install)).toHaveLength(46);
   });
 
+  test("a 429 isn't asked again before the wait that it names", async () => {
+    const reason = 'Daily API request limit exceeded. Please try again tomorrow.';
+    provider.script.intercept = () => ({ status: 429, body: { error: true, reason } });
+    await registered([PORTO], NO_AIR);
+    await run();
+    await run(11 * HOUR);
+    expect(provider.requests).toHaveLength(1);
+  });
+
   test('a bad coordinate is searched for once, and costs no more than a good one after that', async () => {
     provider.script.intercept = ({ search }) =>
       search.includes('13.13') ? { body: '[{"latitude":nan}]' } : undefined;
@@ -246,6 +255,17 @@ describe('the API', () => {
     expect(await store.enabledInstalls()).toMatchObject([{ places: [] }]);
     await store.purge(clock.now + 366 * DAY);
     expect(await store.enabledInstalls()).toEqual([]);
+  });
+
+  test("an alert's record goes a day after its weather", async () => {
+    await registered();
+    await run();
+    const [{ key }] = await store.enabledInstalls();
+    const keptAfter = async (hours: number) => {
+      await store.purge(NOON + hours * HOUR);
+      return (await store.eventsOf([key], 'heavyRain')).length;
+    };
+    expect([await keptAfter(26), await keptAfter(28)]).toEqual([1, 0]);
   });
 
   test('over 10,000 places are refused, and odd names stay text', async () => {
