@@ -10,10 +10,14 @@ import { useClock } from '@/state/settings';
 import { IconButton } from '../kit/Button';
 import { Row, Rows } from '../kit/Row';
 import { Text } from '../kit/Text';
+import { useTheme } from '../kit/theme';
 import { ToggleRow } from '../kit/ToggleRow';
 import { useAnnouncement } from '../kit/use-announcement';
 
 const STEP = 30 * MINUTE;
+
+/** Room for the widest time, so that the buttons stay under the thumb. */
+const TIME_WIDTH = { '24h': 48, '12h': 80 };
 
 interface TimeRowProps {
   label: string;
@@ -25,6 +29,7 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
   const clock = useClock('+00:00');
   const instant = Date.parse(`2000-01-01T${time}Z`);
   const shown = formatTime(instant, clock);
+  const minWidth = TIME_WIDTH[clock.timeFormat] * useTheme().fontScale;
   const [shifted, setShifted] = useState(false);
   useAnnouncement(shifted ? shown : null);
 
@@ -43,7 +48,7 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
           haptic
           onPress={() => shift(-STEP)}
         />
-        <Text variant="figure" aria-live="polite">
+        <Text variant="figure" aria-live="polite" style={[styles.figure, { minWidth }]}>
           {shown}
         </Text>
         <IconButton
@@ -83,4 +88,7 @@ export function QuietHours(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ time: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  time: { flexDirection: 'row', alignItems: 'center' },
+  figure: { textAlign: 'center' },
+});
