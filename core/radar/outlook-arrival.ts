@@ -5,10 +5,10 @@ import { MINUTE } from '../time';
 import type { KnownSample } from './rain';
 
 /** A window is stated only if it is at least this likely to hold the start of the rain. */
-const FIRM = 0.53;
+const FIRM = 0.55;
 /** It is narrowed as long as it stays this likely, and nearly as likely as the widest. */
 const AMPLE = 0.75;
-const NEARLY = 0.02;
+const NEARLY = 0.025;
 
 const STEP = 5 * MINUTE;
 const WIDTHS = [10, 15, 20, 25, 30].map((minutes) => minutes * MINUTE);

@@ -19,7 +19,7 @@ const LEAST_KNOWN = 10 * MINUTE;
 /** A model's sample stands at the start of its quarter, which began up to 15 minutes ago. */
 const HALF_QUARTER = 7.4 * MINUTE;
 /** Dry weather is promised only while the chance of rain stays under this. */
-const REAL_CHANCE = 0.09;
+const REAL_CHANCE = 0.08;
 
 /** `possible` has a real chance of rain, but none on the map. Only `dry` is a promise. */
 export type SpellKind = 'dry' | 'possible' | 'drizzle' | 'wet';

@@ -17,9 +17,9 @@ import { historyOf, type LoadedEvent } from './events';
 import { pickIndex, type Random } from './random';
 import { createVariation } from './variation';
 
-const STARTS = 24;
+const STARTS = 40;
 const LEADS_PER_START = 8;
-const NODES_PER_LEAD = 350;
+const NODES_PER_LEAD = 250;
 /** Three leads in four are at most this long: that is where there is most to learn. */
 const USUAL_LEAD_MINUTES = 70;
 const LEAST_AHEAD_MINUTES = 30;

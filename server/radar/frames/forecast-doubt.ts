@@ -24,6 +24,7 @@ export function packDoubt({
 }: Doubt<Field> & Lattice): StoredDoubt {
   const cells = new Uint16Array(PARTS * chance.values.length);
   for (let node = 0; node < chance.values.length; node++) {
+    if (chance.values[node] === 0) continue;
     cells[PARTS * node] = chance.values[node]! * CHANCE_STEPS + 0.5;
     cells[PARTS * node + 1] = Math.min(MOST_STEPS, low.values[node]! * STEPS_PER_LOG + 0.5);
     cells[PARTS * node + 2] = Math.min(MOST_STEPS, high.values[node]! * STEPS_PER_LOG + 0.5);

@@ -18,11 +18,10 @@ import { type Doubt, doubtOf, drawnRain, DRY_LOG } from './rates';
 import { createRenderer } from './render';
 import { survey } from './survey';
 
-export { sample } from './field';
+export { type Field, sample } from './field';
 export type { Model } from './model';
 export { fromLog } from './pyramid';
 export type { Doubt } from './rates';
-export type { Field } from './field';
 
 /** The earlier scans that are used, by their age. */
 const HISTORY_MINUTES = [5, 10, 20, 30, 60];
@@ -123,12 +122,9 @@ export function nowcast(
         const keyAt = (key: number): Key => ({ lead: key, field: part(verdictAt(key)) });
         return blendKeys([keyAt(before), keyAt(after)], paths, surveyed.nodes, coverage, elsewhere);
       };
+      const drawn = between(({ rain }) => rain, DRY_LOG);
       return {
-        cells: render(
-          between(({ rain }) => rain, DRY_LOG),
-          surveyed,
-          paths,
-        ),
+        cells: render(drawn, surveyed, paths),
         doubt: () => ({
           chance: between(({ doubt }) => doubt().chance, 0),
           low: between(({ doubt }) => doubt().low, 0),

@@ -28,7 +28,7 @@ export const LONGEST_LEAD_MINUTES = 120;
 /** With less rain than this around, a place is dry without asking the network. */
 const FAINTEST = 0.01;
 /** Where rain comes from is unseen with less coverage around it, or this far beyond the grid. */
-const UNSEEN = { coverage: 0.18, cells: 4 };
+const UNSEEN = { coverage: 0.13, cells: 5 };
 
 export interface Paths {
   /** In minutes. */
