@@ -181,12 +181,21 @@ function noRain(outlook: Outlook, say: Phrases): Words {
   const isFewDrops = spells[0].kind === 'drizzle' && (dryEnd ?? now) - now >= USEFUL_BREAK;
   const drizzle = spells.slice(isFewDrops ? 1 : 0).find(({ kind }) => kind === 'drizzle');
   if (drizzle) return onlyDrizzle(drizzle, outlook, say);
-  if (dryEnd === null)
+  const risks = spells.filter(({ kind }) => kind === 'possible');
+  const riskEnd = risks.at(-1)?.end ?? null;
+  if (riskEnd !== null && (dryEnd ?? now) - now < USEFUL_BREAK) {
+    return {
+      headline: 'mostly dry',
+      facts: [`${shower} is possible ${say.until(riskEnd)}`, 'then dry'],
+    };
+  }
+  if (dryEnd === null) {
     return { headline: 'mostly dry', facts: [`${shower} is possible at any time`] };
+  }
 
   const drops = isFewDrops && `${fine} now`;
   const dryMinutes = say.minutesTo(dryEnd);
-  if (spells.some(({ kind }) => kind === 'possible')) {
+  if (risks.length > 0) {
     const facts = [drops, `${shower} is possible ${say.from(dryEnd)}`];
     return { headline: 'mostly dry', facts, dryMinutes };
   }

@@ -112,6 +112,10 @@ describe('from radar', () => {
         () => 0.3,
       ),
     ],
+    [
+      'Mostly dry | A shower is possible for 25 min · Then dry',
+      radar(() => 0, between(5, 25, 0.3)),
+    ],
     ['Dry until at least 16:40', radar(() => 0)],
     ['Dry for at least 40 min', radar((minutes) => (minutes > 40 ? null : 0))],
     [null, radar((minutes) => (minutes > 5 ? null : 0))],
