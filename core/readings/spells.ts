@@ -45,12 +45,12 @@ export function spellsOf(series: readonly Known[], limit: Limit): Spell[] {
   return spells;
 }
 
-export function worstOf(spells: readonly Spell[], limit: Limit): Known | undefined {
+function worstOf(spells: readonly Spell[], limit: Limit): Known | undefined {
   return best(spells, ({ worst }) => badness(limit, worst))?.worst;
 }
 
 /** A hazard's line for each course that it can take. Times come ready worded. */
-export interface Wording {
+interface Wording {
   name: (worst: Known) => string;
   coming: (worst: Known, start: string) => string;
   /** Under way, with no end in sight. `when` is that of the worst. */

@@ -1,5 +1,5 @@
 /**
- * Charts are drawn in percent of their box, in both directions. They then need no measuring,
+ * Charts are drawn in percent of their width, at a fixed height. They then need no measuring,
  * so they are complete in their first frame.
  */
 
@@ -12,7 +12,6 @@ export type Span = readonly [from: number, to: number];
 export type Axis = ScaleLinear<number, number>;
 
 export const across = (span: Span): Axis => scaleLinear(span, [0, 100]);
-export const upward = (span: Span): Axis => scaleLinear(span, [100, 0]);
 export const percent = (value: number): `${number}%` => `${value}%`;
 
 export function timeSpan(points: readonly { time: number }[]): Span {
@@ -40,16 +39,11 @@ export function linePath(points: readonly Point[], x: Axis, y: Axis): string {
   return path.defined(isKnown).curve(curveMonotoneX)(points) ?? '';
 }
 
-/** The area under the points, down to a height or to a second series. */
-export function areaPath(
-  points: readonly Point[],
-  x: Axis,
-  y: Axis,
-  lower: readonly Point[] | number = 100,
-): string {
+/** The area under the points, down to the chart's foot. */
+export function areaPath(points: readonly Point[], x: Axis, y: Axis, foot: number): string {
   const path = area<Point>(
     ({ time }) => x(time),
-    (_, index) => (typeof lower === 'number' ? lower : y(Number(lower[index]?.value))),
+    foot,
     ({ value }) => y(Number(value)),
   );
   return path.defined(isKnown).curve(curveMonotoneX)(points) ?? '';

@@ -18,7 +18,7 @@ const CROWDING = 20 * MINUTE;
 /** A zone comes into view when the values get this close to it. */
 const ZONE_REACH = 3;
 
-export type Charted = Pick<Reading, 'field' | 'measure' | 'chart'>;
+type Charted = Pick<Reading, 'field' | 'measure' | 'chart'>;
 
 /** A chart, worked out and ready to draw. Its values are in the stored unit. */
 export interface Plot {
@@ -36,7 +36,7 @@ export interface Plot {
   companion?: Point[];
 }
 
-export interface Frame {
+interface Frame {
   span: Span;
   height: number;
   /** The points left free above and below the values. */
