@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { HOUR, localTime, MINUTE } from '@/core/time';
 import { COLORS } from '@/theme/colors';
 import { DRY_INK } from '@/theme/rain';
-import { timeAxis } from '@/ui/radar/graph/scales';
+import { slotsOf, timeAxis } from '@/ui/radar/graph/scales';
 import { halfHours, labelledTicks } from '@/ui/radar/graph/ticks';
 
 import { contrast } from '../support/contrast';
@@ -16,6 +16,14 @@ const axis = (back, ahead, scan = SCAN) =>
 test('the future gets three quarters of the width, or more, or none', () => {
   const shares = [axis(2, 2), axis(0.5, 2), axis(0, 2), axis(2, 0)].map((x) => x(SCAN));
   expect(shares).toEqual([25, 20, 0, 100]);
+});
+
+test("a scan's bar stands around its time, and a model's covers the step that it begins", () => {
+  const middle = (basis) => slotsOf([0, 20, 60], basis)[1];
+  expect([middle('radar'), middle('model')]).toEqual([
+    [10, 40],
+    [20, 60],
+  ]);
 });
 
 test.each([

@@ -93,7 +93,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
           />
           {scene.isApart && !waiting && answer && hasRain(answer) && (
             <Card style={styles.apart}>
-              <SmallGraph samples={answer.ahead} now={now} clock={clock} />
+              <SmallGraph answer={answer} now={now} clock={clock} />
             </Card>
           )}
         </View>

@@ -45,7 +45,7 @@ export function RainCard({ answer, clock }: RainCardProps): ReactNode {
       />
       {answer && hasRain(answer) && (
         <View style={styles.graph}>
-          <SmallGraph samples={answer.ahead} now={now} clock={clock} />
+          <SmallGraph answer={answer} now={now} clock={clock} />
         </View>
       )}
     </Touchable>

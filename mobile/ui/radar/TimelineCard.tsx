@@ -72,6 +72,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
   const { clock, scene, pending } = view;
   const { samples, answer, isApart, motion } = scene;
   const source = view.reel?.source ?? null;
+  const basis = source?.kind === 'model' ? 'model' : 'radar';
   const hasGraph = samples.length > 0 || pending;
   const positions = frames.map(({ time }) => x(time));
   const seek = (to: number): void => send({ type: 'seek', index: to });
@@ -103,6 +104,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
           <View style={styles.plot}>
             <RainGraph
               samples={samples}
+              basis={basis}
               drySpells={answer && !isApart ? answer.drySpells : NO_SPELLS}
               x={x}
               forecastFrom={frames.at(-1)?.forecast ? scanTime : null}
@@ -159,7 +161,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
           </View>
         </View>
       </View>
-      {!expanded && source?.kind !== 'model' && (
+      {!expanded && basis === 'radar' && (
         <GraphKey motion={motion} hasRanges={samples.some(hasRange)} />
       )}
     </Card>

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { type Sample, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { type RainSeries, type Sample, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { type Axis, percent, type Span } from '../../chart/geometry';
 import { themedStyles } from '../../kit/theme';
@@ -37,16 +37,25 @@ export function hasRange({ mmPerHour, high = 0 }: Sample): boolean {
 
 interface RainBarsProps {
   samples: readonly Sample[];
+  basis: RainSeries['basis'];
   x: Axis;
   /** Adds a grey bar behind each forecast, up to the top of its likely range. */
   ranges?: boolean;
 }
 
 /** A bar for each sample, in the map's colours. A dry one is a dash, and an unknown one hatched. */
-export const RainBars = memo(function RainBars({ samples, x, ranges }: RainBarsProps): ReactNode {
+export const RainBars = memo(function RainBars({
+  samples,
+  basis,
+  x,
+  ranges,
+}: RainBarsProps): ReactNode {
   const styles = useStyles();
   const colorOf = useRainColor();
-  const slots = slotsOf(samples.map(({ time }) => x(time)));
+  const slots = slotsOf(
+    samples.map(({ time }) => x(time)),
+    basis,
+  );
   const tall = (mmPerHour = 0): ViewStyle => ({ height: percent(rateHeight(mmPerHour)) });
 
   return (

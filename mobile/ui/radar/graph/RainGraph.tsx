@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DrySpell } from '@/core/radar/answer';
-import { INTENSITIES, type Sample } from '@/core/radar/rain';
+import { INTENSITIES, type RainSeries, type Sample } from '@/core/radar/rain';
 import { SPACE } from '@/theme/metrics';
 
 import { type Axis, percent } from '../../chart/geometry';
@@ -40,6 +40,7 @@ export const RateLabels = memo(function RateLabels(): ReactNode {
 interface RainGraphProps {
   /** Empty for a timeline without a graph. */
   samples: readonly Sample[];
+  basis: RainSeries['basis'];
   drySpells: readonly DrySpell[];
   x: Axis;
   /** Where the forecast begins. Null when there is none. */
@@ -50,6 +51,7 @@ interface RainGraphProps {
 /** Fills its parent. */
 export const RainGraph = memo(function RainGraph({
   samples,
+  basis,
   drySpells,
   x,
   forecastFrom,
@@ -74,7 +76,7 @@ export const RainGraph = memo(function RainGraph({
       {ticks.map((time) => (
         <View key={time} style={[styles.tick, { left: percent(x(time)) }]} />
       ))}
-      <RainBars samples={samples} x={x} ranges />
+      <RainBars samples={samples} basis={basis} x={x} ranges />
       <DrySpells spells={drySpells} x={x} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sample } from '@/core/radar/rain';
+import type { RainAnswer } from '@/core/radar/answer';
 import type { Clock } from '@/core/time';
 import { SPACE } from '@/theme/metrics';
 
@@ -11,14 +11,14 @@ import { RainBars } from './RainBars';
 import { TimeAxis } from './TimeAxis';
 
 interface SmallGraphProps {
-  samples: readonly Sample[];
+  answer: RainAnswer;
   now: number;
   clock: Clock | null;
 }
 
 /** The rain ahead, as bars over a clock. The sentence beside it says the same in words. */
 export const SmallGraph = memo(function SmallGraph({
-  samples,
+  answer: { ahead: samples, sentence },
   now,
   clock,
 }: SmallGraphProps): ReactNode {
@@ -29,7 +29,7 @@ export const SmallGraph = memo(function SmallGraph({
   return (
     <View aria-hidden testID="small-rain-graph" style={styles.graph}>
       <View style={styles.bars}>
-        <RainBars samples={samples} x={x} />
+        <RainBars samples={samples} basis={sentence.basis} x={x} />
       </View>
       <TimeAxis x={x} now={now} clock={clock} />
     </View>

@@ -3,6 +3,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import { clamp } from '@/core/numbers';
+import type { RainSeries } from '@/core/radar/rain';
 
 import { across, type Axis, type Span } from '../../chart/geometry';
 
@@ -25,12 +26,16 @@ export function timeAxis([from, to]: Span, scanTime: number): Axis {
   return scaleLinear([from, scanTime, to], [0, pastWidth, 100]);
 }
 
-/** The stretch that each position stands for: up to halfway to its neighbours. */
-export function slotsOf(positions: readonly number[]): Span[] {
+/**
+ * The stretch that each position stands for. Radar's is an instant, so it reaches halfway to its
+ * neighbours. A model's begins a step, and lasts until the next.
+ */
+export function slotsOf(positions: readonly number[], basis: RainSeries['basis']): Span[] {
+  const within = (edge: number): number => clamp(edge, -OVERHANG, 100 + OVERHANG);
   return positions.map((at, index) => {
     const [before = -Infinity, after = Infinity] = [positions[index - 1], positions[index + 1]];
-    const edge = (neighbour: number): number =>
-      clamp((at + neighbour) / 2, -OVERHANG, 100 + OVERHANG);
-    return [edge(before), edge(after)];
+    return basis === 'model'
+      ? [at, within(after)]
+      : [within((at + before) / 2), within((at + after) / 2)];
   });
 }
