@@ -28,7 +28,8 @@ const dark: typeof light = {
 export const MAP_COLORS: Record<Scheme, typeof light> = { light, dark };
 
 /** The sprite's pictures: dots, marks, and arrows for rain at three speeds. */
-export type MapPicture = 'town' | 'city' | 'pin' | 'saved' | 'spot' | 'slow' | 'brisk' | 'fast';
+export type MapPicture =
+  'town' | 'city' | 'pin' | 'glow' | 'saved' | 'spot' | 'slow' | 'brisk' | 'fast';
 
 export const RAIN_OPACITY = 0.88;
 

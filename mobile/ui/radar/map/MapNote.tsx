@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-end',
+
     gap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     paddingVertical: 1,

@@ -27,7 +27,8 @@ function fill(layer: BaseLayer, color: string): FillLayerSpecification {
     type: 'fill',
     source: BASE_SOURCE,
     'source-layer': layer,
-    paint: { 'fill-color': color },
+    // Smoothing is a second pass over every shore, which the coast's line covers anyway.
+    paint: { 'fill-color': color, 'fill-antialias': false },
   };
 }
 

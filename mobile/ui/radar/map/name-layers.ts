@@ -49,7 +49,7 @@ const picture = (name: MapPicture, { scheme }: MapLook): string => `${name}-${sc
 
 const ofKind = (kind: MarkKind): ExpressionSpecification => ['==', ['get', 'kind'], kind];
 
-function inked(color: string | ExpressionSpecification, { scheme }: MapLook): Paint {
+function inked(color: string, { scheme }: MapLook): Paint {
   return {
     'text-color': color,
     'text-halo-color': MAP_COLORS[scheme].halo,
@@ -57,17 +57,29 @@ function inked(color: string | ExpressionSpecification, { scheme }: MapLook): Pa
   };
 }
 
+const IS_DISTRICT: ExpressionSpecification = ['has', 'district'];
+const RANK: ExpressionSpecification = ['get', 'rank'];
+const ZOOM: ExpressionSpecification = ['floor', ['zoom']];
+
+const TOWN_LAYERS = {
+  districts: { filter: ['all', IS_DISTRICT, ['<=', RANK, ZOOM]], padding: NAME_GAP },
+  // Those that first appear at this zoom keep their distance, which keeps the map calm.
+  'new-towns': { filter: ['all', ['!', IS_DISTRICT], ['==', RANK, ZOOM]], padding: NAME_GAP },
+  towns: { filter: ['all', ['!', IS_DISTRICT], ['<', RANK, ZOOM]], padding: 2 },
+} satisfies Record<string, { filter: ExpressionSpecification; padding: number }>;
+
 /** The dot is the name's own icon, so that the two come and go together. */
-function towns(id: string, rank: '==' | '<', padding: number, look: MapLook): LayerSpecification {
+function towns(id: keyof typeof TOWN_LAYERS, look: MapLook): LayerSpecification {
+  const { filter, padding } = TOWN_LAYERS[id];
   const { town, district } = MAP_COLORS[look.scheme];
   const size = (points: number): number => points * look.textScale;
-  const people: ExpressionSpecification = ['case', ['has', 'district'], 0, ['get', 'people']];
+  const people: ExpressionSpecification = ['case', IS_DISTRICT, 0, ['get', 'people']];
   return {
     id,
     type: 'symbol',
     source: BASE_SOURCE,
     'source-layer': 'towns',
-    filter: [rank, ['get', 'rank'], ['floor', ['zoom']]],
+    filter,
     layout: {
       ...BESIDE,
       'icon-image': ['step', people, picture('town', look), CITY_PEOPLE, picture('city', look)],
@@ -76,9 +88,9 @@ function towns(id: string, rank: '==' | '<', padding: number, look: MapLook): La
       'text-padding': padding,
       // In ems. The padding pushes a name away from its dot, too.
       'text-radial-offset': (NAME_GAP - padding) / size(12),
-      'symbol-sort-key': ['-', 0, people],
+      'symbol-sort-key': ['-', 0, ['get', 'people']],
     },
-    paint: inked(['case', ['has', 'district'], district, town], look),
+    paint: inked(id === 'districts' ? district : town, look),
   };
 }
 
@@ -124,20 +136,14 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
   };
 
   return [
-    {
-      id: 'pin-glow',
-      type: 'circle',
-      source: MARKS_SOURCE,
-      filter: ofKind('pin'),
-      paint: { 'circle-radius': 14, 'circle-color': pin, 'circle-opacity': 0.16 },
-    },
-    // Those that first appear at this zoom keep their distance, which keeps the map calm.
-    towns('new-towns', '==', NAME_GAP, look),
+    marks('glow', 'pin', { ...always('glow'), 'icon-ignore-placement': true }),
+    towns('districts', look),
+    towns('new-towns', look),
     marks('saved-names', 'saved', name(12.5), inked(pin, look)),
     // It goes around the better-known towns, and overlaps one only if no side is free.
     marks('pin-name', 'pin', { ...name(14.5), 'text-allow-overlap': true }, inked(pin, look)),
     marks('arrow', 'motion', arrow),
-    towns('towns', '<', 2, look),
+    towns('towns', look),
     marks('namesake', 'namesake', always('town'), { 'icon-opacity': 0 }),
     marks('saved', 'saved', always('saved')),
     marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),

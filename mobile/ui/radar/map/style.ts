@@ -25,14 +25,18 @@ export interface MapLook {
   textScale: number;
 }
 
-export function mapStyle(look: MapLook, { tiles, folder }: MapFiles): StyleSpecification {
+export function mapStyle(
+  look: MapLook,
+  { tiles, folder }: MapFiles,
+  marks = NO_MARKS,
+): StyleSpecification {
   return {
     version: 8,
     glyphs: `${folder}{fontstack}-{range}.pbf`,
     sprite: `${folder}sprite`,
     sources: {
       [BASE_SOURCE]: { type: 'vector', ...tiles },
-      [MARKS_SOURCE]: { type: 'geojson', data: NO_MARKS },
+      [MARKS_SOURCE]: { type: 'geojson', data: marks },
     },
     layers: [...groundLayers(look.scheme), ...outlineLayers(look.scheme), ...nameLayers(look)],
   };

@@ -1,7 +1,7 @@
 /** Drives maplibre-gl from the same plan that the phone's map renders. Loaded only with Radar. */
 
 import type { GeoJSONSource } from 'maplibre-gl';
-import { addProtocol, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { addProtocol, Map as MapLibre, prewarm, setWorkerUrl } from 'maplibre-gl';
 
 import { Failures } from './failures';
 import { ABOVE_RAIN } from './ground-layers';
@@ -10,6 +10,9 @@ import type { CanvasProps, MapControls } from './plan';
 import { mapStyle, RAIN_TILE_POINTS, rainPaint } from './style';
 import { CAMERA_MS, closestZoom, currentView, openingView, setMapView, WORLD_ZOOM } from './view';
 import { loadBundled, PROTOCOL, WEB_FILES, WORKER_ADDRESS } from './web-files';
+
+/** Until land and names are drawn, or for this long, only one frame of rain loads beside them. */
+const HEAD_START_MS = 2500;
 
 export type Scene = Omit<CanvasProps, 'ref'>;
 
@@ -20,12 +23,14 @@ export interface WebMap extends MapControls {
 
 setWorkerUrl(WORKER_ADDRESS);
 addProtocol(PROTOCOL, loadBundled);
+// The worker starts while the map sets up WebGL, and stays for the next map.
+prewarm();
 
-function openMap(container: HTMLElement, { start, look }: Scene): MapLibre {
+function openMap(container: HTMLElement, { start, look, marks }: Scene): MapLibre {
   const { lon, lat, zoom } = currentView(start);
   const map = new MapLibre({
     container,
-    style: mapStyle(look, WEB_FILES),
+    style: mapStyle(look, WEB_FILES, marks),
     // A test does that, once.
     validateStyle: false,
     center: [lon, lat],
@@ -57,6 +62,10 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
   /** The map calls a source loaded before its first tile, too. */
   const progress = new Map<string, 'waiting' | 'arriving'>();
   const failures = new Failures();
+  let headStart: ReturnType<typeof setTimeout> | undefined = setTimeout(
+    endHeadStart,
+    HEAD_START_MS,
+  );
 
   function drawRain({ layers, tileZoom }: Scene): void {
     failures.keep(layers);
@@ -67,24 +76,35 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     }
     for (const { id, tiles, visible } of layers) {
       const paint = rainPaint(visible);
-      if (!progress.has(id)) {
+      if (progress.has(id)) {
+        map.setPaintProperty(id, 'raster-opacity', paint['raster-opacity']);
+      } else if (!headStart || progress.size === 0) {
         progress.set(id, 'waiting');
         const size = { tileSize: RAIN_TILE_POINTS, maxzoom: tileZoom };
         map.addSource(id, { type: 'raster', tiles: [tiles], ...size });
         map.addLayer({ id, type: 'raster', source: id, paint }, ABOVE_RAIN);
       }
-      map.setPaintProperty(id, 'raster-opacity', paint['raster-opacity']);
     }
   }
 
   function draw(): void {
-    drawRain(scene);
-    if (scene.marks !== drawn?.marks)
+    const before = drawn ?? first;
+    // Frames are judged after a render, so a new state of theirs needs one.
+    if (!drawn || JSON.stringify(scene.layers) !== JSON.stringify(before.layers)) {
+      drawRain(scene);
+      map.triggerRepaint();
+    }
+    if (scene.marks !== before.marks)
       void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(scene.marks);
-    if (drawn && scene.start.lat !== drawn.start.lat) map.setMaxZoom(closestZoom(scene.start));
+    if (scene.start.lat !== before.start.lat) map.setMaxZoom(closestZoom(scene.start));
     map.getCanvas().ariaLabel = scene.label;
     drawn = scene;
-    map.triggerRepaint();
+  }
+
+  function endHeadStart(): void {
+    clearTimeout(headStart);
+    headStart = undefined;
+    if (drawn) drawRain(scene);
   }
 
   function followCamera(): void {
@@ -99,6 +119,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     // What an earlier map had loaded went with it.
     scene.onEvent({ type: 'viewMoved' });
   });
+  map.once('load', endHeadStart);
   map.on('sourcedata', ({ sourceId, tile }) => {
     if (tile && progress.has(sourceId)) progress.set(sourceId, 'arriving');
   });
@@ -130,6 +151,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
       map.flyTo({ center: [lon, lat], zoom, duration: CAMERA_MS });
     },
     remove() {
+      clearTimeout(headStart);
       failures.keep([]);
       map.remove();
     },
