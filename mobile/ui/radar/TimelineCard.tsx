@@ -161,7 +161,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
           </View>
         </View>
       </View>
-      {!expanded && basis === 'radar' && (
+      {hasGraph && !expanded && basis === 'radar' && (
         <GraphKey motion={motion} hasRanges={samples.some(hasRange)} />
       )}
     </Card>

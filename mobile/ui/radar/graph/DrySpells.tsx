@@ -9,7 +9,10 @@ import { DRY_INK } from '@/theme/rain';
 import { type Axis, percent } from '../../chart/geometry';
 import { useTheme } from '../../kit/theme';
 
-import { GraphText } from './GraphText';
+import { GraphText, useGraphTextScale } from './GraphText';
+
+/** Over a short spell a label takes two lines, and this much room for the second. */
+const NARROWEST_LABEL = 54;
 
 /** A bracket over each stretch in which one could set out. */
 export const DrySpells = memo(function DrySpells({
@@ -20,6 +23,7 @@ export const DrySpells = memo(function DrySpells({
   x: Axis;
 }): ReactNode {
   const ink = DRY_INK[useTheme().scheme];
+  const minWidth = NARROWEST_LABEL * useGraphTextScale();
   return spells.map((spell) => {
     const [from, to] = [x(spell.start), Math.min(100, x(spell.end))];
     return (
@@ -28,7 +32,7 @@ export const DrySpells = memo(function DrySpells({
         testID="dry-spell"
         style={[styles.spell, { left: percent(from), width: percent(to - from) }]}
       >
-        <View style={styles.label}>
+        <View style={[styles.label, { minWidth }]}>
           <GraphText color={ink} weight="bold" align="center" numberOfLines={2}>
             {drySpellLabel(spell)}
           </GraphText>
@@ -41,8 +45,7 @@ export const DrySpells = memo(function DrySpells({
 
 const styles = StyleSheet.create({
   spell: { position: 'absolute', bottom: '26%', paddingRight: SPACE.xs },
-  // Over a short spell it takes two lines, and a little more than the bracket's width.
-  label: { marginHorizontal: -SPACE.lg },
+  label: { width: '100%', alignSelf: 'center' },
   bracket: {
     height: 5,
     marginTop: 1,

@@ -39,7 +39,7 @@ export function labelledTicks(x: Axis, now: number, clock: Clock | null, room: n
   const present = x(now);
   if (present >= 0 && present <= 100 + room / 4) {
     // "Now" leans aside a little for the next half hour, which is the one that people plan by.
-    const furthest = Math.max(0, present - room / 3);
+    const furthest = Math.max(0, present - room / 2);
     const clear = candidates.map(({ at }) => at - room).filter((at) => at >= furthest);
     ticks.push({ label: NOW_LABEL, at: Math.min(present, ...clear) });
   }
