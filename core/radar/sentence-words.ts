@@ -1,6 +1,6 @@
 /** What is said of an outlook: the worst that is likely first, then when to go. */
 
-import { MINUTE } from '../time';
+import { HOUR, MINUTE } from '../time';
 
 import type { Outlook, Spell } from './outlook';
 import { type Window, windowAround } from './outlook-arrival';
@@ -40,15 +40,24 @@ function dryUntil({ spells, now, until }: Outlook): number | null {
 
 function again(next: Spell | undefined, say: Phrases): string | undefined {
   if (!next) return undefined;
-  return `${next.heavy ? say.named(next.peak) : 'more'} ${say.about(next.start)}`;
+  return `more ${next.heavy ? `${say.named(next.peak)} ` : ''}${say.about(next.start)}`;
 }
 
 function ending({ end }: Spell, { until, now }: Outlook, say: Phrases): string | false {
   return end === null ? until > now && `lasting ${say.atLeast(until)}` : `ending ${say.about(end)}`;
 }
 
+/** The headline for heavy rain that is still to come, and the fact of its peak. */
+function heavyAhead(start: number, peak: number, outlook: Outlook, say: Phrases): [string, string] {
+  const { basis, scanTime } = outlook;
+  const [heavy, upTo] = [say.named(peak), say.upTo(peak)];
+  if (basis === 'model') return [`${heavy} ${say.about(start)}`, upTo];
+  if (start - scanTime > HOUR) return [`${heavy} possible later`, `${upTo} ${say.about(start)}`];
+  return [`${heavy} ${say.during(windowAround(start, scanTime))}`, upTo];
+}
+
 function underWay(outlook: Outlook, say: Phrases): Words {
-  const { spells, rateNow, scanTime, basis } = outlook;
+  const { spells, rateNow, basis } = outlook;
   const [spell] = spells;
   const next = wetSpells(outlook)[1];
   const { heavy, end } = spell;
@@ -68,11 +77,11 @@ function underWay(outlook: Outlook, say: Phrases): Words {
   if (turnsHeavy) {
     const { start } = turnsHeavy;
     const { peak } = heavy || !next ? spell : next;
-    const when = basis === 'model' ? say.about(start) : say.during(windowAround(start, scanTime));
+    const [headline, upTo] = heavyAhead(start, peak, outlook, say);
     const first = isEasing ? 'easing, then heavier' : `${present} ${say.until(end ?? start)}`;
     return {
-      headline: `${say.named(peak)} ${when}`,
-      facts: heavy ? [say.upTo(peak), again(next, say), `${present} now`] : [first, say.upTo(peak)],
+      headline,
+      facts: heavy ? [upTo, again(next, say), `${present} now`] : [first, upTo],
     };
   }
   if (isEasing) {
@@ -102,7 +111,7 @@ function lasting({ start, end }: Spell, say: Phrases): string | false {
 }
 
 function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
-  const { spells, arrival: window, scanTime, now } = outlook;
+  const { spells, arrival: window, now } = outlook;
   const next = wetSpells(outlook)[1];
   const second = again(next, say);
   const dryEnd = dryUntil(outlook) ?? now;
@@ -124,17 +133,13 @@ function onItsWay(spell: Spell, outlook: Outlook, say: Phrases): Words {
 
   const worst = spell.heavy ? spell : next;
   if (worst?.heavy) {
-    const [heavy, peak] = [say.named(worst.peak), say.upTo(worst.peak)];
     const { start } = worst.heavy;
     if (start - spell.start <= USEFUL_BREAK / 2) {
-      return saying(`${heavy} ${window ? when : say.about(start)}`, peak, second, dry, drizzle);
+      const headline = `${say.named(worst.peak)} ${window ? when : say.about(start)}`;
+      return saying(headline, say.upTo(worst.peak), second, dry, drizzle);
     }
-    return saying(
-      `${heavy} ${window ? say.during(windowAround(start, scanTime)) : say.about(start)}`,
-      `first ${say.nouns.plain} ${when}`,
-      worst === spell && second,
-      peak,
-    );
+    const [headline, upTo] = heavyAhead(start, worst.peak, outlook, say);
+    return saying(headline, `first ${say.nouns.plain} ${when}`, worst === spell && second, upTo);
   }
   if (dry && dryEnd - now >= USEFUL_BREAK && !(window && say.isSoon(window.to))) {
     return saying(dry, `${say.named(spell.peak)} ${when}`, second, drizzle);

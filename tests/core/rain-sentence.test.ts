@@ -116,6 +116,10 @@ describe('from radar', () => {
       'Mostly dry | A shower is possible for 25 min · Then dry',
       radar(() => 0, between(5, 25, 0.3)),
     ],
+    [
+      'Heavy rain possible later | Up to 12 mm/h around 16:10 · Light rain now',
+      radar(both(() => 1, between(90, 100, 12))),
+    ],
     ['Dry until at least 16:40', radar(() => 0)],
     ['Dry for at least 40 min', radar((minutes) => (minutes > 40 ? null : 0))],
     [null, radar((minutes) => (minutes > 5 ? null : 0))],
