@@ -12,11 +12,11 @@ import { blendKeys, type Key, keysAround } from './keys';
 import { FITTED_MODEL, type Model } from './model';
 import { MOTION_LEVEL } from './motion';
 import { createOdds } from './odds';
-import { createPaths } from './paths';
+import { createPaths, type Paths } from './paths';
 import { atLevel, finestCells } from './pyramid';
 import { type Doubt, doubtOf, drawnRain, DRY_LOG } from './rates';
 import { createRenderer } from './render';
-import { survey } from './survey';
+import { type Survey, survey } from './survey';
 
 export { type Field, sample } from './field';
 export type { Model } from './model';
@@ -64,8 +64,13 @@ export interface Nowcast {
   at: (leadMinutes: number) => Step;
 }
 
+interface Route {
+  paths: Paths;
+  surveyed: Survey;
+}
+
 /** What the network says at a key lead. */
-interface Verdict {
+interface Verdict extends Route {
   rain: Field;
   doubt: () => Doubt<Field>;
 }
@@ -86,14 +91,23 @@ export function nowcast(
   const render = createRenderer(shape, scans.at(-1)!.cells, analysis);
   const { coverage } = analysis.levels[1]!;
 
+  function routeTo(lead: number): Route {
+    const paths = pathsAt(lead);
+    return { paths, surveyed: survey(analysis.coverage(1), paths) };
+  }
+
   const keys = new Map<number, Verdict>();
   function verdictAt(lead: number): Verdict {
     const known = keys.get(lead);
     if (known) return known;
-    const paths = pathsAt(lead);
-    const odds = oddsAt(paths, survey(analysis.coverage(1), paths).nodes);
+    const route = routeTo(lead);
+    const odds = oddsAt(route.paths, route.surveyed.nodes);
     let doubt: Doubt<Field> | undefined;
-    const verdict = { rain: drawnRain(odds, lead), doubt: () => (doubt ??= doubtOf(odds)) };
+    const verdict = {
+      ...route,
+      rain: drawnRain(odds, lead),
+      doubt: () => (doubt ??= doubtOf(odds)),
+    };
     keys.set(lead, verdict);
     return verdict;
   }
@@ -114,9 +128,8 @@ export function nowcast(
       offset: motionStep / 2,
     },
     at(lead) {
-      const paths = pathsAt(lead);
-      const surveyed = survey(analysis.coverage(1), paths);
       const [before, after] = keysAround(lead);
+      const { paths, surveyed } = before === after ? verdictAt(lead) : routeTo(lead);
       for (const passed of keys.keys()) if (passed < before) keys.delete(passed);
       const between = (part: (key: Verdict) => Field, elsewhere: number): Field => {
         const keyAt = (key: number): Key => ({ lead: key, field: part(verdictAt(key)) });

@@ -165,7 +165,8 @@ export function arriving({ east, south }: Velocity, minutes: number): Velocity {
       let u = east.values[at]!;
       let v = south.values[at]!;
       // Each guess moves only part of the way, or converging rain would make them swing.
-      for (const share of [1, 0.6, 0.6, 0.6]) {
+      for (let guess = 0; guess < 4; guess++) {
+        const share = guess === 0 ? 1 : 0.6;
         const fromX = x - u * reach;
         const fromY = y - v * reach;
         u += share * (sample(east, fromX, fromY) - u);

@@ -1,5 +1,6 @@
 /** Paints the nodes' rain at the grid's own size, with the scan's fine texture carried along. */
 
+import { clamp } from '@/core/numbers';
 import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
@@ -39,15 +40,18 @@ function createCanvas(shape: GridShape, cells: Uint16Array, coarse: Field): Canv
   const { width, height } = shape;
   const side = 2 * finestCells(shape).factor;
   const [blank, texture] = [new Uint16Array(cells.length), new Float32Array(cells.length)];
+  const [line, logs] = [new Float32Array(coarse.width + 1), LOG_OF_CELL];
+  const places = Float32Array.from({ length: width }, (_, column) =>
+    clamp(rescale(column, side), 0, coarse.width - 1),
+  );
   for (let row = 0, at = 0; row < height; row++) {
-    const y = rescale(row, side);
-    const nearest = Math.floor(row / side) * coarse.width;
+    for (let x = 0; x < coarse.width; x++) line[x] = sample(coarse, x, rescale(row, side));
     for (let column = 0; column < width; column++, at++) {
       const cell = cells[at]!;
+      const left = places[column]! | 0;
+      const level = line[left]! + (line[left + 1]! - line[left]!) * (places[column]! - left);
       if (cell === NO_DATA) blank[at] = NO_DATA;
-      else if (cell > 0 || coarse.values[nearest + ((column / side) | 0)]! > 0) {
-        texture[at] = LOG_OF_CELL[cell]! - sample(coarse, rescale(column, side), y);
-      }
+      else if (level > 0 || cell > 0) texture[at] = logs[cell]! - level;
     }
   }
   return { width, height, side, blank, texture, frame: new Uint16Array(cells.length) };
