@@ -1,6 +1,6 @@
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { SIZE } from '@/theme/metrics';
@@ -8,7 +8,6 @@ import { SIZE } from '@/theme/metrics';
 import { tick } from './haptics';
 import { Icon } from './Icon';
 import { Stepper } from './Stepper';
-import { Touchable } from './Touchable';
 
 interface GripProps {
   /** The name of the row. */
@@ -31,17 +30,17 @@ export function Grip({ name, index, count, onMove }: GripProps): ReactNode {
       onChange={(to) => onMove(index, to)}
       style={styles.stepper}
     >
-      <Touchable
-        role="none"
-        tabIndex={-1}
+      <View
         style={styles.grip}
-        onPressIn={() => {
+        // Not a Pressable, which in a browser reports a press 50 ms late.
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={() => {
           tick();
           drag();
         }}
       >
         <Icon glyph={DotsSixVerticalIcon} weight="bold" />
-      </Touchable>
+      </View>
     </Stepper>
   );
 }
@@ -54,5 +53,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     touchAction: 'none',
+    cursor: 'pointer',
   },
 });
