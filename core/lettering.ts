@@ -3,17 +3,27 @@
 /** Each range of characters that is bundled, named as the map asks for it. */
 export const GLYPH_RANGES = ['0-255', '256-511'] as const;
 
-const WRITABLE = /^[ -~\u00a1-\u017e]*$/;
+/** The Latin letters in those ranges, less the ones that the typeface lacks. */
+const WRITABLE = /^(?:(?![\u00adĔĕĨĩĬĭĸĿŀŉŎŏŢţŦŧŨũ])[ -~\u00a1-\u017e])*$/;
 const APOSTROPHES = /[\u02bb\u02bc\u2018-\u201d]/g;
 const DASHES = /[\u2010-\u2015]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
 /** Letters beyond the glyphs that have a near twin, or no plain form beneath their accents. */
-const TWINS: Record<string, string> = { ș: 'ş', Ș: 'Ş', ț: 'ţ', Ț: 'Ţ', ə: 'ä', Ə: 'Ä' };
+const TWINS: Record<string, string> = {
+  ș: 'ş',
+  Ș: 'Ş',
+  ŧ: 't',
+  Ŧ: 'T',
+  ĸ: 'q',
+  ŀ: 'l',
+  ə: 'ä',
+  Ə: 'Ä',
+};
 
 /**
  * The name with as many of its accents as the glyphs have, or null in another script. A phone's
- * map that misses a glyph never finishes drawing.
+ * map that misses a range never finishes drawing.
  */
 export function letter(name: string): string | null {
   if (WRITABLE.test(name)) return name;

@@ -1,9 +1,11 @@
-import fc from 'fast-check';
+import { promisify } from 'node:util';
+
 import { describe, expect, test } from 'vitest';
 
-import { letter } from '@/core/lettering';
+import { GLYPH_RANGES, letter } from '@/core/lettering';
 import { nameOf, whereabouts } from '@/core/towns';
 
+import { loadPackage, readPackageFile } from '../../scripts/files';
 import { readTowns } from '../../scripts/geonames';
 
 const towns = readTowns()
@@ -62,17 +64,21 @@ describe('lettering', () => {
     ['Łódź', 'Łódź'],
     ['Iași', 'Iaşi'],
     ['Đà Nẵng', 'Đà Nang'],
+    ['Vĩnh Yên', 'Vinh Yên'],
+    ['Galaţi', 'Galati'],
     ['Xi’an', "Xi'an"],
     ['Le\u00a0Mans', 'Le Mans'],
     ['東京', null],
   ])('%s is written %s', (name, written) => expect(letter(name)).toBe(written));
 
-  test('nothing that it writes is beyond the bundled glyphs', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'binary', maxLength: 3 }), (text) => {
-        expect(letter(text) ?? '').toMatch(/^[ -\u01ff]*$/);
-      }),
+  test('it writes only what the typeface has, within the bundled ranges', async () => {
+    const font = readPackageFile('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf');
+    const [{ points }] = await promisify(loadPackage('fontnik').load)(font);
+    const bundled = new Set(points.filter((point) => point < 256 * GLYPH_RANGES.length));
+    const written = Array.from({ length: 0x3000 }, (_, point) =>
+      letter(String.fromCharCode(point)),
     );
+    expect([...written.join('')].filter((sign) => !bundled.has(sign.charCodeAt(0)))).toEqual([]);
   });
 
   test('every town can be written', () => {

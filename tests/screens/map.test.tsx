@@ -127,13 +127,13 @@ test('a map whose files fail to unpack, or whose style fails to load, comes back
 
 test('marks carry their names in letters that the map has, and the arrow goes to a tapped spot', async () => {
   const spot = { lat: 52, lon: 5 };
-  await open({ marks: marksOf([UTRECHT, HANOI, MOSCOW], UTRECHT, spot, { toward: 45, kmh: 35 }) });
+  await open({ marks: marksOf([UTRECHT, HANOI, MOSCOW], UTRECHT, spot, { toward: 290, kmh: 35 }) });
   expect(drawnMarks().map(({ properties }) => properties)).toEqual([
-    { kind: 'pin', label: 'Utrecht' },
+    { kind: 'pin', label: 'Utrecht', anchor: 'right' },
     { kind: 'saved', label: 'Hà Noi' },
     { kind: 'saved', label: '' },
     { kind: 'spot' },
-    { kind: 'motion', toward: 45, kmh: 35 },
+    { kind: 'motion', toward: 290, kmh: 35 },
   ]);
   expect(drawnMarks()[4].geometry.coordinates).toEqual([5, 52]);
 });

@@ -3,7 +3,7 @@
 import type { Feature, FeatureCollection, Point } from 'geojson';
 
 import { kmPerPoint } from '@/core/base-map';
-import { type Coordinates, nearestWithin } from '@/core/geo';
+import { type Coordinates, nearestWithin, radians } from '@/core/geo';
 import { letter } from '@/core/lettering';
 import type { Place } from '@/core/places';
 
@@ -12,6 +12,9 @@ const TAP_RADIUS_POINTS = 22;
 export const MARKS_SOURCE = 'marks';
 
 export type MarkKind = 'pin' | 'saved' | 'spot' | 'motion' | 'namesake';
+
+/** The end of the pin's name that touches the pin. The name points away from the arrow. */
+export type Anchor = 'left' | 'right';
 
 export type Marks = FeatureCollection<Point>;
 
@@ -38,8 +41,14 @@ export function marksOf(
   spot: Coordinates | null,
   motion: Motion | null = null,
 ): Marks {
-  const named = (place: Place): Feature<Point> =>
-    mark(place.id === selected.id ? 'pin' : 'saved', place, { label: letter(place.name) ?? '' });
+  const isFromEast = motion !== null && Math.sin(radians(motion.toward)) < 0;
+  const anchor: Anchor = isFromEast ? 'right' : 'left';
+  const named = (place: Place): Feature<Point> => {
+    const label = letter(place.name) ?? '';
+    return place.id === selected.id
+      ? mark('pin', place, { label, anchor })
+      : mark('saved', place, { label });
+  };
   return {
     type: 'FeatureCollection',
     features: [

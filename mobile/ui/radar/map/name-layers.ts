@@ -10,10 +10,11 @@ import { MAP_COLORS, type MapPicture } from '@/theme/map';
 
 import { FONT } from './files';
 import { BASE_SOURCE } from './ground-layers';
-import { type MarkKind, MARKS_SOURCE } from './marks';
+import { type Anchor, type MarkKind, MARKS_SOURCE } from './marks';
 import type { MapLook } from './style';
 
 const CITY_PEOPLE = 100_000;
+const LANDMARK_PEOPLE = 250_000;
 const METROPOLIS_PEOPLE = 1_000_000;
 const BRISK_KMH = 20;
 const FAST_KMH = 50;
@@ -26,6 +27,12 @@ const ARROW_GAP = 11;
 
 type Layout = SymbolLayerSpecification['layout'];
 type Paint = SymbolLayerSpecification['paint'];
+
+/** The pin's name tries the arrow's side last. */
+function anchors(first: Anchor): NonNullable<Layout>['text-variable-anchor'] {
+  const last = first === 'left' ? 'right' : 'left';
+  return [first, `top-${first}`, `bottom-${first}`, 'top', 'bottom', last];
+}
 
 /** A name takes the first of these sides that has room. Its dot never moves. */
 const BESIDE: Layout = {
@@ -61,11 +68,20 @@ const IS_DISTRICT: ExpressionSpecification = ['has', 'district'];
 const RANK: ExpressionSpecification = ['get', 'rank'];
 const ZOOM: ExpressionSpecification = ['floor', ['zoom']];
 
+const IS_TOWN: ExpressionSpecification = ['all', ['!', IS_DISTRICT], ['<=', RANK, ZOOM]];
+
+/** A large city, or a town that was drawn at the zoom before, too. */
+const IS_LANDMARK: ExpressionSpecification = [
+  'any',
+  ['<', RANK, ZOOM],
+  ['>=', ['get', 'people'], LANDMARK_PEOPLE],
+];
+
+/** Lesser names keep their distance, which keeps the map calm. */
 const TOWN_LAYERS = {
   districts: { filter: ['all', IS_DISTRICT, ['<=', RANK, ZOOM]], padding: NAME_GAP },
-  // Those that first appear at this zoom keep their distance, which keeps the map calm.
-  'new-towns': { filter: ['all', ['!', IS_DISTRICT], ['==', RANK, ZOOM]], padding: NAME_GAP },
-  towns: { filter: ['all', ['!', IS_DISTRICT], ['<', RANK, ZOOM]], padding: 2 },
+  towns: { filter: ['all', IS_TOWN, ['!', IS_LANDMARK]], padding: NAME_GAP },
+  landmarks: { filter: ['all', IS_TOWN, IS_LANDMARK], padding: 2 },
 } satisfies Record<string, { filter: ExpressionSpecification; padding: number }>;
 
 /** The dot is the name's own icon, so that the two come and go together. */
@@ -94,7 +110,12 @@ function towns(id: keyof typeof TOWN_LAYERS, look: MapLook): LayerSpecification 
   };
 }
 
-function marks(id: string, kind: MarkKind, layout: Layout, paint: Paint = {}): LayerSpecification {
+function marks(
+  id: string,
+  kind: MarkKind,
+  layout: Layout,
+  paint: Paint = {},
+): SymbolLayerSpecification {
   return {
     id,
     type: 'symbol',
@@ -119,6 +140,16 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
     'text-radial-offset': 0.95,
     'text-padding': 0,
   });
+  // It goes around the landmarks, and overlaps one only if no side is free.
+  const pinName = (anchor: Anchor): LayerSpecification => ({
+    ...marks(
+      `pin-name-${anchor}`,
+      'pin',
+      { ...name(14.5), 'text-variable-anchor': anchors(anchor), 'text-allow-overlap': true },
+      inked(pin, look),
+    ),
+    filter: ['==', ['get', 'anchor'], anchor],
+  });
   const arrow: Layout = {
     ...always('slow'),
     'icon-image': [
@@ -130,6 +161,7 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
       FAST_KMH,
       picture('fast', look),
     ],
+    'icon-ignore-placement': true,
     'icon-anchor': 'top',
     'icon-offset': [0, ARROW_GAP],
     'icon-rotate': ['get', 'toward'],
@@ -137,13 +169,13 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
 
   return [
     marks('glow', 'pin', { ...always('glow'), 'icon-ignore-placement': true }),
-    towns('districts', look),
-    towns('new-towns', look),
-    marks('saved-names', 'saved', name(12.5), inked(pin, look)),
-    // It goes around the better-known towns, and overlaps one only if no side is free.
-    marks('pin-name', 'pin', { ...name(14.5), 'text-allow-overlap': true }, inked(pin, look)),
     marks('arrow', 'motion', arrow),
+    towns('districts', look),
     towns('towns', look),
+    marks('saved-names', 'saved', name(12.5), inked(pin, look)),
+    pinName('left'),
+    pinName('right'),
+    towns('landmarks', look),
     marks('namesake', 'namesake', always('town'), { 'icon-opacity': 0 }),
     marks('saved', 'saved', always('saved')),
     marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),
