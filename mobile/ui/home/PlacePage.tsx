@@ -27,17 +27,21 @@ const FOOTER = (
   </>
 );
 
+const Air = memo(function Air({ place, urgent }: { place: Place; urgent: boolean }): ReactNode {
+  return <AirCard air={useAirQuality(place, { urgent })} />;
+});
+
 export const PlacePage = memo(function PlacePage({ place }: { place: Place }): ReactNode {
   const now = useNow();
   const visible = useIsFocused();
   const forecast = useForecast(place, { urgent: visible });
-  const air = useAirQuality(place, { urgent: visible });
   const { data: snapshot, name } = forecast;
   // After a move the page shows the old town until the new forecast is in, and so does its radar.
   const { lat, lon } = forecast.spot;
   const shown = useMemo(() => ({ ...place, lat, lon }), [place, lat, lon]);
   const radar = useFreshRadar(shown, visible);
-  // The days are below the fold, so they can follow a frame later.
+  // The days and the air are below the fold, so they can follow a frame later.
+  const laterPlace = useDeferredValue(place);
   const later = useDeferredValue(
     useMemo(() => snapshot && { place: shown, snapshot }, [shown, snapshot]),
     null,
@@ -61,7 +65,7 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
         <>
           <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
           {later && <DayList place={later.place} snapshot={later.snapshot} />}
-          <AirCard air={air} />
+          <Air place={laterPlace} urgent={visible} />
           {FOOTER}
         </>
       )}
