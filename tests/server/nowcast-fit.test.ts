@@ -30,7 +30,7 @@ test('a fit learns where a storm goes, and repeats with its seed', () => {
 
 test('the quick network gives what the plain one does for the inputs that it is fitted to', () => {
   const analysis = analyse(grid, scans.slice(0, 4));
-  const paths = createPaths(analysis)(45);
+  const paths = createPaths(analysis)(20);
   const { nodes } = survey(analysis.coverage(1), paths);
   const { width, logOdds } = createOdds(analysis, FITTED_MODEL)(paths, nodes);
   const { bias, output, outputPerLead } = FITTED_MODEL;

@@ -27,7 +27,7 @@ import {
   type Velocity,
   velocityAt,
 } from './motion';
-import { buildPyramid, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
+import { buildPyramids, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
 
 /** One of the network's inputs, everywhere, at the size of a level of the pyramid. */
 export interface Layer {
@@ -47,6 +47,8 @@ export interface Analysis {
   source: Layer[];
   /** Read where it arrives. */
   place: Layer[];
+  /** At level 1, the share of each cell where it is raining. */
+  wetShare: Field;
   rain: Blurred;
   coverage: Blurred;
 }
@@ -160,14 +162,11 @@ function layersAt(level: number, fields: Record<string, Field>): Layer[] {
 export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
   const latest = scans.at(-1);
   if (!latest) throw new RangeError('A nowcast needs at least one scan');
-  const levels = buildPyramid(shape, latest.cells);
-  const earlier = scans
-    .slice(0, -1)
-    .reverse()
-    .map(({ time, cells }) => ({
-      levels: buildPyramid(shape, cells, 1),
-      ageMinutes: (latest.time - time) / MINUTE,
-    }));
+  const pyramids = buildPyramids(shape, scans);
+  const levels = pyramids.pop()!;
+  const earlier = pyramids
+    .map((own, order) => ({ levels: own, ageMinutes: (latest.time - scans[order]!.time) / MINUTE }))
+    .reverse();
   const motion = estimateMotion(levels, earlier);
   const broadMotion = averageOverRain(motion, levels[MOTION_LEVEL]!.rain);
   const toBroad = mix(broadMotion, 1, motion, -1);
@@ -251,6 +250,7 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
     spanMinutes,
     source,
     place,
+    wetShare: cells.wet,
     rain,
     coverage,
   };

@@ -69,8 +69,9 @@ interface Route {
   surveyed: Survey;
 }
 
-/** What the network says at a key lead. */
-interface Verdict extends Route {
+/** What the network says at a key lead, or the scan at the start. */
+interface Verdict {
+  route?: Route;
   rain: Field;
   doubt: () => Doubt<Field>;
 }
@@ -89,27 +90,26 @@ export function nowcast(
   const pathsAt = createPaths(analysis);
   const oddsAt = createOdds(analysis, model);
   const render = createRenderer(shape, scans.at(-1)!.cells, analysis);
-  const { coverage } = analysis.levels[1]!;
+  const { rain: scanned, coverage } = analysis.levels[1]!;
 
   function routeTo(lead: number): Route {
     const paths = pathsAt(lead);
     return { paths, surveyed: survey(analysis.coverage(1), paths) };
   }
 
-  const keys = new Map<number, Verdict>();
-  function verdictAt(lead: number): Verdict {
-    const known = keys.get(lead);
-    if (known) return known;
+  function judge(lead: number): Verdict {
     const route = routeTo(lead);
     const odds = oddsAt(route.paths, route.surveyed.nodes);
     let doubt: Doubt<Field> | undefined;
-    const verdict = {
-      ...route,
-      rain: drawnRain(odds, lead),
-      doubt: () => (doubt ??= doubtOf(odds)),
-    };
-    keys.set(lead, verdict);
-    return verdict;
+    return { route, rain: drawnRain(odds, lead), doubt: () => (doubt ??= doubtOf(odds)) };
+  }
+
+  const certainty = { chance: analysis.wetShare, low: scanned, high: scanned };
+  const keys = new Map<number, Verdict>();
+  function verdictAt(lead: number): Verdict {
+    if (lead === 0) return { rain: scanned, doubt: () => certainty };
+    if (!keys.has(lead)) keys.set(lead, judge(lead));
+    return keys.get(lead)!;
   }
 
   const nearby = atLevel(analysis.rain(4), 4, MOTION_LEVEL, analysis.levels).values;
@@ -129,7 +129,7 @@ export function nowcast(
     },
     at(lead) {
       const [before, after] = keysAround(lead);
-      const { paths, surveyed } = before === after ? verdictAt(lead) : routeTo(lead);
+      const { paths, surveyed } = (before === after && verdictAt(lead).route) || routeTo(lead);
       for (const passed of keys.keys()) if (passed < before) keys.delete(passed);
       const between = (part: (key: Verdict) => Field, elsewhere: number): Field => {
         const keyAt = (key: number): Key => ({ lead: key, field: part(verdictAt(key)) });

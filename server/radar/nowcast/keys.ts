@@ -3,8 +3,8 @@
 import { createField, type Field, sample } from './field';
 import type { Paths } from './paths';
 
-/** After the last of these, a key follows at each further span of the same length. */
-const KEY_MINUTES = [0, 5, 15, 30, 60];
+/** The first is the scan itself. After the last, a key follows at each further span of the same length. */
+const KEY_MINUTES = [0, 10, 30, 60];
 const LATER_SPAN_MINUTES = 30;
 
 /** The keys on either side of a lead. Both are the lead itself if that is a key. */

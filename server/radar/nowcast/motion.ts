@@ -86,14 +86,15 @@ function gather(levels: Level[], earlier: AgedScan[], level: number, guess: Velo
       for (let x = 1, at = y * width + 1; x < width - 1; x++, at++) {
         const up = at - width;
         const down = at + width;
+        const a = now[at - 1]! + now[at + 1]! + now[up]! + now[down]!;
+        if (a === 0 || seenNow[at]! < WELL_COVERED) continue;
         const slopeX = (now[at + 1]! - now[at - 1]! + then[at + 1]! - then[at - 1]!) / 4;
         const slopeY = (now[down]! - now[up]! + then[down]! - then[up]!) / 4;
         if (slopeX * slopeX + slopeY * slopeY < FLAT) continue;
         const seenAround = seenThen[at - 1]! * seenThen[at + 1]! * seenThen[up]! * seenThen[down]!;
-        if (seenNow[at]! < WELL_COVERED || seenThen[at]! < WELL_COVERED || !seenAround) continue;
+        if (seenThen[at]! < WELL_COVERED || !seenAround) continue;
 
         // Rain that is in only one of the two scans has appeared or gone, and hasn't moved.
-        const a = now[at - 1]! + now[at + 1]! + now[up]! + now[down]!;
         const b = then[at - 1]! + then[at + 1]! + then[up]! + then[down]!;
         const shared = (a * b) / (a * a + b * b);
         const mismatch = then[at]! - now[at]!;

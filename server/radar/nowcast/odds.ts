@@ -6,6 +6,8 @@ import { type Model, RATES, weightsOf } from './model';
 import { LEAD_INPUTS, PATH_INPUTS, type Paths } from './paths';
 import { addSums, project } from './projection';
 
+/** From here the odds are so smooth that every other node, as on a chessboard, is averaged. */
+const SMOOTH_MINUTES = 30;
 /** Each rate is at least this much less likely than the one before, in log odds. */
 const LEAST_GAP = 0.1;
 
@@ -67,6 +69,31 @@ function writeOdds(
   into[at + 5] = Math.min(f, e - LEAST_GAP);
 }
 
+/** `indexOf` gives each node's place in the odds, or -1. */
+function isSurrounded(indexOf: Int32Array, node: number, width: number): boolean {
+  return (
+    (indexOf[node - 1]! | indexOf[node + 1]! | indexOf[node - width]! | indexOf[node + width]!) >= 0
+  );
+}
+
+function averageAround(
+  logOdds: Float32Array,
+  indexOf: Int32Array,
+  node: number,
+  width: number,
+): void {
+  const count = RATES.length;
+  const own = count * indexOf[node]!;
+  const west = count * indexOf[node - 1]!;
+  const east = count * indexOf[node + 1]!;
+  const north = count * indexOf[node - width]!;
+  const south = count * indexOf[node + width]!;
+  for (let rate = 0; rate < count; rate++) {
+    const across = logOdds[west + rate]! + logOdds[east + rate]!;
+    logOdds[own + rate] = (across + logOdds[north + rate]! + logOdds[south + rate]!) / 4;
+  }
+}
+
 export function createOdds(
   analysis: Analysis,
   model: Model,
@@ -81,6 +108,7 @@ export function createOdds(
   const perLead = model.outputPerLead.flat();
   const inputs = new Float32Array(PATH_INPUTS.length);
   const sums = new Float64Array(units);
+  const indexOf = new Int32Array(source.width * source.height);
 
   return (paths, nodes) => {
     const { velocity, reach, leadInputs, read } = paths;
@@ -95,17 +123,29 @@ export function createOdds(
     const [east, south] = [velocity.east.values, velocity.south.values];
     const logOdds = new Float32Array(nodes.length * RATES.length);
 
-    for (let index = 0; index < nodes.length; index++) {
-      const node = nodes[index]!;
-      const y = (node / width) | 0;
-      const x = node - y * width;
-      const fromX = x - reach * east[node]!;
-      const fromY = y - reach * south[node]!;
+    function run(index: number, x: number, y: number): void {
+      const fromX = x - reach * east[y * width + x]!;
+      const fromY = y - reach * south[y * width + x]!;
       addSums(place, rescale(x, 2), rescale(y, 2), bias, sums);
       addSums(source, fromX, fromY, sums, sums);
       read(x, y, fromX, fromY, inputs);
       writeOdds(sums, inputs, pathWeights, output, logOdds, index * RATES.length);
     }
+
+    const isSmooth = paths.lead >= SMOOTH_MINUTES;
+    const skipped: number[] = [];
+    indexOf.fill(-1);
+    for (let index = 0; index < nodes.length; index++) indexOf[nodes[index]!] = index;
+    for (let index = 0; index < nodes.length; index++) {
+      const node = nodes[index]!;
+      const y = (node / width) | 0;
+      const x = node - y * width;
+      const isInner = x > 0 && y > 0 && x < width - 1 && y < height - 1;
+      if (isSmooth && (x + y) % 2 === 1 && isInner && isSurrounded(indexOf, node, width))
+        skipped.push(node);
+      else run(index, x, y);
+    }
+    for (const node of skipped) averageAround(logOdds, indexOf, node, width);
     return { width, height, nodes, logOdds };
   };
 }

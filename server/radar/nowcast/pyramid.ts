@@ -1,6 +1,6 @@
 /** A scan as log rain, on cells of about 2 km and at ever halved sizes. */
 
-import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
+import { type GridShape, NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
 
 import { createField, enlarge, type Field, halvings } from './field';
 
@@ -49,11 +49,16 @@ export function finestCells({ cellKm }: GridShape): { factor: number; km: number
 }
 
 /** Averages squares of `factor` cells, with no-data counting as nothing. */
-function average({ width, height }: GridShape, cells: Uint16Array, factor: number): Level {
+function average(
+  { width, height }: GridShape,
+  cells: Uint16Array,
+  factor: number,
+  spare?: Level,
+): Level {
   const size = { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
-  const [rain, coverage] = [createField(size), createField(size)];
+  const { rain, coverage } = spare ?? { rain: createField(size), coverage: createField(size) };
   const [sums, seen, tallies] = [rain.values, coverage.values, TALLY_OF_CELL];
-  const share = 1 / factor ** 2;
+  const [share, perSeen] = [1 / factor ** 2, 1 / SEEN];
   const line = new Float64Array(size.width * factor);
   for (let y = 0, out = 0; y < size.height; y++) {
     line.fill(0);
@@ -63,7 +68,7 @@ function average({ width, height }: GridShape, cells: Uint16Array, factor: numbe
     for (let x = 0; x < line.length; out++) {
       let tally = 0;
       for (const end = x + factor; x < end; x++) tally += line[x]!;
-      const count = Math.floor(tally / SEEN);
+      const count = (tally * perSeen) | 0;
       sums[out] = share * (tally - count * SEEN);
       seen[out] = share * count;
     }
@@ -79,17 +84,23 @@ function fillGaps({ rain, coverage }: Level, coarser: Level | undefined): void {
   }
 }
 
-/** With `first` at 1, level 0 is left out, which saves most of the memory. */
-export function buildPyramid(shape: GridShape, cells: Uint16Array, first: 0 | 1 = 0): Level[] {
-  const finest = average(shape, cells, finestCells(shape).factor);
-  const coverages = halvings(finest.coverage, TOP_LEVEL);
-  const levels = halvings(finest.rain, TOP_LEVEL).map((rain, level) => ({
-    rain,
-    coverage: coverages[level]!,
-  }));
-  for (let level = TOP_LEVEL; level >= first; level--) fillGaps(levels[level]!, levels[level + 1]);
-  if (first > 0) delete levels[0];
-  return levels;
+/**
+ * A pyramid for each scan. Only the last has level 0: the others borrow its memory on their way,
+ * since that level is most of a pyramid.
+ */
+export function buildPyramids(shape: GridShape, scans: readonly Scan[]): Level[][] {
+  let finest: Level | undefined;
+  return scans.map(({ cells }, order) => {
+    finest = average(shape, cells, finestCells(shape).factor, finest);
+    const coverages = halvings(finest.coverage, TOP_LEVEL);
+    const levels = halvings(finest.rain, TOP_LEVEL).map((rain, level) => ({
+      rain,
+      coverage: coverages[level]!,
+    }));
+    if (order < scans.length - 1) delete levels[0];
+    for (let level = TOP_LEVEL; levels[level]; level--) fillGaps(levels[level]!, levels[level + 1]);
+    return levels;
+  });
 }
 
 /** A field of one level, at the size of another. */

@@ -18,8 +18,6 @@ const RAIN = RATES.indexOf(RAIN_MM_PER_HOUR);
 const BAR_SHARES = [0.4, 0.4, 0.39, 0.37, 0.44, 0.45];
 /** The shares rise by this over the first hour: a near miss soon is better than a false alarm later. */
 const BAR_RISE = 0.12;
-/** At the very first they are higher too, or the rain would swell from the scan to the next frame. */
-const FIRST_RISE = { minutes: 5, rise: 0.09 };
 /** "Nearby" is summed in squares of this many cells of level 1, and blurred over two of them. */
 const SQUARE = 12;
 /** So many nodes of this chance are added, so that a faint chance doesn't set its own bar. */
@@ -73,7 +71,7 @@ function localBars({ width, height, nodes, logOdds }: Odds, lead: number): Field
       squares[rate]!.values[square]! += chance * chance;
     }
   }
-  const rise = lead <= FIRST_RISE.minutes ? FIRST_RISE.rise : BAR_RISE * Math.min(1, lead / 60);
+  const rise = BAR_RISE * Math.min(1, lead / 60);
   return BAR_SHARES.map((share, rate) => {
     const [total, bars] = [spread(sums[rate]!, 1).values, spread(squares[rate]!, 1)];
     bars.values.forEach((square, at) => {

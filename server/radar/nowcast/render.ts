@@ -12,7 +12,7 @@ import { finestCells, fromLog, HIGHEST_MM_PER_HOUR, LOG_OF_CELL, toLog } from '.
 import type { Survey } from './survey';
 
 /** Texture is true at first. It fades to a share that keeps rain looking like rain. */
-const TEXTURE = { minutes: 12, lasting: 0.2 };
+const TEXTURE = { minutes: 13, lasting: 0.2 };
 /** The network blurs out lumps of a few km over time, so a share of them is put back likewise. */
 const LUMPS = { minutes: 45, lasting: 0.2 };
 /** Where all the nodes around are below this, no texture lifts a cell into rain. */
@@ -77,12 +77,14 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
   const [east, south] = [paths.velocity.east.values, paths.velocity.south.values];
   const [reach, perCell] = [side * paths.reach, 1 / side];
   // Locals are quicker than a module's constants.
+  const [steps, bare] = [STEPS_PER_LOG, BARE_LOG];
   const [cellOfStep, first, last, noData] = [CELL_OF_STEP, FIRST_STEP, LAST_STEP, NO_DATA];
 
   for (let y = -1; y < down; y++) {
     const top = Math.max(0, y) * across;
     const bottom = Math.min(down - 1, y + 1) * across;
     const firstRow = y * side + (side >> 1);
+    const rowFrom = Math.max(0, firstRow);
     const lastRow = Math.min(height, firstRow + side);
     for (let x = -1; x < across; x++) {
       const left = Math.max(0, x);
@@ -91,8 +93,8 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
       const b = values[top + right]!;
       const c = values[bottom + left]!;
       const d = values[bottom + right]!;
-      const dry = unseen[top + left] ? NO_DATA : 0;
-      const isBare = a < BARE_LOG && b < BARE_LOG && c < BARE_LOG && d < BARE_LOG;
+      const dry = unseen[top + left] ? noData : 0;
+      const isBare = a < bare && b < bare && c < bare && d < bare;
       if (isBare && dry === 0) continue;
 
       const backX = Math.floor(reach * east[top + left]! + 0.5) | 0;
@@ -100,18 +102,20 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
       const firstColumn = x * side + (side >> 1);
       const from = Math.max(0, firstColumn);
       const to = Math.min(width, firstColumn + side);
-      const hasTexture = !isBare && from >= backX && to - backX <= width;
-      for (let row = Math.max(0, firstRow); row < lastRow; row++) {
+      const isInside =
+        from >= backX && to - backX <= width && rowFrom >= backY && lastRow - backY <= height;
+      const back = isInside ? backY * width + backX : 0;
+      const grain = isInside && !isBare ? share * steps : 0;
+      const inset = (from - firstColumn + 0.5) * perCell;
+      for (let row = rowFrom; row < lastRow; row++) {
         const lower = (row - firstRow + 0.5) * perCell;
         const start = a + (c - a) * lower;
-        const rise = (b + (d - b) * lower - start) * perCell;
-        const isInside = hasTexture && row >= backY && row - backY < height;
-        const back = isInside ? backY * width + backX : 0;
-        const grain = isInside ? share : 0;
-        let log = start + rise * (from - firstColumn + 0.5);
-        for (let at = row * width + from, end = row * width + to; at < end; at++, log += rise) {
+        const rise = (b + (d - b) * lower - start) * steps;
+        let level = start * steps + rise * inset;
+        for (let at = row * width + from, end = at + to - from; at < end; at++) {
+          const index = (level + grain * texture[at - back]!) | 0;
+          level += rise * perCell;
           if (frame[at] === noData) continue;
-          const index = ((log + grain * texture[at - back]!) * STEPS_PER_LOG) | 0;
           frame[at] = index < first ? dry : cellOfStep[index < last ? index : last]!;
         }
       }
@@ -133,7 +137,7 @@ export function createRenderer(
     const { lead } = paths;
     addLumps(rain, nodes, lumps, paths, -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes));
     canvas.frame.set(canvas.blank);
-    const fresh = Math.exp(-lead / TEXTURE.minutes);
+    const fresh = Math.exp(-((lead / TEXTURE.minutes) ** 2));
     paint(canvas, rain, unseen, paths, fresh + (1 - fresh) * TEXTURE.lasting);
     return canvas.frame;
   };
