@@ -34,9 +34,12 @@ export function blendKeys(
   coverage: Field,
   elsewhere: number,
 ): Field {
-  if (before.lead === after.lead) return { ...after.field, values: after.field.values.slice() };
   const result = createField(coverage);
   const { width, values } = result;
+  if (before.lead === after.lead) {
+    values.set(after.field.values);
+    return result;
+  }
   const [east, south] = [velocity.east.values, velocity.south.values];
   const [since, until] = [lead - before.lead, after.lead - lead];
   values.fill(elsewhere);
