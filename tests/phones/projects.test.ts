@@ -11,8 +11,8 @@ import { scratchFolder } from '../support/process';
 
 import { PLATFORMS } from './host/device';
 
-const LARGEST_BYTECODE = 7e6;
-const LARGEST_FIRST_LOAD = 1100e3;
+const LARGEST_BYTECODE = { ios: 6.35e6, android: 6.55e6 };
+const LARGEST_FIRST_LOAD = 910e3;
 
 const COMPILERS = {
   linux: 'linux64-bin/hermesc',
@@ -37,7 +37,7 @@ test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(PLATF
     const compiler = `node_modules/hermes-compiler/hermesc/${COMPILERS[process.platform]}`;
     const options = ['-w', '-O', '-emit-binary', '-out', bytecode];
     execFileSync(compiler, [...options, bundleFile(platform)]);
-    expectSize(bytecode, LARGEST_BYTECODE);
+    expectSize(bytecode, LARGEST_BYTECODE[platform]);
   },
 );
 
