@@ -209,8 +209,12 @@ function noRain(outlook: Outlook, say: Phrases): Words {
 
 export function wordsFor(outlook: Outlook, say: Phrases): Words {
   const [spell] = wetSpells(outlook);
-  if (!spell) return noRain(outlook, say);
-  return spell === outlook.spells[0] ? underWay(outlook, say) : onItsWay(spell, outlook, say);
+  const [present] = outlook.spells;
+  if (spell === present) return underWay(outlook, say);
+  const words = spell ? onItsWay(spell, outlook, say) : noRain(outlook, say);
+  // While the last drops fall, it isn't dry yet.
+  const isDryOnlySoon = present.kind === 'drizzle' && words.headline.startsWith('dry ');
+  return isDryOnlySoon ? { ...words, headline: `soon ${words.headline}` } : words;
 }
 
 /** Every spell in turn, for a screen reader in place of the graph. */

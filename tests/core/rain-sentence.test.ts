@@ -78,7 +78,7 @@ describe('from radar', () => {
       radar((minutes) => (minutes === 20 ? 0 : between(-30, 45, 1)(minutes))),
     ],
     [
-      'Dry until 15:30 | Light rain due 15:30–16:00 · Drizzle now',
+      'Soon dry until 15:30 | Light rain due 15:30–16:00 · Drizzle now',
       radar(both(between(0, 5, 0.2), between(65, 90, 1))),
     ],
     [
