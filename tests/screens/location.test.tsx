@@ -75,8 +75,8 @@ test('after onboarding, Back does not return to Search', async () => {
 test('a late fix leaves the city that was chosen meanwhile', async () => {
   system('granted');
   const fix = { coords: { latitude: 41.15, longitude: -8.61 } };
-  Location.getCurrentPositionAsync.mockReturnValue(
-    new Promise((resolve) => setTimeout(resolve, 8000, fix)),
+  Location.getCurrentPositionAsync.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 8000, fix)),
   );
   await onboard();
   await press('Search a city');

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   type AlertPrefs,
   CATEGORIES,
@@ -7,7 +9,6 @@ import {
 import { deviceZone } from '@/core/time';
 import type { Units } from '@/core/units';
 import { byField } from '@/core/weather/snapshot';
-import { z } from 'zod';
 
 import { createPersistedStore } from '../persisted-store';
 

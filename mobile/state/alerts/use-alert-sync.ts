@@ -1,5 +1,6 @@
-import { SECOND } from '@/core/time';
 import { useEffect } from 'react';
+
+import { SECOND } from '@/core/time';
 
 import { usePlaces } from '../places';
 import { useIsForeground } from '../queries';

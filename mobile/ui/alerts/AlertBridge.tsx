@@ -1,6 +1,6 @@
-import type { AlertSubject } from '@/core/alerts/api';
 import { useEffect } from 'react';
 
+import type { AlertSubject } from '@/core/alerts/api';
 import { notifier } from '@/state/alerts/notifier';
 import { useAlertSync } from '@/state/alerts/use-alert-sync';
 import { placeOf } from '@/state/alerts/watched';

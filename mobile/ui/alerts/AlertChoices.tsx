@@ -1,3 +1,7 @@
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import type { ReactNode } from 'react';
+
 import { CATEGORIES, type Category } from '@/core/alerts/api';
 import { CATEGORY_NAMES } from '@/core/alerts/wording';
 import { format, type Measures } from '@/core/units';
@@ -8,10 +12,6 @@ import {
   HEAVY_SNOW_CM_PER_HOUR,
   POOR_AIR_AQI,
 } from '@/core/weather/thresholds';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import type { ReactNode } from 'react';
-
 import { useAlertChoices } from '@/state/alerts/choices';
 import { useInbox } from '@/state/alerts/inbox';
 import { notifier } from '@/state/alerts/notifier';

@@ -1,7 +1,7 @@
-import type { Place } from '@/core/places';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import type { Place } from '@/core/places';
 import { useAlertChoices } from '@/state/alerts/choices';
 import { useInbox } from '@/state/alerts/inbox';
 import { putPlaces, usePlaceName, usePlaces } from '@/state/places';
