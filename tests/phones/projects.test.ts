@@ -47,6 +47,15 @@ test("the web twin's first load is within its size", () => {
   for (const file of entry) expectSize(file, LARGEST_FIRST_LOAD);
 });
 
+test("builds for different backends don't share Metro's cache", () => {
+  const cacheFor = (EXPO_PUBLIC_BACKEND_URL: string) =>
+    execFileSync(process.execPath, ['-p', "require('./mobile/metro.config').cacheVersion"], {
+      env: { ...process.env, EXPO_PUBLIC_BACKEND_URL },
+      encoding: 'utf8',
+    });
+  expect(cacheFor('https://one.test')).not.toBe(cacheFor('https://two.test'));
+});
+
 describe('the generated native projects', () => {
   const read = (file: string) => readFileSync(path.join(scratch, file), 'utf8');
   const found = (file: string, pattern: RegExp) =>
