@@ -16,7 +16,6 @@ import { Text } from '../kit/Text';
 import { ChartKeys } from './ChartKeys';
 import { HazardMark } from './HazardMark';
 import { Peaks } from './Peaks';
-import { Readout } from './Readout';
 
 /** Room for the labels of the high and the low. */
 const LABEL_ROOM = 28;
@@ -33,7 +32,7 @@ interface ReadingChartProps {
   onPick: (time: number | null) => void;
 }
 
-/** One day of a reading: the value under the cursor, the chart, and the day in a sentence. */
+/** One day of a reading: the chart, and the day in a sentence. */
 export function ReadingChart({
   reading,
   present,
@@ -71,7 +70,6 @@ export function ReadingChart({
 
   return (
     <View style={styles.chart}>
-      <Readout reading={reading} at={at} when={when} />
       <TimeChart
         plot={plot}
         tickHours={6}

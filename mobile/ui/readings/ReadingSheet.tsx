@@ -1,10 +1,10 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { chartDays, cursorOn } from '@/core/readings/days';
+import { chartDays, cursorOn, nameTime } from '@/core/readings/days';
 import type { Moment } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
 import { SPACE } from '@/theme/metrics';
@@ -16,6 +16,7 @@ import { Text } from '../kit/Text';
 import { DayChips } from './DayChips';
 import { Ranking } from './Ranking';
 import { ReadingChart } from './ReadingChart';
+import { Readout } from './Readout';
 
 interface ReadingSheetProps {
   /** The tiles, which the sheet steps through in a ring. */
@@ -38,6 +39,8 @@ export function ReadingSheet({
   const [picked, setPicked] = useState<number | null>(null);
   const days = useMemo(() => chartDays(present), [present]);
   const { day, at } = cursorOn(days, present, picked);
+  // The sheet slides in from below, so its lower part is out of sight in the first frame.
+  const isUp = useDeferredValue(true, false);
 
   const header = useMemo(() => {
     const stepBy = (step: number) => (): void =>
@@ -62,10 +65,15 @@ export function ReadingSheet({
         header={
           <View style={styles.story}>
             <DayChips {...shared} shown={day} />
-            <ReadingChart {...shared} day={day} at={at} />
-            <Text variant="label" weight="regular" color="muted">
-              {reading.explanation}
-            </Text>
+            <Readout reading={reading} at={at} when={nameTime(at.time, present)} />
+            {isUp && (
+              <>
+                <ReadingChart {...shared} day={day} at={at} />
+                <Text variant="label" weight="regular" color="muted">
+                  {reading.explanation}
+                </Text>
+              </>
+            )}
           </View>
         }
       />
