@@ -53,6 +53,9 @@ export function radarReplies({
   return { list, point };
 }
 
+/** A tapped spot is answered from the list that it names, however old that has become. */
+export const scanOfList = (url: string) => 1000 * Number(/list=list-(\d+)/.exec(url)[1]);
+
 /** The list for a place without radar. */
 export const NO_FRAMES = {
   id: null,

@@ -10,7 +10,7 @@ import { NO_DATA, UNITS_PER_MM } from '@/server/radar/grid/cells';
 import { writeEvent } from '@/server/radar/readers/event-folder';
 
 import { scratchFolder, spawnBackend } from '../../support/process';
-import { radarReplies, type RadarScript } from '../../support/radar-replies';
+import { radarReplies, type RadarScript, scanOfList } from '../../support/radar-replies';
 import { PORTO } from '../../support/weather';
 
 // The app's workspace is CommonJS, whose named exports Playwright can't import.
@@ -77,8 +77,8 @@ export async function serveRadar(page: Page, script: RadarScript = {}) {
       await ((await radar.hold(url)) === 'fail' ? route.abort() : route.fulfill(reply(url)));
     });
   await serve('**/radar/frames?*', () => ({ json: radarReplies(radar.script).list }));
-  await serve('**/radar/point?*', () => ({
-    json: radarReplies({ ...radar.script, ...radar.spot }).point,
+  await serve('**/radar/point?*', (url) => ({
+    json: radarReplies({ ...radar.script, ...radar.spot, scan: scanOfList(url) }).point,
   }));
   await serve('**/frame/**', (url) => ({ body: flatTile((stepOf(url) + 27) % RAIN_BANDS.length) }));
   return radar;
