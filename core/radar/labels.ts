@@ -4,8 +4,8 @@ import { amount, type Measure, PERCENT } from '../units';
 
 import type { DrySpell } from './answer';
 import type { Motion, RadarSource } from './api';
+import { isScanLate } from './frame-list';
 import { intensityOf, type Sample, TRACE_MM_PER_HOUR } from './rain';
-import { isScanLate } from './reel';
 
 export const MODEL_LABEL = 'Model estimate';
 

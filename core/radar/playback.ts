@@ -5,7 +5,7 @@
 
 import { nearestIndex } from '../lists';
 
-import { latestScanIndex, type ReelFrame } from './reel';
+import { latestScanIndex, type MapFrame } from './frame-list';
 
 export const FRAME_MS = 500;
 
@@ -28,11 +28,11 @@ export interface Mount {
 }
 
 export interface Playback {
-  frames: readonly ReelFrame[];
+  frames: readonly MapFrame[];
   /** The frame that the timeline is at. The loop moves it only to a frame that is whole. */
   index: number;
   /** The frame on the map: the last whole one, while the one that the user chose loads. */
-  shown: ReelFrame | null;
+  shown: MapFrame | null;
   mounts: readonly Mount[];
   playing: boolean;
   /** The loop's next step is due, and waits for its frame. */
@@ -46,7 +46,7 @@ export interface Playback {
 }
 
 export type PlaybackEvent =
-  | { type: 'frames'; frames: readonly ReelFrame[]; metered: boolean }
+  | { type: 'frames'; frames: readonly MapFrame[]; metered: boolean }
   | { type: 'play' | 'pause' | 'tick' | 'reset' }
   | { type: 'seek'; index: number }
   | { type: 'viewMoved' | 'mapFailed' | 'mapReady' }
@@ -113,7 +113,7 @@ function reset(state: Playback): Playback {
 }
 
 /** The position keeps its time. A pause on a time that the list has left behind is forgotten. */
-function withFrames(state: Playback, frames: readonly ReelFrame[]): Playback {
+function withFrames(state: Playback, frames: readonly MapFrame[]): Playback {
   const at = state.frames[state.index];
   const times = frames.map(({ time }) => time);
   const keepsPosition =

@@ -3,7 +3,7 @@
 import { answerOf, placeAnswer, type RainAnswer } from './answer';
 import type { Motion } from './api';
 import { forecastSamples, type RainSeries, type Sample, sampleAt } from './rain';
-import { freshRadar, isScanExpired, type Reel } from './reel';
+import { freshRadar, isScanExpired, type FrameList } from './frame-list';
 import type { SentenceContext } from './sentence';
 
 export interface Scene {
@@ -15,7 +15,7 @@ export interface Scene {
   motion: Motion | null;
 }
 
-/** The reel's series, or a tapped spot's, cut off at the scan once that is too old to forecast from. */
+/** The list's series, or a tapped spot's, cut off at the scan once that is too old to forecast from. */
 function upToDate(series: RainSeries, now: number): RainSeries {
   if (!isScanExpired(series.scanTime, now)) return series;
   const samples = series.samples.filter(({ time }) => time <= series.scanTime);
@@ -24,15 +24,16 @@ function upToDate(series: RainSeries, now: number): RainSeries {
 
 /** A saved place, which has Home's answer. Without a `context` there are no words yet. */
 export function placeScene(
-  reel: Reel | undefined,
+  frameList: FrameList | undefined,
   context: SentenceContext | null,
   now: number,
 ): Scene {
-  const series = reel?.series && !isScanExpired(reel.series.scanTime, now) ? reel.series : null;
+  const series =
+    frameList?.series && !isScanExpired(frameList.series.scanTime, now) ? frameList.series : null;
   const isModelMap = series?.basis === 'model';
   const answer =
     context &&
-    (placeAnswer(freshRadar(reel, now), context, now) ??
+    (placeAnswer(freshRadar(frameList, now), context, now) ??
       (isModelMap ? answerOf(series, context, now) : null));
 
   // The backend draws the same forecast at the pin, but may hold another run of it.

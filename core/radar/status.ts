@@ -1,4 +1,4 @@
-import type { Reel } from './reel';
+import type { FrameList } from './frame-list';
 
 export interface Status {
   title: string;
@@ -17,21 +17,27 @@ interface Circumstances {
   /** The list, a tapped spot's rain or a run of tiles didn't come. */
   failed: boolean;
   loading: boolean;
-  reel: Reel | undefined;
+  frameList: FrameList | undefined;
   mapless: boolean;
 }
 
 /** What keeps the map from showing rain, if anything. */
-export function statusOf({ online, failed, loading, reel, mapless }: Circumstances): Status | null {
+export function statusOf({
+  online,
+  failed,
+  loading,
+  frameList,
+  mapless,
+}: Circumstances): Status | null {
   if (!online || failed) {
     const message = online ? "The server didn't answer." : "You're offline.";
     return { title: 'Radar needs a connection', message, remedy: 'retry' };
   }
-  if (reel?.unavailable) {
-    const message = NO_MODEL_MAP[reel.unavailable];
+  if (frameList?.unavailable) {
+    const message = NO_MODEL_MAP[frameList.unavailable];
     return { title: 'No rain map right now', message, remedy: 'retry' };
   }
-  if (!reel?.frames.length) {
+  if (!frameList?.frames.length) {
     return loading
       ? { title: 'Loading the radar…', remedy: 'wait' }
       : { title: 'No radar here', message: 'No radar covers this place.' };

@@ -3,15 +3,15 @@ import { expect, test } from 'vitest';
 
 import { framesReplySchema } from '@/core/radar/api';
 import { advance, awaited, IDLE, isMapWhole, isStalled } from '@/core/radar/playback';
-import { reelOf } from '@/core/radar/reel';
+import { frameListOf } from '@/core/radar/frame-list';
 
-const reel = (from: number, to: number, latest = 0) =>
+const framesOf = (from: number, to: number, latest = 0) =>
   Array.from({ length: to - from + 1 }, (_, n) => ({
     time: from + n,
     tiles: `f${from + n}`,
     forecast: from + n > latest,
   }));
-const open = (frames = reel(-24, 24), metered = false) =>
+const open = (frames = framesOf(-24, 24), metered = false) =>
   advance(IDLE, { type: 'frames', frames, metered });
 const send = (state, ...types) => types.reduce((now, type) => advance(now, { type }), state);
 const load = (state, ...tiles) => advance(state, { type: 'loaded', tiles });
@@ -28,13 +28,13 @@ test('it opens paused on the latest scan, which loads alone, and then the next o
 });
 
 test('on mobile data only a few frames load before Play', () => {
-  const waiting = loadAll(open(reel(-24, 24), true));
+  const waiting = loadAll(open(framesOf(-24, 24), true));
   expect(waiting.mounts).toHaveLength(3);
   expect(loadAll(send(waiting, 'play')).mounts).toHaveLength(10);
 });
 
 test('Play goes into the nowcast, then loops', () => {
-  let state = send(loadAll(open(reel(-1, 2))), 'play');
+  let state = send(loadAll(open(framesOf(-1, 2))), 'play');
   const seen = Array.from({ length: 5 }, () => (state = send(state, 'tick')).shown.time);
   expect(seen).toEqual([1, 2, -1, 0, 1]);
 });
@@ -86,7 +86,7 @@ test('old failures are forgotten once a frame has loaded', () => {
 
 test('two identical frames share one layer, so the step changes nothing', () => {
   const state = send(
-    loadAll(open(reel(0, 1).map((frame) => ({ ...frame, tiles: 'same' })))),
+    loadAll(open(framesOf(0, 1).map((frame) => ({ ...frame, tiles: 'same' })))),
     'play',
     'tick',
   );
@@ -94,7 +94,7 @@ test('two identical frames share one layer, so the step changes nothing', () => 
 });
 
 test('scrubbing pauses, and a refresh keeps that position in time', () => {
-  const refresh = { type: 'frames', frames: reel(-22, 26, 2), metered: false };
+  const refresh = { type: 'frames', frames: framesOf(-22, 26, 2), metered: false };
   const scrubbed = advance(send(open(), 'play'), { type: 'seek', index: 30 });
   const timeAfter = (state) => refresh.frames[advance(state, refresh).index].time;
   expect([scrubbed.playing, timeAfter(scrubbed), timeAfter(open())]).toEqual([false, 6, 2]);
@@ -102,14 +102,18 @@ test('scrubbing pauses, and a refresh keeps that position in time', () => {
 
 test('a reset, or a list that has left the position behind, returns to the latest scan', () => {
   const scrubbed = advance(open(), { type: 'seek', index: 3 });
-  const later = advance(scrubbed, { type: 'frames', frames: reel(-12, 36, 12), metered: false });
+  const later = advance(scrubbed, {
+    type: 'frames',
+    frames: framesOf(-12, 36, 12),
+    metered: false,
+  });
   expect([timeOf(send(scrubbed, 'play', 'reset')), timeOf(later)]).toEqual([0, 12]);
   expect(send(scrubbed, 'play', 'reset')).toMatchObject({ playing: false, touched: false });
 });
 
 test('a list without a nowcast has only the past', () => {
   const list = framesReplySchema.parse({ host: 'h', past: [{ time: 1, path: '/a' }] });
-  expect(reelOf(list).frames).toEqual([
+  expect(frameListOf(list).frames).toEqual([
     { time: 1000, tiles: 'h/a/{z}/{x}/{y}.png', forecast: false },
   ]);
 });
@@ -125,7 +129,7 @@ test('whatever happens, few frames are mounted, and only a whole one takes the s
     fc.record({ type: fc.constant('seek'), index: fc.nat(40) }),
     fc
       .nat(4)
-      .map((shift) => ({ type: 'frames', frames: reel(shift - 24, 20), metered: shift > 2 })),
+      .map((shift) => ({ type: 'frames', frames: framesOf(shift - 24, 20), metered: shift > 2 })),
   );
   fc.assert(
     fc.property(fc.array(events, { minLength: 30, maxLength: 80 }), (all) => {

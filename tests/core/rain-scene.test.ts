@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { readSnapshot } from '@/core/open-meteo/snapshot';
 import { framesReplySchema } from '@/core/radar/api';
 import { conditionsByRadar, hourByRadar } from '@/core/radar/present';
-import { freshRadar, reelOf } from '@/core/radar/reel';
+import { freshRadar, frameListOf } from '@/core/radar/frame-list';
 import { placeScene, spotScene } from '@/core/radar/scene';
 import { HOUR, MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
@@ -17,8 +17,8 @@ import { forecastReply } from '../support/weather';
 const NOW = Date.parse('2026-06-10T09:00:00Z');
 
 const snapshotOf = (script = {}) => readSnapshot(forecastReply(script, { now: NOW }), NOW);
-const reelWith = (script, kind = 'radar') =>
-  reelOf(
+const listWith = (script, kind = 'radar') =>
+  frameListOf(
     framesReplySchema.parse({
       ...radarReplies({ scan: NOW, ...script }).list,
       source: { ...SOURCE, kind },
@@ -32,7 +32,7 @@ const contextOf = (script = {}) => ({
 
 describe('the present', () => {
   const labelWith = (forecast, rate, now = NOW) => {
-    const radar = freshRadar(reelWith({ rate: () => rate }), now);
+    const radar = freshRadar(listWith({ rate: () => rate }), now);
     return conditionOf(conditionsByRadar(conditionsAt(snapshotOf(forecast), now), radar, now).code)
       .label;
   };
@@ -61,7 +61,7 @@ describe('the present', () => {
 
   test('an hour follows the radar only if that sees its end', () => {
     const now = NOW + 30 * MINUTE;
-    const radar = reelWith({ scan: now, rate: (minutes) => (minutes <= 25 ? 0 : 4) }).series;
+    const radar = listWith({ scan: now, rate: (minutes) => (minutes <= 25 ? 0 : 4) }).series;
     const hours = hoursFrom(snapshotOf({ code: 0, precipMm: 9 }), now, 3);
     expect(hours.map((hour) => hourByRadar(hour, radar, now))).toMatchObject([
       { code: 0, precipMm: 0, precipProbPct: 0 },
@@ -71,7 +71,7 @@ describe('the present', () => {
   });
 
   test('a few passing drops leave an hour dry', () => {
-    const radar = reelWith({ rate: (minutes) => (minutes === 20 ? 0.3 : 0) }).series;
+    const radar = listWith({ rate: (minutes) => (minutes === 20 ? 0.3 : 0) }).series;
     const [hour] = hoursFrom(snapshotOf({ code: 63, precipMm: 2 }), NOW, 1);
     expect(hourByRadar(hour, radar, NOW)).toMatchObject({ code: 3, precipMm: 0 });
   });
@@ -82,9 +82,13 @@ describe('the present', () => {
     fc.assert(
       fc.property(rates, fc.nat(20), (rates, age) => {
         const now = NOW + age * MINUTE;
-        const reel = reelWith({ rate: (minutes) => rates[minutes / 5 + 24] });
-        const { code } = conditionsByRadar(conditionsAt(context.snapshot, now), reel.series, now);
-        const { summary } = placeScene(reel, context, now).answer.sentence;
+        const frameList = listWith({ rate: (minutes) => rates[minutes / 5 + 24] });
+        const { code } = conditionsByRadar(
+          conditionsAt(context.snapshot, now),
+          frameList.series,
+          now,
+        );
+        const { summary } = placeScene(frameList, context, now).answer.sentence;
         expect(conditionOf(code).sky === 'rain').toBe(!/^(Dry|A shower is possible)/.test(summary));
       }),
     );
@@ -96,7 +100,7 @@ describe('the scene', () => {
     const wet = (minutes) =>
       minutes <= 10 || (minutes >= 30 && minutes <= 40) || (minutes >= 65 && minutes <= 75);
     const { answer } = placeScene(
-      reelWith({ rate: (minutes) => 3 * Number(wet(minutes)) }),
+      listWith({ rate: (minutes) => 3 * Number(wet(minutes)) }),
       contextOf(),
       NOW,
     );
@@ -107,31 +111,31 @@ describe('the scene', () => {
   });
 
   test('old radar gives way to the forecast, in words and bars alike', () => {
-    const reel = reelWith({ rate: () => 50, motion: { toward: 0, kmh: 30 } });
-    const scene = placeScene(reel, contextOf(), NOW + 50 * MINUTE);
+    const frameList = listWith({ rate: () => 50, motion: { toward: 0, kmh: 30 } });
+    const scene = placeScene(frameList, contextOf(), NOW + 50 * MINUTE);
     expect(scene).toMatchObject({ isApart: true, samples: [], motion: null });
     expect(scene.answer.sentence.basis).toBe('model');
     expect(scene.answer.ahead.every(({ mmPerHour }) => mmPerHour === 0)).toBe(true);
   });
 
   test('a spot tapped on old radar has its past, and no answer', () => {
-    const { series } = reelWith({ rate: () => 50 });
+    const { series } = listWith({ rate: () => 50 });
     const { answer, samples } = spotScene(series, contextOf(), NOW + 50 * MINUTE);
     expect([answer, samples.at(-1).time]).toEqual([null, NOW]);
   });
 
   test('under a model map, the bars are the forecast that the sentence is from', () => {
-    const scene = placeScene(reelWith({ rate: () => 1 }, 'model'), contextOf({ precipMm: 5 }), NOW);
+    const scene = placeScene(listWith({ rate: () => 1 }, 'model'), contextOf({ precipMm: 5 }), NOW);
     expect(scene.answer.sentence.headline).toMatch(/^Heavy rain/);
     expect([scene.isApart, scene.samples[24].mmPerHour]).toEqual([false, 20]);
   });
 
   test("a dry spot on a model map doesn't take the place's drizzle", () => {
-    const [reel, context] = [reelWith({}, 'model'), contextOf({ code: 51 })];
-    expect(placeScene(reel, context, NOW).answer).toMatchObject({
+    const [frameList, context] = [listWith({}, 'model'), contextOf({ code: 51 })];
+    expect(placeScene(frameList, context, NOW).answer).toMatchObject({
       sentence: { falls: 'rain' },
       drySpells: [],
     });
-    expect(spotScene(reel.series, context, NOW).answer.sentence.headline).toMatch(/^Dry/);
+    expect(spotScene(frameList.series, context, NOW).answer.sentence.headline).toMatch(/^Dry/);
   });
 });

@@ -8,7 +8,7 @@ import { RequestError } from '@/core/http';
 import { type Place, sharedCoordinates } from '@/core/places';
 import { framesReplySchema, pointReplySchema } from '@/core/radar/api';
 import type { RainSeries } from '@/core/radar/rain';
-import { freshRadar, type Reel, reelOf, seriesOf } from '@/core/radar/reel';
+import { freshRadar, type FrameList, frameListOf, seriesOf } from '@/core/radar/frame-list';
 import { MINUTE, SECOND } from '@/core/time';
 
 import { requestBackend } from '../backend';
@@ -39,9 +39,9 @@ function hasFailed({ errorUpdatedAt, dataUpdatedAt }: UseQueryResult): boolean {
 }
 
 /** `scans` is radar alone, and free. Without radar, `map` spends the backend's model budget. */
-function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQueryResult<Reel> {
+function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQueryResult<FrameList> {
   const spot = sharedCoordinates(place);
-  return useQuery<Reel>({
+  return useQuery<FrameList>({
     ...SECOND_TRY,
     queryKey: listKey(kind, spot),
     enabled,
@@ -50,12 +50,12 @@ function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQuer
       state.error ? RETRY : state.data?.unavailable ? FRESH_FOR : REFRESH,
     queryFn: async ({ signal }) => {
       const path = `/radar/frames?${at(spot)}${kind === 'scans' ? '&only=radar' : ''}`;
-      const reel = reelOf(await requestBackend(path, framesReplySchema, { signal }));
+      const frameList = frameListOf(await requestBackend(path, framesReplySchema, { signal }));
       // Radar may have come in since the first request.
-      if (kind === 'map' && freshRadar(reel, Date.now())) {
-        queryClient.setQueryData(listKey('scans', spot), reel);
+      if (kind === 'map' && freshRadar(frameList, Date.now())) {
+        queryClient.setQueryData(listKey('scans', spot), frameList);
       }
-      return reel;
+      return frameList;
     },
   });
 }
@@ -79,22 +79,22 @@ export function useIsRadarPending(place: Place, active: boolean): boolean {
   return hasLapsed && isFetching && !hasFailed(scans);
 }
 
-export interface ReelRequest {
+export interface FrameListRequest {
   /** The last one loaded, also after a failure. */
-  reel: Reel | undefined;
+  frameList: FrameList | undefined;
   /** A list that may have frames is still to come. */
   loading: boolean;
   failed: boolean;
 }
 
 /** The frames for a place's map: its radar's, or else a model's. */
-export function useReel(place: Place, active: boolean): ReelRequest {
+export function useFrameList(place: Place, active: boolean): FrameListRequest {
   const now = useNow();
   const scans = useList('scans', place, active);
   const lacksRadar = scans.data !== undefined && !freshRadar(scans.data, now);
   const map = useList('map', place, active && lacksRadar && !scans.isFetching);
   return {
-    reel: (lacksRadar && map.data) || scans.data,
+    frameList: (lacksRadar && map.data) || scans.data,
     loading: !(lacksRadar ? map : scans).data,
     failed: hasFailed(scans) || (lacksRadar && hasFailed(map)),
   };
@@ -102,9 +102,9 @@ export function useReel(place: Place, active: boolean): ReelRequest {
 
 export function spotQuery(
   spot: Coordinates | null,
-  reel: Reel | undefined,
+  frameList: FrameList | undefined,
 ): UseQueryOptions<RainSeries | null> {
-  const list = reel?.id;
+  const list = frameList?.id;
   return {
     ...SECOND_TRY,
     queryKey: ['radar', 'spot', spot, list],
@@ -124,14 +124,14 @@ export interface SpotRequest {
   failed: boolean;
 }
 
-/** The rain at a spot, in the very frames of a reel. */
+/** The rain at a spot, in the very frames of a list. */
 export function useSpotSeries(
   spot: Coordinates | null,
-  reel: Reel | undefined,
+  frameList: FrameList | undefined,
   active: boolean,
 ): SpotRequest {
   const query = useQuery({
-    ...spotQuery(spot, reel),
+    ...spotQuery(spot, frameList),
     enabled: active && spot !== null,
     refetchInterval: ({ state }) => (state.error ? RETRY : false),
     // A refreshed list doesn't blank the spot's answer while it is asked for again.

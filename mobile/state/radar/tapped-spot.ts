@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { type Coordinates, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 import type { Place } from '@/core/places';
-import type { Reel } from '@/core/radar/reel';
+import type { FrameList } from '@/core/radar/frame-list';
 
 import { savePlace } from '../places';
 import { queryClient } from '../queries';
@@ -42,7 +42,7 @@ export interface Tap {
   position: Coordinates | null;
   /** The same, with its name. */
   spot: TappedSpot | null;
-  choose: (pressed: Coordinates, reel: Reel) => Promise<void>;
+  choose: (pressed: Coordinates, frameList: FrameList) => Promise<void>;
   clear: () => void;
 }
 
@@ -56,10 +56,10 @@ export function useTap(place: Place, active: boolean): Tap {
   }
   const { data: name = '…' } = useQuery(nameQuery(position));
 
-  async function choose({ lat, lon }: Coordinates, reel: Reel): Promise<void> {
+  async function choose({ lat, lon }: Coordinates, frameList: FrameList): Promise<void> {
     const chosen = { lat: round(lat, DECIMALS), lon: round(wrapLongitude(lon), DECIMALS) };
     const answer = Promise.all([
-      queryClient.prefetchQuery(spotQuery(chosen, reel)),
+      queryClient.prefetchQuery(spotQuery(chosen, frameList)),
       queryClient.prefetchQuery(nameQuery(chosen)),
     ]);
     await Promise.race([answer, new Promise((done) => setTimeout(done, HEAD_START_MS))]);

@@ -9,7 +9,7 @@ import {
   type Playback,
   type PlaybackEvent,
 } from '@/core/radar/playback';
-import type { ReelFrame } from '@/core/radar/reel';
+import type { MapFrame } from '@/core/radar/frame-list';
 import { MINUTE, SECOND } from '@/core/time';
 
 /** Frames that take longer than this are loaded anew. */
@@ -20,7 +20,7 @@ const LONGEST_PAUSE = 15 * MINUTE;
 
 /** Runs the playback model against the clock. Once not `active`, it rests on the latest scan. */
 export function usePlayback(
-  frames: readonly ReelFrame[],
+  frames: readonly MapFrame[],
   active: boolean,
 ): [Playback, Dispatch<PlaybackEvent>] {
   const [playback, send] = useReducer(advance, IDLE);

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { type Coordinates, sharesWeather } from '@/core/geo';
 import type { Place } from '@/core/places';
-import { isScanExpired, type Reel, type ReelFrame, scanTimeOf } from '@/core/radar/reel';
+import { isScanExpired, type FrameList, type MapFrame, scanTimeOf } from '@/core/radar/frame-list';
 import { placeScene, type Scene, spotScene } from '@/core/radar/scene';
 import { type Clock, isKnownZone } from '@/core/time';
 
@@ -10,13 +10,13 @@ import { useNow } from '../clock';
 import { useClock, useMeasures } from '../settings';
 import { useForecast } from '../weather';
 
-import { useIsRadarPending, useReel, useSpotSeries } from './queries';
+import { useIsRadarPending, useFrameList, useSpotSeries } from './queries';
 
-const NO_FRAMES: ReelFrame[] = [];
+const NO_FRAMES: MapFrame[] = [];
 
 export interface RadarView {
-  reel: Reel | undefined;
-  frames: ReelFrame[];
+  frameList: FrameList | undefined;
+  frames: MapFrame[];
   scene: Scene;
   /** Null until the place's zone is known: this phone may not know the one it was saved with. */
   clock: Clock | null;
@@ -27,9 +27,9 @@ export interface RadarView {
   failed: boolean;
 }
 
-/** A reel's frames, without a forecast that was made too long ago. */
-function useFrames(reel: Reel | undefined, now: number): ReelFrame[] {
-  const all = reel?.frames ?? NO_FRAMES;
+/** A list's frames, without a forecast that was made too long ago. */
+function useFrames(frameList: FrameList | undefined, now: number): MapFrame[] {
+  const all = frameList?.frames ?? NO_FRAMES;
   const expired = isScanExpired(scanTimeOf(all), now);
   return useMemo(() => (expired ? all.filter(({ forecast }) => !forecast) : all), [all, expired]);
 }
@@ -39,8 +39,8 @@ export function useRadarView(place: Place, spot: Coordinates | null, active: boo
   const now = useNow();
   const { rainRate } = useMeasures();
   const forecast = useForecast(place, { cachedOnly: !active });
-  const { reel, loading, failed } = useReel(place, active);
-  const tapped = useSpotSeries(spot, reel, active);
+  const { frameList, loading, failed } = useFrameList(place, active);
+  const tapped = useSpotSeries(spot, frameList, active);
   const isRadarPending = useIsRadarPending(place, active);
 
   // After a move, the forecast is the old town's until the new one is in.
@@ -53,12 +53,12 @@ export function useRadarView(place: Place, spot: Coordinates | null, active: boo
     const context = clock && { snapshot, clock, rainRate };
     return spot
       ? spotScene(tapped.series, context, now)
-      : placeScene(reel, isRadarPending ? null : context, now);
-  }, [spot, tapped.series, reel, isRadarPending, snapshot, clock, rainRate, now]);
+      : placeScene(frameList, isRadarPending ? null : context, now);
+  }, [spot, tapped.series, frameList, isRadarPending, snapshot, clock, rainRate, now]);
 
   return {
-    reel,
-    frames: useFrames(reel, now),
+    frameList,
+    frames: useFrames(frameList, now),
     scene,
     clock,
     loading,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { relativeTime } from '@/core/radar/labels';
-import type { ReelFrame } from '@/core/radar/reel';
+import type { MapFrame } from '@/core/radar/frame-list';
 import { type Clock, formatTime } from '@/core/time';
 import { useNow } from '@/state/clock';
 
@@ -16,7 +16,7 @@ import { useLasted } from './use-lasted';
 const NOTICEABLE_MS = 200;
 
 interface FrameLabelProps {
-  frame: ReelFrame;
+  frame: MapFrame;
   clock: Clock | null;
   /** What the rain is, unless it is a recent radar's. */
   caveat: string | null;

@@ -6,7 +6,7 @@ import type { Coordinates } from '@/core/geo';
 import type { Place } from '@/core/places';
 import { caveatOf, describeMotion, gapLabel, isMoving } from '@/core/radar/labels';
 import { awaited, isMapWhole, type Playback, type PlaybackEvent } from '@/core/radar/playback';
-import { scanTimeOf } from '@/core/radar/reel';
+import { scanTimeOf } from '@/core/radar/frame-list';
 import { SECOND } from '@/core/time';
 import { useNow } from '@/state/clock';
 import { selectPlace, usePlaceName, usePlaces } from '@/state/places';
@@ -71,7 +71,7 @@ interface MapCardProps {
 
 export function MapCard({
   place,
-  view: { reel, frames, scene, clock },
+  view: { frameList, frames, scene, clock },
   tap: { position, spot, choose, clear },
   playback,
   send,
@@ -92,7 +92,7 @@ export function MapCard({
     () => marksOf(places, place, position, isMoving(motion) ? motion : null),
     [places, place, position, motion],
   );
-  const source = reel?.source ?? null;
+  const source = frameList?.source ?? null;
   const frame = playback.shown ?? playback.frames[playback.index];
   const spoken = [
     `Rain around ${spot?.name ?? name}`,
@@ -116,7 +116,7 @@ export function MapCard({
     if (tapped) {
       selectPlace(tapped.id);
       clear();
-    } else if (reel?.id) void choose(pressed, reel);
+    } else if (frameList?.id) void choose(pressed, frameList);
   };
 
   return (

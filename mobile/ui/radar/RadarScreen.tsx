@@ -7,7 +7,7 @@ import type { Place } from '@/core/places';
 import { hasRain } from '@/core/radar/answer';
 import { gapLabel } from '@/core/radar/labels';
 import { isStalled } from '@/core/radar/playback';
-import { isScanExpired, scanTimeOf } from '@/core/radar/reel';
+import { isScanExpired, scanTimeOf } from '@/core/radar/frame-list';
 import { statusOf } from '@/core/radar/status';
 import { useNow } from '@/state/clock';
 import { useSelectedPlace } from '@/state/places';
@@ -36,12 +36,12 @@ export function RadarScreen(): ReactNode {
   return place ? <PlaceRadar place={place} /> : <NoPlacesScreen title="Radar" />;
 }
 
-function whyNoAnswer({ scene, pending, frames, reel }: RadarView, now: number): string {
+function whyNoAnswer({ scene, pending, frames, frameList }: RadarView, now: number): string {
   if (pending) return 'Checking for rain…';
   if (frames.length > 0 && isScanExpired(scanTimeOf(frames), now)) return 'Radar is out of date';
   const isHatched =
     scene.samples.find(({ time }) => time === scanTimeOf(frames))?.mmPerHour === null;
-  return isHatched ? `${gapLabel(reel?.source ?? null)} here` : 'Rain outlook unavailable';
+  return isHatched ? `${gapLabel(frameList?.source ?? null)} here` : 'Rain outlook unavailable';
 }
 
 function PlaceRadar({ place }: { place: Place }): ReactNode {
@@ -57,7 +57,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
   const tap = useTap(place, focused);
   const view = useRadarView(place, tap.position, active);
   const [playback, send] = usePlayback(view.frames, active);
-  const { reel, loading, scene, clock } = view;
+  const { frameList, loading, scene, clock } = view;
   const { answer } = scene;
 
   const stalled = isStalled(playback);
@@ -67,7 +67,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
   }, [stalled]);
 
   const failed = view.failed || stalled;
-  const status = statusOf({ online, failed, loading, reel, mapless: playback.mapless });
+  const status = statusOf({ online, failed, loading, frameList, mapless: playback.mapless });
   const waiting = status?.remedy === 'wait';
   const retry = (): Promise<void> => {
     send({ type: 'timedOut' });
@@ -113,7 +113,7 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
         <View style={[layout.column, styles.tight]}>
           {waiting && <TimelinePlaceholder />}
           <TimelineCard view={view} playback={playback} send={send} expanded={expanded} />
-          <MapCredit source={reel?.source ?? null} />
+          <MapCredit source={frameList?.source ?? null} />
         </View>
       </ScrollView>
     </View>

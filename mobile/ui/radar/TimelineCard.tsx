@@ -8,7 +8,7 @@ import { nearestIndex } from '@/core/lists';
 import type { DrySpell } from '@/core/radar/answer';
 import { describeSample, frameAge, sourceLabel } from '@/core/radar/labels';
 import type { Playback, PlaybackEvent } from '@/core/radar/playback';
-import { isScanLate, scanTimeOf } from '@/core/radar/reel';
+import { isScanLate, scanTimeOf } from '@/core/radar/frame-list';
 import { formatTime } from '@/core/time';
 import { useNow } from '@/state/clock';
 import type { RadarView } from '@/state/radar/use-radar-view';
@@ -71,7 +71,7 @@ export function TimelineCard({ view, playback, send, expanded }: TimelineCardPro
 
   const { clock, scene, pending } = view;
   const { samples, answer, isApart, motion } = scene;
-  const source = view.reel?.source ?? null;
+  const source = view.frameList?.source ?? null;
   const basis = source?.kind === 'model' ? 'model' : 'radar';
   const hasGraph = samples.length > 0 || pending;
   const positions = frames.map(({ time }) => x(time));

@@ -7,16 +7,16 @@ import { OLDEST_USABLE_SCAN, type RainSeries, sampleAt } from './rain';
 
 const LATE_AFTER_MINUTES = 20;
 
-export interface ReelFrame {
+export interface MapFrame {
   time: number;
   /** A tile address with `{z}`, `{x}` and `{y}`. Frames that look the same may share one. */
   tiles: string;
   forecast: boolean;
 }
 
-export interface Reel extends Pick<FramesReply, 'id' | 'source' | 'unavailable'> {
+export interface FrameList extends Pick<FramesReply, 'id' | 'source' | 'unavailable'> {
   /** In rising time. */
-  frames: ReelFrame[];
+  frames: MapFrame[];
   /** The rain at the spot that was asked for, with a sample for each frame. */
   series: RainSeries | null;
 }
@@ -26,7 +26,7 @@ export function seriesOf({ source, scanTime, series, motion }: PointReply): Rain
   return { basis: source?.kind === 'model' ? 'model' : 'radar', samples: series, scanTime, motion };
 }
 
-export function reelOf(reply: FramesReply): Reel {
+export function frameListOf(reply: FramesReply): FrameList {
   const { id, source, unavailable, host, past, nowcast } = reply;
   const frames = [...past, ...nowcast].map(({ time, path }, index) => ({
     time,
@@ -38,11 +38,11 @@ export function reelOf(reply: FramesReply): Reel {
 }
 
 /** The latest frame that is not a forecast. */
-export function latestScanIndex(frames: readonly ReelFrame[]): number {
+export function latestScanIndex(frames: readonly MapFrame[]): number {
   return Math.max(0, frames.filter((frame) => !frame.forecast).length - 1);
 }
 
-export function scanTimeOf(frames: readonly ReelFrame[]): number {
+export function scanTimeOf(frames: readonly MapFrame[]): number {
   return frames[latestScanIndex(frames)]?.time ?? 0;
 }
 
@@ -57,9 +57,9 @@ export function isScanLate(source: RadarSource, scanTime: number, now: number): 
   return (late && source.kind !== 'model') || isScanExpired(scanTime, now);
 }
 
-/** The reel's series, if it is from a radar that sees the spot at this instant. */
-export function freshRadar(reel: Reel | undefined, now: number): RainSeries | null {
-  const series = reel?.series;
+/** The list's series, if it is from a radar that sees the spot at this instant. */
+export function freshRadar(frameList: FrameList | undefined, now: number): RainSeries | null {
+  const series = frameList?.series;
   if (series?.basis !== 'radar' || isScanExpired(series.scanTime, now)) return null;
   return typeof sampleAt(series.samples, now)?.mmPerHour === 'number' ? series : null;
 }
