@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { allInOrder, shownInOrder } from '@/core/readings/arrangement';
 import { READINGS } from '@/core/readings/catalog';
 import { listHazards, summarize } from '@/core/readings/summary';
+import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
 import { HOUR, MINUTE } from '@/core/time';
 
 import { ahead, daily, NINE, presentOf, steps, tile } from '../support/readings';

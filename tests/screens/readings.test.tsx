@@ -4,7 +4,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { HOUR } from '@/core/time';
-import { resetArrangement } from '@/state/arrangement';
+import { resetTileOrder } from '@/state/tile-order';
 import { columnCount } from '@/ui/readings/columns';
 
 import { forecastReply, PORTO, TOKYO, UTRECHT } from '../support/weather';
@@ -19,7 +19,7 @@ const rankedNames = () =>
 
 const HIDDEN = { includeHiddenElements: true };
 
-beforeEach(resetArrangement);
+beforeEach(resetTileOrder);
 
 test.each([
   [320, 1, 1],

@@ -22,7 +22,7 @@ async function start(disk: Record<string, string>, { capacity = Infinity, region
   });
   const state = {
     ...require('@/state/alerts/choices'),
-    ...require('@/state/arrangement'),
+    ...require('@/state/tile-order'),
     ...require('@/state/places'),
     ...require('@/state/queries'),
     ...require('@/state/session'),
@@ -120,7 +120,7 @@ test("the first release's storage opens whole", async () => {
     'place:b': current,
     settings: app.useSettings.getState(),
     session: app.useSession.getState(),
-    readings: app.useArrangement.getState(),
+    readings: app.useTileOrder.getState(),
     alerts: app.useAlertChoices.getState(),
   };
   for (const [key, { data }] of Object.entries(firstRelease))

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { conditionsByRadar } from '@/core/radar/present';
@@ -40,12 +40,6 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
   const { lat, lon } = forecast.spot;
   const shown = useMemo(() => ({ ...place, lat, lon }), [place, lat, lon]);
   const radar = useFreshRadar(shown, visible);
-  // The days and the air are below the fold, so they can follow a frame later.
-  const laterPlace = useDeferredValue(place);
-  const later = useDeferredValue(
-    useMemo(() => snapshot && { place: shown, snapshot }, [shown, snapshot]),
-    null,
-  );
   const conditions = snapshot && conditionsByRadar(conditionsAt(snapshot, now), radar, now);
 
   return (
@@ -64,8 +58,8 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
       {snapshot && (
         <>
           <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
-          {later && <DayList place={later.place} snapshot={later.snapshot} />}
-          <Air place={laterPlace} urgent={visible} />
+          <DayList place={shown} snapshot={snapshot} />
+          <Air place={place} urgent={visible} />
           {FOOTER}
         </>
       )}

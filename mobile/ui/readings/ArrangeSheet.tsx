@@ -3,13 +3,8 @@ import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { allInOrder, shownInOrder } from '@/core/readings/arrangement';
-import {
-  moveReading,
-  resetArrangement,
-  setReadingShown,
-  useArrangement,
-} from '@/state/arrangement';
+import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
+import { moveReading, resetTileOrder, setReadingShown, useTileOrder } from '@/state/tile-order';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';
@@ -24,9 +19,9 @@ import { Touchable } from '../kit/Touchable';
 
 export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
-  const arrangement = useArrangement();
-  const readings = allInOrder(arrangement);
-  const shown = shownInOrder(arrangement);
+  const tileOrder = useTileOrder();
+  const readings = allInOrder(tileOrder);
+  const shown = shownInOrder(tileOrder);
 
   return (
     <Sheet
@@ -35,7 +30,7 @@ export function ArrangeSheet({ onClose }: { onClose: () => void }): ReactNode {
       onClose={onClose}
       header={
         <SheetTitle title="Readings" subtitle="Drag to reorder, tap to hide">
-          <Button label="Reset" kind="plain" onPress={resetArrangement} />
+          <Button label="Reset" kind="plain" onPress={resetTileOrder} />
           <Button label="Done" onPress={onClose} />
         </SheetTitle>
       }

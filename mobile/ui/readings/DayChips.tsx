@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { type ChartDay, describeDay, nameDate } from '@/core/readings/days';
@@ -12,9 +12,6 @@ import { themedStyles } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 
 import { HazardMark } from './HazardMark';
-
-/** About as many as a phone shows. The others can follow a frame later. */
-const FIRST_CHIPS = 5;
 
 interface ChipProps {
   reading: Reading;
@@ -72,7 +69,6 @@ interface DayChipsProps extends Pick<ChipProps, 'reading' | 'present' | 'onPick'
 /** The days to choose from. A mark shows which of them bring this reading's hazard. */
 export const DayChips = memo(function DayChips({ days, shown, ...chip }: DayChipsProps): ReactNode {
   const styles = useStyles();
-  const count = useDeferredValue(days.length, FIRST_CHIPS);
   return (
     <ScrollView
       horizontal
@@ -82,7 +78,7 @@ export const DayChips = memo(function DayChips({ days, shown, ...chip }: DayChip
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {days.slice(0, count).map((day) => (
+      {days.map((day) => (
         <DayChip key={day.date} day={day} chosen={day === shown} {...chip} />
       ))}
     </ScrollView>

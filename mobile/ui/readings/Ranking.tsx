@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
 import type { Place } from '@/core/places';
@@ -30,16 +30,9 @@ interface RankingProps {
 }
 
 /** One reading across all the user's places, at one instant. */
-export function Ranking({ header, ownId, ...props }: RankingProps): ReactNode {
+export function Ranking({ header, ownId, reading, present, time }: RankingProps): ReactNode {
   const saved = usePlaces();
-  // The chart comes first: going through hundreds of cached forecasts can wait a frame.
-  const places = useDeferredValue(saved.length > 1 ? saved : NONE, NONE);
-  const { reading, present, time } = useDeferredValue(
-    useMemo(
-      () => ({ reading: props.reading, present: props.present, time: props.time }),
-      [props.reading, props.present, props.time],
-    ),
-  );
+  const places = saved.length > 1 ? saved : NONE;
   const ranks = useRanking(places, reading, present.time, time);
   const [visible, visibility] = useVisibleRows();
 

@@ -1,7 +1,7 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { chartDays, cursorOn, nameTime } from '@/core/readings/days';
@@ -39,8 +39,6 @@ export function ReadingSheet({
   const [picked, setPicked] = useState<number | null>(null);
   const days = useMemo(() => chartDays(present), [present]);
   const { day, at } = cursorOn(days, present, picked);
-  // The sheet slides in from below, so its lower part is out of sight in the first frame.
-  const isUp = useDeferredValue(true, false);
 
   const header = useMemo(() => {
     const stepBy = (step: number) => (): void =>
@@ -66,14 +64,11 @@ export function ReadingSheet({
           <View style={styles.story}>
             <DayChips {...shared} shown={day} />
             <Readout reading={reading} at={at} when={nameTime(at.time, present)} />
-            {isUp && (
-              <>
-                <ReadingChart {...shared} day={day} at={at} />
-                <Text variant="label" weight="regular" color="muted">
-                  {reading.explanation}
-                </Text>
-              </>
-            )}
+
+            <ReadingChart {...shared} day={day} at={at} />
+            <Text variant="label" weight="regular" color="muted">
+              {reading.explanation}
+            </Text>
           </View>
         }
       />

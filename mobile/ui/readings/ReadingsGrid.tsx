@@ -1,18 +1,18 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { chunks } from '@/core/lists';
-import { shownInOrder } from '@/core/readings/arrangement';
 import { momentAt } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
 import { clockOf } from '@/core/readings/speech';
 import { listHazards, summarize, type Summary } from '@/core/readings/summary';
+import { shownInOrder } from '@/core/readings/tile-order';
 import { formatTime } from '@/core/time';
 import { type Snapshot, STATE_FIELDS } from '@/core/weather/snapshot';
-import { useArrangement } from '@/state/arrangement';
 import { useNow } from '@/state/clock';
 import { useMeasures } from '@/state/settings';
+import { useTileOrder } from '@/state/tile-order';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';
@@ -28,20 +28,12 @@ import { Tile, type TileProps } from './Tile';
 
 interface TileRowsProps extends Omit<TileProps, 'summary'> {
   summaries: Summary[];
-  from: number;
-  to: number;
   columns: number;
 }
 
 /** A short last row keeps its empty slots, so that tiles never stretch. */
-const TileRows = memo(function TileRows({
-  summaries,
-  from,
-  to,
-  columns,
-  ...tile
-}: TileRowsProps): ReactNode {
-  return chunks(summaries.slice(from, to), columns).map((row, index) => (
+const TileRows = memo(function TileRows({ summaries, columns, ...tile }: TileRowsProps): ReactNode {
+  return chunks(summaries, columns).map((row, index) => (
     <View key={index} style={styles.row}>
       {Array.from({ length: columns }, (_, column) => {
         const summary = row[column];
@@ -68,17 +60,15 @@ export const ReadingsGrid = memo(function ReadingsGrid({
 }: ReadingsGridProps): ReactNode {
   const now = useNow();
   const measures = useMeasures();
-  const arrangement = useArrangement();
+  const tileOrder = useTileOrder();
   const columns = columnCount(useWindowDimensions().width, useTheme().fontScale);
   const [open, setOpen] = useState<Reading | null>(null);
   const close = useCallback(() => setOpen(null), []);
   const [arranging, setArranging] = useState(false);
 
   const present = useMemo(() => momentAt(snapshot, now, measures), [snapshot, now, measures]);
-  const readings = useMemo(() => shownInOrder(arrangement), [arrangement]);
+  const readings = useMemo(() => shownInOrder(tileOrder), [tileOrder]);
   const summaries = useMemo(() => summarize(readings, present), [readings, present]);
-  // On a change of place the top row comes first. The others are mostly below the fold.
-  const lower = useDeferredValue(summaries);
   const hazards = listHazards(summaries);
   const allEstimated = present.estimated.length === STATE_FIELDS.length;
   const rows = { columns, marksEstimate: !allEstimated, onOpen: setOpen };
@@ -105,8 +95,7 @@ export const ReadingsGrid = memo(function ReadingsGrid({
     >
       <View style={styles.grid}>
         {hazards && <HazardList hazards={hazards} />}
-        <TileRows {...rows} summaries={summaries} from={0} to={columns} />
-        <TileRows {...rows} summaries={lower} from={columns} to={lower.length} />
+        <TileRows {...rows} summaries={summaries} />
       </View>
       {open && (
         <ReadingSheet

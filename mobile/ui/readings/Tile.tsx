@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { Line } from '@/core/readings/lines';
@@ -62,8 +62,6 @@ export const Tile = memo(function Tile({ summary, marksEstimate, onOpen }: TileP
   const styles = useStyles();
   const { reading, shown, word, estimated, line } = summary;
   const spoken = useMemo(() => speakTile(summary), [summary]);
-  // On a change of place the words come first, and the picture can follow a frame later.
-  const drawn = useDeferredValue(summary);
   return (
     <Touchable
       testID={`reading-${reading.id}`}
@@ -81,7 +79,7 @@ export const Tile = memo(function Tile({ summary, marksEstimate, onOpen }: TileP
         {[word, marksEstimate && estimated && 'estimated'].filter(Boolean).join(' · ')}
       </Text>
       <View aria-hidden style={styles.drawing}>
-        <TileDrawing summary={drawn} />
+        <TileDrawing summary={summary} />
       </View>
       <TileLine line={line} />
     </Touchable>
