@@ -29,7 +29,6 @@ export interface WeatherCache<Data> {
 export function createWeatherCache<Data extends { fetchedAt: number }>(
   kind: string,
   schema: z.ZodType<Data>,
-  upgrade: (first: CacheEntry<Data>) => Data,
 ): WeatherCache<Data> {
   const entrySchema = z.object({ fetchedAt: z.number(), origin: originSchema, data: schema });
   const storageKey = (placeId: string): string => `${CACHE_PREFIX}${kind}:${placeId}`;
@@ -42,10 +41,7 @@ export function createWeatherCache<Data extends { fetchedAt: number }>(
       const key = [...queryKey, placeId];
       const isEmpty = (): boolean => queryClient.getQueryData(key) === undefined;
       if (!isEmpty()) return;
-      const stored = await readEntry(storageKey(placeId), entrySchema, (first) => ({
-        ...first,
-        data: upgrade(first),
-      }));
+      const stored = await readEntry(storageKey(placeId), entrySchema);
       if (isEmpty()) queryClient.setQueryData(key, stored);
     },
 

@@ -20,7 +20,6 @@ import { openMeteo } from './backend';
 import { notify } from './notices';
 import { queryClient } from './queries';
 import { type CacheEntry, createWeatherCache, type WeatherCache } from './weather-cache';
-import { upgradeAirQuality, upgradeSnapshot } from './weather-upgrade';
 
 export interface Feed<Data> extends WeatherCache<Data> {
   fetch: (spot: Coordinates, options: CallOptions) => Promise<Data>;
@@ -31,7 +30,7 @@ export interface Feed<Data> extends WeatherCache<Data> {
 export type Held<Data> = CacheEntry<Data> | null;
 
 export const FORECAST: Feed<Snapshot> = {
-  ...createWeatherCache('forecast', snapshotSchema, upgradeSnapshot),
+  ...createWeatherCache('forecast', snapshotSchema),
   fetch: openMeteo.forecast,
   onFailure(place, error) {
     if (!isOutage()) announceFailure(place, error);
@@ -40,7 +39,7 @@ export const FORECAST: Feed<Snapshot> = {
 
 /** Its card tells of its own failures. */
 export const AIR: Feed<AirQuality> = {
-  ...createWeatherCache('air', airQualitySchema, upgradeAirQuality),
+  ...createWeatherCache('air', airQualitySchema),
   fetch: openMeteo.airQuality,
 };
 
