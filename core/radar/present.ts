@@ -7,6 +7,7 @@ import { round } from '../numbers';
 import { HOUR } from '../time';
 import { conditionOf } from '../weather/codes';
 import type { Conditions, Hour } from '../weather/forecast';
+import { isFallingCode } from '../weather/precipitation';
 import type { Value } from '../weather/snapshot';
 
 import { outlookOf } from './outlook';
@@ -34,7 +35,7 @@ const LEAST_RATE = { dry: 0, possible: 0, drizzle: TRACE_MM_PER_HOUR, wet: RAIN_
 function codeFor(mmPerHour: number, forecast: Conditions | Hour): Value {
   const { sky } = conditionOf(forecast.code);
   if (mmPerHour < TRACE_MM_PER_HOUR) {
-    return sky === 'rain' || sky === 'snow' || sky === 'thunder' ? OVERCAST : forecast.code;
+    return isFallingCode(forecast.code) ? OVERCAST : forecast.code;
   }
   if (mmPerHour < RAIN_MM_PER_HOUR) return CODES[fallsIn(forecast)].Trace;
   return sky === 'thunder' ? forecast.code : CODES[fallsIn(forecast)][intensityOf(mmPerHour)];

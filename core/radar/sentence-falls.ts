@@ -25,5 +25,5 @@ export function fallsAt(snapshot: Snapshot | null, instant: number): Falls {
 /** A drizzle can be too fine to show in a quarter hour's sum, and still be the present weather. */
 export function isNamedFalling(snapshot: Snapshot | null, now: number): boolean {
   const sky = snapshot && conditionOf(conditionsAt(snapshot, now).code).sky;
-  return sky === 'rain' || sky === 'snow';
+  return sky === 'rain' || sky === 'ice' || sky === 'snow';
 }

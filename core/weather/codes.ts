@@ -1,7 +1,7 @@
 import type { Value } from './snapshot';
 
 export type Sky =
-  'clear' | 'partlyCloudy' | 'overcast' | 'fog' | 'rain' | 'snow' | 'thunder' | 'unknown';
+  'clear' | 'partlyCloudy' | 'overcast' | 'fog' | 'rain' | 'ice' | 'snow' | 'thunder' | 'unknown';
 
 export interface Condition {
   label: string;
@@ -19,13 +19,13 @@ const CONDITIONS: Record<number, Condition> = {
   51: { label: 'Light drizzle', sky: 'rain' },
   53: { label: 'Drizzle', sky: 'rain' },
   55: { label: 'Dense drizzle', sky: 'rain' },
-  56: { label: 'Freezing drizzle', sky: 'rain' },
-  57: { label: 'Dense freezing drizzle', sky: 'rain' },
+  56: { label: 'Freezing drizzle', sky: 'ice' },
+  57: { label: 'Dense freezing drizzle', sky: 'ice' },
   61: { label: 'Light rain', sky: 'rain' },
   63: { label: 'Rain', sky: 'rain' },
   65: { label: 'Heavy rain', sky: 'rain' },
-  66: { label: 'Freezing rain', sky: 'rain' },
-  67: { label: 'Heavy freezing rain', sky: 'rain' },
+  66: { label: 'Freezing rain', sky: 'ice' },
+  67: { label: 'Heavy freezing rain', sky: 'ice' },
   71: { label: 'Light snow', sky: 'snow' },
   73: { label: 'Snow', sky: 'snow' },
   75: { label: 'Heavy snow', sky: 'snow' },

@@ -86,6 +86,11 @@ function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Ho
   );
 }
 
+/** Every hour that the snapshot has, past ones too. */
+export function allHours(snapshot: Snapshot): Hour[] {
+  return hoursWhere(snapshot, () => true);
+}
+
 /** Up to `count` hours, from the one under way. */
 export function hoursFrom(snapshot: Snapshot, now: number, count: number): Hour[] {
   return hoursWhere(snapshot, (time) => time > now - HOUR && time <= now + (count - 1) * HOUR);

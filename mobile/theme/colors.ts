@@ -33,6 +33,8 @@ const light = {
   onSky: '#FFFFFF',
 
   rain: '#1C93C4',
+  /** Freezing rain. It always has a shape or a word of its own too. */
+  ice: '#C2338F',
   sun: '#D9871F',
   sunGlyph: '#F2B200',
   cloud: '#8FA2B8',
@@ -69,6 +71,7 @@ const dark: Colors = {
   onSky: '#FFFFFF',
 
   rain: '#3FC1EF',
+  ice: '#F78FD0',
   sun: '#E8A94E',
   sunGlyph: '#FFCC00',
   cloud: '#C9D6E4',

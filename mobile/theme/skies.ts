@@ -10,6 +10,7 @@ export const SKIES = {
   overcast: { day: ['#4A5F7A', '#62758C'], night: ['#1C2638', '#39475D'] },
   fog: { day: ['#5C6873', '#6B757D'], night: ['#272E39', '#4A525D'] },
   rain: { day: ['#2B4A66', '#426884'], night: ['#0E1F33', '#24415A'] },
+  ice: { day: ['#464C72', '#63668A'], night: ['#1C1E3A', '#3C3C62'] },
   snow: { day: ['#4C6A96', '#5A76A0'], night: ['#222E52', '#47567F'] },
   thunder: { day: ['#2F2D52', '#55507A'], night: ['#15122E', '#392F5C'] },
   unknown: { day: ['#33557F', '#4A6B92'], night: ['#16264A', '#2C4068'] },

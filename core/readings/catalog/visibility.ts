@@ -20,7 +20,12 @@ const CLASSES: Scale<Band> = [
   { from: 39_500, word: 'Excellent', tone: 'blue' },
 ];
 
-const FALLING: Partial<Record<Sky, string>> = { rain: 'rain', thunder: 'rain', snow: 'snow' };
+const FALLING: Partial<Record<Sky, string>> = {
+  rain: 'rain',
+  ice: 'rain',
+  thunder: 'rain',
+  snow: 'snow',
+};
 
 const classOf = (metres: number): Band => classify(CLASSES, metres);
 

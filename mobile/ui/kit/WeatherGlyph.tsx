@@ -21,6 +21,7 @@ const LOOKS: Record<Sky, IconProps & { night?: Glyph }> = {
   overcast: { glyph: CloudIcon, color: 'cloud' },
   fog: { glyph: CloudFogIcon, color: 'cloud' },
   rain: { glyph: CloudRainIcon, color: 'rain' },
+  ice: { glyph: CloudRainIcon, color: 'ice' },
   snow: { glyph: SnowflakeIcon, color: 'low', weight: 'bold' },
   thunder: { glyph: CloudLightningIcon, color: 'sun' },
   unknown: { glyph: MinusIcon, color: 'disabled', weight: 'bold' },
