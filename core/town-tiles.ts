@@ -35,12 +35,18 @@ export function tilesAround(spot: Coordinates): TileIndex[] {
   );
 }
 
-/** Districts are left out: someone in one would name the city. */
-export function townsInTile(bytes: ArrayBuffer, { x, y }: TileIndex): Town[] {
+/** A district is a part of a city. It has no region, country or zone of its own. */
+export type TownKind = 'town' | 'district';
+
+export function townsInTile(
+  bytes: ArrayBuffer,
+  { x, y }: TileIndex,
+  kind: TownKind = 'town',
+): Town[] {
   const layer = new VectorTile(new PbfReader(bytes)).layers.towns;
   if (!layer) return [];
   return Array.from({ length: layer.length }, (_, index) => layer.feature(index))
-    .filter(({ properties }) => !properties.district)
+    .filter(({ properties }) => Boolean(properties.district) === (kind === 'district'))
     .map((feature) => {
       const { geometry, properties } = feature.toGeoJSON(x, y, DEEPEST_TILES);
       const [lon = 0, lat = 0] = (geometry as Point).coordinates;

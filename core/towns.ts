@@ -1,6 +1,6 @@
 /** Names a spot from the bundled towns, so that no geocoder learns where the user is. */
 
-import { type Coordinates, distanceKm } from './geo';
+import { type Coordinates, distanceKm, nearestWithin } from './geo';
 import type { Locality } from './places';
 
 /** Farther than this from every town, a spot has no name. */
@@ -54,6 +54,12 @@ export function whereabouts(
 
   const [nearestEdge] = near.sort((a, b) => a.km - a.radius - (b.km - b.radius));
   return nearestEdge ? { town: nearestEdge.town, inside: false } : null;
+}
+
+/** The district that a spot lies in, unless the middle of its `town` is nearer. */
+export function districtAt(spot: Coordinates, districts: readonly Town[], town: Town): Town | null {
+  const around = districts.filter((each) => distanceKm(spot, each) <= radiusKm(each) + SLACK_KM);
+  return nearestWithin(around, spot, distanceKm(spot, town)) ?? null;
 }
 
 export function nameOf({ town, inside }: Whereabouts): string {

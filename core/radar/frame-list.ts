@@ -9,8 +9,11 @@ const LATE_AFTER_MINUTES = 20;
 
 export interface MapFrame {
   time: number;
-  /** A tile address with `{z}`, `{x}` and `{y}`. Frames that look the same may share one. */
-  tiles: string;
+  /**
+   * A tile address with `{z}`, `{x}` and `{y}`. Frames that look the same may share one. Null for
+   * a moment of which only the graph knows.
+   */
+  tiles: string | null;
   forecast: boolean;
 }
 
@@ -38,7 +41,7 @@ export function frameListOf(reply: FramesReply): FrameList {
 }
 
 /** The latest frame that is not a forecast. */
-export function latestScanIndex(frames: readonly MapFrame[]): number {
+function latestScanIndex(frames: readonly MapFrame[]): number {
   return Math.max(0, frames.filter((frame) => !frame.forecast).length - 1);
 }
 

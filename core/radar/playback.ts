@@ -5,7 +5,7 @@
 
 import { nearestIndex } from '../lists';
 
-import { latestScanIndex, type MapFrame } from './frame-list';
+import type { MapFrame } from './frame-list';
 
 export const FRAME_MS = 500;
 
@@ -29,6 +29,8 @@ export interface Mount {
 
 export interface Playback {
   frames: readonly MapFrame[];
+  /** The frame for the present, on which the screen rests. */
+  nowIndex: number;
   /** The frame that the timeline is at. The loop moves it only to a frame that is whole. */
   index: number;
   /** The frame on the map: the last whole one, while the one that the user chose loads. */
@@ -37,7 +39,7 @@ export interface Playback {
   playing: boolean;
   /** The loop's next step is due, and waits for its frame. */
   overdue: boolean;
-  /** Until the user plays or scrubs, the position follows the latest scan. */
+  /** Until the user plays or scrubs, the position follows the present. */
   touched: boolean;
   /** On mobile data, little is loaded before Play. */
   metered: boolean;
@@ -46,7 +48,7 @@ export interface Playback {
 }
 
 export type PlaybackEvent =
-  | { type: 'frames'; frames: readonly MapFrame[]; metered: boolean }
+  | { type: 'frames'; frames: readonly MapFrame[]; nowIndex: number; metered: boolean }
   | { type: 'play' | 'pause' | 'tick' | 'reset' }
   | { type: 'seek'; index: number }
   | { type: 'viewMoved' | 'mapFailed' | 'mapReady' }
@@ -56,6 +58,7 @@ export type PlaybackEvent =
 
 export const IDLE: Playback = {
   frames: [],
+  nowIndex: 0,
   index: 0,
   shown: null,
   mounts: [],
@@ -90,7 +93,7 @@ export function isStalled(state: Playback): boolean {
 
 /** The map holds all the rain of the timeline's moment, so what is blank there is dry. */
 export function isMapWhole(state: Playback): boolean {
-  return state.frames.length > 0 && !loading(state, 0);
+  return Boolean(state.frames[state.index]?.tiles) && !loading(state, 0);
 }
 
 function changeMounts(
@@ -109,7 +112,7 @@ function retried({ tiles, attempt, failures }: Mount): Mount {
 }
 
 function reset(state: Playback): Playback {
-  return { ...state, ...PAUSED, touched: false, index: latestScanIndex(state.frames) };
+  return { ...state, ...PAUSED, touched: false, index: state.nowIndex };
 }
 
 /** The position keeps its time. A pause on a time that the list has left behind is forgotten. */
@@ -126,7 +129,10 @@ function withFrames(state: Playback, frames: readonly MapFrame[]): Playback {
 function apply(state: Playback, event: PlaybackEvent): Playback {
   switch (event.type) {
     case 'frames':
-      return withFrames({ ...state, metered: event.metered }, event.frames);
+      return withFrames(
+        { ...state, nowIndex: event.nowIndex, metered: event.metered },
+        event.frames,
+      );
     case 'play':
       return { ...state, playing: state.frames.length > 1, touched: true };
     case 'pause':
@@ -166,8 +172,9 @@ function stepIfDue(state: Playback): Playback {
 
   for (let steps = 1; steps < frames.length; steps++) {
     const next = (index + steps) % frames.length;
-    const mount = mounts.find(({ tiles }) => tiles === frames[next]?.tiles);
-    if (mapless || mount?.ready) return { ...state, index: next, overdue: false };
+    const wanted = frames[next]?.tiles;
+    const mount = mounts.find(({ tiles }) => tiles === wanted);
+    if (mapless || !wanted || mount?.ready) return { ...state, index: next, overdue: false };
     if (!isHopeless(mount)) break;
   }
   return state;
@@ -180,7 +187,7 @@ function settle(state: Playback): Playback {
   if (!wanted || state.mapless) return { ...state, shown: wanted ?? null, mounts: [] };
 
   const held = new Map(state.mounts.map((mount) => [mount.tiles, mount]));
-  const isReady = held.get(wanted.tiles)?.ready ?? false;
+  const isReady = !wanted.tiles || (held.get(wanted.tiles)?.ready ?? false);
   const shown = isReady ? wanted : state.shown;
 
   const ahead = metered && !touched ? AHEAD_WHEN_THRIFTY : AHEAD;
@@ -191,12 +198,14 @@ function settle(state: Playback): Playback {
   );
 
   let vacancies = isReady || state.playing ? LOADING_AT_ONCE : 1;
-  const mounts = [...new Set([...window, ...(shown ? [shown.tiles] : [])])].flatMap((tiles) => {
-    const mount = held.get(tiles);
-    if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, failures: 0, ready: false } : [];
-    if (!mount.ready) vacancies--;
-    return mount;
-  });
+  const mounts = [...new Set([...window, ...(shown?.tiles ? [shown.tiles] : [])])].flatMap(
+    (tiles) => {
+      const mount = held.get(tiles);
+      if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, failures: 0, ready: false } : [];
+      if (!mount.ready) vacancies--;
+      return mount;
+    },
+  );
   return { ...state, shown, mounts };
 }
 

@@ -3,7 +3,7 @@ import { PMTiles, type Source } from 'pmtiles';
 import archive from '@/assets/generated/map/world.pmtiles';
 import { DEEPEST_TILES } from '@/core/base-map';
 import type { Coordinates } from '@/core/geo';
-import { type TileIndex, tilesAround, townsInTile } from '@/core/town-tiles';
+import { type TileIndex, tilesAround, type TownKind, townsInTile } from '@/core/town-tiles';
 import type { Town } from '@/core/towns';
 
 import { readAssetRange } from './assets';
@@ -33,15 +33,15 @@ export async function readBaseTile(z: number, x: number, y: number): Promise<Arr
 /** For queries of the archive: it never changes, and a phone reads it without a connection. */
 export const BUNDLED = { staleTime: Infinity, networkMode: 'always' } as const;
 
-function townsIn(tile: TileIndex): Promise<Town[]> {
+function townsIn(tile: TileIndex, kind: TownKind): Promise<Town[]> {
   return queryClient.fetchQuery({
     ...BUNDLED,
-    queryKey: ['towns', tile],
-    queryFn: async () => townsInTile(await readBaseTile(DEEPEST_TILES, tile.x, tile.y), tile),
+    queryKey: ['towns', tile, kind],
+    queryFn: async () => townsInTile(await readBaseTile(DEEPEST_TILES, tile.x, tile.y), tile, kind),
   });
 }
 
-/** Every town that a spot could be named after, and some beyond. */
-export async function townsAround(spot: Coordinates): Promise<Town[]> {
-  return (await Promise.all(tilesAround(spot).map(townsIn))).flat();
+/** Every town, or district, that a spot could be named after, and some beyond. */
+export async function townsAround(spot: Coordinates, kind: TownKind = 'town'): Promise<Town[]> {
+  return (await Promise.all(tilesAround(spot).map((tile) => townsIn(tile, kind)))).flat();
 }

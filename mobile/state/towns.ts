@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/core/geo';
-import { nameOf, type Town, type Whereabouts, whereabouts } from '@/core/towns';
+import type { Locality } from '@/core/places';
+import { districtAt, nameOf, type Whereabouts, whereabouts } from '@/core/towns';
 
 import { townsAround } from './base-map';
 
@@ -14,7 +15,15 @@ export async function townName(spot: Coordinates, zone?: string): Promise<string
   return found && nameOf(found);
 }
 
-/** The town that a spot is named after, with its region, country and zone. */
-export async function townAt(spot: Coordinates): Promise<Town | null> {
-  return (await whereIs(spot))?.town ?? null;
+/** A spot picked on the map, in its town's region and zone. Its district names it, if it has one. */
+export async function localityAt(spot: Coordinates): Promise<Locality | null> {
+  const found = await whereIs(spot);
+  if (!found) return null;
+  const { admin1, country, timezone } = found.town;
+  const district = districtAt(
+    spot,
+    await townsAround(spot, 'district').catch(() => []),
+    found.town,
+  );
+  return { ...spot, name: district?.name ?? nameOf(found), admin1, country, timezone };
 }

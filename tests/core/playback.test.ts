@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { framesReplySchema } from '@/core/radar/api';
-import { advance, awaited, IDLE, isMapWhole, isStalled } from '@/core/radar/playback';
 import { frameListOf } from '@/core/radar/frame-list';
+import { advance, awaited, IDLE, isMapWhole, isStalled } from '@/core/radar/playback';
 
 const framesOf = (from: number, to: number, latest = 0) =>
   Array.from({ length: to - from + 1 }, (_, n) => ({
@@ -11,8 +11,14 @@ const framesOf = (from: number, to: number, latest = 0) =>
     tiles: `f${from + n}`,
     forecast: from + n > latest,
   }));
+const listed = (frames, metered = false) => ({
+  type: 'frames',
+  frames,
+  nowIndex: frames.findLastIndex(({ forecast }) => !forecast),
+  metered,
+});
 const open = (frames = framesOf(-24, 24), metered = false) =>
-  advance(IDLE, { type: 'frames', frames, metered });
+  advance(IDLE, listed(frames, metered));
 const send = (state, ...types) => types.reduce((now, type) => advance(now, { type }), state);
 const load = (state, ...tiles) => advance(state, { type: 'loaded', tiles });
 const fail = (state, ...tiles) => advance(state, { type: 'failed', tiles });
@@ -94,7 +100,7 @@ test('two identical frames share one layer, so the step changes nothing', () => 
 });
 
 test('scrubbing pauses, and a refresh keeps that position in time', () => {
-  const refresh = { type: 'frames', frames: framesOf(-22, 26, 2), metered: false };
+  const refresh = listed(framesOf(-22, 26, 2));
   const scrubbed = advance(send(open(), 'play'), { type: 'seek', index: 30 });
   const timeAfter = (state) => refresh.frames[advance(state, refresh).index].time;
   expect([scrubbed.playing, timeAfter(scrubbed), timeAfter(open())]).toEqual([false, 6, 2]);
@@ -102,13 +108,24 @@ test('scrubbing pauses, and a refresh keeps that position in time', () => {
 
 test('a reset, or a list that has left the position behind, returns to the latest scan', () => {
   const scrubbed = advance(open(), { type: 'seek', index: 3 });
-  const later = advance(scrubbed, {
-    type: 'frames',
-    frames: framesOf(-12, 36, 12),
-    metered: false,
-  });
+  const later = advance(scrubbed, listed(framesOf(-12, 36, 12)));
   expect([timeOf(send(scrubbed, 'play', 'reset')), timeOf(later)]).toEqual([0, 12]);
   expect(send(scrubbed, 'play', 'reset')).toMatchObject({ playing: false, touched: false });
+});
+
+test('at rest it follows the present into the nowcast, and once touched it stays', () => {
+  const later = { ...listed(framesOf(-24, 24)), nowIndex: 26 };
+  const scrubbed = advance(advance(open(), { type: 'seek', index: 3 }), later);
+  expect([advance(open(), later), scrubbed, send(scrubbed, 'reset')].map(timeOf)).toEqual([
+    2, -21, 2,
+  ]);
+});
+
+test('a moment without tiles is played, with no rain on a map that is not whole', () => {
+  const frames = framesOf(0, 1).map((frame) => (frame.time ? { ...frame, tiles: null } : frame));
+  const state = send(loadAll(open(frames)), 'play', 'tick');
+  expect(state).toMatchObject({ index: 1, shown: { tiles: null }, mounts: [{ tiles: 'f0' }] });
+  expect([isMapWhole(state), awaited(state)]).toEqual([false, undefined]);
 });
 
 test('a list without a nowcast has only the past', () => {
@@ -127,9 +144,7 @@ test('whatever happens, few frames are mounted, and only a whole one takes the s
     fc.record({ type: fc.constantFrom('play', 'pause', 'tick', 'tick', 'viewMoved', 'timedOut') }),
     fc.record({ type: fc.constantFrom('loaded', 'loaded', 'failed'), tiles }),
     fc.record({ type: fc.constant('seek'), index: fc.nat(40) }),
-    fc
-      .nat(4)
-      .map((shift) => ({ type: 'frames', frames: framesOf(shift - 24, 20), metered: shift > 2 })),
+    fc.nat(4).map((shift) => listed(framesOf(shift - 24, 20), shift > 2)),
   );
   fc.assert(
     fc.property(fc.array(events, { minLength: 30, maxLength: 80 }), (all) => {

@@ -24,7 +24,7 @@ jest.mock('@/ui/radar/map/unpack', () => ({
 // The names come from the map's archive, which these tests don't wait for.
 jest.mock('@/state/towns', () => ({
   townName: async () => 'Guimarães',
-  townAt: async () => ({
+  localityAt: async () => ({
     name: 'Guimarães',
     admin1: 'Braga',
     country: 'Portugal',

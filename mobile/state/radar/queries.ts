@@ -7,8 +7,8 @@ import type { Coordinates } from '@/core/geo';
 import { RequestError } from '@/core/http';
 import { type Place, sharedCoordinates } from '@/core/places';
 import { framesReplySchema, pointReplySchema } from '@/core/radar/api';
-import type { RainSeries } from '@/core/radar/rain';
 import { freshRadar, type FrameList, frameListOf, seriesOf } from '@/core/radar/frame-list';
+import type { RainSeries } from '@/core/radar/rain';
 import { MINUTE, SECOND } from '@/core/time';
 
 import { requestBackend } from '../backend';

@@ -8,7 +8,7 @@ import type { FrameList } from '@/core/radar/frame-list';
 
 import { savePlace } from '../places';
 import { queryClient } from '../queries';
-import { townAt, townName } from '../towns';
+import { localityAt, townName } from '../towns';
 
 import { spotQuery } from './queries';
 
@@ -78,6 +78,6 @@ export function useTap(place: Place, active: boolean): Tap {
 export async function saveSpot({ lat, lon }: Coordinates): Promise<void> {
   const position = { lat, lon };
   const name = await queryClient.fetchQuery(nameQuery(position));
-  const { admin1 = null, country = '', timezone = '' } = (await townAt(position)) ?? {};
+  const { admin1 = null, country = '', timezone = '' } = (await localityAt(position)) ?? {};
   savePlace({ ...position, name, admin1, country, timezone });
 }

@@ -1,5 +1,5 @@
 import { useNetInfo } from '@react-native-community/netinfo';
-import { type Dispatch, useEffect, useReducer } from 'react';
+import { type Dispatch, useEffect, useReducer, useState } from 'react';
 
 import {
   advance,
@@ -9,7 +9,6 @@ import {
   type Playback,
   type PlaybackEvent,
 } from '@/core/radar/playback';
-import type { MapFrame } from '@/core/radar/frame-list';
 import { MINUTE, SECOND } from '@/core/time';
 
 /** Frames that take longer than this are loaded anew. */
@@ -18,16 +17,29 @@ const PATIENCE = 6 * SECOND;
 /** Nobody is still studying a frame after this long, and it would pass for the present. */
 const LONGEST_PAUSE = 15 * MINUTE;
 
-/** Runs the playback model against the clock. Once not `active`, it rests on the latest scan. */
+/**
+ * Runs the playback model against the clock. It returns to now when it stops being `active`, and
+ * when the `subject` changes: whatever names the place and range that the frames are of.
+ */
 export function usePlayback(
-  frames: readonly MapFrame[],
+  { frames, nowIndex }: Pick<Playback, 'frames' | 'nowIndex'>,
+  subject: string,
   active: boolean,
 ): [Playback, Dispatch<PlaybackEvent>] {
   const [playback, send] = useReducer(advance, IDLE);
   const metered = useNetInfo().details?.isConnectionExpensive ?? false;
   // During the render, so that no picture pairs a new list's graph with the old list's map.
-  if (frames !== playback.frames || metered !== playback.metered) {
-    send({ type: 'frames', frames, metered });
+  if (
+    frames !== playback.frames ||
+    nowIndex !== playback.nowIndex ||
+    metered !== playback.metered
+  ) {
+    send({ type: 'frames', frames, nowIndex, metered });
+  }
+  const [lastSubject, setLastSubject] = useState(subject);
+  if (subject !== lastSubject) {
+    setLastSubject(subject);
+    send({ type: 'reset' });
   }
 
   const { playing, touched, mounts, index } = playback;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { relativeTime } from '@/core/radar/labels';
 import type { MapFrame } from '@/core/radar/frame-list';
+import { relativeTime } from '@/core/radar/labels';
 import { type Clock, formatTime } from '@/core/time';
 import { useNow } from '@/state/clock';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/core/geo';
 import type { Place } from '@/core/places';
+import { scanTimeOf } from '@/core/radar/frame-list';
 import { caveatOf, describeMotion, gapLabel, isMoving } from '@/core/radar/labels';
 import { awaited, isMapWhole, type Playback, type PlaybackEvent } from '@/core/radar/playback';
-import { scanTimeOf } from '@/core/radar/frame-list';
 import { SECOND } from '@/core/time';
 import { useNow } from '@/state/clock';
 import { selectPlace, usePlaceName, usePlaces } from '@/state/places';

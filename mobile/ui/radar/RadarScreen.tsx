@@ -3,11 +3,12 @@ import { type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { nearestIndex } from '@/core/lists';
 import type { Place } from '@/core/places';
 import { hasRain } from '@/core/radar/answer';
+import { isScanExpired, scanTimeOf } from '@/core/radar/frame-list';
 import { gapLabel } from '@/core/radar/labels';
 import { isStalled } from '@/core/radar/playback';
-import { isScanExpired, scanTimeOf } from '@/core/radar/frame-list';
 import { statusOf } from '@/core/radar/status';
 import { useNow } from '@/state/clock';
 import { useSelectedPlace } from '@/state/places';
@@ -56,7 +57,17 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
 
   const tap = useTap(place, focused);
   const view = useRadarView(place, tap.position, active);
-  const [playback, send] = usePlayback(view.frames, active);
+  const [playback, send] = usePlayback(
+    {
+      frames: view.frames,
+      nowIndex: nearestIndex(
+        view.frames.map(({ time }) => time),
+        now,
+      ),
+    },
+    place.id,
+    active,
+  );
   const { frameList, loading, scene, clock } = view;
   const { answer } = scene;
 

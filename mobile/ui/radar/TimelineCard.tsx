@@ -6,9 +6,9 @@ import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { nearestIndex } from '@/core/lists';
 import type { DrySpell } from '@/core/radar/answer';
+import { isScanLate, scanTimeOf } from '@/core/radar/frame-list';
 import { describeSample, frameAge, sourceLabel } from '@/core/radar/labels';
 import type { Playback, PlaybackEvent } from '@/core/radar/playback';
-import { isScanLate, scanTimeOf } from '@/core/radar/frame-list';
 import { formatTime } from '@/core/time';
 import { useNow } from '@/state/clock';
 import type { RadarView } from '@/state/radar/use-radar-view';
