@@ -12,6 +12,9 @@ const instant = z.codec(z.number(), z.number(), {
   encode: (time) => Math.round(time / SECOND),
 });
 
+/** Two hours either way from the best source, or the model's next day by the hour. */
+export const FRAME_RANGES = ['2h', '24h'] as const;
+
 const radarSourceSchema = z.object({
   kind: z.enum(['radar', 'model', 'demo']),
   credit: z.string(),
@@ -63,6 +66,7 @@ export const framesReplySchema = pointReplySchema.extend({
   unavailable: z.enum(['budget', 'provider']).optional(),
 });
 
+export type FrameRange = (typeof FRAME_RANGES)[number];
 export type Motion = z.infer<typeof motionSchema>;
 export type PointReply = z.infer<typeof pointReplySchema>;
 export type FramesReply = z.infer<typeof framesReplySchema>;

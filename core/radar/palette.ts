@@ -22,7 +22,7 @@ export const RAIN_BANDS: Scale<RainBand> = [
   { from: HEAVY_RAIN_MM_PER_HOUR, rgba: [255, 200, 10, 255] },
   { from: 15, rgba: [255, 130, 10, 255] },
   { from: 30, rgba: [232, 36, 28, 255] },
-  { from: 60, rgba: [250, 0, 112, 255] },
+  { from: 60, rgba: [255, 20, 100, 255] },
 ];
 
 /** The diagonal stripes over areas without radar. */

@@ -4,7 +4,7 @@ import { MINUTE } from '@/core/time';
 import type { StartService } from '../service';
 
 import { createFrameCache } from './frames/cache';
-import { createCatalog } from './frames/catalog';
+import { createCatalog, forgetFirstFormat } from './frames/catalog';
 import { createTileDrawer } from './frames/tiles';
 import { isoSeconds } from './readers/time';
 import { addRadarRoutes } from './routes';
@@ -25,6 +25,7 @@ function sourceHealth({ name, newest, timeline }: FixedSource, now: number): obj
 
 export const startRadar: StartService = async (app, context) => {
   const { now, settings, sharedStore, announce } = context;
+  await forgetFirstFormat(sharedStore);
   const workers = createWorkers();
   const frameCache = createFrameCache(now);
   const catalog = createCatalog(frameCache, sharedStore, now);

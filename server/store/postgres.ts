@@ -32,6 +32,7 @@ const PROLONG = `
   update cache.entries set until = greatest(until, $2)
   where name in (select name from cache.entries where name = any($1) order by name for update)
   returning name`;
+const FORGET = 'delete from cache.entries where name ^@ any($1)';
 const COUNT = 'select count from cache.counts where name = $1';
 const ADD = `
   insert into cache.counts as old select $1, $2::bigint, $3 where $2 <= $4::float8
@@ -105,6 +106,9 @@ export function openPostgresStore(address: string, { now, warn }: StoreContext):
     async prolong(names, until) {
       const rows = await query<{ name: string }>(PROLONG, names, until);
       return new Set(rows?.map(({ name }) => name));
+    },
+    async forget(prefixes) {
+      await query(FORGET, prefixes);
     },
     async count(name) {
       const rows = await query<{ count: string }>(COUNT, name);

@@ -19,6 +19,8 @@ export interface Store extends Counters {
 export interface SharedStore extends Store {
   /** Keeps entries at least until then, and names those that it has. */
   prolong: (names: string[], until: number) => Promise<Set<string>>;
+  /** Deletes the entries whose names start with any of these. */
+  forget: (prefixes: string[]) => Promise<void>;
   /** Rejects, with the cause, while the store doesn't work. */
   check: () => Promise<void>;
   close: () => Promise<void>;

@@ -12,7 +12,7 @@ import { type FrameCache, GRACE, sizeOf } from './cache';
 import { type FrameContent, idOf, type RainFrame, type Timeline } from './frame';
 
 /** Raise it when `FrameContent` or `Timeline` changes shape, as releases can share a store. */
-const FORMAT = 1;
+const FORMAT = 2;
 const LIST_BYTES = 32 * MEGABYTE;
 const MOST_LISTS = 5000;
 /** A list that is handed out again and again has its time in the store prolonged this often. */
@@ -35,6 +35,11 @@ const listName = (id: string): string => `list-${FORMAT}-${id}`;
 const frameName = (id: string): string => `frame-${FORMAT}-${id}`;
 const latestName = (feedId: string): string => `latest-${FORMAT}-${feedId}`;
 const idsOf = (frames: RainFrame[]): string[] => frames.map(({ id }) => id);
+
+/** Model frames of the first format had a place's own rain drawn in, which told where it lay. */
+export async function forgetFirstFormat(store: SharedStore | undefined): Promise<void> {
+  await store?.forget(['frame-1-', 'list-1-']);
+}
 
 export function createCatalog(
   frameCache: FrameCache,

@@ -2,12 +2,18 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { type FramesReply, framesReplySchema, pointReplySchema } from '@/core/radar/api';
+import type { Coordinates } from '@/core/geo';
+import {
+  FRAME_RANGES,
+  type FramesReply,
+  framesReplySchema,
+  pointReplySchema,
+} from '@/core/radar/api';
 
 import { HttpError, perMinute } from '../../http-error';
 import type { Catalog } from '../frames/catalog';
 import type { RainFrame } from '../frames/frame';
-import type { Sources } from '../sources';
+import type { Choice, Sources } from '../sources';
 
 import { rainAt } from './series';
 import { TILES_PATH } from './tiles';
@@ -22,9 +28,10 @@ function degrees(name: string, limit: number): z.ZodType<number> {
 
 const spotSchema = z.object({ lat: degrees('lat', 90), lon: degrees('lon', 180) });
 const onlySchema = z.literal('radar', { error: 'only must be "radar".' }).optional();
+const rangeSchema = z.enum(FRAME_RANGES, { error: 'range must be "2h" or "24h".' }).default('2h');
 const listSchema = z.hex({ error: 'list must be the id of a frame list.' }).min(1).optional();
 
-type Query = Partial<Record<'lat' | 'lon' | 'only' | 'list', unknown>>;
+type Query = Partial<Record<'lat' | 'lon' | 'only' | 'range' | 'list', unknown>>;
 
 function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
@@ -32,8 +39,21 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   return result.data;
 }
 
+function spotOf(query: Query): Coordinates | undefined {
+  return (query.lat ?? query.lon) === undefined ? undefined : parse(spotSchema, query);
+}
+
 function listed({ time, id }: RainFrame): FramesReply['past'][number] {
   return { time, path: TILES_PATH + id };
+}
+
+function choose(sources: Sources, query: Query, caller: string): Promise<Choice> {
+  const spot = spotOf(query);
+  const isRadarOnly = parse(onlySchema, query.only) !== undefined;
+  if (parse(rangeSchema, query.range) === '2h')
+    return spot && !isRadarOnly ? sources.withNewModel(spot, caller) : sources.radarOnly(spot);
+  if (spot && !isRadarOnly) return sources.nextDay(spot, caller);
+  throw new HttpError(400, 'range=24h is a model map: it needs lat and lon, and no only=radar.');
 }
 
 export function addRadarRoutes(
@@ -44,11 +64,7 @@ export function addRadarRoutes(
 ): void {
   app.get<{ Querystring: Query }>('/radar/frames', RATE_LIMITED, async (request, reply) => {
     const { query, ip, protocol, host } = request;
-    const spot = (query.lat ?? query.lon) === undefined ? undefined : parse(spotSchema, query);
-    const isRadarOnly = parse(onlySchema, query.only) !== undefined;
-    const { timeline, unavailable } = await (spot && !isRadarOnly
-      ? sources.withNewModel(spot, normalizeIP(ip))
-      : sources.radarOnly(spot));
+    const { timeline, unavailable } = await choose(sources, query, normalizeIP(ip));
     reply.header('cache-control', 'no-store');
     return framesReplySchema.encode({
       id: timeline && (await catalog.register(timeline)),
@@ -56,7 +72,7 @@ export function addRadarRoutes(
       past: timeline?.past.map(listed) ?? [],
       nowcast: timeline?.nowcast.map(listed) ?? [],
       unavailable,
-      ...rainAt(timeline, spot),
+      ...rainAt(timeline, spotOf(query)),
     });
   });
 

@@ -43,6 +43,8 @@ export interface Sources {
   withCachedModel: (spot: Coordinates) => Promise<Choice>;
   /** Where no radar sees the spot, a model map, fetched on the caller's budget if need be. */
   withNewModel: (spot: Coordinates, caller: string) => Promise<Choice>;
+  /** The model's next 24 hours, also where a radar sees the spot. */
+  nextDay: (spot: Coordinates, caller: string) => Promise<Choice>;
   stop: () => void;
 }
 
@@ -118,8 +120,14 @@ export async function startSources(
       if (spot) return choose(spot, async () => null);
       return { timeline: (await radars())[0] ?? (await demo?.(DEMO_SPOT)) ?? null };
     },
-    withCachedModel: (spot) => choose(spot, () => model.cached(spot)),
-    withNewModel: (spot, caller) => choose(spot, () => model.fetch(spot, caller)),
+    withCachedModel: (spot) => choose(spot, () => model.cached(spot, '2h')),
+    withNewModel: (spot, caller) => choose(spot, () => model.fetch(spot, '2h', caller)),
+    async nextDay(spot, caller) {
+      const found = await model.fetch(spot, '24h', caller);
+      return typeof found === 'string'
+        ? { timeline: null, unavailable: found }
+        : { timeline: found };
+    },
     stop: () => fixedSources.forEach(({ stop }) => stop()),
   };
 }

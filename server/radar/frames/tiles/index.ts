@@ -37,11 +37,14 @@ function uniformCode({ plan: { window, mesh }, blocks }: TileJob): number | unde
 
 /** Draws each tile once. `paint` turns a job into a PNG, off the main thread. */
 export function createTileDrawer(paint: (job: TileJob) => Promise<Uint8Array>): DrawTile {
-  const drawn = new LRUCache<string, Buffer>({
+  const drawn = new LRUCache<string, Buffer, { frame: RainFrame; address: TileAddress }>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (png) => png.length + TILE_OVERHEAD,
+    // A tile that is crowded out while it is drawn still goes to those who wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: (_name, _stale, { context: { frame, address } }) =>
+      render(jobFor(frame, planFor(frame, address))),
   });
-  const drawing = new Map<string, Promise<Buffer>>();
   const plans = new LRUCache<string, TilePlan>({ max: PLANS });
   const uniform = new Map<number, Buffer>();
 
@@ -61,14 +64,8 @@ export function createTileDrawer(paint: (job: TileJob) => Promise<Uint8Array>): 
     return png;
   }
 
-  return async (frame, address) => {
-    const name = `${frame.id}/${address.z}/${address.x}/${address.y}`;
-    const known = drawn.get(name) ?? drawing.get(name);
-    if (known) return known;
-    const pending = render(jobFor(frame, planFor(frame, address)));
-    drawing.set(name, pending);
-    const png = await pending.finally(() => drawing.delete(name));
-    drawn.set(name, png);
-    return png;
-  };
+  return (frame, address) =>
+    drawn.forceFetch(`${frame.id}/${address.z}/${address.x}/${address.y}`, {
+      context: { frame, address },
+    });
 }

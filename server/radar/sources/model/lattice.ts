@@ -9,17 +9,22 @@ import type { Grid } from '../../grid/geometry';
 
 import type { Rates } from './rates';
 
+/** For each step of time, its start and the mm/h at each point, row by row. */
+const stepsSchema = z.array(z.object({ time: z.number(), rates: z.array(z.number().nullable()) }));
+
 export const latticeSchema = z.object({
   fetchedAt: z.number(),
-  /** For each quarter of an hour, its start and the mm/h at each point, row by row. */
-  quarters: z.array(z.object({ time: z.number(), rates: z.array(z.number().nullable()) })),
+  quarters: stepsSchema,
+  /** A lattice that an earlier release stored has none. */
+  hours: stepsSchema.default([]),
 });
 
+export type LatticeStep = z.infer<typeof stepsSchema>[number];
 export type Lattice = z.infer<typeof latticeSchema>;
 
 /**
  * The index of the point that stands for each of the lattice's. A corner takes its inner
- * neighbour's rain, which leaves four of a map's calls for places' own forecasts.
+ * neighbour's rain, since it lies farthest from anyone who looks at the map.
  */
 function standIns(side: number): number[] {
   const isEdge = (step: number): boolean => step === 0 || step === side - 1;
@@ -48,9 +53,10 @@ export function latticeSpots(grid: Grid, side: number): Coordinates[] {
 export function latticeOf(answers: Rates[], side: number, fetchedAt: number): Lattice {
   const asked = askedPoints(side);
   const points = standIns(side).map((point) => answers[asked.indexOf(point)]!);
-  const quarters = [...answers[0]!.keys()].map((time) => ({
-    time,
-    rates: points.map((rates) => rates.get(time) ?? null),
-  }));
-  return { fetchedAt, quarters };
+  const stepsOf = (length: keyof Rates): LatticeStep[] =>
+    [...answers[0]![length].keys()].map((time) => ({
+      time,
+      rates: points.map((rates) => rates[length].get(time) ?? null),
+    }));
+  return { fetchedAt, quarters: stepsOf('quarters'), hours: stepsOf('hours') };
 }

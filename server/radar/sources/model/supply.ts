@@ -20,14 +20,11 @@ import { fetchRates, type Rates } from './rates';
 const SPACING_KM = 100;
 const SIDE_KM = 400;
 const CELLS = 100;
-const LATTICE_FRESH_FOR = 3 * HOUR;
-/** As long as the app keeps the same forecast. */
-const OWN_FRESH_FOR = 15 * MINUTE;
+const FRESH_FOR = 3 * HOUR;
 /** Past its freshness, a forecast still serves when no new one can be had. */
 const USABLE_FOR = 6 * HOUR;
 const MOST_REGIONS = 200;
-const MOST_PLACES = 5000;
-/** Asking for one place costs one call, so it can be tried often. */
+/** Asking for one point costs one call, so it can be tried often. */
 const PROVIDER_PAUSES = { first: 5 * SECOND, longest: MINUTE };
 const LATTICE_PAUSES = { first: MINUTE, longest: 15 * MINUTE };
 
@@ -39,15 +36,13 @@ type Outcome = Promise<Unavailable | undefined>;
 export interface Forecasts {
   grid: Grid;
   lattice: Lattice;
-  /** The spot's own forecast. It stays in memory, since it tells where somebody is. */
-  own?: { fetchedAt: number; rates: Rates };
 }
 
 export interface Supply {
   /** Never calls the provider. */
-  find: (spot: Coordinates) => Promise<Forecasts | undefined>;
-  /** Fetches whatever of a spot's forecasts is not fresh. Says why, if its lattice stays so. */
-  renew: (spot: Coordinates, caller: string) => Outcome;
+  find: (spot: Coordinates, steps: keyof Rates) => Promise<Forecasts | undefined>;
+  /** Fetches the spot's lattice, unless it is fresh and has those steps. Says why, if it can't. */
+  renew: (spot: Coordinates, steps: keyof Rates, caller: string) => Outcome;
   callsToday: () => Promise<number>;
 }
 
@@ -72,14 +67,27 @@ export function createSupply(
   const budget = createBudget('model', limits, store, now);
   const provider = createBackoff(PROVIDER_PAUSES, now);
   const regions = new LRUCache<string, Region>({ max: MOST_REGIONS });
-  const places = new LRUCache<string, NonNullable<Forecasts['own']>>({ max: MOST_PLACES });
-  const underWay = new Map<string, Outcome>();
+  const fetches = new LRUCache<
+    string,
+    { unavailable?: Unavailable },
+    { region: Region; caller: string }
+  >({
+    max: MOST_REGIONS,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_name, _last, { context: { region, caller } }) => ({
+      unavailable: await fetchLattice(region, caller),
+    }),
+  });
 
-  function isWithin(age: number, forecast?: { fetchedAt: number }): boolean {
-    return forecast !== undefined && Math.abs(now() - forecast.fetchedAt) < age;
+  function serves(lattice: Lattice | undefined, steps: keyof Rates, age: number): boolean {
+    return (
+      lattice !== undefined &&
+      lattice[steps].length > 0 &&
+      Math.abs(now() - lattice.fetchedAt) < age
+    );
   }
 
-  async function regionAt(spot: Coordinates): Promise<Region> {
+  async function regionAt(spot: Coordinates, steps: keyof Rates): Promise<Region> {
     const centre = regionCentre(spot, SPACING_KM);
     const name = `lattice-${regionKey(centre)}`;
     const region = regions.get(name) ?? {
@@ -88,17 +96,11 @@ export function createSupply(
       backoff: createBackoff(LATTICE_PAUSES, now),
     };
     regions.set(name, region);
-    if (isWithin(LATTICE_FRESH_FOR, region.lattice)) return region;
+    if (serves(region.lattice, steps, FRESH_FOR)) return region;
     // An earlier run or another backend may have fetched it.
     const saved = latticeSchema.safeParse(await store.read(name)).data;
     if (saved && saved.fetchedAt > (region.lattice?.fetchedAt ?? 0)) region.lattice = saved;
     return region;
-  }
-
-  function once(name: string, work: () => Outcome): Outcome {
-    const outcome = underWay.get(name) ?? work().finally(() => underWay.delete(name));
-    underWay.set(name, outcome);
-    return outcome;
   }
 
   async function spend(
@@ -126,25 +128,18 @@ export function createSupply(
     }
   }
 
-  async function renewOwn(spot: Coordinates, caller: string): Outcome {
-    const name = regionKey(spot);
-    if (isWithin(OWN_FRESH_FOR, places.get(name))) return undefined;
-    return once(name, () =>
-      spend(caller, 1, provider, async () => {
-        // In the place's zone, as the app asks, since a half-hour zone shifts the provider's sums.
-        const [rates] = await fetchRates(openMeteo, [spot], now(), 'auto');
-        places.set(name, { fetchedAt: now(), rates: rates! });
-        return undefined;
-      }),
-    );
-  }
-
-  function renewLattice(region: Region, spot: Coordinates, caller: string): Outcome {
+  function fetchLattice(region: Region, caller: string): Outcome {
     const spots = latticeSpots(region.grid, side);
-    return spend(caller, spots.length, region.backoff, async () => {
+    return spend(caller, spots.length - 1, region.backoff, async () => {
+      const answers: Rates[] = [];
       // One call shows whether the provider works, before a hundred are spent on it.
-      if ((await renewOwn(spot, caller)) === 'provider') return 'provider';
-      region.lattice = latticeOf(await fetchRates(openMeteo, spots, now()), side, now());
+      const unavailable = await spend(caller, 1, provider, async () => {
+        answers.push(...(await fetchRates(openMeteo, spots.slice(0, 1), now())));
+        return undefined;
+      });
+      if (unavailable) return unavailable;
+      answers.push(...(await fetchRates(openMeteo, spots.slice(1), now())));
+      region.lattice = latticeOf(answers, side, now());
       await store.write(region.name, region.lattice, now() + USABLE_FOR);
       return undefined;
     });
@@ -153,20 +148,17 @@ export function createSupply(
   return {
     callsToday: budget.callsToday,
 
-    async find(spot) {
-      const { grid, lattice } = await regionAt(spot);
-      if (!lattice || !isWithin(USABLE_FOR, lattice)) return undefined;
-      const own = places.get(regionKey(spot));
-      return { grid, lattice, own: isWithin(USABLE_FOR, own) ? own : undefined };
+    async find(spot, steps) {
+      const { grid, lattice } = await regionAt(spot, steps);
+      return lattice && serves(lattice, steps, USABLE_FOR) ? { grid, lattice } : undefined;
     },
 
-    async renew(spot, caller) {
-      const region = await regionAt(spot);
-      const unavailable = isWithin(LATTICE_FRESH_FOR, region.lattice)
-        ? undefined
-        : await once(region.name, () => renewLattice(region, spot, caller));
-      if (isWithin(USABLE_FOR, region.lattice)) await renewOwn(spot, caller);
-      return unavailable;
+    async renew(spot, steps, caller) {
+      const region = await regionAt(spot, steps);
+      if (serves(region.lattice, steps, FRESH_FOR)) return undefined;
+      // Callers that come during a fetch share it, and the first one pays.
+      const context = { region, caller };
+      return (await fetches.forceFetch(region.name, { context, forceRefresh: true })).unavailable;
     },
   };
 }
