@@ -25,11 +25,11 @@ const TWINS: Record<string, string> = {
  * The name with as many of its accents as the glyphs have, or null in another script. A phone's
  * map that misses a range never finishes drawing.
  */
-export function letter(name: string): string | null {
+export function toMapAlphabet(name: string): string | null {
   if (WRITABLE.test(name)) return name;
   const plain = name.normalize('NFC').replace(APOSTROPHES, "'").replace(DASHES, '-');
-  const lettered = Array.from(plain.replace(/\s/g, ' '), (sign) =>
+  const written = Array.from(plain.replace(/\s/g, ' '), (sign) =>
     WRITABLE.test(sign) ? sign : (TWINS[sign] ?? sign.normalize('NFD').replace(ACCENTS, '')),
   ).join('');
-  return WRITABLE.test(lettered) ? lettered : null;
+  return WRITABLE.test(written) ? written : null;
 }

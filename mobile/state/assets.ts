@@ -1,10 +1,23 @@
 import { Asset } from 'expo-asset';
 import { File, FileMode } from 'expo-file-system';
 
-/** Android can't read a bundled asset until it has been copied out. */
-export async function assetUri(asset: number): Promise<string> {
-  const { localUri, uri } = await Asset.fromModule(asset).downloadAsync();
-  return localUri ?? uri;
+import { queryClient } from './queries';
+
+/**
+ * Android can't read a bundled asset until it has been copied out. Each request for that hashes the
+ * whole copy, and two at once race on it, so it is made once, and again if the copy is cleared.
+ */
+export function assetUri(asset: number): Promise<string> {
+  return queryClient.fetchQuery<string>({
+    queryKey: ['asset', asset],
+    networkMode: 'always',
+    gcTime: Infinity,
+    staleTime: ({ state }) => (state.data && new File(state.data).exists ? Infinity : 0),
+    queryFn: async () => {
+      const { localUri, uri } = await Asset.fromModule(asset).downloadAsync();
+      return localUri ?? uri;
+    },
+  });
 }
 
 export async function readAssetRange(

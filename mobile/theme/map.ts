@@ -1,11 +1,11 @@
 import type { Scheme } from './colors';
 
-/** Water is grey or near black, never blue: blue on this map is rain. */
+/** The ground is grey, so that rain is the only colour on the map. */
 const light = {
-  water: '#DEDDD5',
+  water: '#D6D5CE',
   land: '#FBF8F3',
-  river: '#D2D3CE',
-  coast: '#5E7490',
+  river: '#CFCEC7',
+  coast: '#33496A',
   border: '#4F6885',
   town: '#1F3354',
   district: '#4F6885',
@@ -14,16 +14,23 @@ const light = {
 };
 
 const dark: typeof light = {
-  water: '#061126',
-  land: '#1B3050',
-  river: '#0C1B36',
-  coast: '#9DB1CB',
-  border: '#C2D0E2',
+  water: '#14161B',
+  land: '#33373F',
+  river: '#1D2026',
+  coast: '#C9D2DE',
+  border: '#C9D2DE',
   town: '#E2EBF5',
-  district: '#ADBACA',
-  halo: '#0A1936',
+  district: '#B9C1CC',
+  halo: '#14161B',
   pin: '#FFFFFF',
 };
+
+/** What a map's style depends on. */
+export interface MapLook {
+  scheme: Scheme;
+  /** How much names grow with the user's text size. */
+  textScale: number;
+}
 
 export const MAP_COLORS: Record<Scheme, typeof light> = { light, dark };
 

@@ -46,6 +46,7 @@ function store(tiles: Tile[]): { entries: Entry[]; contents: Buffer[] } {
   return { entries, contents };
 }
 
+/** Not compressed: MapLibre Native has failed to inflate directories (its issue 4462). */
 function directory(entries: Entry[]): Buffer {
   const writer = new PbfWriter();
   const columns = [
@@ -55,7 +56,7 @@ function directory(entries: Entry[]): Buffer {
     entries.map(({ offset }) => offset + 1),
   ];
   for (const value of [entries.length, ...columns.flat()]) writer.writeVarint(value);
-  return gzipSync(writer.finish());
+  return Buffer.from(writer.finish());
 }
 
 function directories(entries: Entry[]): { root: Buffer; leaves: Buffer } {
@@ -85,7 +86,7 @@ function header(sections: Buffer[], counts: number[]): Buffer {
   const inIdOrder = 1;
   for (const byte of [
     inIdOrder,
-    Compression.Gzip,
+    Compression.None,
     Compression.Gzip,
     TileType.Mvt,
     0,
@@ -101,7 +102,7 @@ function header(sections: Buffer[], counts: number[]): Buffer {
 export function packArchive(tiles: Tile[], metadata: object): Buffer {
   const { entries, contents } = store(tiles);
   const { root, leaves } = directories(entries);
-  const sections = [root, gzipSync(JSON.stringify(metadata)), leaves, Buffer.concat(contents)];
+  const sections = [root, Buffer.from(JSON.stringify(metadata)), leaves, Buffer.concat(contents)];
   const tileCount = entries.reduce((sum, { runLength }) => sum + runLength, 0);
   const counts = [tileCount, entries.length, contents.length];
   return Buffer.concat([header(sections, counts), ...sections]);

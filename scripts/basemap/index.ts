@@ -2,7 +2,7 @@
 
 import { promisify } from 'node:util';
 
-import { GLYPH_RANGES } from '@/core/lettering';
+import { GLYPH_RANGES } from '@/core/map-alphabet';
 
 import { loadPackage, readPackageFile, write } from '../files';
 import { readTowns } from '../geonames';

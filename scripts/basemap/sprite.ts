@@ -40,7 +40,7 @@ function drawings({ town, pin, halo }: typeof MAP_COLORS.light): Record<MapPictu
     pin: disc(5.5, pin, halo, 2.5),
     glow: { width: 28, height: 28, svg: `<circle r="14" fill="${pin}" opacity=".16"/>` },
     saved: disc(3.5, halo, pin, 2.5),
-    spot: stroked(22, 22, '<circle r="8"/>', pin, halo),
+    spot: stroked(28, 28, '<circle r="11"/>', pin, halo),
     slow: arrow(26),
     brisk: arrow(42),
     fast: arrow(58),

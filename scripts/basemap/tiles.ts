@@ -11,7 +11,7 @@ import {
   tilePosition,
   type TownProperties,
 } from '@/core/base-map';
-import { letter } from '@/core/lettering';
+import { toMapAlphabet } from '@/core/map-alphabet';
 
 import type { Tile, TileAddress } from './archive';
 import type { RankedTown } from './ranks';
@@ -39,7 +39,7 @@ const FIRST_ZOOM: Record<BorderKind | 'rivers', number> = {
 export type Shapes = Partial<Record<Exclude<BaseLayer, 'towns'>, Feature[]>>;
 
 function describe(town: RankedTown, zoom: number): TownProperties {
-  const label = letter(town.name) ?? letter(town.ascii) ?? '';
+  const label = toMapAlphabet(town.name) ?? toMapAlphabet(town.ascii) ?? '';
   const drawn: TownProperties = {
     label,
     rank: town.rank,
@@ -52,7 +52,7 @@ function describe(town: RankedTown, zoom: number): TownProperties {
   return { ...drawn, ...(name !== label && { name }), region, country, zone };
 }
 
-/** The towns of each tile, by `z/x/y`. */
+/** The towns of each tile, by `z/x/y`. They stay in rank order, in which the map gives them room. */
 function townsByTile(towns: RankedTown[]): Map<string, TileFeature[]> {
   const tiles = new Map<string, TileFeature[]>();
   for (const town of towns) {

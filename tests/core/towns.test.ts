@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 
 import { describe, expect, test } from 'vitest';
 
-import { GLYPH_RANGES, letter } from '@/core/lettering';
+import { GLYPH_RANGES, toMapAlphabet } from '@/core/map-alphabet';
 import { nameOf, whereabouts } from '@/core/towns';
 
 import { loadPackage, readPackageFile } from '../../scripts/files';
@@ -57,7 +57,7 @@ test("a town's own centre has its name, however large its neighbours", () => {
     expect(name(town.lat, town.lon)).toBe(town.name);
 });
 
-describe('lettering', () => {
+describe('the map alphabet', () => {
   test.each([
     ['Düsseldorf', 'Düsseldorf'],
     ['Du\u0308sseldorf', 'Düsseldorf'],
@@ -69,19 +69,21 @@ describe('lettering', () => {
     ['Xi’an', "Xi'an"],
     ['Le\u00a0Mans', 'Le Mans'],
     ['東京', null],
-  ])('%s is written %s', (name, written) => expect(letter(name)).toBe(written));
+  ])('%s is written %s', (name, written) => expect(toMapAlphabet(name)).toBe(written));
 
   test('it writes only what the typeface has, within the bundled ranges', async () => {
     const font = readPackageFile('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf');
     const [{ points }] = await promisify(loadPackage('fontnik').load)(font);
     const bundled = new Set(points.filter((point) => point < 256 * GLYPH_RANGES.length));
     const written = Array.from({ length: 0x3000 }, (_, point) =>
-      letter(String.fromCharCode(point)),
+      toMapAlphabet(String.fromCharCode(point)),
     );
     expect([...written.join('')].filter((sign) => !bundled.has(sign.charCodeAt(0)))).toEqual([]);
   });
 
   test('every town can be written', () => {
-    expect(towns.filter((town) => !(letter(town.name) ?? letter(town.ascii)))).toEqual([]);
+    expect(
+      towns.filter((town) => !(toMapAlphabet(town.name) ?? toMapAlphabet(town.ascii))),
+    ).toEqual([]);
   });
 });

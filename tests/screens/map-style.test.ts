@@ -1,7 +1,7 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import latest from '@maplibre/maplibre-gl-style-spec/dist/latest.json';
 
-import { GLYPH_RANGES } from '@/core/lettering';
+import { GLYPH_RANGES } from '@/core/map-alphabet';
 import { NAMED_FILES } from '@/ui/radar/map/files';
 import { ABOVE_RAIN } from '@/ui/radar/map/ground-layers';
 import { mapStyle, rainPaint } from '@/ui/radar/map/style';

@@ -1,14 +1,20 @@
-import { LogManager } from '@maplibre/maplibre-react-native';
+import { camera, LogManager } from '@maplibre/maplibre-react-native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
+import { RAIN_BANDS } from '@/core/radar/palette';
 import { queryClient } from '@/state/queries';
 import { changeSettings } from '@/state/settings';
+import { MAP_COLORS } from '@/theme/map';
+import { rainColor } from '@/theme/rain';
 import { ThemeProvider } from '@/ui/kit/theme';
 import { MapFoot } from '@/ui/radar/map/MapFoot';
-import { marksOf } from '@/ui/radar/map/marks';
+import { marksOf, tappedPlace } from '@/ui/radar/map/marks';
 import { RainMap } from '@/ui/radar/map/RainMap';
 import { unpackMapFiles } from '@/ui/radar/map/unpack';
+
+import { NATIVE_LOG } from '../support/native-map-log';
 
 import { wait } from './support/launch';
 
@@ -29,7 +35,7 @@ const events = (type) => onEvent.mock.calls.map(([event]) => event).filter((e) =
 const map = () => screen.getByTestId('rain-map');
 const drawnMarks = () => screen.UNSAFE_getByType('MLGeoJSONSource').props.data.features;
 
-const scene = (props) => (
+const screenWith = (props) => (
   <QueryClientProvider client={queryClient}>
     <ThemeProvider>
       <RainMap
@@ -49,27 +55,32 @@ const scene = (props) => (
 );
 
 async function open(props = {}) {
-  render(scene(props));
+  render(screenWith(props));
   await wait();
   fireEvent(map(), 'didFinishLoadingStyle');
 }
 
-function moveTo(center, zoom) {
-  fireEvent(map(), 'regionDidChange', { nativeEvent: { center, zoom } });
+function moveTo(center, zoom, userInteraction = true) {
+  fireEvent(map(), 'regionDidChange', { nativeEvent: { center, zoom, userInteraction } });
 }
 
-/** As MapLibre Native words it. iOS puts the event's name and code in front. */
-function failTile({ id }, prefix = '') {
-  const message = `${prefix}Failed to load tile 8/131/84=>8 for source ${id}: HTTP status code 502`;
+const log = (message) =>
   act(() => void LogManager.handler({ level: 'error', tag: 'Mbgl', message }));
+
+/** iOS puts the event's name and code in front. */
+function failTile({ id }, prefix = '') {
+  log(prefix + NATIVE_LOG.tile('8/131/84=>8', id, 'HTTP status code 502'));
 }
+
+const warn = jest.spyOn(console, 'warn');
 
 beforeEach(() => {
+  warn.mockReset().mockImplementation(() => {});
   onEvent.mockClear();
   unpackMapFiles.mockResolvedValue({ tiles: { url: 'pmtiles://file:///a' }, folder: 'file:///' });
 });
 
-test('the map fills its card, whatever else is in it', async () => {
+test('the map fills its parent, whatever else is in it', async () => {
   await open();
   expect(map()).toHaveStyle({ position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 });
 });
@@ -95,8 +106,8 @@ test.each(['', '[event]:Style [code]:-1 [message]:'])(
 test('a frame that comes back after a failure is judged afresh', async () => {
   await open();
   failTile(A);
-  screen.rerender(scene({ layers: [] }));
-  screen.rerender(scene({ layers: [A] }));
+  screen.rerender(screenWith({ layers: [] }));
+  screen.rerender(screenWith({ layers: [A] }));
   fireEvent(map(), 'didFinishRenderingFrameFully');
   await wait(1500);
   expect(events('loaded')).toEqual([{ type: 'loaded', tiles: [A.tiles] }]);
@@ -113,7 +124,7 @@ test('a full render that a partial one follows loads nothing', async () => {
 
 test('a map whose files fail to unpack, or whose style fails to load, comes back by itself', async () => {
   unpackMapFiles.mockRejectedValueOnce(new Error('No space left on device'));
-  render(scene());
+  render(screenWith());
   await wait();
   expect(events('mapFailed')).toHaveLength(1);
   await wait(3100);
@@ -121,8 +132,60 @@ test('a map whose files fail to unpack, or whose style fails to load, comes back
   fireEvent(map(), 'didFailLoadingMap');
   expect(events('mapFailed')).toHaveLength(2);
   await wait(3100);
-  fireEvent(map(), 'didFinishLoadingStyle');
+  fireEvent(map(), 'didFinishLoadingMap');
   expect(events('mapReady')).toHaveLength(1);
+});
+
+test.each([
+  NATIVE_LOG.tile('0/0/0=>0', 'base', 'Error parsing PMTiles directory: incorrect header check'),
+  NATIVE_LOG.source('base', 'path not found'),
+  NATIVE_LOG.glyphs('0-255', 'Figtree', 'path not found'),
+])('the base map is said to fail, and is loaded anew, after "%s"', async (message) => {
+  await open();
+  log(message);
+  expect(events('mapFailed')).toHaveLength(1);
+  expect(warn.mock.calls).toEqual([[`The base map failed to load: ${message}`]]);
+  await wait(3100);
+  fireEvent(map(), 'didFinishLoadingStyle');
+  expect(events('mapReady')).toEqual([]);
+  fireEvent(map(), 'didFinishLoadingMap');
+  expect(events('mapReady')).toHaveLength(1);
+});
+
+test("a new padding keeps a flight's goal, or else the view that the user chose", async () => {
+  const ref = createRef();
+  const padded = (bottom) => ({ ref, padding: { top: 120, bottom } });
+  const lastMove = () => camera.flyTo.mock.lastCall[0];
+  await open(padded(260));
+  expect(lastMove()).toMatchObject({ center: [5.12, 52.09], padding: { top: 120, bottom: 260 } });
+
+  act(() => ref.current.flyTo(HANOI));
+  moveTo([40, 40], 3, false);
+  screen.rerender(screenWith(padded(150)));
+  expect(lastMove()).toMatchObject({ center: [105.84, 21.02], padding: { bottom: 150 } });
+
+  moveTo([6, 53], 9);
+  screen.rerender(screenWith(padded(260)));
+  expect(lastMove()).toMatchObject({ center: [6, 53], zoom: 9, padding: { bottom: 260 } });
+  act(() => ref.current.zoomBy(-1));
+  expect(lastMove()).toMatchObject({ center: [6, 53], zoom: 8, padding: { bottom: 260 } });
+});
+
+test("the pin holds the place's own rain, and is plain without any", async () => {
+  const paint = () => screen.UNSAFE_getByProps({ id: 'pin-fill' }).props.paint;
+  changeSettings({ theme: 'light' });
+  await open({ pinMmPerHour: 0 });
+  expect(paint()).toMatchObject({ 'circle-color': MAP_COLORS.light.land, 'circle-opacity': 1 });
+  screen.rerender(screenWith({ pinMmPerHour: 3 }));
+  expect(paint()['circle-color']).toBe(rainColor(RAIN_BANDS[3].rgba, MAP_COLORS.light.land));
+  screen.rerender(screenWith());
+  expect(paint()).toMatchObject({ 'circle-opacity': 0, 'circle-stroke-opacity': 0 });
+});
+
+test.each([3, 7, 11])('only a tap on the drawn pin is one on the place, at zoom %d', (zoom) => {
+  const east = (points) => ({ ...UTRECHT, lon: UTRECHT.lon + (points * 360) / 512 / 2 ** zoom });
+  expect(tappedPlace([UTRECHT], east(10), zoom)).toBe(UTRECHT);
+  expect(tappedPlace([UTRECHT], east(12), zoom)).toBeUndefined();
 });
 
 test('marks carry their names in letters that the map has, and the arrow goes to a tapped spot', async () => {
@@ -160,7 +223,7 @@ test('a new theme keeps the view and the marks', async () => {
   moveTo([6, 53], 9);
   act(() => changeSettings({ theme: 'dark' }));
   await wait();
-  expect(screen.UNSAFE_getByType('MLCamera').props.initialViewState).toEqual({
+  expect(screen.UNSAFE_getByType('MLCamera').props.initialViewState).toMatchObject({
     center: [6, 53],
     zoom: 9,
   });

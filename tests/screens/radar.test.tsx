@@ -168,7 +168,7 @@ test('a screen reader hears the motion and the graph, and gets zoom buttons', as
     ),
   ).toBeOnTheScreen();
   await press('Zoom in');
-  expect(camera.zoomTo).toHaveBeenCalled();
+  expect(camera.flyTo.mock.lastCall[0].zoom).toBeGreaterThan(7.5);
 });
 
 test('without a screen reader, fingers do the zooming', async () => {

@@ -7,27 +7,31 @@ import {
   useRef,
 } from 'react';
 
+import { logBaseMapFailure } from './failures';
 import { type CanvasProps, RETRY_MAP_MS } from './plan';
 import { openingView } from './view';
 import { preload } from './web-files';
 import type { WebMap } from './web-map';
 
-export function MapCanvas({ ref, ...scene }: CanvasProps): ReactNode {
+export function MapCanvas({ ref, ...props }: CanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<WebMap>(undefined);
-  const latest = useEffectEvent(() => scene);
+  const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     let retry: ReturnType<typeof setTimeout>;
-    const fail = (): void => latest().onEvent({ type: 'mapFailed' });
+    const fail = (cause: unknown): void => {
+      logBaseMapFailure(cause);
+      latest().onEvent({ type: 'mapFailed' });
+    };
     const open = (): void => {
       import('./web-map')
         .then(
           ({ createWebMap }) => {
             if (container.current) map.current = createWebMap(container.current, latest());
           },
-          () => {
-            fail();
+          (cause: unknown) => {
+            fail(cause);
             if (container.current) retry = setTimeout(open, RETRY_MAP_MS);
           },
         )
@@ -42,11 +46,10 @@ export function MapCanvas({ ref, ...scene }: CanvasProps): ReactNode {
     };
   }, []);
 
-  useLayoutEffect(() => map.current?.update(scene));
+  useLayoutEffect(() => map.current?.update(props));
 
   useImperativeHandle(ref, () => ({
-    zoomBy: (levels) => map.current?.zoomBy(levels),
-    flyTo: (center) => map.current?.flyTo(center),
+    moveTo: (view) => map.current?.moveTo(view),
   }));
 
   return <div ref={container} data-testid="rain-map" style={{ position: 'absolute', inset: 0 }} />;

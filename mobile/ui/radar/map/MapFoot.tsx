@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { MapNote } from './MapNote';
 import { ScaleBar } from './ScaleBar';
 
-/** The map's credit and its scale. The credit under the timeline has the links. */
+/** The map's credit and its scale, for the lower edge of the part that is left open. */
 export const MapFoot = memo(function MapFoot(): ReactNode {
   return (
     <View style={styles.foot}>
-      <MapNote text="© OpenStreetMap" />
+      <MapNote text="© OpenStreetMap contributors" />
       <ScaleBar />
     </View>
   );

@@ -32,7 +32,7 @@ export function ScaleBar(): ReactNode {
 
   const { value, symbol } = amount(scale.metres, distance);
   return (
-    <MapNote testID="map-scale" text={`${value} ${symbol}`}>
+    <MapNote isVisualOnly testID="map-scale" text={`${value} ${symbol}`}>
       <View
         testID="map-scale-bar"
         style={[styles.bar, { width: scale.points, borderColor: town }]}

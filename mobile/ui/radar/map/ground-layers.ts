@@ -62,8 +62,7 @@ export function outlineLayers(scheme: Scheme): LayerSpecification[] {
   const colors = MAP_COLORS[scheme];
   const coast = {
     'line-color': colors.coast,
-    'line-width': byZoom([3, 0.4], [7, 0.6], [10, 0.9]),
-    'line-opacity': 0.7,
+    'line-width': byZoom([2, 0.4], [6, 0.9]),
   };
   const border = (kind: BorderKind, width: number, opacity: number): LayerSpecification => ({
     ...line(kind, 'borders', {

@@ -4,10 +4,11 @@ import type { Feature, FeatureCollection, Point } from 'geojson';
 
 import { kmPerPoint } from '@/core/base-map';
 import { type Coordinates, nearestWithin, radians } from '@/core/geo';
-import { letter } from '@/core/lettering';
+import { toMapAlphabet } from '@/core/map-alphabet';
 import type { Place } from '@/core/places';
 
-const TAP_RADIUS_POINTS = 22;
+/** The pin as it is drawn. A wider target would take the taps that ask about the next village. */
+export const PIN_RADIUS = 11;
 
 export const MARKS_SOURCE = 'marks';
 
@@ -44,7 +45,7 @@ export function marksOf(
   const isFromEast = motion !== null && Math.sin(radians(motion.toward)) < 0;
   const anchor: Anchor = isFromEast ? 'right' : 'left';
   const named = (place: Place): Feature<Point> => {
-    const label = letter(place.name) ?? '';
+    const label = toMapAlphabet(place.name) ?? '';
     return place.id === selected.id
       ? mark('pin', place, { label, anchor })
       : mark('saved', place, { label });
@@ -59,7 +60,7 @@ export function marksOf(
   };
 }
 
-/** The nearest place under a finger. */
+/** The place whose mark was tapped, measured in points on the screen. */
 export function tappedPlace(places: Place[], spot: Coordinates, zoom: number): Place | undefined {
-  return nearestWithin(places, spot, TAP_RADIUS_POINTS * kmPerPoint(zoom, spot.lat));
+  return nearestWithin(places, spot, PIN_RADIUS * kmPerPoint(zoom, spot.lat));
 }

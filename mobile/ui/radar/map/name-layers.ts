@@ -6,12 +6,11 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
-import { MAP_COLORS, type MapPicture } from '@/theme/map';
+import { MAP_COLORS, type MapLook, type MapPicture } from '@/theme/map';
 
 import { FONT } from './files';
 import { BASE_SOURCE } from './ground-layers';
 import { type Anchor, type MarkKind, MARKS_SOURCE } from './marks';
-import type { MapLook } from './style';
 
 const CITY_PEOPLE = 100_000;
 const LANDMARK_PEOPLE = 250_000;
@@ -23,7 +22,7 @@ const FAST_KMH = 50;
 const NAME_GAP = 7;
 
 /** From the middle of a mark to the tip of the arrow that points at it. */
-const ARROW_GAP = 11;
+const ARROW_GAP = 12;
 
 type Layout = SymbolLayerSpecification['layout'];
 type Paint = SymbolLayerSpecification['paint'];
@@ -84,7 +83,10 @@ const TOWN_LAYERS = {
   landmarks: { filter: ['all', IS_TOWN, IS_LANDMARK], padding: 2 },
 } satisfies Record<string, { filter: ExpressionSpecification; padding: number }>;
 
-/** The dot is the name's own icon, so that the two come and go together. */
+/**
+ * The dot is the name's own icon, so that the two come and go together. Towns get room in their
+ * tile's order: with a `symbol-sort-key`, phones would make a draw call for each value of it.
+ */
 function towns(id: keyof typeof TOWN_LAYERS, look: MapLook): LayerSpecification {
   const { filter, padding } = TOWN_LAYERS[id];
   const { town, district } = MAP_COLORS[look.scheme];
@@ -104,7 +106,6 @@ function towns(id: keyof typeof TOWN_LAYERS, look: MapLook): LayerSpecification 
       'text-padding': padding,
       // In ems. The padding pushes a name away from its dot, too.
       'text-radial-offset': (NAME_GAP - padding) / size(12),
-      'symbol-sort-key': ['-', 0, ['get', 'people']],
     },
     paint: inked(id === 'districts' ? district : town, look),
   };
@@ -170,6 +171,7 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
   return [
     marks('glow', 'pin', { ...always('glow'), 'icon-ignore-placement': true }),
     marks('arrow', 'motion', arrow),
+    marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),
     towns('districts', look),
     towns('towns', look),
     marks('saved-names', 'saved', name(12.5), inked(pin, look)),
@@ -178,7 +180,6 @@ export function nameLayers(look: MapLook): LayerSpecification[] {
     towns('landmarks', look),
     marks('namesake', 'namesake', always('town'), { 'icon-opacity': 0 }),
     marks('saved', 'saved', always('saved')),
-    marks('spot', 'spot', { ...always('spot'), 'icon-ignore-placement': true }),
     marks('pin', 'pin', always('pin')),
   ];
 }

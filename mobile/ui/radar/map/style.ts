@@ -6,8 +6,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 
 import { ALL_TOWNS_ZOOM } from '@/core/base-map';
-import type { Scheme } from '@/theme/colors';
-import { CLOSE_RAIN_OPACITY, RAIN_OPACITY } from '@/theme/map';
+import { CLOSE_RAIN_OPACITY, type MapLook, RAIN_OPACITY } from '@/theme/map';
 
 import type { MapFiles } from './files';
 import { BASE_SOURCE, groundLayers, outlineLayers } from './ground-layers';
@@ -18,12 +17,6 @@ export const RAIN_TILE_POINTS = 256;
 
 /** The map opens short of this zoom everywhere, so there the rain has the legend's colours. */
 const RAIN_FADES_FROM = 7.6;
-
-export interface MapLook {
-  scheme: Scheme;
-  /** How much names grow with the user's text size. */
-  textScale: number;
-}
 
 export function mapStyle(
   look: MapLook,

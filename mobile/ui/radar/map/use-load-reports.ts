@@ -1,8 +1,9 @@
 import { LogManager } from '@maplibre/maplibre-react-native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { Failures } from './failures';
-import type { RainLayer, RainMapProps } from './plan';
+import { Failures, type Watched } from './failures';
+import { BASE_SOURCE } from './ground-layers';
+import type { RainLayer } from './plan';
 
 /**
  * The library has no event for a single source, only for a render with nothing missing. One that
@@ -10,8 +11,9 @@ import type { RainLayer, RainMapProps } from './plan';
  */
 const QUIET_MS = 120;
 
-/** The only sign of a failed tile. A source's id has no spaces, and the cause follows it. */
-const FAILED_TILE = /Failed to load tile \S+ for source (\S+):(?: |$)/;
+/** The only sign of a failed source or tile. An id has no spaces, and the cause follows it. */
+const FAILED_SOURCE = /Failed to load (?:tile \S+ for )?source (\S+):(?: |$)/;
+const FAILED_FILE = /Failed to load (?:glyph range|sprite)/;
 
 interface LoadReports {
   onPartialRender: () => void;
@@ -21,16 +23,20 @@ interface LoadReports {
 }
 
 /** Tells playback which frames the phone's map has loaded, from its renders and its log. */
-export function useLoadReports({
-  layers,
-  onEvent,
-}: Pick<RainMapProps, 'layers' | 'onEvent'>): LoadReports {
+export function useLoadReports(
+  { layers, onEvent }: Watched,
+  onBaseMapFailure: (cause: string) => void,
+): LoadReports {
   const [failures] = useState(() => new Failures());
   const whole = useRef(false);
   const quiet = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const onLog = useEffectEvent(({ message }: { message: string }): boolean => {
-    const id = FAILED_TILE.exec(message)?.[1];
+    const id = FAILED_SOURCE.exec(message)?.[1];
+    if (id === BASE_SOURCE || FAILED_FILE.test(message)) {
+      onBaseMapFailure(message);
+      return true;
+    }
     if (id) failures.note(id, { layers, onEvent });
     return id !== undefined && failures.has(id);
   });

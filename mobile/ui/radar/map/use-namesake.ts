@@ -2,14 +2,14 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { type Coordinates, nearestWithin } from '@/core/geo';
-import { letter } from '@/core/lettering';
+import { toMapAlphabet } from '@/core/map-alphabet';
 import { NEAR_TOWN_KM, type Town } from '@/core/towns';
 import { BUNDLED, townsAround } from '@/state/base-map';
 
 import { mark, type Marks } from './marks';
 
 async function findNamesake(spot: Coordinates, label: string): Promise<Town | null> {
-  const towns = (await townsAround(spot)).filter(({ name }) => letter(name) === label);
+  const towns = (await townsAround(spot)).filter(({ name }) => toMapAlphabet(name) === label);
   return nearestWithin(towns, spot, NEAR_TOWN_KM) ?? null;
 }
 

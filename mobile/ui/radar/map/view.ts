@@ -25,14 +25,32 @@ export function closestZoom({ lat }: Coordinates): number {
   return Math.max(ALL_TOWNS_ZOOM, zoomFor(CLOSEST_KM / PHONE_POINTS, lat));
 }
 
-/** Null without a map. It changes throughout a gesture, so only the scale bar subscribes. */
-export const useMapView = create<{ view: MapView | null }>(() => ({ view: null }));
-
-export function setMapView(view: MapView | null): void {
-  useMapView.setState({ view });
+interface CameraState {
+  /** Null without a map. It changes throughout a gesture, so only the scale bar subscribes. */
+  view: MapView | null;
+  /** Where the app last sent the map, unless the user has moved it since. */
+  destination: MapView | null;
 }
 
-/** A map that replaces another, as for a new theme, goes on where that one looked. */
+export const useMapView = create<CameraState>(() => ({ view: null, destination: null }));
+
+export function noteView(view: MapView, isByUser: boolean): void {
+  useMapView.setState(isByUser ? { view, destination: null } : { view });
+}
+
+export function noteDestination(destination: MapView): void {
+  useMapView.setState({ destination });
+}
+
+export function forgetView(): void {
+  useMapView.setState(useMapView.getInitialState());
+}
+
+/** Where the map comes to rest. A new map or a new padding goes on there, also during a flight. */
+export function restingView(start: Coordinates): MapView {
+  return useMapView.getState().destination ?? currentView(start);
+}
+
 export function currentView(start: Coordinates): MapView {
   return useMapView.getState().view ?? openingView(start);
 }

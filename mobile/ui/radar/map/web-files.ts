@@ -45,13 +45,17 @@ export function preload(view: MapView): void {
 }
 
 /** The map never asks again for what failed, so this keeps trying for as long as it is wanted. */
-export const loadBundled: AddProtocolAction = async ({ url }, { signal }) => {
-  for (;;) {
-    try {
-      return { data: await read(url.slice(FOLDER.length)) };
-    } catch {
-      await new Promise((resume) => setTimeout(resume, RETRY_MAP_MS));
-      signal.throwIfAborted();
+export function bundledLoader(onFailure: (cause: unknown) => void): AddProtocolAction {
+  return async ({ url }, { signal }) => {
+    for (;;) {
+      try {
+        return { data: await read(url.slice(FOLDER.length)) };
+      } catch (cause) {
+        signal.throwIfAborted();
+        onFailure(cause);
+        await new Promise((resume) => setTimeout(resume, RETRY_MAP_MS));
+        signal.throwIfAborted();
+      }
     }
-  }
-};
+  };
+}

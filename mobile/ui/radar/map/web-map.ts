@@ -3,31 +3,31 @@
 import type { GeoJSONSource } from 'maplibre-gl';
 import { addProtocol, Map as MapLibre, prewarm, setWorkerUrl } from 'maplibre-gl';
 
-import { Failures } from './failures';
+import { Failures, logBaseMapFailure } from './failures';
 import { ABOVE_RAIN } from './ground-layers';
 import { MARKS_SOURCE } from './marks';
-import type { CanvasProps, MapControls } from './plan';
+import { PIN_FILL, pinFillPaint } from './pin-fill';
+import type { CanvasProps, MapCamera } from './plan';
 import { mapStyle, RAIN_TILE_POINTS, rainPaint } from './style';
-import { CAMERA_MS, closestZoom, currentView, openingView, setMapView, WORLD_ZOOM } from './view';
-import { loadBundled, PROTOCOL, WEB_FILES, WORKER_ADDRESS } from './web-files';
+import { CAMERA_MS, closestZoom, type MapView, noteView, restingView, WORLD_ZOOM } from './view';
+import { bundledLoader, PROTOCOL, WEB_FILES, WORKER_ADDRESS } from './web-files';
 
 /** Until land and names are drawn, or for this long, only one frame of rain loads beside them. */
 const HEAD_START_MS = 2500;
 
-export type Scene = Omit<CanvasProps, 'ref'>;
+export type WebMapProps = Omit<CanvasProps, 'ref'>;
 
-export interface WebMap extends MapControls {
-  update: (scene: Scene) => void;
+export interface WebMap extends MapCamera {
+  update: (props: WebMapProps) => void;
   remove: () => void;
 }
 
 setWorkerUrl(WORKER_ADDRESS);
-addProtocol(PROTOCOL, loadBundled);
 // The worker starts while the map sets up WebGL, and stays for the next map.
 prewarm();
 
-function openMap(container: HTMLElement, { start, look, marks }: Scene): MapLibre {
-  const { lon, lat, zoom } = currentView(start);
+function openMap(container: HTMLElement, { start, padding, look, marks }: WebMapProps): MapLibre {
+  const { lon, lat, zoom } = restingView(start);
   const map = new MapLibre({
     container,
     style: mapStyle(look, WEB_FILES, marks),
@@ -43,6 +43,7 @@ function openMap(container: HTMLElement, { start, look, marks }: Scene): MapLibr
     dragRotate: false,
     touchPitch: false,
   });
+  map.setPadding(padding);
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   // All that is needed of the library's style sheet.
@@ -55,10 +56,19 @@ function openMap(container: HTMLElement, { start, look, marks }: Scene): MapLibr
 }
 
 /** Throws where there is no WebGL. */
-export function createWebMap(container: HTMLElement, first: Scene): WebMap {
+export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap {
+  let props = first;
+  /** Once the ground is drawn, a lost connection shows in the rain, which fails with it. */
+  let hasLoaded = false;
+  addProtocol(
+    PROTOCOL,
+    bundledLoader((cause) => {
+      logBaseMapFailure(cause);
+      if (!hasLoaded) props.onEvent({ type: 'mapFailed' });
+    }),
+  );
   const map = openMap(container, first);
-  let scene = first;
-  let drawn: Scene | undefined;
+  let drawn: WebMapProps | undefined;
   /** The map calls a source loaded before its first tile, too. */
   const progress = new Map<string, 'waiting' | 'arriving'>();
   const failures = new Failures();
@@ -67,7 +77,7 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     HEAD_START_MS,
   );
 
-  function drawRain({ layers, tileZoom }: Scene): void {
+  function drawRain({ layers, tileZoom }: WebMapProps): void {
     failures.keep(layers);
     for (const id of progress.keys()) {
       if (layers.some((layer) => layer.id === id)) continue;
@@ -87,69 +97,83 @@ export function createWebMap(container: HTMLElement, first: Scene): WebMap {
     }
   }
 
+  function drawPinFill(): void {
+    const paint = pinFillPaint(props.pinColor, props.look);
+    for (const name of ['circle-color', 'circle-opacity', 'circle-stroke-opacity'] as const)
+      map.setPaintProperty(PIN_FILL.id, name, paint[name]);
+  }
+
+  function moveTo({ lon, lat, zoom }: MapView): void {
+    map.flyTo({ center: [lon, lat], zoom, padding: props.padding, duration: CAMERA_MS });
+  }
+
   function draw(): void {
     const before = drawn ?? first;
     // Frames are judged after a render, so a new state of theirs needs one.
-    if (!drawn || JSON.stringify(scene.layers) !== JSON.stringify(before.layers)) {
-      drawRain(scene);
+    if (!drawn || JSON.stringify(props.layers) !== JSON.stringify(before.layers)) {
+      drawRain(props);
       map.triggerRepaint();
     }
-    if (scene.marks !== before.marks)
-      void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(scene.marks);
-    if (scene.start.lat !== before.start.lat) map.setMaxZoom(closestZoom(scene.start));
-    map.getCanvas().ariaLabel = scene.label;
-    drawn = scene;
+    if (props.marks !== before.marks)
+      void map.getSource<GeoJSONSource>(MARKS_SOURCE)?.setData(props.marks);
+    if (props.pinColor !== before.pinColor) drawPinFill();
+    const { top, bottom } = props.padding;
+    if (top !== before.padding.top || bottom !== before.padding.bottom)
+      moveTo(restingView(props.start));
+    if (props.start.lat !== before.start.lat) map.setMaxZoom(closestZoom(props.start));
+    map.getCanvas().ariaLabel = props.label;
+    drawn = props;
   }
 
   function endHeadStart(): void {
     clearTimeout(headStart);
     headStart = undefined;
-    if (drawn) drawRain(scene);
+    if (drawn) drawRain(props);
   }
 
-  function followCamera(): void {
+  function followCamera(isByUser: boolean): void {
     const { lat, lng } = map.getCenter();
-    setMapView({ lat, lon: lng, zoom: map.getZoom() });
+    noteView({ lat, lon: lng, zoom: map.getZoom() }, isByUser);
   }
 
   map.once('style.load', () => {
+    map.addLayer({ ...PIN_FILL, paint: pinFillPaint(props.pinColor, props.look) });
     draw();
-    followCamera();
-    scene.onEvent({ type: 'mapReady' });
+    followCamera(false);
     // What an earlier map had loaded went with it.
-    scene.onEvent({ type: 'viewMoved' });
+    props.onEvent({ type: 'viewMoved' });
   });
-  map.once('load', endHeadStart);
+  map.once('load', () => {
+    hasLoaded = true;
+    props.onEvent({ type: 'mapReady' });
+    endHeadStart();
+  });
   map.on('sourcedata', ({ sourceId, tile }) => {
     if (tile && progress.has(sourceId)) progress.set(sourceId, 'arriving');
   });
   map.on('error', (event) => {
-    if ('sourceId' in event) failures.note(String(event.sourceId), scene);
+    if ('sourceId' in event) failures.note(String(event.sourceId), props);
   });
   map.on('render', () => {
-    const loaded = scene.layers.filter(
+    const loaded = props.layers.filter(
       ({ id, ready }) =>
         !ready && progress.get(id) === 'arriving' && !failures.has(id) && map.isSourceLoaded(id),
     );
     if (loaded.length > 0)
-      scene.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
+      props.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
   });
-  map.on('move', followCamera);
-  map.on('moveend', () => scene.onEvent({ type: 'viewMoved' }));
+  map.on('move', ({ originalEvent }) => followCamera(originalEvent !== undefined));
+  map.on('moveend', () => props.onEvent({ type: 'viewMoved' }));
   map.on('click', ({ lngLat }) =>
-    scene.onPress({ lat: lngLat.lat, lon: lngLat.lng }, map.getZoom()),
+    props.onPress({ lat: lngLat.lat, lon: lngLat.lng }, map.getZoom()),
   );
 
   return {
     update(next) {
-      scene = next;
+      props = next;
       if (drawn) draw();
     },
-    zoomBy: (levels) => void map.zoomTo(map.getZoom() + levels, { duration: CAMERA_MS }),
-    flyTo(center) {
-      const { lon, lat, zoom } = openingView(center);
-      map.flyTo({ center: [lon, lat], zoom, duration: CAMERA_MS });
-    },
+    moveTo,
     remove() {
       clearTimeout(headStart);
       failures.keep([]);

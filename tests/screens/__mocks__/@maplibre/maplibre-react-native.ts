@@ -7,7 +7,7 @@ export const GeoJSONSource = 'MLGeoJSONSource';
 export const Layer = 'MLLayer';
 
 /** The real camera's moves return promises, though their types say otherwise. */
-export const camera = { flyTo: jest.fn(async () => {}), zoomTo: jest.fn(async () => {}) };
+export const camera = { flyTo: jest.fn(async () => {}) };
 
 export function Camera({ ref, ...props }) {
   useImperativeHandle(ref, () => camera);
