@@ -6,6 +6,8 @@ export const placeSchema = z.object({
   id: z.string(),
   name: z.string(),
   admin1: z.string().nullable(),
+  /** The district within that region, where the geocoder names one. */
+  admin2: z.string().optional(),
   /** Empty where the geocoder names none, as for Antarctica. */
   country: z.string(),
   lat: z.number().min(-90).max(90),
@@ -21,7 +23,10 @@ export const placeSchema = z.object({
 export type Place = z.infer<typeof placeSchema>;
 
 /** A named spot that is not saved yet: a search result, or the device's position. */
-export type Locality = Pick<Place, 'name' | 'admin1' | 'country' | 'lat' | 'lon' | 'timezone'>;
+export type Locality = Pick<
+  Place,
+  'name' | 'admin1' | 'admin2' | 'country' | 'lat' | 'lon' | 'timezone'
+>;
 
 const DUPLICATE_KM = 1;
 
@@ -30,20 +35,34 @@ export function findDuplicate(places: readonly Place[], spot: Coordinates): Plac
   return nearestWithin(places, spot, DUPLICATE_KM);
 }
 
-/** `Maine, United States`, without the parts that are missing. */
-export function regionOf({ admin1, country }: Locality): string {
-  return [admin1, country].filter(Boolean).join(', ');
+function namesakesOf(place: Locality, places: readonly Locality[]): Locality[] {
+  return places.filter((other) => other.name === place.name && !sharesWeather(other, place));
+}
+
+/** The place's district, if one of the others is another town of its name in its region. */
+function tellingDistrict(place: Locality, places: readonly Locality[]): string | undefined {
+  const sharesRegion = namesakesOf(place, places).some(
+    ({ admin1, country }) => admin1 === place.admin1 && country === place.country,
+  );
+  return sharesRegion ? place.admin2 : undefined;
+}
+
+/** `Maine, United States`, after the district where only that tells it from one of the places. */
+export function regionOf(place: Locality, places: readonly Locality[] = []): string {
+  return [tellingDistrict(place, places), place.admin1, place.country].filter(Boolean).join(', ');
 }
 
 /** `Portland`, or `Portland, Maine` where one of the places is another town of that name. */
 export function distinctName(place: Locality, places: readonly Locality[]): string {
-  const namesakes = places.filter(
-    (other) => other.name === place.name && !sharesWeather(other, place),
-  );
+  const namesakes = namesakesOf(place, places);
   if (namesakes.length === 0) return place.name;
   // The current location has no country, and could be in this one.
   const isAloneInCountry = namesakes.every(({ country }) => country && country !== place.country);
-  const region = (isAloneInCountry && place.country) || place.admin1 || place.country;
+  const region =
+    (isAloneInCountry && place.country) ||
+    tellingDistrict(place, places) ||
+    place.admin1 ||
+    place.country;
   return region ? `${place.name}, ${region}` : place.name;
 }
 

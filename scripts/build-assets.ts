@@ -20,6 +20,8 @@ const cities = readTowns()
     town.countryCode,
     town.regionCode,
     town.population >= SMALLEST_WITH_ALIASES ? town.aliases : '',
+    town.county,
+    town.population,
   ]);
 
 write('dist/demo-cities.tsv', cities.map((cells) => cells.join('\t')).join('\n'));

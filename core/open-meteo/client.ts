@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import type { Coordinates } from '../geo';
 import { requestJson } from '../http';
-import type { Locality } from '../places';
 import { AIR_FIELDS, type AirQuality } from '../weather/air';
 import {
   DAY_FIELDS,
@@ -16,7 +15,7 @@ import {
 import { type Access, type Endpoint, endpointUrl, type Query } from './endpoints';
 import { withWait } from './limits';
 import { type Reply, replySchema, unreadable } from './reply';
-import { normalizeSearch, searchSchema } from './search';
+import { type Match, MOST_MATCHES, normalizeSearch, searchSchema } from './search';
 import { readAirQuality, readSnapshot } from './snapshot';
 import { AIR_VARIABLES, DAY_VARIABLES, HOUR_VARIABLES, variableList } from './variables';
 
@@ -56,7 +55,7 @@ export interface CallOptions {
 export interface OpenMeteo {
   forecast: (spot: Coordinates, options?: CallOptions) => Promise<Snapshot>;
   airQuality: (spot: Coordinates, options?: CallOptions) => Promise<AirQuality>;
-  search: (text: string, options?: CallOptions & { language?: string }) => Promise<Locality[]>;
+  search: (text: string, options?: CallOptions & { language?: string }) => Promise<Match[]>;
   /** One request for many coordinates, with a reply for each, in order. Each costs one call. */
   batch: (
     endpoint: Exclude<Endpoint, 'search'>,
@@ -124,7 +123,11 @@ export function createOpenMeteo({
     },
 
     search(text, { language, ...options } = {}) {
-      const query = { name: normalizeSearch(text), count: 10, ...(language && { language }) };
+      const query = {
+        name: normalizeSearch(text),
+        count: MOST_MATCHES,
+        ...(language && { language }),
+      };
       return call('search', query, searchSchema, options);
     },
 

@@ -30,12 +30,15 @@ export function useSearch(text: string): Search {
   }, [settle, typed]);
 
   const online = useIsOnline();
-  // The geocoder knows a town by its English name, and by those in the language asked for.
-  const language = getLocales()[0].languageCode ?? undefined;
+  const phoneLanguage = getLocales()[0].languageCode ?? undefined;
   const { data, isError, isFetching, refetch } = useQuery({
-    queryKey: ['search', name, language],
+    queryKey: ['search', name, phoneLanguage],
     queryFn: ({ signal }) =>
-      findPlaces(name, (wording) => openMeteo.search(wording, { language, signal, urgent: true })),
+      findPlaces(
+        name,
+        (wording, language) => openMeteo.search(wording, { language, signal, urgent: true }),
+        phoneLanguage,
+      ),
     enabled: name.length >= MIN_SEARCH_LENGTH,
     staleTime: HOUR,
     placeholderData: keepPreviousData,

@@ -78,7 +78,7 @@ export function SearchScreen(): ReactNode {
               <Row
                 key={index}
                 label={result.name}
-                caption={regionOf(result)}
+                caption={regionOf(result, results)}
                 onPress={() => choose(result)}
               />
             ))}
