@@ -35,6 +35,8 @@ export interface Playback {
   index: number;
   /** The frame on the map: the last whole one, while the one that the user chose loads. */
   shown: MapFrame | null;
+  /** The frame shown before. It stays mounted, as iOS can remove a layer before it shows the next. */
+  replaced: MapFrame | null;
   mounts: readonly Mount[];
   playing: boolean;
   /** The loop's next step is due, and waits for its frame. */
@@ -61,6 +63,7 @@ export const IDLE: Playback = {
   nowIndex: 0,
   index: 0,
   shown: null,
+  replaced: null,
   mounts: [],
   playing: false,
   overdue: false,
@@ -189,6 +192,10 @@ function settle(state: Playback): Playback {
   const held = new Map(state.mounts.map((mount) => [mount.tiles, mount]));
   const isReady = !wanted.tiles || (held.get(wanted.tiles)?.ready ?? false);
   const shown = isReady ? wanted : state.shown;
+  const replaced = shown?.tiles === state.shown?.tiles ? state.replaced : state.shown;
+  const kept = [shown, replaced]
+    .flatMap((frame) => frame?.tiles ?? [])
+    .filter((tiles) => held.has(tiles));
 
   const ahead = metered && !touched ? AHEAD_WHEN_THRIFTY : AHEAD;
   const steps = (count: number, way: number): number[] =>
@@ -198,15 +205,13 @@ function settle(state: Playback): Playback {
   );
 
   let vacancies = isReady || state.playing ? LOADING_AT_ONCE : 1;
-  const mounts = [...new Set([...window, ...(shown?.tiles ? [shown.tiles] : [])])].flatMap(
-    (tiles) => {
-      const mount = held.get(tiles);
-      if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, failures: 0, ready: false } : [];
-      if (!mount.ready) vacancies--;
-      return mount;
-    },
-  );
-  return { ...state, shown, mounts };
+  const mounts = [...new Set([...window, ...kept])].flatMap((tiles) => {
+    const mount = held.get(tiles);
+    if (!mount) return vacancies-- > 0 ? { tiles, attempt: 0, failures: 0, ready: false } : [];
+    if (!mount.ready) vacancies--;
+    return mount;
+  });
+  return { ...state, shown, replaced, mounts };
 }
 
 export function advance(state: Playback, event: PlaybackEvent): Playback {
