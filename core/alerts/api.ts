@@ -42,15 +42,26 @@ export const watchedPlaceSchema = z.object({
   isCurrent: z.boolean(),
 });
 
-export const alertPrefsSchema = z.object({
-  enabled: z.boolean(),
-  categories: z.object(byField(CATEGORIES, () => z.boolean())),
-  quietStart: clockTimeSchema.nullable(),
-  quietEnd: clockTimeSchema.nullable(),
-  /** The phone's, which is where its owner sleeps. */
-  zone: z.string().max(64).refine(isKnownZone, 'must be a time zone'),
-  units: unitsSchema,
-});
+export const EMPTY_QUIET_HOURS = "Quiet hours can't start and end at the same time.";
+
+/** Such hours could mean never or always, and either would be someone's surprise. */
+export function areQuietHoursEmpty(
+  hours: Record<'quietStart' | 'quietEnd', string | null>,
+): boolean {
+  return hours.quietStart !== null && hours.quietStart === hours.quietEnd;
+}
+
+export const alertPrefsSchema = z
+  .object({
+    enabled: z.boolean(),
+    categories: z.object(byField(CATEGORIES, () => z.boolean())),
+    quietStart: clockTimeSchema.nullable(),
+    quietEnd: clockTimeSchema.nullable(),
+    /** The phone's, which is where its owner sleeps. */
+    zone: z.string().max(64).refine(isKnownZone, 'must be a time zone'),
+    units: unitsSchema,
+  })
+  .refine((prefs) => !prefs.enabled || !areQuietHoursEmpty(prefs), EMPTY_QUIET_HOURS);
 
 export const registrationSchema = z.object({ token: deviceTokenSchema.nullable() });
 export const placesSchema = z.object({ places: z.array(watchedPlaceSchema).max(MOST_PLACES) });
@@ -73,6 +84,8 @@ export const collectionSchema = z.object({
   unwatched: z.array(id),
   /** Whether alerts reach this phone through its system's own channel. */
   pushed: z.boolean(),
+  /** Since when the backend has had no forecast to check, once that is over an hour. */
+  uncheckedSince: z.number().nullable().default(null),
 });
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;

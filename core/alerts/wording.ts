@@ -2,7 +2,7 @@ import { formatDayAndTime, offsetAt } from '../time';
 import { format, INDEX, type Measures, measuresFor } from '../units';
 
 import type { AlertPrefs, Category } from './api';
-import type { Spell } from './rules';
+import type { Threat } from './rules';
 
 export const CATEGORY_NAMES: Record<Category, string> = {
   heavyRain: 'Heavy rain',
@@ -26,7 +26,7 @@ const HOW_BAD: Record<Category, (severity: number, measures: Measures) => string
   poorAir: (aqi) => `US AQI up to ${format(aqi, INDEX)}`,
 };
 
-export interface Warning extends Spell {
+export interface Warning extends Threat {
   category: Category;
   /** The place's. */
   zone: string;

@@ -8,8 +8,9 @@ import type { AlertEvent } from './database/schema';
 /** In earth radii: 13 km, which is more than an area is wide. */
 const CUBE_SIZE = 0.002;
 
+/** Without a spot, only a saved place is known to be where it was. */
 export function isAbout({ spot, placeId }: AlertEvent, place: WatchedPlace): boolean {
-  return spot ? sharesWeather(spot, place) : placeId === place.id;
+  return spot ? sharesWeather(spot, place) : placeId === place.id && !place.isCurrent;
 }
 
 /** Its position in space, counted in cubes. These have no seam at the date line or the poles. */

@@ -7,18 +7,24 @@ import { wordWarning } from '@/core/alerts/wording';
 import { MINUTE } from '@/core/time';
 
 import { isAbout } from './areas';
-import type { Channels } from './channels';
+import { channelOf, type Channels, takesPushes } from './channels';
+import type { Outcome } from './channels/channel';
 import type { AlertEvent, Install } from './database/schema';
 import type { AlertStore } from './store';
 
 const PUSHES_AT_ONCE = 20;
+/** Longer than a push can take, so that no other round sends one that is under way. */
+const FIRST_BACKOFF = MINUTE;
 const LONGEST_BACKOFF = 15 * MINUTE;
+const NEVER = Number.MAX_SAFE_INTEGER;
 
 /** For one install in one round, so that it can keep no other waiting. */
 const PUSHES_PER_TURN = 100;
 
-/** After this many failed pushes, the app may collect the alert too. */
-const COLLECTABLE_AFTER = 2;
+/** A push that has failed twice, or must wait long, shouldn't keep the alert from an app that asks. */
+function isHeldUp({ attempts, nextTryAt }: AlertEvent, now: number): boolean {
+  return attempts >= 2 || nextTryAt > now + FIRST_BACKOFF;
+}
 
 /** Words the alerts that the user still wants, for the places that are still where they were. */
 function deliverable(
@@ -42,38 +48,49 @@ function deliverable(
  * more slowly, until the weather has passed.
  */
 export async function pushPending(
-  store: AlertStore,
+  { installs, events }: AlertStore,
   channels: Channels,
-  now: number,
+  now: () => number,
   log: FastifyBaseLogger,
 ): Promise<boolean> {
   const pushes = new PQueue({ concurrency: PUSHES_AT_ONCE });
 
-  async function push(
-    { key, token }: Install,
-    event: AlertEvent,
-    notice: AlertNotice,
-  ): Promise<void> {
-    const send = token && channels[token.channel];
-    const retryAt = now + Math.min(LONGEST_BACKOFF, MINUTE * 2 ** event.attempts);
-    if (!send || !(await store.claim(event, retryAt))) return;
-    const outcome = await send(token.value, notice, event.end).catch((error: Error) => {
-      log.warn(`A push through ${token.channel} failed: ${error.message}`);
-    });
-    if (outcome === 'sent') await store.markDelivered(key, [event.id], now);
-    if (outcome === 'gone') await store.dropToken(key, token);
+  async function push(install: Install, event: AlertEvent, notice: AlertNotice): Promise<void> {
+    const { key, token } = install;
+    const send = channelOf(install, channels);
+    const backoff = Math.min(LONGEST_BACKOFF, FIRST_BACKOFF * 2 ** event.attempts);
+    if (!token || !send || !(await events.claim(event, now() + backoff))) return;
+    const outcome = await send(token.value, notice, event.end).catch((error: Error): Outcome => ({
+      kind: 'failed',
+      cause: error.message,
+    }));
+    switch (outcome.kind) {
+      case 'sent':
+        await events.markDelivered(key, [event.id], now());
+        if (install.isPushRefused) await installs.judgeToken(key, token, { isPushRefused: false });
+        return;
+      case 'gone':
+        return installs.judgeToken(key, token, { token: null });
+      case 'refused':
+        log.error(`${token.channel} refused a push: ${outcome.cause}. Check its settings.`);
+        await events.postpone(event, NEVER);
+        return installs.judgeToken(key, token, { isPushRefused: true });
+      case 'failed':
+        log.warn(`A push through ${token.channel} failed: ${outcome.cause}`);
+        if (outcome.wait) await events.postpone(event, now() + Math.max(backoff, outcome.wait));
+    }
   }
 
   async function takeTurn(key: string): Promise<'more' | 'done'> {
-    const install = await store.findInstall(key);
+    const install = await installs.find(key);
     if (!install) return 'done';
-    const due = deliverable(await store.duePushes(key, now, PUSHES_PER_TURN), install, now);
+    const due = deliverable(await events.duePushes(key, now(), PUSHES_PER_TURN), install, now());
     await pushes.addAll(due.map((alert) => () => push(install, ...alert)));
     return due.length === PUSHES_PER_TURN ? 'more' : 'done';
   }
 
-  const turns = (await store.installsToPush(now))
-    .filter(({ token, prefs }) => token && channels[token.channel] && prefs && !isQuiet(prefs, now))
+  const turns = (await events.installsToPush(now()))
+    .filter((each) => channelOf(each, channels) && each.prefs && !isQuiet(each.prefs, now()))
     .map(
       ({ key }) =>
         () =>
@@ -84,20 +101,23 @@ export async function pushPending(
 
 /** What an app that asks should show. An alert stays pending until the app confirms it. */
 export async function collect(
-  store: AlertStore,
+  { installs, events, runs }: AlertStore,
   channels: Channels,
   key: string,
   shown: string[],
   now: number,
 ): Promise<Collection> {
-  const install = await store.findInstall(key);
-  if (!install) return { alerts: [], unwatched: [], pushed: false };
-  await store.markDelivered(key, shown, now);
-  await store.markSeen(install, now);
-  const pushed = install.token !== null && channels[install.token.channel] !== undefined;
-  const events = (await store.pendingEvents(key, now)).filter(
-    ({ attempts }) => !pushed || attempts >= COLLECTABLE_AFTER,
+  const install = await installs.find(key);
+  if (!install) return { alerts: [], unwatched: [], pushed: false, uncheckedSince: null };
+  await events.markDelivered(key, shown, now);
+  await installs.markSeen(install, now);
+  const pending = (await events.pending(key, now)).filter(
+    (event) => !channelOf(install, channels) || isHeldUp(event, now),
   );
-  const alerts = deliverable(events, install, now).map(([, notice]) => notice);
-  return { alerts, unwatched: install.unwatched, pushed };
+  return {
+    alerts: deliverable(pending, install, now).map(([, notice]) => notice),
+    unwatched: install.unwatched,
+    pushed: takesPushes(install, channels),
+    uncheckedSince: await runs.uncheckedSince(now),
+  };
 }

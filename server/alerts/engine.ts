@@ -1,7 +1,8 @@
-import type { FastifyBaseLogger } from 'fastify';
-import { PgBoss } from 'pg-boss';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import { SECOND } from '@/core/time';
+import type { FastifyBaseLogger } from 'fastify';
+
+import { MINUTE, SECOND } from '@/core/time';
 
 import type { Context } from '../service';
 
@@ -9,92 +10,113 @@ import type { Channels } from './channels';
 import type { Connection } from './database/connection';
 import { causeOf } from './database/faults';
 import { pushPending } from './deliver';
-import { evaluate, type Run, RUN_EVERY_MINUTES } from './evaluate';
+import { evaluate } from './evaluate';
 import { createForecaster } from './forecasts';
+import { createJob } from './job';
+import { type Run, RUN_EVERY } from './quota';
 import { AlertStore } from './store';
 
-const RETRY_SECONDS = 120;
+/** How often the clock is read, for a regular run, a retry or a push that has become due. */
+const TICK = 20 * SECOND;
+
+const RETRY_AFTER = 2 * MINUTE;
+
+/** An app sends its choices, places and token in three calls, which are worth one catch-up. */
+const CATCH_UP_DELAY = SECOND / 2;
 
 /** For the jobs under way. What they leave undone is taken up after the next start. */
 const STOP_WITHIN = 5 * SECOND;
-
-type Job = Run | 'push';
 
 export interface Engine {
   connection: Connection;
   store: AlertStore;
   /** Has the installs that changed looked at soon. */
-  catchUp: () => Promise<void>;
+  catchUp: () => void;
   stop: () => Promise<void>;
 }
 
-/** Runs the alert jobs. Of several backends on one database, whichever is free takes the next. */
-export async function startEngine(
+/**
+ * Runs the alert jobs. What is left to do follows from the tables, so there is no queue to keep:
+ * of several backends on one database, the first to claim a regular run or a push makes it.
+ */
+export function startEngine(
   connection: Connection,
   channels: Channels,
   context: Context,
   log: FastifyBaseLogger,
-): Promise<Engine> {
+): Engine {
+  const { now } = context;
   const store = new AlertStore(connection.db);
   const stopping = new AbortController();
-  const fetchForecasts = createForecaster(context, stopping.signal);
-  const boss = new PgBoss(connection.jobs);
-  const report = (error: Error): void => {
-    if (!stopping.signal.aborted) log.error(`An alert job failed: ${causeOf(error)}`);
+  const { signal } = stopping;
+  const fetchForecasts = createForecaster(context, signal);
+  const onError = (error: Error): void => {
+    if (!signal.aborted) log.error(`An alert job failed: ${causeOf(error)}`);
   };
-  boss.on('error', report);
 
   let leftOut = 0;
   /** After each regular run, and as soon as it becomes so. */
   async function warnOfFullQuota(run: Run): Promise<void> {
-    const { wanted, watched } = await store.coverage();
+    const { wanted, watched } = await store.runs.coverage();
     if (wanted > watched && (run === 'regular' || leftOut === 0)) {
       log.warn(`The quota is full: ALERT_CALLS_PER_DAY pays for ${watched} of ${wanted} areas.`);
     }
     leftOut = wanted - watched;
   }
 
+  let retryAt = Infinity;
   async function check(run: Run): Promise<void> {
-    const complete = await evaluate(run, store, fetchForecasts, context).catch(report);
-    if (stopping.signal.aborted) return;
-    await boss.send('push');
+    const complete = await evaluate(run, { store, channels, fetchForecasts }, context).catch(
+      onError,
+    );
+    if (signal.aborted) return;
+    if (!complete) {
+      log.warn('Some places could not be checked for alerts. They are tried again shortly.');
+      retryAt = Math.min(retryAt, now() + RETRY_AFTER);
+    }
+    push.wake();
     await warnOfFullQuota(run);
-    if (complete) return;
-    log.warn('Some places could not be checked for alerts. They are tried again shortly.');
-    await boss.send('catchUp', null, { startAfter: RETRY_SECONDS, singletonKey: 'retry' });
   }
 
-  const work: Record<Job, () => Promise<void>> = {
-    regular: () => check('regular').then(() => store.purge(context.now())),
-    catchUp: () => check('catchUp'),
-    async push() {
-      if (!(await pushPending(store, channels, context.now(), log))) await boss.send('push');
+  const regular = createJob(
+    async () => {
+      if (!(await store.runs.claim(now() - (now() % RUN_EVERY)))) return;
+      await check('regular');
+      await store.purge(now());
+    },
+    { signal, onError },
+  );
+  const catchUp = createJob(
+    () => {
+      retryAt = Infinity;
+      return check('catchUp');
+    },
+    { delay: CATCH_UP_DELAY, signal, onError },
+  );
+  const push = createJob(
+    async () => {
+      if (!(await pushPending(store, channels, now, log))) push.wake();
+    },
+    { signal, onError },
+  );
+
+  const ticks = setInterval(() => {
+    regular.wake();
+    push.wake();
+    if (now() >= retryAt) catchUp.wake();
+  }, TICK);
+  catchUp.wake();
+
+  return {
+    connection,
+    store,
+    catchUp: catchUp.wake,
+    async stop() {
+      clearInterval(ticks);
+      stopping.abort();
+      const finished = Promise.all([regular, catchUp, push].map((job) => job.idle()));
+      await Promise.race([finished, sleep(STOP_WITHIN, null, { ref: false })]);
+      await connection.close();
     },
   };
-
-  const catchUp = async (): Promise<void> => void (await boss.send('catchUp'));
-
-  async function stop(): Promise<void> {
-    stopping.abort();
-    // It records its own end, which a failed database can't take.
-    await boss.stop({ timeout: STOP_WITHIN }).catch(report);
-    await connection.close();
-  }
-
-  try {
-    await boss.start();
-    // One waiting job of a kind is enough, and a job cut off by a crash must not block the next.
-    for (const job of Object.keys(work))
-      await boss.createQueue(job, { policy: 'short', deleteAfterSeconds: 3600 });
-    for (const [job, perform] of Object.entries(work)) {
-      await boss.work(job, { pollingIntervalSeconds: 1 }, () => perform().catch(report));
-    }
-    await boss.schedule('regular', `*/${RUN_EVERY_MINUTES} * * * *`);
-    await boss.schedule('push', '* * * * *');
-    await catchUp();
-  } catch (error) {
-    await stop();
-    throw new Error(connection.fault() ?? causeOf(error as Error));
-  }
-  return { connection, store, catchUp, stop };
 }

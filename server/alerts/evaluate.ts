@@ -1,44 +1,42 @@
 import { CATEGORIES, type WatchedPlace } from '@/core/alerts/api';
 import { chunks } from '@/core/lists';
-import { DAY, MINUTE } from '@/core/time';
 
 import type { Context } from '../service';
 
+import type { Channels } from './channels';
 import type { AlertEvent, Install } from './database/schema';
-import type { Feed, FetchForecasts, Forecasts } from './forecasts';
+import type { FetchForecasts, Forecasts, Product } from './forecasts';
+import { affordableCells, catchUpSpending, regularSpending, type Run, RUN_EVERY } from './quota';
 import { type ForecastOf, review } from './review';
 import type { AlertStore } from './store';
-import { cellOf, distinctPlaces, rankCells } from './watchlist';
-
-export const RUN_EVERY_MINUTES = 30;
-
-const RUN_EVERY = RUN_EVERY_MINUTES * MINUTE;
-const RUNS_PER_DAY = DAY / RUN_EVERY;
-const CALLS_PER_CELL = 2;
-
-/** The share of the quota for runs between the regular ones, which no install can overdraw. */
-const CATCH_UP_SHARE = 0.1;
+import { callerOf, cellOf, distinctPlaces, rankCells } from './watchlist';
 
 /** An install's further cells wait for the regular run, so that it holds up no other's catch-up. */
 const CATCH_UP_CELLS = 100;
 
 const INSTALLS_AT_ONCE = 500;
 
-/** A regular run takes every install. A catch-up takes those that changed, or were missed. */
-export type Run = 'regular' | 'catchUp';
-
-const callsPerRun = (perDay: number): number => (perDay * (1 - CATCH_UP_SHARE)) / RUNS_PER_DAY;
-
-/** The calls that may be spent by now. However a regular run fares, the later ones keep theirs. */
-function allowanceOf(run: Run, perDay: number, now: number): number {
-  const runsSoFar = Math.floor((now % DAY) / RUN_EVERY) + 1;
-  return Math.floor(run === 'regular' ? callsPerRun(perDay) * runsSoFar : perDay * CATCH_UP_SHARE);
+interface Means {
+  store: AlertStore;
+  channels: Channels;
+  fetchForecasts: FetchForecasts;
 }
 
 function cellsFor(run: Run, install: Install): string[] {
   const cells = [...new Set(distinctPlaces(install).map(cellOf))];
   return run === 'regular' ? cells : cells.slice(0, CATCH_UP_CELLS);
 }
+
+/** The cells that the installs need, each with the caller who asked for it last. */
+function askersOf(run: Run, installs: Install[]): Map<string, string> {
+  return new Map(
+    installs
+      .toSorted((a, b) => a.changedAt - b.changedAt)
+      .flatMap((install) => cellsFor(run, install).map((cell) => [cell, callerOf(install)])),
+  );
+}
+
+const wantsAir = ({ prefs }: Install): boolean => prefs?.categories.poorAir === true;
 
 async function reviewAll(
   installs: Install[],
@@ -49,49 +47,48 @@ async function reviewAll(
   // A category at a time, so that an install with thousands of places takes little memory.
   for (const category of CATEGORIES) {
     const events = new Map<string, AlertEvent[]>(installs.map(({ key }) => [key, []]));
-    for (const event of await store.eventsOf([...events.keys()], category))
+    for (const event of await store.events.of([...events.keys()], category))
       events.get(event.installKey)?.push(event);
     const reviews = installs.map((install) =>
       review(install, category, events.get(install.key) ?? [], forecastOf, now),
     );
-    await store.withdraw(reviews.flatMap(({ withdrawn }) => withdrawn));
-    await store.record(reviews.flatMap(({ changed }) => changed));
+    await store.events.withdraw(reviews.flatMap(({ withdrawn }) => withdrawn));
+    await store.events.record(reviews.flatMap(({ changed }) => changed));
   }
 }
 
 /** Brings the waiting alerts up to date. False when some forecasts couldn't be had. */
 export async function evaluate(
   run: Run,
-  store: AlertStore,
-  fetchForecasts: FetchForecasts,
-  context: Context,
+  { store, channels, fetchForecasts }: Means,
+  context: Pick<Context, 'settings' | 'now'>,
 ): Promise<boolean> {
   const now = context.now();
   const perDay = context.settings.ALERT_CALLS_PER_DAY;
-  const everyone = await store.enabledInstalls();
-  const wanted = rankCells(everyone, now);
-  const watched = new Map(wanted.slice(0, Math.floor(callsPerRun(perDay) / CALLS_PER_CELL)));
-  await store.saveCoverage({ wanted: wanted.length, watched: watched.size });
+  const affordable = affordableCells(perDay);
+  const everyone = await store.installs.enabled();
+  const wanted = rankCells(everyone, affordable, channels, now);
+  const watched = new Map(wanted.slice(0, affordable));
+  await store.runs.saveCoverage({ wanted: wanted.length, watched: watched.size }, now);
 
   const due = everyone.filter(
     ({ checkedAt, changedAt }) =>
       run === 'regular' || checkedAt <= changedAt || now - checkedAt > RUN_EVERY,
   );
-  let complete = true;
-  const fetchFor = async (feed: Feed, needing: Install[]): Promise<Forecasts> => {
-    const needed = new Set(needing.flatMap((install) => cellsFor(run, install)));
-    const cells = [...watched].filter(([cell]) => needed.has(cell));
-    const found = await fetchForecasts(feed, cells, (calls) =>
-      store.spend(run, calls, allowanceOf(run, perDay, now), now),
+  const fetchFor = (product: Product, needing: Install[]): Promise<Forecasts> => {
+    const askers = askersOf(run, needing);
+    const spend =
+      run === 'regular'
+        ? regularSpending(store.runs, perDay, now)
+        : catchUpSpending(store.runs, perDay, now, askers);
+    return fetchForecasts(
+      product,
+      [...watched].filter(([cell]) => askers.has(cell)),
+      spend,
     );
-    complete &&= cells.every(([cell]) => found.has(cell));
-    return found;
   };
   const weather = await fetchFor('forecast', due);
-  const air = await fetchFor(
-    'airQuality',
-    due.filter(({ prefs }) => prefs?.categories.poorAir),
-  );
+  const air = await fetchFor('airQuality', due.filter(wantsAir));
 
   const forecastOf: ForecastOf = (place, category) => {
     const found = (category === 'poorAir' ? air : weather).get(cellOf(place));
@@ -99,18 +96,28 @@ export async function evaluate(
   };
   const isUnwatched = (place: WatchedPlace): boolean =>
     !watched.has(cellOf(place)) || weather.get(cellOf(place)) === 'refused';
+  const isAnswered = (install: Install): boolean =>
+    cellsFor(run, install).every(
+      (cell) => !watched.has(cell) || (weather.has(cell) && (air.has(cell) || !wantsAir(install))),
+    );
+  // They stay due for the next catch-up.
+  const missed = new Set(due.filter((install) => !isAnswered(install)).map(({ key }) => key));
+
   for (const part of chunks(due, INSTALLS_AT_ONCE)) {
     // Fetching can take minutes, in which an app may have changed its places.
-    const installs = await store.enabledInstalls(part.map(({ key }) => key));
+    const installs = await store.installs.enabled(part.map(({ key }) => key));
     await reviewAll(installs, store, forecastOf, now);
-    const checks = installs.map((install) => ({
-      key: install.key,
-      unwatched: distinctPlaces(install)
-        .filter(isUnwatched)
-        .map(({ id }) => id),
-    }));
-    // Left as they were, these installs stay due for the next catch-up.
-    await store.markChecked(checks, complete ? now : null);
+    await store.installs.markChecked(
+      installs.map((install) => ({
+        key: install.key,
+        unwatched: distinctPlaces(install)
+          .filter(isUnwatched)
+          .map(({ id }) => id),
+        at: missed.has(install.key) ? undefined : now,
+      })),
+    );
   }
-  return complete;
+  if (watched.size === 0 || [...weather.values()].some((found) => found !== 'refused'))
+    await store.runs.markChecked(now);
+  return missed.size === 0;
 }

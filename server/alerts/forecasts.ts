@@ -9,7 +9,9 @@ import { MINUTE } from '@/core/time';
 import { byField } from '@/core/weather/snapshot';
 
 import type { Context } from '../service';
+import type { Counters } from '../store/store';
 
+import { createPacer } from './pacer';
 import type { Cell } from './watchlist';
 
 const BATCH = 100;
@@ -21,11 +23,11 @@ const LONGEST_PAUSE = 8 * MINUTE;
 
 const VARIABLES = { ...HOUR_VARIABLES, ...AIR_VARIABLES };
 const FIELDS = {
-  forecast: ['precipMm', 'snowCm', 'code', 'feelsC'],
+  forecast: ['precipMm', 'snowCm', 'code', 'tempC', 'feelsC'],
   airQuality: ['usAqi'],
 } as const;
 
-export type Feed = keyof typeof FIELDS;
+export type Product = keyof typeof FIELDS;
 
 export interface CellForecast {
   zone: string;
@@ -35,8 +37,8 @@ export interface CellForecast {
 /** `refused` lasts, as for a bad coordinate. A cell that is absent is worth another try. */
 export type Forecasts = Map<string, CellForecast | 'refused'>;
 
-function read(feed: Feed, reply: Reply): CellForecast {
-  const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[feed];
+function read(product: Product, reply: Reply): CellForecast {
+  const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[product];
   const columns = readHours(reply, VARIABLES, fields);
   if (fields.every((field) => columns[field].every((value) => value === null)))
     throw unreadable('it has no values');
@@ -47,36 +49,32 @@ function read(feed: Feed, reply: Reply): CellForecast {
   return { zone: zoneOf(reply), hours };
 }
 
-/** Takes calls from the quota, if it has that many left. */
-type Spend = (calls: number) => Promise<boolean>;
+/** Takes a call from the quota for each cell, and returns those that it could pay for. */
+export type Spend = (cells: Cell[]) => Promise<Cell[]>;
 
-export type FetchForecasts = (feed: Feed, cells: Cell[], spend: Spend) => Promise<Forecasts>;
-
-/** Waits until the minute's share of the provider's calls allows this many more. */
-function createPacer(perMinute: number, signal: AbortSignal): (calls: number) => Promise<void> {
-  let minute = { start: -Infinity, calls: 0 };
-  return async (calls) => {
-    const left = minute.start + MINUTE - performance.now();
-    if (left > 0 && minute.calls + calls > perMinute) await sleep(left, null, { signal });
-    if (left <= 0 || minute.calls + calls > perMinute)
-      minute = { start: performance.now(), calls: 0 };
-    minute.calls += calls;
-  };
-}
+export type FetchForecasts = (product: Product, cells: Cell[], spend: Spend) => Promise<Forecasts>;
 
 const mayBeOneCoordinate = (error: unknown): boolean =>
   error instanceof RequestError && (error.failure === 'malformed' || error.status === 400);
 
 export function createForecaster(
-  { openMeteo, settings, now }: Context,
+  {
+    openMeteo,
+    settings,
+    store,
+    now,
+  }: Pick<Context, 'openMeteo' | 'settings' | 'now'> & { store: Counters },
   signal: AbortSignal,
 ): FetchForecasts {
-  const pace = createPacer(settings.ALERT_CALLS_PER_MINUTE, signal);
+  const paced = createPacer(settings.ALERT_CALLS_PER_MINUTE, store, {
+    now,
+    sleep: (time) => sleep(time, undefined, { signal }),
+  });
   const batchSize = Math.min(BATCH, settings.ALERT_CALLS_PER_MINUTE);
 
-  function fetcherFor(feed: Feed): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
+  function fetcherFor(product: Product): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
     const query = {
-      hourly: variableList(VARIABLES, FIELDS[feed]),
+      hourly: variableList(VARIABLES, FIELDS[product]),
       // Sums come with the next row, and a half-hour zone's rows lie up to an hour either way.
       past_hours: 1,
       forecast_hours: LOOK_AHEAD_HOURS + 3,
@@ -94,14 +92,16 @@ export function createForecaster(
       if (Math.abs(now() - recent.since) > REUSED_FOR) recent = { since: now(), known: new Map() };
       const { known } = recent;
 
-      /** False when the quota can't pay for it. */
-      async function ask(batch: Cell[]): Promise<boolean> {
-        if (!(await spend(batch.length))) return false;
-        await pace(batch.length);
+      /** False when the quota can pay for none of them. */
+      async function ask(wanted: Cell[]): Promise<boolean> {
+        const batch = await spend(wanted);
+        if (batch.length === 0) return false;
         const spots = batch.map(([, spot]) => spot);
-        const replies = await openMeteo.batch(feed, spots, query, { signal });
+        const replies = await paced(batch.length, () =>
+          openMeteo.batch(product, spots, query, { signal }),
+        );
         batch.forEach((cell, index) => {
-          known.set(cell[0], read(feed, replies[index]!));
+          known.set(cell[0], read(product, replies[index]!));
           suspects.delete(cell[0]);
           probe = cell;
         });
@@ -146,5 +146,5 @@ export function createForecaster(
   }
 
   const fetchers = { forecast: fetcherFor('forecast'), airQuality: fetcherFor('airQuality') };
-  return (feed, cells, spend) => fetchers[feed](cells, spend);
+  return (product, cells, spend) => fetchers[product](cells, spend);
 }

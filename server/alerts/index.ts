@@ -1,4 +1,3 @@
-import { HttpError } from '../http-error';
 import type { StartService } from '../service';
 import { SetupError } from '../settings';
 
@@ -12,15 +11,21 @@ import { supervise, type Supervisor } from './supervisor';
 
 const NOTHING_WATCHED = { lastRun: null, areas: { wanted: 0, watched: 0 }, quotaFull: false };
 
-async function healthOf({ store, connection }: Engine): Promise<object> {
-  const [lastRun, areas] = await Promise.all([store.lastCheck(), store.coverage()]).catch(
-    (error: Error) => Promise.reject(new Error(connection.fault() ?? causeOf(error))),
-  );
+const stamp = (instant: number): string => new Date(instant).toISOString();
+
+async function healthOf({ store: { runs }, connection }: Engine, now: number): Promise<object> {
+  const [{ checkedAt, ...areas }, uncheckedSince] = await Promise.all([
+    runs.coverage(),
+    runs.uncheckedSince(now),
+  ]).catch((error: Error) => Promise.reject(new Error(connection.fault() ?? causeOf(error))));
   if (connection.fault()) throw new Error(connection.fault());
   return {
-    lastRun: lastRun ? new Date(lastRun).toISOString() : null,
+    lastRun: checkedAt ? stamp(checkedAt) : null,
     areas,
     quotaFull: areas.wanted > areas.watched,
+    ...(uncheckedSince !== null && {
+      error: `No place has been checked since ${stamp(uncheckedSince)}: no forecast has come from the provider.`,
+    }),
   };
 }
 
@@ -54,15 +59,11 @@ export const startAlerts: StartService = async (app, context) => {
   if (DATABASE_URL) await engine();
   else if (hasDatabase()) engine().catch(() => {});
 
-  const unavailable = new HttpError(503, 'Alerts are unavailable just now.');
-  addAlertRoutes(
-    app,
-    () => engine().catch(() => Promise.reject(unavailable)),
-    channels,
-    context.now,
-  );
+  addAlertRoutes(app, engine, channels, context.now);
   return {
     health: async () =>
-      hasDatabase() || supervisor?.isDown() ? healthOf(await engine()) : NOTHING_WATCHED,
+      hasDatabase() || supervisor?.isDown()
+        ? healthOf(await engine(), context.now())
+        : NOTHING_WATCHED,
   };
 };

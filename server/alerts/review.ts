@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { type Category, type WatchedPlace } from '@/core/alerts/api';
-import { findSpells, latestEnd, type Spell, spellToAnnounce } from '@/core/alerts/rules';
+import { findThreats, latestEnd, type Threat, threatToAnnounce } from '@/core/alerts/rules';
 
 import { EventsByArea } from './areas';
 import type { AlertEvent, Install } from './database/schema';
@@ -26,7 +26,7 @@ function eventId(
   key: string,
   category: Category,
   place: WatchedPlace,
-  spell: Spell,
+  threat: Threat,
   past: AlertEvent[],
 ): string {
   const cause = [
@@ -34,7 +34,7 @@ function eventId(
     category,
     place.lat,
     place.lon,
-    spell.start,
+    threat.start,
     ...past.map(({ id }) => id).sort(),
   ];
   return createHash('sha256').update(cause.join()).digest('hex').slice(0, 32);
@@ -62,33 +62,34 @@ export function review(
       for (const { id, placeId } of byArea.about(place)) if (placeId === place.id) upheld.add(id);
       continue;
     }
-    const spells = findSpells(category, forecast.hours, now);
-    if (spells.length === 0) continue;
+    const threats = findThreats(category, forecast.hours, now);
+    if (threats.length === 0) continue;
 
     const nearby = byArea.about(place);
     const past = nearby.filter(({ deliveredAt }) => deliveredAt !== null);
     for (const event of past) {
-      const end = latestEnd(event, spells, now);
+      const end = latestEnd(event, threats, now);
       if (end > (changed.get(event.id) ?? event).end) changed.set(event.id, { ...event, end });
     }
 
-    const spell = spellToAnnounce(spells, past, now);
-    if (!spell || nearby.some((event) => isWaiting(event) && upheld.has(event.id))) continue;
+    const threat = threatToAnnounce(threats, past, now);
+    if (!threat || nearby.some((event) => isWaiting(event) && upheld.has(event.id))) continue;
     // One that is waiting keeps its id: the phone may have shown it, and not said so yet.
     const waiting = nearby.find(isWaiting);
     const event: AlertEvent = {
-      id: eventId(install.key, category, place, spell, past),
+      id: eventId(install.key, category, place, threat, past),
       installKey: install.key,
       category,
+      spot: { lat: place.lat, lon: place.lon },
+      sealedSpot: null,
       zone: forecast.zone,
       sentAt: now,
       deliveredAt: null,
       attempts: 0,
       nextTryAt: 0,
       ...waiting,
-      ...spell,
+      ...threat,
       placeId: place.id,
-      spot: waiting?.spot ?? { lat: place.lat, lon: place.lon },
     };
     upheld.add(event.id);
     if (isDeepStrictEqual(event, waiting)) continue;

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -13,9 +14,11 @@ import {
 import { HttpError, perMinute } from '../http-error';
 
 import type { Channels } from './channels';
+import { causeOf } from './database/faults';
 import { collect } from './deliver';
 import type { Engine } from './engine';
-import type { InstallChange } from './store';
+import { sealerFor } from './sealing';
+import type { InstallChange } from './store/installs';
 
 const LIMITS = { bodyLimit: 2 * 1024 * 1024, config: perMinute(300) };
 
@@ -25,11 +28,16 @@ const CHANGES: Record<string, z.ZodType<InstallChange>> = {
   prefs: alertPrefsSchema.transform((prefs) => ({ prefs })),
 };
 
+/** Enough to tell callers apart, and shared by too many addresses to name one. */
+const CALLER_DIGITS = 4;
+
+const hashOf = (text: string): string => createHash('sha256').update(text).digest('hex');
+
 /** Knowing the install id is the only proof of being that install, so only its hash is kept. */
-function installKey({ headers }: FastifyRequest): string {
+function installIdOf({ headers }: FastifyRequest): string {
   const id = z.uuid().safeParse(headers.authorization?.replace(/^Bearer /i, ''));
   if (!id.success) throw new HttpError(401, 'Send the install id as a bearer token.');
-  return createHash('sha256').update(id.data.toLowerCase()).digest('hex');
+  return id.data.toLowerCase();
 }
 
 export function addAlertRoutes(
@@ -38,16 +46,32 @@ export function addAlertRoutes(
   channels: Channels,
   now: () => number,
 ): void {
+  /** Whether the database is down already or fails now, the app should try again later. */
+  async function withEngine<Reply>(answer: (engine: Engine) => Promise<Reply>): Promise<Reply> {
+    const unavailable = new HttpError(503, 'Alerts are unavailable just now.');
+    const running = await engine().catch(() => Promise.reject(unavailable));
+    return answer(running).catch((error: Error) => {
+      app.log.error(`An alert call failed: ${causeOf(error)}`);
+      throw unavailable;
+    });
+  }
+
   for (const [name, body] of Object.entries(CHANGES)) {
     app.put<{ Body: InstallChange }>(
       `/alerts/${name}`,
       { ...LIMITS, schema: { body } },
       async (request) => {
-        const key = installKey(request);
-        const { store, catchUp } = await engine();
-        await store.saveInstall(key, request.body, now());
-        await catchUp();
-        return {};
+        const id = installIdOf(request);
+        const [key, change] = [hashOf(id), request.body];
+        const caller = hashOf(normalizeIP(request.ip)).slice(0, CALLER_DIGITS);
+        return withEngine(async ({ store, catchUp }) => {
+          // In this order, so that no run meets an install that is on with its history sealed.
+          if (change.prefs?.enabled) await store.events.unseal(key, sealerFor(id));
+          await store.installs.save(key, caller, change, now());
+          if (change.prefs?.enabled === false) await store.events.seal(key, sealerFor(id));
+          catchUp();
+          return {};
+        });
       },
     );
   }
@@ -56,8 +80,8 @@ export function addAlertRoutes(
     '/alerts/collect',
     { ...LIMITS, schema: { body: collectSchema } },
     async (request) => {
-      const key = installKey(request);
-      return collect((await engine()).store, channels, key, request.body.shown, now());
+      const key = hashOf(installIdOf(request));
+      return withEngine(({ store }) => collect(store, channels, key, request.body.shown, now()));
     },
   );
 }

@@ -52,6 +52,33 @@ test("with a key, the app's calls pass through, cached, and the key stays behind
   await expect(client.search('porto')).rejects.toThrow('The weather provider failed: refused');
 });
 
+test.each([
+  ['forecast?latitude=1&longitude=1', 502],
+  ['air-quality?latitude=1&longitude=1', 502],
+  ['search?name=porto', 200],
+])('the proxy keeps no empty reply to %s', async (request, status) => {
+  const { app } = await startPaid();
+  provider.script.intercept = () => ({ body: {} });
+  expect((await app.inject(`/open-meteo/v1/${request}`)).statusCode).toBe(status);
+  provider.script.intercept = undefined;
+  expect((await app.inject(`/open-meteo/v1/${request}`)).body).toContain('latitude');
+});
+
+test.each([400, 429, 500])(
+  "a provider's %i that quotes the key is told without it",
+  async (status) => {
+    const apiKey = 'paid+secret';
+    provider.script.intercept = ({ search }) => ({
+      status,
+      body: { error: true, reason: `Daily: bad key ${apiKey} in ${search}` },
+    });
+    const client = createOpenMeteo({ access: () => ({ baseUrl: provider.url, apiKey }) });
+    const error = await client.forecast(PORTO).catch((error) => error);
+    expect(error).toMatchObject({ status, message: expect.stringContaining('bad key') });
+    expect(error.stack).not.toContain('secret');
+  },
+);
+
 test('the proxy passes on the language of a search, and the wait of a provider over its limit', async () => {
   const { app, client } = await startPaid();
   for (const language of ['pl', 'de', 'pl']) await client.search('porto', { language });

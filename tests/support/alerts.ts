@@ -14,7 +14,7 @@ export const PREFS: AlertPrefs = {
 };
 
 /** Weather that triggers nothing. */
-export const CALM = { precipMm: 0, snowCm: 0, code: 1, feelsC: 15, usAqi: 20 };
+export const CALM = { precipMm: 0, snowCm: 0, code: 1, tempC: 15, feelsC: 15, usAqi: 20 };
 
 export const watched = (name: string, lat: number, lon: number, isCurrent = false) => ({
   id: name.replace(/\W/g, ''),
@@ -28,12 +28,16 @@ export const watched = (name: string, lat: number, lon: number, isCurrent = fals
 export const spread = (count: number) =>
   Array.from({ length: count }, (_, n) => watched(`P${n}`, Math.floor(n / 100) / 4, (n % 100) / 4));
 
-/** One install's side of the API. */
-export function installAt(backend: { url: string }, id: string = randomUUID()) {
+/** One install's side of the API. A backend behind a proxy takes `address` for the caller's. */
+export function installAt(backend: { url: string }, id: string = randomUUID(), address = '::1') {
   async function call(method: string, name: string, body: object) {
     const response = await fetch(`${backend.url}/alerts/${name}`, {
       method,
-      headers: { authorization: `Bearer ${id}`, 'content-type': 'application/json' },
+      headers: {
+        authorization: `Bearer ${id}`,
+        'content-type': 'application/json',
+        'x-forwarded-for': address,
+      },
       body: JSON.stringify(body),
     });
     const reply = await response.json();

@@ -14,21 +14,27 @@ const pem = ({ privateKey }) => privateKey.export({ type: 'pkcs8', format: 'pem'
 export async function startPushServices(folder: string) {
   const apple = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const google = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const state = { received: [], replies: [] as [status: number, body: object][] };
+  const state = {
+    received: [],
+    replies: [] as [status: number, body: object, headers?: object][],
+    /** The reply waits for it. */
+    onPush: undefined as (() => unknown) | undefined,
+  };
 
   const serve = (isGenuine) => async (request, response) => {
     const body = await text(request);
     if (!(await isGenuine(request, body).catch(() => false)))
       return response.writeHead(403).end('{}');
     if (request.url === '/token') return response.end('{"access_token":"granted"}');
-    const [status, reply] = state.replies.shift() ?? [200, {}];
+    const [status, reply, headers] = state.replies.shift() ?? [200, {}];
     state.received.push({
       status,
       path: request.url,
       headers: request.headers,
       body: JSON.parse(body),
     });
-    response.writeHead(status).end(JSON.stringify(reply));
+    await state.onPush?.();
+    response.writeHead(status, headers).end(JSON.stringify(reply));
   };
   const apns = http2.createServer(
     serve(async ({ headers }) => {

@@ -6,9 +6,9 @@ import { text } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
 
 import { TIMEOUT } from '@/core/http';
-import { SECOND } from '@/core/time';
+import { MINUTE, SECOND } from '@/core/time';
 
-import { type Channel, renewingBearer } from './channel';
+import { type Channel, type Outcome, renewingBearer } from './channel';
 
 export interface ApnsOptions {
   url: string;
@@ -16,6 +16,20 @@ export interface ApnsOptions {
   keyId: string;
   teamId: string;
   topic: string;
+}
+
+/** As Apple asks. */
+const WAIT_AFTER_OUTAGE = 15 * MINUTE;
+
+const PASSING_REASONS = ['ExpiredProviderToken', 'IdleTimeout'];
+
+function outcomeOf(status: number, reason: string): Outcome {
+  const cause = `HTTP ${status} ${reason}`.trim();
+  if (status === 200) return { kind: 'sent' };
+  if (status === 410) return { kind: 'gone' };
+  if (status >= 500) return { kind: 'failed', cause, wait: WAIT_AFTER_OUTAGE };
+  // BadDeviceToken is also what every token gets from the wrong host, so it drops none.
+  return { kind: status === 429 || PASSING_REASONS.includes(reason) ? 'failed' : 'refused', cause };
 }
 
 export function createApns({ url, key, keyId, teamId, topic }: ApnsOptions): Channel {
@@ -60,10 +74,8 @@ export function createApns({ url, key, keyId, teamId, topic }: ApnsOptions): Cha
       used.destroy();
       throw error;
     });
-    const reason = /"reason"\s*:\s*"(\w+)"/.exec(await text(request))?.[1];
-    if (status === 200) return 'sent';
-    if (status === 410) return 'gone';
+    const reason = /"reason"\s*:\s*"(\w+)"/.exec(await text(request))?.[1] ?? '';
     if (reason === 'ExpiredProviderToken') bearer.expire();
-    throw new Error(`HTTP ${status} ${reason ?? ''}`);
+    return outcomeOf(status, reason);
   };
 }

@@ -7,7 +7,7 @@ import { ANDROID_CHANNEL } from '@/core/alerts/api';
 import { requestJson, TIMEOUT } from '@/core/http';
 import { SECOND } from '@/core/time';
 
-import { type Channel, renewingBearer } from './channel';
+import { type Channel, type Outcome, renewingBearer } from './channel';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 
@@ -18,6 +18,18 @@ export interface FcmOptions {
   email: string;
   tokenUrl: string;
   now: () => number;
+}
+
+/** Its 400 is for any bad message, and names the token by its field or only in words. */
+const BAD_TOKEN = /message\.token|not a valid FCM registration token/;
+
+function outcomeOf({ ok, status, headers }: Response, reply: string): Outcome {
+  if (ok) return { kind: 'sent' };
+  if (reply.includes('UNREGISTERED') || (status === 400 && BAD_TOKEN.test(reply)))
+    return { kind: 'gone' };
+  const cause = `HTTP ${status} ${/"errorCode"\s*:\s*"(\w+)"/.exec(reply)?.[1] ?? ''}`.trim();
+  if (status < 500 && status !== 401 && status !== 429) return { kind: 'refused', cause };
+  return { kind: 'failed', cause, wait: Number(headers.get('retry-after')) * SECOND || undefined };
 }
 
 export function createFcm({ url, key, projectId, email, tokenUrl, now }: FcmOptions): Channel {
@@ -67,14 +79,7 @@ export function createFcm({ url, key, projectId, email, tokenUrl, now }: FcmOpti
       body: JSON.stringify({ message }),
       signal: AbortSignal.timeout(TIMEOUT),
     });
-    const reply = await response.text();
-    if (response.ok) return 'sent';
-    if (
-      reply.includes('UNREGISTERED') ||
-      (response.status === 400 && reply.includes('message.token'))
-    )
-      return 'gone';
     if (response.status === 401) bearer.expire();
-    throw new Error(`HTTP ${response.status}`);
+    return outcomeOf(response, await response.text());
   };
 }

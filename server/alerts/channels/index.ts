@@ -7,12 +7,24 @@ import type { DeviceToken } from '@/core/alerts/api';
 
 import type { Context } from '../../service';
 import { type Settings, SetupError } from '../../settings';
+import type { Install } from '../database/schema';
 
 import { createApns } from './apns';
 import type { Channel } from './channel';
 import { createFcm } from './fcm';
 
 export type Channels = Partial<Record<DeviceToken['channel'], Channel>>;
+
+export function channelOf(
+  { token }: Pick<Install, 'token'>,
+  channels: Channels,
+): Channel | undefined {
+  return token ? channels[token.channel] : undefined;
+}
+
+export function takesPushes(install: Install, channels: Channels): boolean {
+  return channelOf(install, channels) !== undefined && !install.isPushRefused;
+}
 
 const serviceAccountSchema = z.object({
   project_id: z.string(),

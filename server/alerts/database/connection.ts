@@ -1,9 +1,10 @@
 import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
-import type { ConstructorOptions } from 'pg-boss';
 
 import { packagePath } from '../../paths';
 
 export const MIGRATIONS = { migrationsFolder: packagePath('server', 'alerts', 'migrations') };
+
+export const ROWS_PER_STATEMENT = 1000;
 
 /** It has no transactions, so every change is one statement. */
 export type Database = PgRemoteDatabase;
@@ -11,8 +12,6 @@ export type Database = PgRemoteDatabase;
 /** The embedded database or a PostgreSQL server, migrated and ready. */
 export interface Connection {
   db: Database;
-  /** How pg-boss reaches the same database. */
-  jobs: ConstructorOptions;
   /** What is known to be wrong with its files, and the way out. */
   fault: () => string | undefined;
   /** Resolves when it can serve no more, and must be opened anew. */

@@ -29,7 +29,6 @@ export async function connectPostgres(connectionString: string): Promise<Connect
 
   return {
     db: databaseOver((text, values) => pool.query({ text, values, rowMode: 'array' })),
-    jobs: { connectionString },
     fault: () => undefined,
     // The pool connects again by itself.
     lost: new Promise(() => {}),

@@ -15,6 +15,7 @@ import {
   rainAt,
   registered,
   run,
+  store,
   titles,
   TOKYO,
 } from './support/worker';
@@ -52,6 +53,13 @@ describe('the rules', () => {
     expect(heardAt).toEqual([0, 24, 48]);
   });
 
+  test('8 mm in an hour, all of it snow, is no heavy rain', async () => {
+    provider.script.values = () => ({ ...CALM, precipMm: 8, snowCm: 5.6, code: 75, tempC: -2 });
+    const install = await registered();
+    await run();
+    expect(await titles(install)).toEqual(['Snow · Porto']);
+  });
+
   test('the current location beside a saved place gives one alert, from one forecast', async () => {
     const install = await registered([watched('Here', 41.16, -8.62, true), PORTO]);
     await registered([watched('Ribeira', 41.14, -8.61)]);
@@ -67,6 +75,16 @@ describe('the rules', () => {
     expect(await titles(install)).toEqual([]);
     await run(8 * HOUR);
     expect(await titles(install)).toEqual(['Heavy rain · Tokyo']);
+  });
+
+  test('quiet hours that end as they start are refused, unless alerts are going off', async () => {
+    const install = await registered();
+    const prefs = { ...PREFS, quietStart: '22:00', quietEnd: '22:00' };
+    await expect(install.put('prefs', prefs)).rejects.toThrow(
+      /400.*start and end at the same time/,
+    );
+    await install.put('prefs', { ...prefs, enabled: false });
+    expect(await store.installs.enabled()).toEqual([]);
   });
 
   test('quiet hours, and a category switched off, also hold back a recorded alert', async () => {
@@ -174,6 +192,20 @@ describe('an alert belongs to its area', () => {
     await install.register([IN_PORTO, TOKYO]);
     await run(MINUTE, 'catchUp');
     expect(await titles(install)).toEqual(['Heavy rain · Tokyo']);
+  });
+
+  test.each([
+    ['the user has travelled', [IN_MADRID], ['Heavy rain · Madrid']],
+    ['the town has been saved', [PORTO], []],
+    ['both', [IN_MADRID, PORTO], ['Heavy rain · Madrid']],
+  ])('its history counts when alerts come on again and %s', async (_what, places, heard) => {
+    const install = await registered([IN_PORTO]);
+    await run();
+    await titles(install);
+    for (const _twice of [1, 2]) await install.put('prefs', { ...PREFS, enabled: false });
+    await install.register(places);
+    await run(MINUTE, 'catchUp');
+    expect(await titles(install)).toEqual(heard);
   });
 });
 

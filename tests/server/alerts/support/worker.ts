@@ -39,7 +39,7 @@ let fetchForecasts;
 export async function start(env = {}) {
   await backend?.app.close();
   const alerts = async (app, context) => {
-    const engine = async () => ({ store, catchUp: async () => {} });
+    const engine = async () => ({ store, catchUp: () => {} });
     addAlertRoutes(app, engine, openChannels(context), context.now);
     return { health: () => ({}) };
   };
@@ -47,6 +47,7 @@ export async function start(env = {}) {
     OPEN_METEO_URL: provider.url,
     DATA_DIR: folder,
     ALERT_CALLS_PER_MINUTE: '1000000',
+    PROXY_HOPS: '1',
     ...push.env,
     ...env,
   });
@@ -56,12 +57,13 @@ export async function start(env = {}) {
 }
 
 export const pushRound = () =>
-  pushPending(store, openChannels(backend.context), clock.now, backend.app.log);
+  pushPending(store, openChannels(backend.context), () => clock.now, backend.app.log);
 
 /** One run and one round of pushes. False when some forecasts couldn't be had. */
 export async function run(after = 0, kind = 'regular') {
   clock.now += after;
-  const complete = await evaluate(kind, store, fetchForecasts, backend.context);
+  const channels = openChannels(backend.context);
+  const complete = await evaluate(kind, { store, channels, fetchForecasts }, backend.context);
   await pushRound();
   return complete;
 }
@@ -73,8 +75,8 @@ export async function titles(install) {
   return alerts.map(({ title }) => title);
 }
 
-export async function registered(places = [PORTO], prefs = {}, token = null) {
-  const install = installAt(backend);
+export async function registered(places = [PORTO], prefs = {}, token = null, address?: string) {
+  const install = installAt(backend, undefined, address);
   await install.register(places, prefs, token);
   return install;
 }
@@ -92,9 +94,9 @@ export const rainAt = (...hours: number[]) => rain((hour) => hours.includes(hour
 beforeEach(async () => {
   clock.now = NOON;
   Object.assign(provider, { script: { now: () => clock.now }, requests: [] });
-  Object.assign(push, { received: [], replies: [] });
+  Object.assign(push, { received: [], replies: [], onPush: undefined });
   rainAt(3);
-  await connection.db.execute(sql`truncate installs, quota cascade`);
+  await connection.db.execute(sql`truncate installs, quota, coverage, regular_runs cascade`);
   await start();
 });
 
