@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { z } from 'zod';
 
 import type { Coordinates } from '../geo';
-import { requestJson } from '../http';
+import { RequestError, requestJson } from '../http';
 import { AIR_FIELDS, type AirQuality } from '../weather/air';
 import {
   DAY_FIELDS,
@@ -91,6 +91,14 @@ function locate(spots: readonly Coordinates[]): Query {
   };
 }
 
+/** A provider's error can quote the request, and is then logged. */
+function withoutKey(error: unknown, apiKey: string | undefined): unknown {
+  if (!apiKey || !(error instanceof RequestError)) return error;
+  const asSent = new URLSearchParams({ '': apiKey }).toString().slice(1);
+  const message = error.message.replaceAll(asSent, '[key]').replaceAll(apiKey, '[key]');
+  return new RequestError(error.failure, message, error.status, error.retryAt);
+}
+
 export function createOpenMeteo({
   access = () => ({}),
   fetch,
@@ -99,13 +107,14 @@ export function createOpenMeteo({
   const queue = new PQueue({ concurrency: CONCURRENCY });
 
   const call: OpenMeteo['call'] = async (endpoint, query, schema, { signal, urgent } = {}) => {
-    const url = endpointUrl(endpoint, query, await access());
+    const granted = await access();
+    const url = endpointUrl(endpoint, query, granted);
     try {
       return await queue.add(() => requestJson(url, schema, { fetch, signal }), {
         priority: urgent ? 1 : 0,
       });
     } catch (error) {
-      throw withWait(error, now());
+      throw withWait(withoutKey(error, granted.apiKey), now());
     }
   };
 
