@@ -6,6 +6,9 @@ import { z } from 'zod';
 import { RequestError } from '@/core/http';
 import { AIR_QUERY, FORECAST_QUERY } from '@/core/open-meteo/client';
 import { type Endpoint, ENDPOINTS, type Query } from '@/core/open-meteo/endpoints';
+import { replySchema, unreadable } from '@/core/open-meteo/reply';
+import { MOST_MATCHES } from '@/core/open-meteo/search';
+import { readAirQuality, readSnapshot } from '@/core/open-meteo/snapshot';
 import { DAY, MINUTE } from '@/core/time';
 
 import { createBudget, mayHaveCounted } from './budget';
@@ -34,13 +37,27 @@ const search = z.object({
 const QUERIES: Record<Endpoint, z.ZodType<Query>> = {
   forecast: spot.transform((where) => ({ ...where, ...FORECAST_QUERY })),
   airQuality: spot.transform((where) => ({ ...where, ...AIR_QUERY })),
-  search: search.transform((words) => ({ ...words, count: 10 })),
+  search: search.transform((words) => ({ ...words, count: MOST_MATCHES })),
 };
 
 interface Request {
   endpoint: Endpoint;
   query: Query;
   caller: string;
+}
+
+interface Answer {
+  body: string;
+  isKept: boolean;
+}
+
+/** Throws where the app would refuse the reply. A search that found nothing looks like an empty one. */
+function isWorthKeeping(endpoint: Endpoint, body: object, now: number): boolean {
+  if (endpoint === 'search') return 'results' in body;
+  const reply = replySchema.safeParse(body);
+  if (!reply.success) throw unreadable('it is no forecast');
+  (endpoint === 'forecast' ? readSnapshot : readAirQuality)(reply.data, now);
+  return true;
 }
 
 /** What the provider bills for a request of up to 14 days. */
@@ -55,7 +72,7 @@ export function startProxy(app: FastifyInstance, context: Context, prefix: strin
   const limits = { perDay: settings.PROXY_CALLS_PER_DAY, basicCalls: BASIC_CALLS };
   const budget = createBudget('proxy', limits, store, now);
 
-  async function ask({ endpoint, query, caller }: Request): Promise<string> {
+  async function ask({ endpoint, query, caller }: Request): Promise<Answer> {
     const refund = await budget.take(caller, callsFor(query));
     if (!refund) {
       const tomorrow = (Math.floor(now() / DAY) + 1) * DAY;
@@ -63,20 +80,20 @@ export function startProxy(app: FastifyInstance, context: Context, prefix: strin
     }
     try {
       const reply = await openMeteo.call(endpoint, query, z.looseObject({}), { urgent: true });
-      return JSON.stringify(reply);
+      return { body: JSON.stringify(reply), isKept: isWorthKeeping(endpoint, reply, now()) };
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
       if (!mayHaveCounted(error)) await refund();
-      // The provider's own words could quote the key.
+      // The provider's own words are for the operator.
       const status = error.failure === 'limited' ? 429 : 502;
       throw new HttpError(status, `The weather provider failed: ${error.failure}`, error.retryAt);
     }
   }
 
-  const cache = new LRUCache<string, string, Request>({
+  const cache = new LRUCache<string, Answer, Request>({
     ttl: 5 * MINUTE,
     maxSize: 32e6,
-    sizeCalculation: (body) => body.length,
+    sizeCalculation: ({ body }) => body.length,
     fetchMethod: (_key, _stale, { context: request }) => ask(request),
   });
 
@@ -88,7 +105,9 @@ export function startProxy(app: FastifyInstance, context: Context, prefix: strin
     };
     app.get<{ Querystring: Query }>(path, options, async ({ query, ip }, reply) => {
       const request = { endpoint, query, caller: normalizeIP(ip) };
-      const body = await cache.fetch(endpoint + JSON.stringify(query), { context: request });
+      const key = endpoint + JSON.stringify(query);
+      const { body, isKept } = await cache.forceFetch(key, { context: request });
+      if (!isKept) cache.delete(key);
       return reply.type('application/json').send(body);
     });
   }

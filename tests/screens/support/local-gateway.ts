@@ -8,6 +8,7 @@ export const local = {
   failing: [] as string[],
   calls: [] as [name: string, payload: unknown][],
   pending: [] as AlertNotice[],
+  uncheckedSince: null as number | null,
   last: (name: string) => local.calls.findLast(([called]) => called === name)?.[1],
 };
 
@@ -25,5 +26,10 @@ export const gateway: PushGateway = {
 export async function fetchAlerts(installId: string, shown: string[]) {
   await record('collect')(installId, shown);
   local.pending = local.pending.filter(({ id }) => !shown.includes(id));
-  return { alerts: local.pending, unwatched: [], pushed: false };
+  return {
+    alerts: local.pending,
+    unwatched: [],
+    pushed: false,
+    uncheckedSince: local.uncheckedSince,
+  };
 }
