@@ -1,17 +1,20 @@
 /** The next two hours at one spot, as spells. Words, graph, speech and scores all come from it. */
 
+import { arrivalWindow, type Window } from '../outlook/arrival';
 import { HOUR, MINUTE } from '../time';
 import { HEAVY_RAIN_MM_PER_HOUR } from '../weather/thresholds';
 
-import { arrivalWindow, type Window } from './outlook-arrival';
 import {
   intensityOf,
   knownFrom,
-  type KnownSample,
+  type Known,
+  type Sample,
   RAIN_MM_PER_HOUR,
   type RainSeries,
   TRACE_MM_PER_HOUR,
 } from './rain';
+
+type KnownSample = Known<Sample>;
 
 const HORIZON = 2 * HOUR;
 /** With less than this known ahead, only rain that is falling is worth telling. */

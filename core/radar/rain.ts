@@ -30,7 +30,7 @@ export const INTENSITIES: Scale<{ from: number; word: Intensity }> = [
 
 export type Sample = RainSample;
 
-export type KnownSample = Sample & { mmPerHour: number };
+export type Known<Item extends Sample> = Item & { mmPerHour: number };
 
 export interface RainSeries {
   basis: 'radar' | 'model';
@@ -49,16 +49,22 @@ export function forecastSamples(snapshot: Snapshot): Sample[] {
   return quartersOf(snapshot).map((quarter) => ({ ...quarter, chance: null }));
 }
 
-export function sampleAt(samples: readonly Sample[], instant: number): Sample | undefined {
+export function sampleAt<Item extends Sample>(
+  samples: readonly Item[],
+  instant: number,
+): Item | undefined {
   const times = samples.map(({ time }) => time);
   const sample = samples[nearestIndex(times, instant)];
   return sample && Math.abs(sample.time - instant) <= NEAR ? sample : undefined;
 }
 
 /** From the sample for the instant up to the first unknown one. */
-export function knownFrom(samples: readonly Sample[], instant: number): KnownSample[] {
+export function knownFrom<Item extends Sample>(
+  samples: readonly Item[],
+  instant: number,
+): Known<Item>[] {
   const first = sampleAt(samples, instant);
-  const known: KnownSample[] = [];
+  const known: Known<Item>[] = [];
   for (const sample of first ? samples.slice(samples.indexOf(first)) : []) {
     if (sample.mmPerHour === null) break;
     known.push({ ...sample, mmPerHour: sample.mmPerHour });

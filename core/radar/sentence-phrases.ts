@@ -1,9 +1,9 @@
 /** The pieces that the rain sentence is made of. */
 
+import type { Window } from '../outlook/arrival';
 import { type Clock, formatTime, MINUTE } from '../time';
 import { amount, type Measure } from '../units';
 
-import type { Window } from './outlook-arrival';
 import { intensityOf } from './rain';
 import type { Falls } from './sentence-falls';
 

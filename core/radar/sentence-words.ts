@@ -1,9 +1,9 @@
 /** What is said of an outlook: the worst that is likely first, then when to go. */
 
+import { type Window, windowAround } from '../outlook/arrival';
 import { HOUR, MINUTE } from '../time';
 
 import type { Outlook, Spell } from './outlook';
-import { type Window, windowAround } from './outlook-arrival';
 import { intensityOf } from './rain';
 import type { Phrases } from './sentence-phrases';
 

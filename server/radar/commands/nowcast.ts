@@ -1,9 +1,9 @@
 import { existsSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 
 import type { Coordinates } from '@/core/geo';
-import { outlookOf } from '@/core/radar/outlook';
+import { type Outlook, outlookOf } from '@/core/outlook';
+import { seriesSpells } from '@/core/outlook/merge';
 import type { Sample } from '@/core/radar/rain';
-import { type RainSentence, sentenceOf } from '@/core/radar/sentence';
 import { MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
 
@@ -28,7 +28,7 @@ export interface NowcastOptions {
   at?: Coordinates[];
 }
 
-type PointWords = Pick<RainSentence, 'headline' | 'detail' | 'arrival' | 'dryMinutes'>;
+type PointWords = Pick<Outlook, 'headline' | 'detail' | 'arrival' | 'dryMinutes'>;
 
 const NO_RADAR: PointWords = {
   headline: 'No radar here',
@@ -40,12 +40,11 @@ const NO_RADAR: PointWords = {
 /** The sentence as of the first sample, which is the scan's. Its clock times are in UTC. */
 export function wordsAtScan(samples: [Sample, ...Sample[]]): PointWords {
   const [{ time, mmPerHour }] = samples;
-  const outlook = outlookOf({ basis: 'radar', samples, scanTime: time }, time);
-  if (!outlook) {
+  const { spells } = seriesSpells({ basis: 'radar', samples, scanTime: time }, null, time);
+  if (!spells) {
     return mmPerHour === null ? NO_RADAR : { ...NO_RADAR, headline: 'No forecast here' };
   }
-  const { headline, detail, arrival, dryMinutes } = sentenceOf(outlook, {
-    snapshot: null,
+  const { headline, detail, arrival, dryMinutes } = outlookOf(spells, {
     clock: { zone: '+00:00', timeFormat: '24h' },
     rainRate: measuresFor(METRIC).rainRate,
   });

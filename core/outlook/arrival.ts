@@ -1,8 +1,8 @@
 /** When rain will begin at a dry spot, from the chance that it is raining at each step. */
 
+import { clamp } from '../numbers';
+import type { Sample } from '../radar/rain';
 import { MINUTE } from '../time';
-
-import type { KnownSample } from './rain';
 
 /** A window is stated only if it is at least this likely to hold the start of the rain. */
 const FIRM = 0.55;
@@ -13,7 +13,7 @@ const NEARLY = 0.025;
 const STEP = 5 * MINUTE;
 const WIDTHS = [10, 15, 20, 25, 30].map((minutes) => minutes * MINUTE);
 /** However sharp the chances, a window spans this share of the time from the scan to the rain. */
-const LEAST_DOUBT = 0.4;
+const LEAST_SPREAD = 0.4;
 /** Lasting rain tends to begin a little after the map's first colour. */
 const LAG = 2 * MINUTE;
 /** What a window loses in merit for each step that it lies off that time. */
@@ -26,10 +26,10 @@ export interface Window {
 
 /**
  * A window that is likely to hold the start of the rain, or null if none is. The first sample is
- * the present, and `drawn` is when the map has the rain arrive.
+ * of now, and `drawn` is when the map has the rain arrive.
  */
 export function arrivalWindow(
-  [present, ...ahead]: readonly KnownSample[],
+  [current, ...ahead]: readonly Sample[],
   drawn: number,
   scanTime: number,
 ): Window | null {
@@ -40,10 +40,10 @@ export function arrivalWindow(
   const merit = (window: Window): number =>
     chanceOf(window) - (OFF_CENTRE * Math.abs((window.from + window.to) / 2 - drawn - LAG)) / STEP;
 
-  const narrowest = Math.min(Math.max(...WIDTHS), LEAST_DOUBT * (drawn - scanTime));
+  const narrowest = Math.min(Math.max(...WIDTHS), LEAST_SPREAD * (drawn - scanTime));
   const windows = WIDTHS.filter((width) => width >= narrowest).map((width) =>
     Array.from({ length: width / STEP + 1 }, (_, steps) => drawn - steps * STEP)
-      .map((from) => Math.max(from, present?.time ?? from))
+      .map((from) => Math.max(from, current?.time ?? from))
       .map((from) => ({ from, to: from + width }))
       .reduce((best, window) => (merit(window) > merit(best) ? window : best)),
   );
@@ -55,6 +55,7 @@ export function arrivalWindow(
 
 /** The window around a turn in rain that is already falling, which has no chances of its own. */
 export function windowAround(drawn: number, scanTime: number): Window {
-  const doubt = STEP * Math.max(1, Math.round((LEAST_DOUBT * (drawn - scanTime)) / 2 / STEP));
-  return { from: drawn - doubt, to: drawn + doubt };
+  const steps = Math.round((LEAST_SPREAD * (drawn - scanTime)) / 2 / STEP);
+  const reach = clamp(steps * STEP, STEP, Math.max(...WIDTHS) / 2);
+  return { from: drawn - reach, to: drawn + reach };
 }

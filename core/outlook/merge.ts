@@ -1,0 +1,132 @@
+/** Where radar and forecast meet. A place has one "now", and every screen reads it here. */
+
+import { clamp, lerp, round } from '../numbers';
+import { forecastSamples, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain';
+import { HOUR, MINUTE } from '../time';
+import { conditionOf } from '../weather/codes';
+import { reviseHours } from '../weather/days';
+import { type Conditions, conditionsAt, type Hour, hoursFrom } from '../weather/forecast';
+import { agreedCode } from '../weather/precipitation';
+import type { Snapshot, Value } from '../weather/snapshot';
+
+import { HORIZON, isFalling, type Spells, spellsOf } from './spells';
+import { atRate, type Step, stepsOf } from './steps';
+
+/** The hour under way, and the two that the nowcast reaches into. */
+const HOURS_IN_REACH = 3;
+/** An hour's chance is the radar's up to the first lead, and would be the forecast's at the second. */
+const RADAR_ALONE = 15 * MINUTE;
+const FORECAST_ALONE = 150 * MINUTE;
+/** A nowcast ends two hours after its scan. The forecast may vouch for this much beyond it. */
+const LONGEST_TAIL = 30 * MINUTE;
+
+export interface MergedWeather {
+  /** With radar's view of the next hours. */
+  snapshot: Snapshot | null;
+  conditions: Conditions | null;
+  steps: Step[];
+  spells: Spells | null;
+}
+
+/** The forecast's code with nothing falling. */
+const skyOnly = (code: Value): Value =>
+  agreedCode({ code: conditionOf(code).sky === 'thunder' ? 61 : code, precipMm: 0 });
+
+function codeNow({ spells: [spell], basis }: Spells, forecast: Conditions, hour?: Hour): Value {
+  const [step] = spell.steps;
+  if (basis === 'model' && conditionOf(forecast.code).sky === 'thunder') return forecast.code;
+  if (isFalling(spell)) return step.code;
+  if (spell.kind === 'unseen' && hour) return agreedCode(hour);
+  return skyOnly(forecast.code);
+}
+
+/** The code, amount and chance for what is left of an hour. */
+function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
+  const [start, end] = [Math.max(hour.time, now), hour.time + HOUR];
+  const isCurrent = hour.time <= now;
+  const isWetNow = isCurrent && isFalling(spells[0]);
+  const steps = spells
+    .flatMap((spell) => spell.steps.map((step) => ({ ...step, spell })))
+    .filter(({ time }, index) => (index === 0 ? isCurrent : time >= hour.time && time < end));
+  const isSeenToEnd = spells.at(-1)!.end >= end - 7.5 * MINUTE;
+  if (steps.length === 0 || !(isSeenToEnd || isWetNow)) return hour;
+
+  const rates = steps.map(({ spell, mmPerHour }) => (isFalling(spell) ? mmPerHour : 0));
+  const mean = rates.reduce((sum, rate) => sum + rate) / rates.length;
+  // A few passing drops don't make a wet hour.
+  const isWet =
+    isWetNow || mean >= TRACE_MM_PER_HOUR || steps.some(({ spell }) => spell.kind === 'wet');
+  const isUnforeseen = steps.some(
+    ({ spell, expected }) => spell.kind === 'unseen' || (spell.kind === 'possible' && expected),
+  );
+  if (!isWet && isUnforeseen) return hour;
+
+  const byRadar =
+    100 *
+    Math.max(...steps.map(({ spell, chance }) => (spell.kind === 'aloft' ? 0 : (chance ?? 0))));
+  const lead = (start + end) / 2 - now;
+  const lean = clamp((lead - RADAR_ALONE) / (FORECAST_ALONE - RADAR_ALONE), 0, 1);
+  const precipProbPct = isWetNow ? 100 : round(lerp(byRadar, hour.precipProbPct ?? byRadar, lean));
+  if (!isWet) return { ...hour, code: skyOnly(hour.code), precipMm: 0, snowCm: 0, precipProbPct };
+  const precipMm = (mean * (end - start)) / HOUR;
+  const { code } = steps[rates.indexOf(Math.max(...rates))]!;
+  return { ...hour, code, precipMm, snowCm: atRate(hour, precipMm).snowCm ?? null, precipProbPct };
+}
+
+/** A dry spell that runs to the nowcast's end reaches the full two hours, if the forecast agrees. */
+function withDryTail(all: Spells, { samples }: RainSeries, snapshot: Snapshot): Spells {
+  const { spells, now } = all;
+  const last = spells.at(-1)!;
+  const end = now + HORIZON;
+  const isShort =
+    last.end === samples.at(-1)?.time && last.end < end && end - last.end <= LONGEST_TAIL;
+  if (spells.length > 1 || last.kind !== 'dry' || !isShort) return all;
+  const own = forecastSpells(snapshot, now).spells?.spells.at(-1);
+  if (own?.kind !== 'dry' || own.start > last.end || own.end < end) return all;
+  return { ...all, spells: [{ ...last, end }], safeUntil: end };
+}
+
+function forecastSpells(
+  snapshot: Snapshot | null,
+  now: number,
+): Pick<MergedWeather, 'steps' | 'spells'> {
+  // Only radar can miss what the forecast expects.
+  const steps = stepsOf(snapshot ? forecastSamples(snapshot) : [], snapshot).map((step) => ({
+    ...step,
+    expected: null,
+  }));
+  return { steps, spells: spellsOf({ basis: 'model', scanTime: now, steps }, now) };
+}
+
+/** A series as the nearest forecast types it. */
+export function seriesSpells(
+  series: RainSeries,
+  snapshot: Snapshot | null,
+  now: number,
+): Pick<MergedWeather, 'steps' | 'spells'> {
+  const steps = stepsOf(series.samples, snapshot);
+  const spells = spellsOf({ ...series, steps }, now);
+  return { steps, spells: spells && snapshot ? withDryTail(spells, series, snapshot) : spells };
+}
+
+/** Fresh radar says whether it falls and how hard, and without it the forecast's quarter hours do. */
+export function mergeWeather(
+  forecast: Snapshot | null,
+  radar: RainSeries | null,
+  now: number,
+): MergedWeather {
+  const seen = radar && seriesSpells(radar, forecast, now);
+  const { steps, spells } = seen?.spells ? seen : forecastSpells(forecast, now);
+  if (!forecast) return { snapshot: null, conditions: null, steps, spells };
+  const conditions = conditionsAt(forecast, now);
+  if (!spells) return { snapshot: forecast, conditions, steps, spells };
+
+  const hours = hoursFrom(forecast, now, HOURS_IN_REACH);
+  const revised = spells.basis === 'radar' && hours.map((hour) => hourByRadar(hour, spells));
+  return {
+    snapshot: revised ? reviseHours(forecast, revised) : forecast,
+    conditions: { ...conditions, code: codeNow(spells, conditions, hours[0]) },
+    steps,
+    spells,
+  };
+}

@@ -1,0 +1,116 @@
+/** Radar and quarter hours say how much falls. The forecast's hour says what it is. */
+
+import {
+  type Intensity,
+  intensityOf,
+  RAIN_MM_PER_HOUR,
+  type Sample,
+  TRACE_MM_PER_HOUR,
+} from '../radar/rain';
+import { HOUR } from '../time';
+import { conditionOf } from '../weather/codes';
+import { allHours, type Hour, hoursFrom } from '../weather/forecast';
+import { agreedCode, isFallingCode, precipitationOf } from '../weather/precipitation';
+import type { Snapshot, Value } from '../weather/snapshot';
+
+/** From this chance, in percent, the forecast is believed where radar sees nothing. */
+const CONFIDENT_PCT = 70;
+/** In air this dry, in percent, light rain tends to evaporate on its way down. */
+const PARCHED_PCT = 30;
+
+export type Falls = 'rain' | 'snow' | 'freezingRain' | 'thunder';
+
+/** `Fine` is drizzle, or the least of snow. */
+export type Strength = 'Fine' | Intensity;
+
+export interface Step extends Sample {
+  /** What falls, or on a dry step what would. */
+  falls: Falls;
+  /** Null when the step is dry or unknown. */
+  strength: Strength | null;
+  /** The weather code of what falls. Null when nothing does. */
+  code: Value;
+  /** What the forecast is confident of in this hour, if radar can miss or not foresee it. */
+  expected: 'drizzle' | Exclude<Falls, 'rain'> | null;
+  /** The air is too dry for this little rain to be sure of reaching the ground. */
+  mayEvaporate: boolean;
+}
+
+const FALLS = {
+  none: 'rain',
+  drizzle: 'rain',
+  rain: 'rain',
+  snow: 'snow',
+  freezingDrizzle: 'freezingRain',
+  freezingRain: 'freezingRain',
+  thunder: 'thunder',
+} as const;
+
+/** Snow is graded by its depth, as in the forecast's own hours. */
+const SNOW_STRENGTHS: Record<number, Intensity> = { 73: 'Moderate', 75: 'Heavy', 86: 'Heavy' };
+
+/** The hour's kind of weather, at another rate. */
+export function atRate(hour: Partial<Hour>, mmPerHour: number): Partial<Hour> {
+  const { precipMm, snowCm } = hour;
+  // A few drops under a storm cloud are no storm yet.
+  const isFringe = mmPerHour < RAIN_MM_PER_HOUR && conditionOf(hour.code ?? null).sky === 'thunder';
+  return {
+    ...hour,
+    code: isFringe ? null : hour.code,
+    precipMm: mmPerHour,
+    snowCm: snowCm && (precipMm ? (snowCm * mmPerHour) / precipMm : snowCm),
+  };
+}
+
+function expectedIn(hour: Partial<Hour>): Step['expected'] {
+  const { kind } = precipitationOf(hour);
+  const isConfident = (hour.precipProbPct ?? 0) >= CONFIDENT_PCT;
+  if (!isConfident || kind === 'none' || kind === 'rain') return null;
+  return kind === 'freezingDrizzle' ? 'freezingRain' : kind;
+}
+
+function stepOf(sample: Sample, hour: Partial<Hour>): Step {
+  const rate = sample.mmPerHour ?? 0;
+  const isFalling = rate >= TRACE_MM_PER_HOUR;
+  const falling = atRate(hour, isFalling ? rate : RAIN_MM_PER_HOUR);
+  const falls = FALLS[precipitationOf(falling).kind];
+  const code = isFalling ? agreedCode(falling) : null;
+  const ofRain = rate < RAIN_MM_PER_HOUR ? 'Fine' : intensityOf(rate);
+  const ofSnow = SNOW_STRENGTHS[code ?? 0] ?? 'Light';
+  return {
+    ...sample,
+    falls,
+    strength: isFalling ? (falls === 'snow' ? ofSnow : ofRain) : null,
+    code,
+    expected: expectedIn(hour),
+    mayEvaporate:
+      isFalling && intensityOf(rate) === 'Light' && (hour.humidityPct ?? 100) <= PARCHED_PCT,
+  };
+}
+
+/** The current reading can know what falls where its hour doesn't. */
+function withReading(hour: Hour, { current }: Snapshot): Hour {
+  if (!current || current.time < hour.time || current.time >= hour.time + HOUR) return hour;
+  const knowsBetter =
+    conditionOf(current.code).sky === 'thunder' ||
+    (isFallingCode(current.code) && !isFallingCode(hour.code));
+  return knowsBetter ? { ...hour, code: current.code } : hour;
+}
+
+/** Without a forecast, whatever falls is rain. */
+export function stepsOf(samples: readonly Sample[], snapshot: Snapshot | null): Step[] {
+  const hours = snapshot ? allHours(snapshot).map((hour) => withReading(hour, snapshot)) : [];
+  return samples.map((sample) => {
+    const hour = hours.find(({ time }) => time <= sample.time && sample.time < time + HOUR);
+    return stepOf(sample, hour ?? {});
+  });
+}
+
+/** The forecast's own hours as steps, from the one under way to the same hour tomorrow. */
+export function hourSteps(snapshot: Snapshot, now: number): Step[] {
+  return hoursFrom(snapshot, now, 25).map((hour) => {
+    const { time, precipMm, precipProbPct } = hour;
+    const chance = precipProbPct === null ? null : precipProbPct / 100;
+    return { ...stepOf({ time, mmPerHour: precipMm, chance }, hour), expected: null };
+  });
+}
