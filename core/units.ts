@@ -7,7 +7,8 @@ export const unitsSchema = z.object({
   tempUnit: z.enum(['C', 'F']).catch('C'),
   windUnit: z.enum(['kmh', 'ms', 'mph', 'kn']).catch('kmh'),
   pressureUnit: z.enum(['hPa', 'inHg', 'mmHg']).catch('hPa'),
-  distanceUnit: z.enum(['km', 'mi']).catch('km'),
+  /** Also sets rain and snow: inches go with `mi`, and millimetres with the others. */
+  distanceUnit: z.enum(['km', 'mi-mm', 'mi']).catch('km'),
   timeFormat: z.enum(TIME_FORMATS).catch('24h'),
 });
 
@@ -62,7 +63,7 @@ const PRESSURE: Record<Units['pressureUnit'], Measure> = {
 const TENTHS_BELOW_TEN = { decimals: 1, wholeFrom: 10 };
 
 /** From metres. */
-const DISTANCE: Record<Units['distanceUnit'], Measure> = {
+const DISTANCE: Record<'km' | 'mi', Measure> = {
   km: {
     symbol: 'km',
     spoken: ['kilometre', 'kilometres'],
@@ -80,7 +81,7 @@ const DISTANCE: Record<Units['distanceUnit'], Measure> = {
 };
 
 /** From millimetres. */
-const RAIN: Record<Units['distanceUnit'], Measure> = {
+const RAIN: Record<'km' | 'mi', Measure> = {
   km: {
     symbol: 'mm',
     spoken: ['millimetre', 'millimetres'],
@@ -98,7 +99,7 @@ const RAIN: Record<Units['distanceUnit'], Measure> = {
 };
 
 /** From centimetres. */
-const SNOW: Record<Units['distanceUnit'], Measure> = {
+const SNOW: Record<'km' | 'mi', Measure> = {
   km: {
     symbol: 'cm',
     spoken: ['centimetre', 'centimetres'],
@@ -127,19 +128,20 @@ export type Measures = Record<
   Pick<Units, 'timeFormat'>;
 
 export function measuresFor(units: Units): Measures {
-  const rain = RAIN[units.distanceUnit];
+  const depth = units.distanceUnit === 'mi' ? 'mi' : 'km';
+  const rain = RAIN[depth];
   return {
     temperature: TEMPERATURE[units.tempUnit],
     wind: WIND[units.windUnit],
     pressure: PRESSURE[units.pressureUnit],
-    distance: DISTANCE[units.distanceUnit],
+    distance: DISTANCE[units.distanceUnit === 'km' ? 'km' : 'mi'],
     rain,
     rainRate: {
       ...rain,
       symbol: `${rain.symbol}/h`,
       spoken: [`${rain.spoken[0]} per hour`, `${rain.spoken[1]} per hour`],
     },
-    snow: SNOW[units.distanceUnit],
+    snow: SNOW[depth],
     timeFormat: units.timeFormat,
   };
 }

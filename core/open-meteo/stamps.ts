@@ -9,6 +9,12 @@ function byTime(times: readonly number[], values: readonly Value[]): Map<number,
   return new Map(times.map((time, row) => [time, values[row] ?? null]));
 }
 
+/** For each hour, the value that is stamped with its end. */
+export function movedToStart(times: readonly number[], values: readonly Value[]): Value[] {
+  const byEnd = byTime(times, values);
+  return times.map((start) => byEnd.get(start + HOUR) ?? null);
+}
+
 /**
  * The provider stamps what happened during an hour with that hour's end. And in a zone such as
  * India's it labels its rows with the local full hours, though 12:00 holds the weather of 12:30.
@@ -18,11 +24,11 @@ export function correctHours<Field extends string>(
   fields: readonly Field[],
   utcOffset: number,
 ): Columns<Field> {
-  const columns = byField(fields, (field): Value[] => {
-    if (!PERIOD_FIELDS.some((each) => each === field)) return stamped[field];
-    const byEnd = byTime(stamped.time, stamped[field]);
-    return stamped.time.map((start) => byEnd.get(start + HOUR) ?? null);
-  });
+  const columns = byField(fields, (field): Value[] =>
+    PERIOD_FIELDS.some((each) => each === field)
+      ? movedToStart(stamped.time, stamped[field])
+      : stamped[field],
+  );
   return { time: stamped.time.map((time) => time + (utcOffset % HOUR)), ...columns };
 }
 

@@ -11,6 +11,8 @@ import {
   HOUR_FIELDS,
   type HourField,
   type Snapshot,
+  type Value,
+  type Values,
 } from './snapshot';
 
 const total = (...sums: number[]): number =>
@@ -19,7 +21,7 @@ const total = (...sums: number[]): number =>
     2,
   );
 
-/** Which of its hours' values each figure of a day comes from. A higher code is worse weather. */
+/** Which of its hours' values each figure of a day comes from. */
 const FIGURES: [DayField, HourField, (...values: number[]) => number][] = [
   ['minC', 'tempC', Math.min],
   ['maxC', 'tempC', Math.max],
@@ -27,7 +29,6 @@ const FIGURES: [DayField, HourField, (...values: number[]) => number][] = [
   ['precipProbMaxPct', 'precipProbPct', Math.max],
   ['windMaxKmh', 'windKmh', Math.max],
   ['uvMax', 'uv', Math.max],
-  ['code', 'code', Math.max],
 ];
 
 /**
@@ -55,6 +56,15 @@ export function summarizeDays(snapshot: Snapshot, dates = snapshot.daily.date): 
   );
   const figures = byField(DAY_FIELDS, (field) => days.map((day) => day[field]));
   return { ...snapshot, daily: { ...snapshot.daily, ...figures } };
+}
+
+/** The figures of a day that only its hours have. */
+export function gustsAndSnowOf(hours: readonly Hour[]): Values<'gustMaxKmh' | 'snowSumCm'> {
+  const over = (field: HourField, combine: (...values: number[]) => number): Value => {
+    const values = hours.flatMap((hour) => hour[field] ?? []);
+    return values.length > 0 ? combine(...values) : null;
+  };
+  return { gustMaxKmh: over('gustKmh', Math.max), snowSumCm: over('snowCm', total) };
 }
 
 /** The snapshot with some of its hours replaced, and their days summed up again. */

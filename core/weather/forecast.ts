@@ -17,7 +17,7 @@ import {
 } from './snapshot';
 
 /** These hold for their hour: halfway between two codes or bearings is neither. */
-const STEPPED: readonly StateField[] = ['code', 'gustKmh', 'isDay', 'windDirDeg'];
+const STEPPED: readonly StateField[] = ['code', 'gustKmh', 'uv', 'isDay', 'windDirDeg'];
 
 export interface Conditions extends Values<StateField> {
   time: number;

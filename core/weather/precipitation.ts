@@ -26,9 +26,9 @@ export interface Precipitation {
 }
 
 /** The provider's own ratio. */
-const SNOW_CM_PER_MM = 0.7;
+export const SNOW_CM_PER_MM = 0.7;
 const MODERATE_SNOW_CM_PER_HOUR = 0.2;
-const OVERCAST = 3;
+export const OVERCAST = 3;
 
 const DRIZZLE_CODES = [51, 53, 55, 56, 57];
 const RAIN_SHOWER_CODES = [80, 81, 82];

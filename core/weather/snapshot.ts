@@ -20,8 +20,18 @@ export const STATE_FIELDS = [
 
 export const HOUR_FIELDS = [...STATE_FIELDS, 'precipMm', 'precipProbPct', 'snowCm'] as const;
 
-/** These tell of the whole hour that starts at a row's time. The others tell of that instant. */
-export const PERIOD_FIELDS = ['code', 'gustKmh', 'precipMm', 'precipProbPct', 'snowCm'] as const;
+/**
+ * These tell of the whole hour that starts at a row's time, and the others of that instant. So does
+ * the code of a dry hour.
+ */
+export const PERIOD_FIELDS = [
+  'code',
+  'gustKmh',
+  'uv',
+  'precipMm',
+  'precipProbPct',
+  'snowCm',
+] as const;
 
 export const QUARTER_FIELDS = ['precipMm'] as const;
 export const DAY_FIELDS = [

@@ -1,6 +1,6 @@
 /** How an entry that an earlier release stored becomes one of today's format. */
 
-import { upgradeAirQuality, upgradeSnapshot } from './weather-upgrade';
+import { airToFormat2, forecastToFormat2, forecastToFormat3 } from './weather-upgrade';
 
 /** Takes an entry's data as it was stored, unchecked. If it throws, the entry counts as damaged. */
 export type Migration = (stored: unknown) => unknown;
@@ -10,7 +10,8 @@ export type Migration = (stored: unknown) => unknown;
  * changed, by the start of their keys. To change a stored shape, add a step: never edit one.
  */
 const STEPS: Record<string, Migration>[] = [
-  { 'cache:forecast:': upgradeSnapshot, 'cache:air:': upgradeAirQuality },
+  { 'cache:forecast:': forecastToFormat2, 'cache:air:': airToFormat2 },
+  { 'cache:forecast:': forecastToFormat3 },
 ];
 
 export const FORMAT_VERSION = STEPS.length + 1;

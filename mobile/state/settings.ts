@@ -1,10 +1,11 @@
 import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
 import { regionalUnits } from '@/core/regional-units';
-import type { Clock } from '@/core/time';
+import { type Clock, deviceZone } from '@/core/time';
 import { type Measures, measuresFor, type Units, unitsSchema } from '@/core/units';
 
 import { createPersistedStore } from './persisted-store';
@@ -31,7 +32,10 @@ export const settingsReady: Promise<void> = Promise.all([
   hasEntries('settings', 'session', 'place:'),
   useSettings.restored,
 ]).then(([inUse]) => {
-  if (!inUse) changeSettings(regionalUnits(getLocales()[0]));
+  if (inUse) return;
+  const [locale] = getLocales();
+  const chosen = Platform.OS === 'ios' ? locale : undefined;
+  changeSettings(regionalUnits({ regionCode: locale.regionCode, zone: deviceZone(), chosen }));
 });
 
 export function unitsOf(settings: Settings): Units {

@@ -21,7 +21,7 @@ import { notify } from './notices';
 import { queryClient } from './queries';
 import { type CacheEntry, createWeatherCache, type WeatherCache } from './weather-cache';
 
-export interface Feed<Data> extends WeatherCache<Data> {
+export interface WeatherKind<Data> extends WeatherCache<Data> {
   fetch: (spot: Coordinates, options: CallOptions) => Promise<Data>;
   onFailure?: (place: Place, error: unknown) => void;
 }
@@ -29,7 +29,7 @@ export interface Feed<Data> extends WeatherCache<Data> {
 /** Null when storage has nothing. */
 export type Held<Data> = CacheEntry<Data> | null;
 
-export const FORECAST: Feed<Snapshot> = {
+export const FORECAST: WeatherKind<Snapshot> = {
   ...createWeatherCache('forecast', snapshotSchema),
   fetch: openMeteo.forecast,
   onFailure(place, error) {
@@ -38,24 +38,24 @@ export const FORECAST: Feed<Snapshot> = {
 };
 
 /** Its card tells of its own failures. */
-export const AIR: Feed<AirQuality> = {
+export const AIR: WeatherKind<AirQuality> = {
   ...createWeatherCache('air', airQualitySchema),
   fetch: openMeteo.airQuality,
 };
 
 export function weatherQuery<Data>(
-  feed: Feed<Data>,
+  kind: WeatherKind<Data>,
   place: Place,
   urgent?: boolean,
 ): UseQueryOptions<Held<Data>> {
   return queryOptions<Held<Data>>({
-    queryKey: [...feed.queryKey, place.id],
+    queryKey: [...kind.queryKey, place.id],
     structuralSharing: false,
     async queryFn({ signal }) {
       try {
-        return feed.save(place, await feed.fetch(sharedCoordinates(place), { signal, urgent }));
+        return kind.save(place, await kind.fetch(sharedCoordinates(place), { signal, urgent }));
       } catch (error) {
-        if (!signal.aborted) feed.onFailure?.(place, error);
+        if (!signal.aborted) kind.onFailure?.(place, error);
         throw error;
       }
     },

@@ -14,7 +14,7 @@ import { usePlaceName } from './places';
 import { useIsOnline } from './queries';
 import {
   AIR,
-  type Feed,
+  type WeatherKind,
   FORECAST,
   type Held,
   refreshWeather,
@@ -34,7 +34,7 @@ export interface Weather<Data> {
   name: string;
   /** Where `name` is. */
   spot: Coordinates;
-  /** True when `data` can't be kept up to date: offline, or stale with nothing on its way. */
+  /** True when `data` can't be kept up to date: offline, or stale since an attempt failed. */
   behind: boolean;
   /** True while storage or the provider is being asked. */
   loading: boolean;
@@ -61,8 +61,8 @@ function problemOf(error: Error | null): Problem | null {
   return error && (error instanceof RequestError ? error.failure : 'unreachable');
 }
 
-function useFeed<Data>(
-  feed: Feed<Data>,
+function useWeather<Data>(
+  kind: WeatherKind<Data>,
   place: Place,
   { urgent, cachedOnly }: WeatherOptions = {},
 ): Weather<Data> {
@@ -70,7 +70,7 @@ function useFeed<Data>(
   const online = useIsOnline();
   const name = usePlaceName(place);
   const { data, error, isEnabled, isFetching, isPaused, refetch } = useQuery({
-    ...weatherQuery(feed, place, urgent),
+    ...weatherQuery(kind, place, urgent),
     enabled: ({ state }) =>
       !cachedOnly &&
       state.data !== undefined &&
@@ -81,9 +81,9 @@ function useFeed<Data>(
 
   // The library sees the weather age. It doesn't act on an entry that is stale as it comes in.
   useEffect(() => {
-    if (data === undefined) void feed.restore(place.id);
+    if (data === undefined) void kind.restore(place.id);
     else if (isEnabled) void refetch({ cancelRefetch: false });
-  }, [feed, place, data, isEnabled, refetch]);
+  }, [kind, place, data, isEnabled, refetch]);
 
   const entry = unexpired(data, now);
   const loading = data === undefined || isFetching || (isEnabled && !isPaused && !error);
@@ -92,7 +92,8 @@ function useFeed<Data>(
     data: entry?.data ?? null,
     name: left?.name ?? name,
     spot: left ?? place,
-    behind: entry !== null && (!online || (isStale(entry, place, now) && !loading)),
+    behind:
+      entry !== null && (!online || (isStale(entry, place, now) && (error !== null || !loading))),
     loading,
     problem: isPaused ? 'offline' : problemOf(error),
     retryAt: retryAtOf(error),
@@ -101,13 +102,13 @@ function useFeed<Data>(
 }
 
 export function useForecast(place: Place, options?: WeatherOptions): Weather<Snapshot> {
-  return useFeed(FORECAST, place, options);
+  return useWeather(FORECAST, place, options);
 }
 
 /** It stands under the forecast's name, so after a move it is withheld while the two differ. */
 export function useAirQuality(place: Place, options?: WeatherOptions): Weather<AirQuality> {
   const { name, spot } = useForecast(place, { ...options, cachedOnly: true });
-  const air = useFeed(AIR, place, options);
+  const air = useWeather(AIR, place, options);
   return { ...air, name, spot, data: sharesWeather(air.spot, spot) ? air.data : null };
 }
 

@@ -71,7 +71,7 @@ test('acceptance 12: after a relaunch, the dark theme is on every screen', async
 });
 
 test.describe('in an American browser', () => {
-  test.use({ locale: 'en-US' });
+  test.use({ locale: 'en-US', timezoneId: 'America/Chicago' });
 
   test('a new install starts in its units', async ({ page }) => {
     await page.goto('/');

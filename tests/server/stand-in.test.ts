@@ -12,7 +12,10 @@ import { startStandIn } from '../support/stand-in';
 import { TOKYO } from '../support/weather';
 
 const provider = await startStandIn();
-const client = createOpenMeteo({ access: () => ({ baseUrl: provider.url }) });
+const client = createOpenMeteo({
+  access: () => ({ baseUrl: provider.url }),
+  now: () => provider.script.now?.() ?? Date.now(),
+});
 afterAll(() => provider.close());
 
 test("a forecast has yesterday and ten days, in the place's zone", async () => {

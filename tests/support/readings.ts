@@ -1,4 +1,4 @@
-import { readSnapshot } from '@/core/open-meteo/snapshot';
+import { toSnapshot } from '@/core/open-meteo/snapshot';
 import { READINGS } from '@/core/readings/catalog';
 import { momentAt } from '@/core/readings/moment';
 import { speakTile, summarize } from '@/core/readings/summary';
@@ -15,7 +15,7 @@ export function presentOf(
   script: Script,
   { units = {}, now = NINE, zone = 'UTC', later = 0 } = {},
 ) {
-  const snapshot = readSnapshot(forecastReply(script, { now, zone }), now);
+  const snapshot = toSnapshot(forecastReply(script, { now, zone }), now);
   return momentAt(snapshot, now + later, measuresFor({ ...METRIC, ...units }));
 }
 

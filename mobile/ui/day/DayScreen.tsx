@@ -5,7 +5,8 @@ import { z } from 'zod';
 
 import { type Clock, formatDate, formatTime, weekdayName } from '@/core/time';
 import { DASH, format, INDEX, PERCENT } from '@/core/units';
-import { conditionOf } from '@/core/weather/codes';
+import { nameDay } from '@/core/weather/day-names';
+import { gustsAndSnowOf } from '@/core/weather/days';
 import { type Day, daylightOf, dayOn, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
@@ -32,7 +33,7 @@ function sunFigures(day: Day, clock: Clock): Figure[] {
 }
 
 function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): ReactNode {
-  const { temperature, rain, wind } = useMeasures();
+  const { temperature, rain, snow, wind } = useMeasures();
   const clock = useClock(snapshot.zone);
   const day = dayOn(snapshot, date, useNow());
   if (!day) {
@@ -45,13 +46,18 @@ function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): Re
     );
   }
 
+  const hours = hoursOn(snapshot, date);
+  const { gustMaxKmh, snowSumCm } = gustsAndSnowOf(hours);
+  const snowfall: Figure[] = snowSumCm ? [['Snowfall', format(snowSumCm, snow)]] : [];
   const figures: Figure[] = [
-    ['Weather', conditionOf(day.code).label],
+    ['Weather', nameDay(snapshot, day).label],
     ['High', format(day.maxC, temperature)],
     ['Low', format(day.minC, temperature)],
     ['Precipitation', format(day.precipSumMm, rain)],
+    ...snowfall,
     ['Chance of precipitation', format(day.precipProbMaxPct, PERCENT)],
     ['Strongest wind', format(day.windMaxKmh, wind)],
+    ['Strongest gusts', format(gustMaxKmh, wind)],
     ['Highest UV index', format(day.uvMax, INDEX)],
     ...sunFigures(day, clock),
   ];
@@ -65,7 +71,7 @@ function DayDetail({ snapshot, date }: { snapshot: Snapshot; date: string }): Re
         ))}
       </Rows>
       <Section title="Hour by hour">
-        <HourRows hours={hoursOn(snapshot, date)} zone={snapshot.zone} />
+        <HourRows hours={hours} zone={snapshot.zone} />
       </Section>
     </>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/core/places';
 import { dayName, formatDate, localDate, shortWeekday } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
-import { conditionOf } from '@/core/weather/codes';
+import { type DayName, nameDay } from '@/core/weather/day-names';
 import { type Day, daysFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
@@ -20,6 +20,7 @@ import { useTheme } from '../kit/theme';
 import { Touchable } from '../kit/Touchable';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
+import { chanceColor } from './chance-color';
 import { RangeBar } from './RangeBar';
 import { useRadarHours } from './use-radar-hours';
 
@@ -49,6 +50,7 @@ export const DayList = memo(function DayList({
           <DayRow
             key={day.date}
             day={day}
+            name={nameDay(snapshot, day)}
             today={today}
             span={span}
             onPress={() => router.push(`/day/${place.id}/${day.date}`)}
@@ -61,18 +63,19 @@ export const DayList = memo(function DayList({
 
 interface DayRowProps {
   day: Day;
+  name: DayName;
   today: string;
   span: Span;
   onPress: () => void;
 }
 
-function DayRow({ day, today, span, onPress }: DayRowProps): ReactNode {
+function DayRow({ day, name, today, span, onPress }: DayRowProps): ReactNode {
   const { fontScale } = useTheme();
   const { temperature } = useMeasures();
   const width = (points: number): object => ({ minWidth: points * fontScale });
   const spoken = [
     `${dayName(day.date, today)} ${formatDate(day.date)}`,
-    conditionOf(day.code).label,
+    name.label,
     `low ${speak(day.minC, temperature)}`,
     `high ${speak(day.maxC, temperature)}`,
     `chance of precipitation ${speak(day.precipProbMaxPct, PERCENT)}`,
@@ -84,8 +87,8 @@ function DayRow({ day, today, span, onPress }: DayRowProps): ReactNode {
         <Text variant="row" style={width(56)}>
           {day.date === today ? 'Today' : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`}
         </Text>
-        <WeatherGlyph code={day.code} />
-        <Text variant="caption" color={day.precipProbMaxPct ? 'link' : 'muted'} style={width(35)}>
+        <WeatherGlyph symbol={name.symbol} />
+        <Text variant="caption" color={chanceColor(name.symbol)} style={width(35)}>
           {format(day.precipProbMaxPct, PERCENT)}
         </Text>
       </View>

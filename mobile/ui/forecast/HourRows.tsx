@@ -13,12 +13,14 @@ import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 import { WeatherGlyph } from '../kit/WeatherGlyph';
 
+import { chanceColor } from './chance-color';
+
 const DIGIT_WIDTH = 8.5;
 /** Room for rain and wind. Without it they take a second line, in every row alike. */
 const REST_WIDTH = 104;
 
 export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): ReactNode {
-  const { temperature, rain, wind } = useMeasures();
+  const { temperature, rain, snow, wind } = useMeasures();
   const clock = useClock(zone);
   const { fontScale } = useTheme();
   const column = (points: number): object => ({ minWidth: points * fontScale });
@@ -29,11 +31,14 @@ export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): Reac
     <Rows>
       {hours.map((hour) => {
         const time = formatHour(hour.time, clock);
+        const { label, sky } = conditionOf(hour.code);
+        const isSnow = sky === 'snow' && Boolean(hour.snowCm);
+        const [amount, measure] = isSnow ? [hour.snowCm, snow] : [hour.precipMm, rain];
         const spoken = [
           time,
-          conditionOf(hour.code).label,
+          label,
           speak(hour.tempC, temperature),
-          `precipitation ${speak(hour.precipProbPct, PERCENT)}, ${speak(hour.precipMm, rain)}`,
+          `precipitation ${speak(hour.precipProbPct, PERCENT)}, ${speak(amount, measure)}`,
           `wind ${speak(hour.windKmh, wind)}`,
         ];
         return (
@@ -56,12 +61,12 @@ export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): Reac
             </View>
             <View style={[styles.group, styles.rest, { flexBasis: REST_WIDTH * fontScale }]}>
               <View style={styles.rain}>
-                <Text variant="caption" color={hour.precipMm ? 'link' : 'muted'}>
+                <Text variant="caption" color={chanceColor(sky)}>
                   {format(hour.precipProbPct, PERCENT)}
                 </Text>
-                {hour.precipMm ? (
-                  <Text variant="caption" color="link">
-                    {format(hour.precipMm, rain)}
+                {amount ? (
+                  <Text variant="caption" color={chanceColor(sky)}>
+                    {format(amount, measure)}
                   </Text>
                 ) : null}
               </View>

@@ -3,12 +3,15 @@ import { memo, type ReactNode, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { placeAnswer } from '@/core/radar/answer';
+import { conditionsByRadar } from '@/core/radar/present';
+import { conditionsAt } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
 import { useNow } from '@/state/clock';
 import { useFreshRadar, useIsRadarPending } from '@/state/radar/queries';
 import { useClock, useMeasures } from '@/state/settings';
 
-import { HourStrip } from '../forecast/HourStrip';
+import { ComingHours } from '../forecast/ComingHours';
+import { useRadarHours } from '../forecast/use-radar-hours';
 import { RainCard } from '../radar/RainCard';
 
 /** The rain sentence and the hours after it, from the same radar so that they agree. */
@@ -29,10 +32,15 @@ export const NextHours = memo(function NextHours({
     () => (pending ? null : placeAnswer(radar, { snapshot, clock, rainRate }, now)),
     [pending, radar, snapshot, clock, rainRate, now],
   );
+  const revised = useRadarHours(place, snapshot);
+  const conditions = useMemo(
+    () => conditionsByRadar(conditionsAt(snapshot, now), radar, now),
+    [snapshot, radar, now],
+  );
   return (
     <>
       {(pending || answer) && <RainCard answer={answer} clock={clock} />}
-      <HourStrip place={place} snapshot={snapshot} />
+      <ComingHours placeId={place.id} snapshot={revised} conditions={conditions} />
     </>
   );
 });

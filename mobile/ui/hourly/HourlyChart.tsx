@@ -8,7 +8,10 @@ import { type Moment, sampleOf } from '@/core/readings/moment';
 import { sayHour } from '@/core/readings/speech';
 import { HOUR } from '@/core/time';
 import { format, speak } from '@/core/units';
+import { conditionOf } from '@/core/weather/codes';
 import type { Hour } from '@/core/weather/forecast';
+import { isFallingCode } from '@/core/weather/precipitation';
+import type { Value } from '@/core/weather/snapshot';
 import { SPACE } from '@/theme/metrics';
 
 import { timeSpan } from '../chart/geometry';
@@ -46,13 +49,16 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
   if (!hour) return null;
 
   const { measures } = present;
+  const barColor = (code: Value): string =>
+    colors[conditionOf(code).sky === 'ice' ? 'ice' : 'rain'];
+  const falls = isFallingCode(hour.code) ? `${conditionOf(hour.code).label}, ` : '';
   const wettest = Math.max(FULL_BAR_MM, ...hours.map(({ precipMm }) => precipMm ?? 0));
   const when = nameHour(hour.time, present);
   const until = sayHour(present, hour.time + HOUR);
   const words = (say: typeof format): [string, string, string] => [
     `Temperature ${say(hour.tempC, measures.temperature)}`,
     `Feels like ${say(hour.feelsC, measures.temperature)}`,
-    `${say(hour.precipMm, measures.rain)} by ${until}`,
+    `${falls}${say(hour.precipMm, measures.rain)} by ${until}`,
   ];
   const [air, feels, rain] = words(format);
 
@@ -63,7 +69,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
       </Text>
       <TimeChart plot={plot} tickHours={12} cursor={{ time: hour.time, value: hour.tempC }}>
         <Canvas>
-          {hours.slice(0, -1).map(({ time, precipMm }) => {
+          {hours.slice(0, -1).map(({ time, precipMm, code }) => {
             const height = (BAR_HEIGHT * (precipMm ?? 0)) / wettest;
             const width = plot.x(time + HOUR) - plot.x(time);
             return height > 0 ? (
@@ -73,7 +79,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
                 y={100 - height}
                 width={0.85 * width}
                 height={height}
-                fill={colors.rain}
+                fill={barColor(code)}
                 opacity={0.75}
               />
             ) : null;
@@ -92,7 +98,7 @@ export function HourlyChart({ hours, present }: { hours: Hour[]; present: Moment
         <Key color={colors.muted} width={1.5} dashed>
           {feels}
         </Key>
-        <Key color={colors.rain} width={7}>
+        <Key color={barColor(hour.code)} width={7}>
           {rain}
         </Key>
       </View>

@@ -69,7 +69,7 @@ export function SettingsScreen(): ReactNode {
           <ChoiceRow
             name="distanceUnit"
             label="Distance"
-            options={{ km: 'km, mm', mi: 'miles, in' }}
+            options={{ km: 'km, mm', 'mi-mm': 'miles, mm', mi: 'miles, in' }}
           />
           <ChoiceRow
             name="timeFormat"
