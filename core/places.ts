@@ -28,6 +28,9 @@ export type Locality = Pick<
   'name' | 'admin1' | 'admin2' | 'country' | 'lat' | 'lon' | 'timezone'
 >;
 
+/** The name of the current location while no town is known there. */
+export const UNNAMED = 'Current location';
+
 const DUPLICATE_KM = 1;
 
 /** The nearest of the places within 1 km. */

@@ -1,13 +1,22 @@
+import { onlineManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
+
+import { switchAlerts } from '@/state/alerts/switch';
 
 import { launch, press, returnToApp, wait } from './support/launch';
 import { network } from './support/network';
 
-// The names come from the map's archive, which these tests don't wait for.
+// The names come from the map's archive, which these tests don't wait for. A browser has to be
+// online to read it.
 jest.mock('@/state/towns', () => ({
-  townName: async ({ lon }) => (lon < 0 ? 'Porto' : 'Near Tokyo'),
+  async townName({ lon }) {
+    if (!jest.requireActual('@tanstack/react-query').onlineManager.isOnline()) return null;
+    return lon < 0 ? 'Porto' : 'Near Tokyo';
+  },
 }));
 
 function system(
@@ -111,4 +120,47 @@ test("only a tap may open Android's dialog for switching location on", async () 
     ([options]) => options.mayShowUserSettingsDialog,
   );
   expect(asked).toEqual([true, false]);
+});
+
+describe('on a journey', () => {
+  let watched: { name: string }[];
+
+  beforeEach(async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+    Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('No push service'));
+    network.answer('/alerts/prefs', () => ({}));
+    network.answer('/alerts/places', (_, { body }) => {
+      watched = JSON.parse(String(body)).places;
+      return {};
+    });
+    system('granted');
+    await onboard();
+    await act(() => switchAlerts(true));
+    await wait();
+    expect(watched).toMatchObject([{ name: 'Porto' }]);
+    system('granted', 35.8, 139.69);
+  });
+
+  afterEach(() => act(() => switchAlerts(false)));
+
+  test('a refresh finds the new town, and its weather and alerts follow', async () => {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await wait();
+    await wait();
+    expect(screen.getByRole('heading', { name: 'Near Tokyo' })).toBeOnTheScreen();
+    expect(network.requestsTo('/v1/forecast').at(-1).searchParams.get('latitude')).toBe('35.8');
+    expect(watched).toMatchObject([{ name: 'Near Tokyo', lat: 35.8 }]);
+  });
+
+  test('a move while offline gets its name on reconnecting, even without a new fix', async () => {
+    act(() => onlineManager.setOnline(false));
+    await returnToApp();
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('No signal'));
+    act(() => onlineManager.setOnline(true));
+    await wait();
+    await wait();
+    expect(screen.getByRole('heading', { name: 'Near Tokyo' })).toBeOnTheScreen();
+    expect(watched).toMatchObject([{ name: 'Near Tokyo' }]);
+  });
 });

@@ -2,7 +2,7 @@
 
 import type { AlertSubject, WatchedPlace } from '@/core/alerts/api';
 import { sharesWeather } from '@/core/geo';
-import { distinctName, type Place, sharedCoordinates } from '@/core/places';
+import { distinctName, type Place, sharedCoordinates, UNNAMED } from '@/core/places';
 
 import { visiblePlaces } from '../places';
 
@@ -12,8 +12,11 @@ import { useAlertChoices } from './choices';
 function describe(place: Place, namesakes: Place[]): WatchedPlace {
   const { id, isCurrent } = place;
   const { sentLocation } = useAlertChoices.getState();
-  if (sentLocation?.id === id && sharesWeather(sentLocation, place)) return sentLocation;
-  return { id, name: distinctName(place, namesakes), isCurrent, ...sharedCoordinates(place) };
+  const name = distinctName(place, namesakes);
+  if (sentLocation?.id === id && sharesWeather(sentLocation, place)) {
+    return sentLocation.name === UNNAMED ? { ...sentLocation, name } : sentLocation;
+  }
+  return { id, name, isCurrent, ...sharedCoordinates(place) };
 }
 
 export function watchedPlaces(places: Place[]): WatchedPlace[] {

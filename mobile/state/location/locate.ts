@@ -1,8 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { type Coordinates, distanceKm } from '@/core/geo';
+import { UNNAMED } from '@/core/places';
 import { deviceZone, SECOND } from '@/core/time';
 
 import { notify } from '../notices';
@@ -56,12 +58,20 @@ async function isAllowed({ mayAsk }: Attempt): Promise<boolean> {
   return granted;
 }
 
+/** A browser can't read the towns while it is offline, so a name can come later than its spot. */
+async function nameIfUnnamed(): Promise<void> {
+  const { current } = usePlaceStore.getState();
+  if (current?.name !== UNNAMED) return;
+  const name = await townName(current, deviceZone());
+  if (name && usePlaceStore.getState().current === current) setCurrentPlace({ ...current, name });
+}
+
 async function renewPosition(attempt: Attempt): Promise<LocateOutcome> {
   if (!(await isAllowed(attempt))) return 'denied';
   const position = await fix(attempt);
   const { current } = usePlaceStore.getState();
   if (!current || distanceKm(current, position) > NOTICEABLE_MOVE_KM) {
-    const name = (await townName(position, deviceZone())) ?? 'Current location';
+    const name = (await townName(position, deviceZone())) ?? UNNAMED;
     setCurrentPlace({ ...position, name, admin1: null, country: '', timezone: deviceZone() });
   }
   return 'found';
@@ -98,18 +108,24 @@ export async function chooseCurrentLocation(): Promise<LocateOutcome> {
   return outcome;
 }
 
-async function followPosition(): Promise<void> {
+/** Finds the user again, without a prompt. The weather and the alerts follow the place. */
+export async function followPosition(): Promise<void> {
   const wasDenied = useSession.getState().locationDenied;
-  await locate({ mayAsk: false });
+  await Promise.all([locate({ mayAsk: false }), nameIfUnnamed()]);
   if (!wasDenied && useSession.getState().locationDenied) notify(LOCATE_PROBLEMS.denied);
 }
 
-/** Follows the position and the permission at launch and on each return. It never prompts. */
+function followIfWanted(): void {
+  if (useSettings.getState().useCurrentLocation) void followPosition();
+  else if (useSession.getState().locationDenied) isAllowed({ mayAsk: false }).catch(() => {});
+}
+
+/** Follows the position and the permission at launch, on each return and on reconnecting. */
 export function useLocationTracking(): void {
   const foreground = useIsForeground();
   useEffect(() => {
     if (!foreground) return;
-    if (useSettings.getState().useCurrentLocation) void followPosition();
-    else if (useSession.getState().locationDenied) isAllowed({ mayAsk: false }).catch(() => {});
+    followIfWanted();
+    return onlineManager.subscribe((online) => online && followIfWanted());
   }, [foreground]);
 }

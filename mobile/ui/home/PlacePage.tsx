@@ -5,6 +5,7 @@ import type { Place } from '@/core/places';
 import { conditionsByRadar } from '@/core/radar/present';
 import { conditionsAt } from '@/core/weather/forecast';
 import { useNow } from '@/state/clock';
+import { followPosition } from '@/state/location/locate';
 import { refreshRadar, useFreshRadar } from '@/state/radar/queries';
 import { useAirQuality, useForecast } from '@/state/weather';
 
@@ -45,7 +46,9 @@ export const PlacePage = memo(function PlacePage({ place }: { place: Place }): R
   return (
     <SkyScroll
       conditions={conditions}
-      onRefresh={() => Promise.all([forecast.refresh(), refreshRadar()])}
+      onRefresh={() =>
+        Promise.all([forecast.refresh(), refreshRadar(), place.isCurrent && followPosition()])
+      }
       header={<Header place={place} forecast={forecast} conditions={conditions} />}
       horizon={
         snapshot ? (
