@@ -188,6 +188,7 @@ test('calls wait in storage while the backend is away, and the newest wins', asy
 
 test('switching off while the backend is away is sent when it is back, in the background too', async () => {
   await switchOn();
+  unregisterTaskAsync.mockClear();
   local.failing = CHANGES;
   await press(/^Weather alerts/, 'switch');
   await wait(60_000);

@@ -28,8 +28,8 @@ export const useAlertChoices = createPersistedStore(
       .object({ quietStart: clockTimeSchema, quietEnd: clockTimeSchema })
       .optional()
       .catch(undefined),
-    /** Made when alerts are first switched on. A secret: it never goes in an address. */
-    installId: z.uuid().nullable().catch(null),
+    /** Only until `install-id.ts` has moved it to the secrets. */
+    installId: z.uuid().optional().catch(undefined),
     /** The current location as the backend knows it. */
     sentLocation: watchedPlaceSchema.nullable().catch(null),
   }),

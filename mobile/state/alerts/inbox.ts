@@ -6,6 +6,7 @@ import { createPersistedStore } from '../persisted-store';
 
 import { useAlertChoices } from './choices';
 import { fetchAlerts } from './http-gateway';
+import { readInstallId } from './install-id';
 import { notifier } from './notifier';
 import { flushOutbox } from './outbox';
 import { isWanted } from './wanted';
@@ -25,10 +26,10 @@ export const useInbox = createPersistedStore(
 const turns = new PQueue({ concurrency: 1 });
 
 async function exchange(): Promise<void> {
-  await Promise.all([useInbox.restored, flushOutbox()]);
-  const { enabled, installId } = useAlertChoices.getState();
+  await Promise.all([useInbox.restored, useAlertChoices.restored, flushOutbox()]);
   // An alert that the system would swallow must not count as shown.
-  if (!enabled || !installId || !(await notifier.isAllowed())) return;
+  if (!useAlertChoices.getState().enabled || !(await notifier.isAllowed())) return;
+  const installId = await readInstallId();
 
   for (;;) {
     const confirmed = useInbox.getState().shown;

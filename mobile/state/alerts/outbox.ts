@@ -8,8 +8,8 @@ import { alertPrefsSchema, placesSchema, registrationSchema } from '@/core/alert
 
 import { createPersistedStore } from '../persisted-store';
 
-import { useAlertChoices } from './choices';
 import { gateway } from './http-gateway';
+import { readInstallId } from './install-id';
 
 const outboxSchema = z.object({
   prefs: alertPrefsSchema.nullable().catch(null),
@@ -28,11 +28,11 @@ const turns = new PQueue({ concurrency: 1 });
 
 async function send<Kind extends keyof Outbox>(
   kind: Kind,
-  call: (waiting: NonNullable<Outbox[Kind]>) => Promise<void>,
+  call: (installId: string, waiting: NonNullable<Outbox[Kind]>) => Promise<void>,
 ): Promise<void> {
   const waiting = useOutbox.getState()[kind];
   if (!waiting) return;
-  await call(waiting);
+  await call(await readInstallId(), waiting);
   if (useOutbox.getState()[kind] === waiting) useOutbox.setState({ [kind]: null });
 }
 
@@ -40,13 +40,11 @@ async function send<Kind extends keyof Outbox>(
 export function flushOutbox(): Promise<void> {
   return turns
     .add(async () => {
-      await Promise.all([useOutbox.restored, useAlertChoices.restored]);
-      const { installId } = useAlertChoices.getState();
-      if (!installId) return;
+      await useOutbox.restored;
       // The backend keeps no places until it knows that alerts are on.
-      await send('prefs', (prefs) => gateway.setPrefs(installId, prefs));
-      await send('places', ({ places }) => gateway.updatePlaces(installId, places));
-      await send('registration', ({ token }) => gateway.register(installId, token));
+      await send('prefs', (installId, prefs) => gateway.setPrefs(installId, prefs));
+      await send('places', (installId, { places }) => gateway.updatePlaces(installId, places));
+      await send('registration', (installId, { token }) => gateway.register(installId, token));
     })
     .then(
       () => false,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { notify } from '../notices';
@@ -30,11 +29,7 @@ export async function switchAlerts(on: boolean): Promise<void> {
   if (!on) return switchOff();
   const granted = await notifier.ask();
   usePermission.setState({ refused: !granted });
-  if (!granted) return;
-  useAlertChoices.setState(({ installId }) => ({
-    enabled: true,
-    installId: installId ?? randomUUID(),
-  }));
+  if (granted) useAlertChoices.setState({ enabled: true });
 }
 
 /** Alerts that can't be shown must not look as though they were on. It never prompts. */

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { SECOND } from '@/core/time';
 
@@ -9,6 +9,7 @@ import { useUnits } from '../settings';
 import { collectInBackground } from './background';
 import { prefsOf, useAlertChoices } from './choices';
 import { collectAlerts } from './inbox';
+import { secureInstallId } from './install-id';
 import { notifier } from './notifier';
 import { enqueue, useOutbox } from './outbox';
 import { followPermission } from './switch';
@@ -21,13 +22,19 @@ const FIRST_COLLECTION_AFTER = 4 * SECOND;
 
 /** Keeps the backend up to date with the user's choices and places, and shows what it has pending. */
 export function useAlertSync(): void {
-  const { enabled, categories, quietStart, quietEnd, installId } = useAlertChoices();
+  const { enabled, categories, quietStart, quietEnd } = useAlertChoices();
   const units = useUnits();
   const places = usePlaces();
   const foreground = useIsForeground();
   const prefsUnsent = useOutbox(({ prefs }) => prefs !== null);
   // Until the backend has heard that alerts are off, it goes on pushing.
   const hasWork = enabled || prefsUnsent;
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void secureInstallId();
+    void Promise.all([useAlertChoices.restored, useOutbox.restored]).then(() => setRestored(true));
+  }, []);
 
   // Everything is sent again on foreground, so a backend that has lost it recovers.
   useEffect(() => {
@@ -57,11 +64,11 @@ export function useAlertSync(): void {
   }, [enabled, foreground]);
 
   useEffect(() => {
-    if (!installId) return;
+    if (!restored) return;
     // Where the system forbids background work, alerts still come on foreground.
     collectInBackground(hasWork).catch(() => {});
     if (!hasWork) return;
     const timer = setInterval(collectAlerts, COLLECT_EVERY);
     return () => clearInterval(timer);
-  }, [hasWork, installId]);
+  }, [hasWork, restored]);
 }

@@ -11,7 +11,7 @@ import { scratchFolder } from '../../support/process';
 import { auditScreen } from './audit';
 import { type Device, LARGE } from './device';
 import { createEngine } from './engine';
-import { installExpoModules } from './native/expo';
+import { installExpoModules, runTask } from './native/expo';
 import { fileModules } from './native/files';
 import { createMap } from './native/map';
 import { createNetwork, fetchModule } from './native/network';
@@ -70,6 +70,7 @@ export function launchPhone({ backendUrl, system: given = {}, ...chosen }: Launc
     notifications,
     frameOf: renderer.frameOf,
     setAppState: (state: System['appState']) => changeAppState(engine, system, state),
+    runTask: (name: string) => runTask(engine, name),
     openLink: (path: string) => emitDeviceEvent(engine, 'url', { url: `weatheralerts://${path}` }),
 
     /** The window keeps its size on both systems, as Android's is edge to edge. */

@@ -9,10 +9,13 @@ import type { Engine } from '../engine';
 
 import { Emitter } from './emitter';
 import { lenient } from './lenient';
+import { secureStore } from './secure-store';
 import { changeAppState, type System } from './system';
 
 /** Only Expo Go and development builds have these. */
 const ABSENT = /^(ExpoGo|ExpoUpdates|EXDev|ExpoDev|ExpoObserve|NativeModulesProxy)/;
+
+const TASK_EVENT = 'TaskManager.executeTask';
 
 export const GRANTED = async () => ({ granted: true, status: 'granted', canAskAgain: true });
 
@@ -47,6 +50,12 @@ function expoModule(name: string, members: object = {}) {
   );
 }
 
+/** As the system starts a background task. */
+export function runTask(engine: Engine, taskName: string): void {
+  const event = engine.adopt({ executionInfo: { taskName, eventId: randomUUID() } });
+  engine.enter(() => engine.global.expo.modules.ExpoTaskManager.emit(TASK_EVENT, event));
+}
+
 export function installExpoModules(
   { engine, device, system }: { engine: Engine; device: Device; system: System },
   others: Record<string, object>,
@@ -74,6 +83,8 @@ export function installExpoModules(
       getCalendars: () => [{ timeZone: 'Europe/Amsterdam', uses24hourClock: true }],
     },
     ExpoLocation: location(engine, system, device),
+    ExpoSecureStore: secureStore(system, device),
+    ExpoTaskManager: { EVENT_NAME: TASK_EVENT },
     ...others,
   };
 

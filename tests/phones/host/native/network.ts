@@ -16,7 +16,7 @@ export function createNetwork(engine: Engine, system: System, backendUrl: string
       throw new Error('Host unreachable');
     }
     system.requests.push(url);
-    return system.intercept(url) ?? fetch(url, init);
+    return system.intercept(url, init) ?? fetch(url, init);
   };
 }
 

@@ -5,6 +5,8 @@ import type { Engine } from '../engine';
 export interface System {
   appState: 'active' | 'background';
   storage: Map<string, string>;
+  secrets: Map<string, { value: string; needsUnlock: boolean; isBackedUp: boolean }>;
+  locked: boolean;
   /** Null while Location is switched off in the system's settings. */
   position: { latitude: number; longitude: number } | null;
   positionRequests: number;
@@ -13,7 +15,7 @@ export interface System {
   /** The notifications that the user has seen. */
   notifications: { title: string; body: string }[];
   /** Answers a request in the backend's place, or returns nothing to let it through. */
-  intercept: (url: URL) => Promise<Response> | Response | undefined;
+  intercept: (url: URL, init?: RequestInit) => Promise<Response> | Response | undefined;
   requests: URL[];
 }
 
@@ -21,6 +23,8 @@ export function createSystem(given: Partial<System>): System {
   return {
     appState: 'active',
     storage: new Map(),
+    secrets: new Map(),
+    locked: false,
     position: null,
     positionRequests: 0,
     locationOffers: 0,
