@@ -61,10 +61,11 @@ describe('the generated native projects', () => {
   const found = (file: string, pattern: RegExp) =>
     [...read(file).matchAll(pattern)].map(([, name]) => name).sort();
   const PLIST = 'ios/WeatherForecastAlerts/Info.plist';
+  const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
   // On a copy, as generating would replace a developer's own projects.
   beforeAll(() => {
-    for (const name of ['app.json', 'package.json', 'assets']) {
+    for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
       cpSync(path.join('mobile', name), path.join(scratch, name), { recursive: true });
     }
     symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'), 'junction');
@@ -82,16 +83,46 @@ describe('the generated native projects', () => {
   });
 
   test('ask only for the permissions in use', () => {
-    expect(found('android/app/src/main/AndroidManifest.xml', /permission\.(\w+)"\s*\/>/g)).toEqual([
+    expect(found(MANIFEST, /permission\.(\w+)"\s*\/>/g)).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
       'VIBRATE',
     ]);
     // The development client's local network is taken out again by a step of a release build.
-    expect(found(PLIST, /NS(\w+)UsageDescription/g)).toEqual(['LocalNetwork', 'LocationWhenInUse']);
+    expect(found(PLIST, /NS(\w+)UsageDescription/g)).toEqual([
+      'LocalNetwork',
+      'LocationWhenInUse',
+      'Motion',
+    ]);
     expect(read('ios/WeatherForecastAlerts.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys',
     );
   });
+
+  test("take out the permissions that the secure store's biometric library would add", () => {
+    expect(found(MANIFEST, /permission\.(\w+)" tools:node="remove"/g)).toEqual(
+      expect.arrayContaining(['USE_BIOMETRIC', 'USE_FINGERPRINT']),
+    );
+  });
+
+  test('answer what the App Store asks of an upload', () => {
+    expect(read(PLIST)).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+    // expo-location links Core Motion, whether or not it is used.
+    expect(read(PLIST)).toMatch(/NSMotionUsageDescription<\/key>\s*<string>This app never/);
+    expect(read(PLIST)).not.toContain('Allow $(PRODUCT_NAME)');
+  });
+
+  test.each(['fullBackupContent', 'dataExtractionRules'])(
+    "back up everything but the secrets, by Android's %s",
+    (attribute) => {
+      const [name] = found(MANIFEST, new RegExp(`android:${attribute}="@xml/(\\w+)"`, 'g'));
+      const rules = `android/app/src/main/res/xml/${name}.xml`;
+      expect(found(rules, /<exclude domain="sharedpref" path="(.+?)"/g)).toContain(
+        'SecureStore.xml',
+      );
+      // One such rule would leave out all that it doesn't name.
+      expect(read(rules)).not.toContain('<include');
+    },
+  );
 });
