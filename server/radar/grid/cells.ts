@@ -9,9 +9,34 @@ export interface GridShape {
   cellKm: { x: number; y: number };
 }
 
+/** In cells from the north-west corner. It ends before `right` and `bottom`. */
+export interface Window {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export interface Scan {
   time: number;
   cells: Uint16Array;
+}
+
+export function wholeGrid({ width, height }: Pick<GridShape, 'width' | 'height'>): Window {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
+/** A copy of the cells in a window of a grid that is `width` cells wide. */
+export function cropCells(cells: Uint16Array, width: number, window: Window): Uint16Array {
+  const { left, top, right, bottom } = window;
+  const cropped = new Uint16Array((right - left) * (bottom - top));
+  for (let row = top; row < bottom; row++) {
+    cropped.set(
+      cells.subarray(row * width + left, row * width + right),
+      (row - top) * (right - left),
+    );
+  }
+  return cropped;
 }
 
 /** From mm/h, with NaN for no data. An outlier is clamped, or it would wrap round. */

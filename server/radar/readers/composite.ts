@@ -1,5 +1,6 @@
 /** What every reader makes of a provider's file. */
 
+import type { Window } from '../grid/cells';
 import type { Geometry } from '../grid/geometry';
 
 import type { Product } from './product';
@@ -14,14 +15,6 @@ export type StoredValues =
   | Int32Array
   | Float32Array
   | Float64Array;
-
-/** In cells from the north-west corner. It ends before `right` and `bottom`. */
-export interface Window {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 /** Rain from several radars on one grid. Its values are unpacked only when they are asked for. */
 export interface Composite {

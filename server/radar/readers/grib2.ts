@@ -1,10 +1,11 @@
 /** MRMS PrecipRate: GRIB2 on a latitude and longitude grid, packed as a PNG. */
 
+import type { Window } from '../grid/cells';
 import { DEGREES, type Geometry } from '../grid/geometry';
 import { checkGridSize, checkPieceSize } from '../limits';
 
 import { type Coding, rateDecoder } from './coding';
-import { type Composite, type StoredValues, type Window } from './composite';
+import type { Composite, StoredValues } from './composite';
 import { decodeGreyPng, type GreyImage } from './grey-png';
 import { RATE } from './product';
 import { parseStamp } from './time';

@@ -4,10 +4,11 @@ import { inflateSync } from 'node:zlib';
 
 import { addDecoder, BaseDecoder, fromArrayBuffer, type GeoTIFFImage, getDecoder } from 'geotiff';
 
+import type { Window } from '../grid/cells';
 import { checkGridSize, checkPieceSize } from '../limits';
 
 import type { ValueType } from './coding';
-import type { Composite, StoredValues, Window } from './composite';
+import type { Composite, StoredValues } from './composite';
 
 const DEFLATE = [8, 32_946];
 const KINDS: Record<number, ValueType['kind']> = { 1: 'unsigned', 2: 'signed', 3: 'float' };

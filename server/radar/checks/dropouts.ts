@@ -1,0 +1,140 @@
+/** Dropouts: the area of one radar goes missing from a composite, as no data or as dry weather. */
+
+import { MINUTE } from '@/core/time';
+
+import type { GridShape, Window } from '../grid/cells';
+
+import { isFading, LONG_LIVED } from './faults';
+import { forEachNear, indicesWhere, maskOf, patchesOf, sumOver } from './patches';
+import { areaKm2, isInFullView, rainySquares, type Squares, travelIn } from './squares';
+import type { Traits } from './traits';
+
+/** A square is lost when it has this much less coverage, in percent. */
+const LOST_SHARE = 25;
+/** A smaller loss is the flicker at the end of a radar's range. */
+const SMALLEST_KM2 = 300;
+/** A larger hole is bridged in parts, which bounds the memory that a bridge takes. */
+const PART_KM = 600;
+/** So much rain doesn't vanish without a trace from one scan to the next. */
+const VANISHED_KM2 = 2000;
+const LONGEST_STEP = 20 * MINUTE;
+/** A silent radar is back when this share of its squares has an echo. */
+const ECHOING = 0.1;
+
+/** An area that reads as dry because its radar has gone silent. */
+export interface Silence {
+  since: number;
+  /** The squares in which rain vanished. */
+  squares: number[];
+}
+
+export interface Hole {
+  window: Window;
+  km2: number;
+  /** The last scan that saw it. */
+  lastSeen: number;
+}
+
+/** A sound scan, with what it truly saw. */
+export interface Sighting {
+  time: number;
+  seen: Squares['seen'];
+}
+
+function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Silence[] {
+  const { squares, time } = scan;
+  if (time - last.time > LONGEST_STEP) return [];
+  const reach = travelIn(squares, time - last.time);
+  const hasVanished = (at: number): boolean => {
+    let rain = 0;
+    forEachNear(squares, at, reach, (near) => void (rain += squares.rate[near]!));
+    return rain === 0 && isInFullView(squares, at, reach);
+  };
+  const vanished = rainySquares(last.squares).filter(
+    (at) => squares.rate[at] === 0 && hasVanished(at),
+  );
+  return patchesOf(squares, vanished)
+    .filter(
+      (patch) =>
+        areaKm2(squares, patch.length) >= VANISHED_KM2 && !isFading(patch, time, last, prior),
+    )
+    .map((patch) => ({ since: time, squares: patch }));
+}
+
+/** The silences that last into this scan, and those that begin with it. */
+export function findSilences(
+  scan: Traits,
+  sound: readonly Traits[],
+  earlier: readonly Silence[],
+): Silence[] {
+  const lasts = ({ since, squares }: Silence): boolean =>
+    scan.time - since <= LONG_LIVED.time &&
+    squares.filter((at) => scan.squares.rate[at]! > 0).length < ECHOING * squares.length;
+  const last = sound.at(-1);
+  return [...earlier.filter(lasts), ...(last ? newSilences(scan, last, sound.at(-2)) : [])];
+}
+
+/** The squares whose dry cells aren't to be believed. A radar reaches beyond the rain that it lost. */
+export function silentSquares({ squares }: Traits, silences: readonly Silence[]): number[] {
+  if (silences.length === 0) return [];
+  const mask = maskOf(
+    squares,
+    silences.flatMap((silence) => silence.squares),
+    travelIn(squares, LONGEST_STEP),
+  );
+  return indicesWhere(mask.length, (at) => mask[at] === 1);
+}
+
+export function windowAround(
+  shape: GridShape,
+  { width, side }: Pick<Squares, 'width' | 'side'>,
+  squares: readonly number[],
+  margin: number,
+): Window {
+  const [cols, rows] = [
+    squares.map((at) => at % width),
+    squares.map((at) => Math.floor(at / width)),
+  ];
+  return {
+    left: Math.max(0, (Math.min(...cols) - margin) * side),
+    top: Math.max(0, (Math.min(...rows) - margin) * side),
+    right: Math.min(shape.width, (Math.max(...cols) + 1 + margin) * side),
+    bottom: Math.min(shape.height, (Math.max(...rows) + 1 + margin) * side),
+  };
+}
+
+function inParts({ width, sideKm }: Squares, squares: number[]): number[][] {
+  const side = Math.round(PART_KM / sideKm);
+  const parts = new Map<number, number[]>();
+  for (const at of squares) {
+    const key = Math.floor(at / width / side) * width + Math.floor((at % width) / side);
+    if (parts.has(key)) parts.get(key)!.push(at);
+    else parts.set(key, [at]);
+  }
+  return [...parts.values()];
+}
+
+/** What the earlier scans saw and this one doesn't. The most recently seen holes come first. */
+export function findHoles(
+  shape: GridShape,
+  squares: Squares,
+  earlier: readonly Sighting[],
+): Hole[] {
+  const accountedFor = squares.seen.slice();
+  return earlier.toReversed().flatMap(({ time, seen }) => {
+    const lost = indicesWhere(seen.length, (at) => seen[at]! - accountedFor[at]! >= LOST_SHARE);
+    if (lost.length === 0) return [];
+    const km2Of = (some: number[]): number =>
+      areaKm2(squares, (sumOver(some, seen) - sumOver(some, accountedFor)) / 100);
+    const large = patchesOf(squares, lost)
+      .filter((patch) => km2Of(patch) >= SMALLEST_KM2)
+      .flat();
+    const holes = inParts(squares, large).map((part) => ({
+      window: windowAround(shape, squares, part, 1),
+      km2: km2Of(part),
+      lastSeen: time,
+    }));
+    for (const at of large) accountedFor[at] = seen[at]!;
+    return holes;
+  });
+}

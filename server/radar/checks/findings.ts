@@ -1,0 +1,138 @@
+/** Judges scans in the order of their times, by their traits alone. */
+
+import { MINUTE } from '@/core/time';
+
+import type { GridShape } from '../grid/cells';
+import { pickHistory } from '../nowcast';
+
+import { clutterIn, type ClutterMap, updateClutterMap, WATCH, watchSpecks } from './clutter';
+import { findHoles, findSilences, type Hole, type Silence, silentSquares } from './dropouts';
+import { faultOf, type ScanFault } from './faults';
+import { findSpokes, type Flash } from './spokes';
+import type { Squares } from './squares';
+import type { Traits } from './traits';
+
+/** A scan counts as fresh for its feed's step and this long. */
+const FRESH_FOR = 20 * MINUTE;
+
+/** What is false in one scan. */
+export interface Cleaning {
+  time: number;
+  clutter: Uint32Array;
+  spokes: Uint32Array;
+  /** Squares whose dry cells are unknown. */
+  silent: number[];
+}
+
+/** A hole, and the scans from which its rain is forecast. */
+export interface Bridge extends Hole {
+  history: Cleaning[];
+}
+
+/** All that is done to a sound scan. Equal repairs give equal cells. */
+export interface Repair extends Cleaning {
+  bridges: Bridge[];
+}
+
+interface SetAside {
+  traits: Traits;
+  fault: ScanFault;
+}
+
+export interface Sound {
+  traits: Traits;
+  fault?: undefined;
+  repair: Repair;
+  /** False while later scans can still change it: the first hour's clutter is told by the whole hour. */
+  isFinal: boolean;
+  /** What the next scan is judged by. */
+  memory: { clutter: ClutterMap; flashes: Flash[]; silences: Silence[]; seen: Squares['seen'] };
+}
+
+export type Finding = SetAside | Sound;
+
+export const isSound = (finding: Finding): finding is Sound => finding.fault === undefined;
+
+function bridgesFor(
+  shape: GridShape,
+  squares: Squares,
+  time: number,
+  earlier: readonly Sound[],
+): Bridge[] {
+  const times = earlier.map(({ traits }) => traits.time);
+  const step = Math.min(...[...times, time].slice(1).map((later, index) => later - times[index]!));
+  const fresh = earlier
+    .filter(({ traits }) => time - traits.time <= Math.min(step, FRESH_FOR) + FRESH_FOR)
+    .map(({ traits, memory }) => ({ time: traits.time, seen: memory.seen }));
+  return findHoles(shape, squares, fresh).map((hole) => {
+    const used = pickHistory(times.filter((each) => each <= hole.lastSeen));
+    const history = earlier
+      .filter(({ traits }) => used.includes(traits.time))
+      .map(({ repair: { bridges: _, ...cleaning } }) => cleaning);
+    return { ...hole, history };
+  });
+}
+
+/** `all` are the traits of every sound scan, later ones too. */
+function examine(
+  shape: GridShape,
+  traits: Traits,
+  earlier: readonly Sound[],
+  all: readonly Traits[],
+): Sound {
+  const { time } = traits;
+  const last = earlier.at(-1);
+
+  const watchEnd = Math.max(time, all[0]!.time + WATCH);
+  const watch = watchSpecks(
+    shape,
+    all.filter((other) => other.time <= watchEnd && other.time >= watchEnd - WATCH),
+  );
+  const clutterMap = updateClutterMap(
+    last?.memory.clutter ?? new Map(),
+    watch.isSure ? watch.cells : [],
+    traits,
+  );
+  const clutter = clutterIn(traits, new Set([...clutterMap.keys(), ...watch.cells]));
+  const { cells: spokes, flashes } = findSpokes(
+    shape,
+    traits,
+    last?.traits,
+    last?.memory.flashes ?? [],
+  );
+
+  // A spoke that goes out is no rain that vanished.
+  const comparable = last?.repair.spokes.length ? [] : earlier.map((sound) => sound.traits);
+  const silences = findSilences(traits, comparable, last?.memory.silences ?? []);
+  const silent = silentSquares(traits, silences);
+  const seen = silent.length > 0 ? traits.squares.seen.slice() : traits.squares.seen;
+  for (const at of silent) seen[at] = 0;
+  const bridges = bridgesFor(shape, { ...traits.squares, seen }, time, earlier);
+
+  return {
+    traits,
+    repair: { time, clutter, spokes, silent, bridges },
+    isFinal: all.at(-1)!.time >= watchEnd,
+    memory: { clutter: clutterMap, flashes, silences, seen },
+  };
+}
+
+/** Gives a finding for each of the scans, which follow those that are `judged` already. */
+export function* judgeScans(
+  shape: GridShape,
+  scans: readonly Traits[],
+  judged: readonly Finding[] = [],
+): Generator<Finding> {
+  const sound = judged.filter(isSound);
+  const allSound = sound.map(({ traits }) => traits);
+  let previous: Pick<Finding, 'traits' | 'fault'> | undefined = judged.at(-1);
+  const faults = scans.map((traits) => {
+    previous = { traits, fault: faultOf(traits, allSound, previous) };
+    if (!previous.fault) allSound.push(traits);
+    return previous;
+  });
+  for (const { traits, fault } of faults) {
+    if (!fault) sound.push(examine(shape, traits, sound, allSound));
+    yield fault ? { traits, fault } : sound.at(-1)!;
+  }
+}
