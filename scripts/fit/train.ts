@@ -7,7 +7,6 @@ import type { Examples, Group } from './examples';
 import { pickIndex, type Random } from './random';
 
 export const TRAINING = {
-  /** A multiple of four. */
   units: 16,
   steps: 4000,
   batch: 512,

@@ -8,7 +8,7 @@ import { analyse } from '@/server/radar/nowcast/analysis';
 import { FITTED_MODEL, RATES } from '@/server/radar/nowcast/model';
 import { createOdds } from '@/server/radar/nowcast/odds';
 import { createPaths } from '@/server/radar/nowcast/paths';
-import { survey } from '@/server/radar/nowcast/survey';
+import { createSurveyor } from '@/server/radar/nowcast/survey';
 
 import { scansOf, storm } from '../support/synthetic-rain';
 
@@ -22,7 +22,7 @@ test('a fit learns where a storm goes, and repeats with its seed', () => {
   const model = fit();
   expect(fit()).toEqual(model);
 
-  const { chance } = nowcast(grid, scans.slice(0, 4), model).at(60).doubt();
+  const { chance } = nowcast(grid, scans.slice(0, 4), model).at(60).likelihood();
   const chanceAt = (km) => chance.values[15 * chance.width + km / 4];
   expect(chanceAt(140)).toBeGreaterThan(0.8);
   expect(chanceAt(80)).toBeLessThan(0.1);
@@ -31,7 +31,7 @@ test('a fit learns where a storm goes, and repeats with its seed', () => {
 test('the quick network gives what the plain one does for the inputs that it is fitted to', () => {
   const analysis = analyse(grid, scans.slice(0, 4));
   const paths = createPaths(analysis)(20);
-  const { nodes } = survey(analysis.coverage(1), paths);
+  const { nodes } = createSurveyor(analysis)(paths);
   const { width, logOdds } = createOdds(analysis, FITTED_MODEL)(paths, nodes);
   const { bias, output, outputPerLead } = FITTED_MODEL;
   const weights = examples.inputs.map(([group, name]) => FITTED_MODEL[group][name]);

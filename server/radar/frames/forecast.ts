@@ -11,7 +11,7 @@ import { coarserGrid, type Grid, type Position } from '../grid/geometry';
 import { type Model, nowcast, type Nowcast, onLattice, pickHistory, sample } from '../nowcast';
 
 import { NO_DATA_CODE, rateOfCode } from './codes';
-import { doubtReader, packDoubt, type StoredDoubt } from './forecast-doubt';
+import { likelihoodReader, packLikelihood, type StoredLikelihood } from './forecast-likelihood';
 import { type FrameImage, makeFrameImage, type StoredScan } from './image';
 import { cellReader, unpackCells } from './raster';
 
@@ -34,7 +34,7 @@ export interface ForecastStep {
   time: number;
   image: FrameImage;
   /** The chance of rain and its likely range, on a coarser lattice. */
-  doubt: StoredDoubt;
+  likelihood: StoredLikelihood;
 }
 
 export interface Forecast {
@@ -69,11 +69,11 @@ export function makeForecast({ shape, stride, history }: ForecastJob, model?: Mo
   const start = scans.at(-1)!.time;
   const { motion, at } = nowcast(shape, scans, model);
   const steps = LEADS_MINUTES.map((lead) => {
-    const { cells, doubt } = at(lead);
+    const { cells, likelihood } = at(lead);
     return {
       time: start + lead * MINUTE,
       image: makeFrameImage(cells, shape),
-      doubt: packDoubt(doubt()),
+      likelihood: packLikelihood(likelihood()),
     };
   });
   return { start, steps, motion };
@@ -92,13 +92,13 @@ function motionAt(motion: Forecast['motion'], grid: Grid, position: Position): M
   return kmh >= LEAST_KMH ? { toward: round(toward + 360) % 360, kmh: round(kmh) } : null;
 }
 
-function stepReader({ time, image, doubt }: ForecastStep): (centre: Position) => Sample {
-  const [readRate, readDoubt] = [cellReader(image.levels[0]), doubtReader(doubt)];
+function stepReader({ time, image, likelihood }: ForecastStep): (centre: Position) => Sample {
+  const [readRate, readLikelihood] = [cellReader(image.levels[0]), likelihoodReader(likelihood)];
   return (centre) => {
     const code = readRate(Math.floor(centre.col), Math.floor(centre.row));
     const mmPerHour = rateOfCode(code ?? NO_DATA_CODE);
     if (mmPerHour === null) return { time, mmPerHour, chance: null };
-    const { chance, low, high } = readDoubt(centre);
+    const { chance, low, high } = readLikelihood(centre);
     return {
       time,
       mmPerHour,

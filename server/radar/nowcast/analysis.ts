@@ -1,10 +1,10 @@
 /** What the scans say of the rain and its motion: everything that doesn't depend on the lead. */
 
-import { nearestIndex } from '@/core/lists';
 import { MINUTE } from '@/core/time';
 
 import type { GridShape, Scan } from '../grid/cells';
 
+import { measureChanges } from './changes';
 import {
   blend,
   createField,
@@ -18,8 +18,6 @@ import {
   spread,
 } from './field';
 import {
-  type AgedScan,
-  carry,
   estimateMotion,
   mix,
   type Motion,
@@ -27,7 +25,8 @@ import {
   type Velocity,
   velocityAt,
 } from './motion';
-import { buildPyramids, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
+import { atLevel, buildPyramids, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
+import { STEADY_LEVEL, steadinessOf } from './steady';
 
 /** One of the network's inputs, everywhere, at the size of a level of the pyramid. */
 export interface Layer {
@@ -49,6 +48,12 @@ export interface Analysis {
   place: Layer[];
   /** At level 1, the share of each cell where it is raining. */
   wetShare: Field;
+  /** At level 1, 1 where the rain hasn't changed and 0 where it has. */
+  steadiness: Field;
+  /** How wide a cell of level 1 is. */
+  nodeKm: number;
+  /** The rain that an earlier scan had in sight too, and that can so show motion and change. */
+  trackedRain: Blurred;
   rain: Blurred;
   coverage: Blurred;
 }
@@ -116,32 +121,6 @@ function describeCells(
   return { trace, wet, heavy, squares, grain };
 }
 
-/** How the rain of level 1 has changed since the scans nearest to some ages. */
-function measureChanges(
-  levels: Level[],
-  earlier: AgedScan[],
-  motion: Motion,
-): { moving: (ageMinutes: number) => Field; resting: (ageMinutes: number) => Field } {
-  const { rain, coverage } = levels[1]!;
-  const velocity = velocityAt(motion, 1, levels);
-  const ages = earlier.map(({ ageMinutes }) => ageMinutes);
-  const since =
-    (then: (scan: AgedScan) => Level) =>
-    (age: number): Field => {
-      const scan = earlier[nearestIndex(ages, age)];
-      if (!scan) return createField(rain);
-      const before = then(scan);
-      // Changes add up like a random walk, so one over another span is scaled by the root.
-      const scale = Math.sqrt(age / Math.max(scan.ageMinutes, age / 2));
-      const seen = multiply(coverage, before.coverage);
-      return multiply(blend(rain, scale, before.rain, -scale), seen);
-    };
-  return {
-    moving: since((scan) => carry(scan, 1, velocity)),
-    resting: since((scan) => scan.levels[1]!),
-  };
-}
-
 /** Dry places count for next to nothing, since their motion is borrowed from far away. */
 function averageOverRain({ east, south }: Velocity, rain: Field): Velocity {
   const weight = mapField(rain, (log) => log + 1e-6);
@@ -180,13 +159,15 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
   const lumps = blurred(magnitude(difference(sharp.rain, rain(1))));
 
   const { moving, resting } = measureChanges(levels, earlier, motion);
-  const [sharpChange10, sharpChange20] = [moving(10), moving(20)];
+  const sharpChange10 = moving(10).change;
+  const { change: sharpChange20, seen: seen20 } = moving(20);
   const [change10, change20] = [blurred(sharpChange10), blurred(sharpChange20)];
-  const change60 = blurred(moving(60));
+  const change60 = blurred(moving(60).change);
   const churn = blurred(magnitude(sharpChange10));
   const broadChurn = blurred(magnitude(change20(1)));
+  const sizeOfChange20 = magnitude(sharpChange20);
   // Above zero where moving explains the change, and below for clutter and rain on hills.
-  const mobility = blurred(difference(magnitude(resting(20)), magnitude(sharpChange20)));
+  const mobility = blurred(difference(magnitude(resting(20).change), sizeOfChange20));
 
   const relative = (of: Blurred, level: number): Field => divide(of(level), rain(level), 0.06);
   const everyLevel = (level: number): Record<string, Field> => ({
@@ -243,6 +224,9 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
     /^(rain|trace|coverage|mobility|change\d+) [2-4]/.test(name),
   );
   const spanMinutes = earlier.at(-1)?.ageMinutes ?? 0;
+  const trackedRain = blurred(multiply(sharp.rain, seen20));
+  const unrest = blurred(sizeOfChange20)(STEADY_LEVEL);
+  const steadiness = steadinessOf(unrest, trackedRain(STEADY_LEVEL), spanMinutes);
   return {
     levels,
     motion,
@@ -251,6 +235,9 @@ export function analyse(shape: GridShape, scans: readonly Scan[]): Analysis {
     source,
     place,
     wetShare: cells.wet,
+    steadiness: atLevel(steadiness, STEADY_LEVEL, 1, levels),
+    nodeKm: 2 * km,
+    trackedRain,
     rain,
     coverage,
   };

@@ -28,6 +28,19 @@ export function sample({ width, height, values }: Field, x: number, y: number): 
   return upper + (lower - upper) * (v - row);
 }
 
+/** The value of the cell that a position lies in. Beyond the edge, the edge holds. */
+export function nearest({ width, height, values }: Field, x: number, y: number): number {
+  const column = x < 0 ? 0 : Math.min(width - 1, (x + 0.5) | 0);
+  const row = y < 0 ? 0 : Math.min(height - 1, (y + 0.5) | 0);
+  return values[row * width + column]!;
+}
+
+/** How many cells a position lies outside a field. */
+export function beyond({ width, height }: Size, x: number, y: number): number {
+  const isInside = x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
+  return isInside ? 0 : Math.max(-x, -y, x - width + 1, y - height + 1);
+}
+
 /** The same position on a grid whose cells are `ratio` times as large. */
 export function rescale(position: number, ratio: number): number {
   return (position + 0.5) / ratio - 0.5;
@@ -158,4 +171,24 @@ export function mapField(field: Field, change: (value: number) => number): Field
   const [out, values] = [result.values, field.values];
   for (let at = 0; at < out.length; at++) out[at] = change(values[at]!);
   return result;
+}
+
+/** How many cells each one lies from the nearest that is marked, by straight and diagonal steps. */
+export function distancesTo(field: Field, isMarked: (value: number) => boolean): Field {
+  const distances = mapField(field, (value) => (isMarked(value) ? 0 : Infinity));
+  const { width, values } = distances;
+  // One sweep from the top left, and one more with the field turned round.
+  for (let sweep = 0; sweep < 2; sweep++, values.reverse()) {
+    for (let at = 0, x = 0; at < values.length; at++, x = x + 1 < width ? x + 1 : 0) {
+      let least = values[at]!;
+      if (x > 0) least = Math.min(least, values[at - 1]! + 1);
+      if (at >= width) {
+        least = Math.min(least, values[at - width]! + 1);
+        if (x > 0) least = Math.min(least, values[at - width - 1]! + Math.SQRT2);
+        if (x < width - 1) least = Math.min(least, values[at - width + 1]! + Math.SQRT2);
+      }
+      values[at] = least;
+    }
+  }
+  return distances;
 }

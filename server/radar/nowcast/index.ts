@@ -8,20 +8,21 @@ import type { Position } from '../grid/geometry';
 
 import { analyse } from './analysis';
 import type { Field } from './field';
-import { blendKeys, type Key, keysAround } from './keys';
+import { blendBetween, type FieldAtLead, mainLeadsAround } from './leads';
 import { FITTED_MODEL, type Model } from './model';
 import { MOTION_LEVEL } from './motion';
 import { createOdds } from './odds';
 import { createPaths, type Paths } from './paths';
 import { atLevel, finestCells } from './pyramid';
-import { type Doubt, doubtOf, drawnRain, DRY_LOG } from './rates';
+import { type Likelihood, likelihoodOf, drawnRain, DRY_LOG } from './rates';
 import { createRenderer } from './render';
-import { type Survey, survey } from './survey';
+import { leanToScan } from './steady';
+import { createSurveyor, type Survey } from './survey';
 
 export { type Field, sample } from './field';
 export type { Model } from './model';
 export { fromLog } from './pyramid';
-export type { Doubt } from './rates';
+export type { Likelihood } from './rates';
 
 /** The earlier scans that are used, by their age. */
 const HISTORY_MINUTES = [5, 10, 20, 30, 60];
@@ -55,7 +56,7 @@ export interface Step {
   /** The rain on the grid. The next step reuses this buffer. */
   cells: Uint16Array;
   /** Worked out on demand. */
-  doubt: () => Doubt<Field> & Lattice;
+  likelihood: () => Likelihood<Field> & Lattice;
 }
 
 export interface Nowcast {
@@ -69,11 +70,11 @@ interface Route {
   surveyed: Survey;
 }
 
-/** What the network says at a key lead, or the scan at the start. */
+/** What the network says at a main lead, or the scan at the start. */
 interface Verdict {
   route?: Route;
   rain: Field;
-  doubt: () => Doubt<Field>;
+  likelihood: () => Likelihood<Field>;
 }
 
 /** With less log rain than this within some 36 km, there is no motion to speak of. */
@@ -88,28 +89,33 @@ export function nowcast(
   const analysis = analyse(shape, scans);
   const { factor } = finestCells(shape);
   const pathsAt = createPaths(analysis);
+  const survey = createSurveyor(analysis);
   const oddsAt = createOdds(analysis, model);
   const render = createRenderer(shape, scans.at(-1)!.cells, analysis);
   const { rain: scanned, coverage } = analysis.levels[1]!;
 
   function routeTo(lead: number): Route {
     const paths = pathsAt(lead);
-    return { paths, surveyed: survey(analysis.coverage(1), paths) };
+    return { paths, surveyed: survey(paths) };
   }
 
   function judge(lead: number): Verdict {
     const route = routeTo(lead);
     const odds = oddsAt(route.paths, route.surveyed.nodes);
-    let doubt: Doubt<Field> | undefined;
-    return { route, rain: drawnRain(odds, lead), doubt: () => (doubt ??= doubtOf(odds)) };
+    let likelihood: Likelihood<Field> | undefined;
+    return {
+      route,
+      rain: drawnRain(odds, lead),
+      likelihood: () => (likelihood ??= likelihoodOf(odds)),
+    };
   }
 
   const certainty = { chance: analysis.wetShare, low: scanned, high: scanned };
-  const keys = new Map<number, Verdict>();
+  const verdicts = new Map<number, Verdict>();
   function verdictAt(lead: number): Verdict {
-    if (lead === 0) return { rain: scanned, doubt: () => certainty };
-    if (!keys.has(lead)) keys.set(lead, judge(lead));
-    return keys.get(lead)!;
+    if (lead === 0) return { rain: scanned, likelihood: () => certainty };
+    if (!verdicts.has(lead)) verdicts.set(lead, judge(lead));
+    return verdicts.get(lead)!;
   }
 
   const nearby = atLevel(analysis.rain(4), 4, MOTION_LEVEL, analysis.levels).values;
@@ -128,20 +134,29 @@ export function nowcast(
       offset: motionStep / 2,
     },
     at(lead) {
-      const [before, after] = keysAround(lead);
+      const [before, after] = mainLeadsAround(lead);
       const { paths, surveyed } = (before === after && verdictAt(lead).route) || routeTo(lead);
-      for (const passed of keys.keys()) if (passed < before) keys.delete(passed);
-      const between = (part: (key: Verdict) => Field, elsewhere: number): Field => {
-        const keyAt = (key: number): Key => ({ lead: key, field: part(verdictAt(key)) });
-        return blendKeys([keyAt(before), keyAt(after)], paths, surveyed.nodes, coverage, elsewhere);
+      for (const passed of verdicts.keys()) if (passed < before) verdicts.delete(passed);
+      const between = (part: (verdict: Verdict) => Field, elsewhere: number): Field => {
+        const fieldAt = (main: number): FieldAtLead => ({
+          lead: main,
+          field: part(verdictAt(main)),
+        });
+        const sides: [FieldAtLead, FieldAtLead] = [fieldAt(before), fieldAt(after)];
+        return blendBetween(sides, paths, surveyed.nodes, coverage, elsewhere);
+      };
+      const likely = (part: keyof Likelihood<Field>): Field => {
+        const field = between(({ likelihood }) => likelihood()[part], 0);
+        leanToScan(field, certainty[part], paths, surveyed);
+        return field;
       };
       const drawn = between(({ rain }) => rain, DRY_LOG);
       return {
         cells: render(drawn, surveyed, paths),
-        doubt: () => ({
-          chance: between(({ doubt }) => doubt().chance, 0),
-          low: between(({ doubt }) => doubt().low, 0),
-          high: between(({ doubt }) => doubt().high, 0),
+        likelihood: () => ({
+          chance: likely('chance'),
+          low: likely('low'),
+          high: likely('high'),
           step: 2 * factor,
           offset: factor,
         }),

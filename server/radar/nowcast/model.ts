@@ -21,8 +21,13 @@ export interface Model {
 /** Written by `npm run fit`. */
 export const FITTED_MODEL: Model = fitted;
 
-export function weightsOf(group: Record<string, number[]>, name: string): number[] {
-  const weights = group[name];
-  if (!weights) throw new Error(`The nowcast has no weights for "${name}": run npm run fit`);
-  return weights;
+/** The weights of the named inputs, input by input. */
+export function weightsOf(group: Record<string, number[]>, names: readonly string[]): Float32Array {
+  return Float32Array.from(
+    names.flatMap((name) => {
+      const weights = group[name];
+      if (!weights) throw new Error(`The nowcast has no weights for "${name}": run npm run fit`);
+      return weights;
+    }),
+  );
 }

@@ -1,7 +1,7 @@
 /** The way that rain takes to each place in some minutes. Positions are in cells of level 1. */
 
 import type { Analysis } from './analysis';
-import { blend, type Field, rescale, sample } from './field';
+import { beyond, blend, type Field, nearest, rescale, sample } from './field';
 import { arriving, MOTION_LEVEL, type Velocity, velocityAt } from './motion';
 import { atLevel } from './pyramid';
 
@@ -27,8 +27,6 @@ export const LONGEST_LEAD_MINUTES = 120;
 
 /** With less rain than this around, a place is dry without asking the network. */
 const FAINTEST = 0.01;
-/** Where rain comes from is unseen with less coverage around it, or this far beyond the grid. */
-const UNSEEN = { coverage: 0.13, cells: 5 };
 
 export interface Paths {
   /** In minutes. */
@@ -39,32 +37,23 @@ export interface Paths {
   reach: number;
   leadInputs: [lead: number, logLead: number, logSpan: number];
   mayRain: (x: number, y: number, fromX: number, fromY: number) => boolean;
-  isUnseen: (fromX: number, fromY: number) => boolean;
   read: (x: number, y: number, fromX: number, fromY: number, into: Float32Array) => void;
 }
 
-/** The nearest value of a field of level 1 or 2. */
-function near({ width, height, values }: Field, level: 1 | 2, x: number, y: number): number {
-  const column = x < 0 ? 0 : Math.min(width - 1, (x + 0.5) >> (level - 1));
-  const row = y < 0 ? 0 : Math.min(height - 1, (y + 0.5) >> (level - 1));
-  return values[row * width + column]!;
-}
+/** The nearest value of a field of level 2. */
+const near = (field: Field, x: number, y: number): number =>
+  nearest(field, rescale(x, 2), rescale(y, 2));
 
 export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths {
   const { levels, motion, broadMotion, spanMinutes } = analysis;
   const finest = levels[0]!.rain;
   const [fine, soft] = [analysis.rain(1), analysis.rain(2)];
   const sharp = levels[1]!.rain.values;
-  const coverage = atLevel(analysis.coverage(3), 3, 1, levels);
   const [wide, wider] = [3, 4].map((level) => atLevel(analysis.rain(level), level, 2, levels));
   const local = velocityAt(motion, 1, levels);
-  const { width, height } = fine;
+  const { width } = fine;
   const softly = (field: Field, x: number, y: number): number =>
     sample(field, rescale(x, 2), rescale(y, 2));
-  const beyond = (x: number, y: number): number =>
-    x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1
-      ? 0
-      : Math.max(-x, -y, x - width + 1, y - height + 1);
   const broad = velocityAt(broadMotion, MOTION_LEVEL - 1, levels);
 
   return (lead) => {
@@ -78,9 +67,7 @@ export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths 
       reach,
       leadInputs: [judged / 60, Math.log(Math.max(judged, 2) / 30), Math.log(5 + spanMinutes)],
       mayRain: (x, y, fromX, fromY) =>
-        near(around, 2, fromX, fromY) > FAINTEST || near(soft, 2, x, y) > 3 * FAINTEST,
-      isUnseen: (fromX, fromY) =>
-        beyond(fromX, fromY) > UNSEEN.cells || near(coverage, 1, fromX, fromY) < UNSEEN.coverage,
+        near(around, fromX, fromY) > FAINTEST || near(soft, x, y) > 3 * FAINTEST,
       read(x, y, fromX, fromY, into) {
         const [dx, dy, at] = [fromX - x, fromY - y, y * width + x];
         into[0] = sample(finest, 2 * fromX + 0.5, 2 * fromY + 0.5);
@@ -95,11 +82,11 @@ export function createPaths(analysis: Analysis): (leadMinutes: number) => Paths 
         );
         into[6] = softly(
           soft,
-          x - reach * near(broad.east, 2, x, y),
-          y - reach * near(broad.south, 2, x, y),
+          x - reach * near(broad.east, x, y),
+          y - reach * near(broad.south, x, y),
         );
         into[7] = sharp[at]!;
-        into[8] = Math.sqrt(beyond(fromX, fromY));
+        into[8] = Math.sqrt(beyond(fine, fromX, fromY));
         into[9] = Math.sqrt(Math.sqrt(dx * dx + dy * dy));
       },
     };

@@ -8,19 +8,21 @@ import { rescale, type Size } from './field';
 import { weightsOf } from './model';
 
 export interface Projection extends Size {
+  units: number;
   /** For each cell, a sum for each unit. */
   sums: Float32Array;
   isDone: Uint8Array;
   workOut: (cell: number) => void;
 }
 
-/** Sets `into` to `base` plus the sums at a position between cells. */
+/** Sets `into`, from `start` on, to `base` plus the sums at a position between cells. */
 export function addSums(
-  { width, height, sums, isDone, workOut }: Projection,
+  { width, height, units, sums, isDone, workOut }: Projection,
   x: number,
   y: number,
-  base: Float64Array,
-  into: Float64Array,
+  base: Float32Array,
+  into: Float32Array,
+  start: number,
 ): void {
   const u = x < 0 ? 0 : x > width - 1 ? width - 1 : x;
   const v = y < 0 ? 0 : y > height - 1 ? height - 1 : y;
@@ -34,7 +36,6 @@ export function addSums(
   if (!isDone[below]) workOut(below);
   if (!isDone[below + right]) workOut(below + right);
 
-  const units = into.length;
   const a = (cell * units) | 0;
   const b = ((cell + right) * units) | 0;
   const c = (below * units) | 0;
@@ -45,7 +46,7 @@ export function addSums(
   const ofA = 1 - ofB - ofC - ofD;
   for (let unit = 0; unit < units; unit++) {
     const upper = ofA * sums[a + unit]! + ofB * sums[b + unit]!;
-    into[unit] = base[unit]! + upper + (ofC * sums[c + unit]! + ofD * sums[d + unit]!);
+    into[start + unit] = base[unit]! + upper + (ofC * sums[c + unit]! + ofD * sums[d + unit]!);
   }
 }
 
@@ -57,8 +58,9 @@ export function addProducts(
   into: Float32Array,
   start: number,
 ): void {
+  let unit = 0;
   // Four units at a time stay in registers, which doubles the speed.
-  for (let unit = 0; unit < units; unit += 4) {
+  for (; unit + 4 <= units; unit += 4) {
     let a = 0;
     let b = 0;
     let c = 0;
@@ -75,6 +77,13 @@ export function addProducts(
     into[start + unit + 2]! += c;
     into[start + unit + 3]! += d;
   }
+  for (; unit < units; unit++) {
+    let sum = 0;
+    for (let input = 0; input < inputs.length; input++) {
+      sum += inputs[input]! * weights[input * units + unit]!;
+    }
+    into[start + unit]! += sum;
+  }
 }
 
 /** The sums of the layers of a level and all coarser ones, at that level's size. */
@@ -89,21 +98,24 @@ export function project(
   const coarser = hasCoarser ? project(layers, group, units, level + 1) : null;
   const { width, height } = own[0]!.field;
   const fields = own.map(({ field }) => field.values);
-  const weights = Float32Array.from(own.flatMap(({ name }) => weightsOf(group, name)));
+  const weights = weightsOf(
+    group,
+    own.map(({ name }) => name),
+  );
   const inputs = new Float32Array(own.length);
   const sums = new Float32Array(width * height * units);
   const isDone = new Uint8Array(width * height);
-  const [none, inherited] = [new Float64Array(units), new Float64Array(units)];
+  const none = new Float32Array(units);
 
   function workOut(cell: number): void {
     isDone[cell] = 1;
     if (coarser) {
-      addSums(coarser, rescale(cell % width, 2), rescale((cell / width) | 0, 2), none, inherited);
-      for (let unit = 0; unit < units; unit++) sums[cell * units + unit] = inherited[unit]!;
+      const [x, y] = [rescale(cell % width, 2), rescale((cell / width) | 0, 2)];
+      addSums(coarser, x, y, none, sums, cell * units);
     }
     for (let input = 0; input < fields.length; input++) inputs[input] = fields[input]![cell]!;
     addProducts(inputs, weights, units, sums, cell * units);
   }
 
-  return { width, height, sums, isDone, workOut };
+  return { width, height, units, sums, isDone, workOut };
 }

@@ -103,10 +103,10 @@ export function drawnRain(odds: Odds, lead: number): Field {
   return rain;
 }
 
-/** How sure the forecast is: the chance of rain, and the likely range in log rain. */
-export type Doubt<Value> = Record<'chance' | 'low' | 'high', Value>;
+/** The chance of rain, and the likely range of its rate. */
+export type Likelihood<Value> = Record<'chance' | 'low' | 'high', Value>;
 
-export function doubtOf(odds: Odds): Doubt<Field> {
+export function likelihoodOf(odds: Odds): Likelihood<Field> {
   const { nodes, logOdds } = odds;
   const [chance, low, high] = [createField(odds), createField(odds), createField(odds)];
   const lowBars = new Float32Array(COUNT).fill(RANGE_LOG_ODDS);

@@ -1,7 +1,7 @@
 /** Paints the nodes' rain at the grid's own size, with the scan's fine texture carried along. */
 
 import { clamp } from '@/core/numbers';
-import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { RAIN_MM_PER_HOUR, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
@@ -11,7 +11,7 @@ import type { Paths } from './paths';
 import { finestCells, fromLog, HIGHEST_MM_PER_HOUR, LOG_OF_CELL, toLog } from './pyramid';
 import type { Survey } from './survey';
 
-/** Texture is true at first. It fades to a share that keeps rain looking like rain. */
+/** Texture is true at first. A fifth of it stays, so that later rain still looks like rain. */
 const TEXTURE = { minutes: 13, lasting: 0.2 };
 /** The network blurs out lumps of a few km over time, so a share of them is put back likewise. */
 const LUMPS = { minutes: 45, lasting: 0.2 };
@@ -20,6 +20,7 @@ const BARE_LOG = -0.5;
 
 const STEPS_PER_LOG = 256;
 const FIRST_STEP = Math.ceil(toLog(TRACE_MM_PER_HOUR) * STEPS_PER_LOG);
+const FIRST_RAIN_STEP = Math.floor(toLog(RAIN_MM_PER_HOUR) * STEPS_PER_LOG);
 const LAST_STEP = Math.floor(toLog(HIGHEST_MM_PER_HOUR) * STEPS_PER_LOG);
 const CELL_OF_STEP = Uint16Array.from({ length: LAST_STEP + 1 }, (_, step) =>
   Math.round(fromLog((step + 0.5) / STEPS_PER_LOG) * UNITS_PER_MM),
@@ -29,6 +30,7 @@ const CELL_OF_STEP = Uint16Array.from({ length: LAST_STEP + 1 }, (_, step) =>
 interface Canvas extends Size {
   /** How many cells make one of level 1, each way. */
   side: number;
+  scan: Uint16Array;
   /** Dry where the radar sees, and without data elsewhere. */
   blank: Uint16Array;
   /** For each cell, the log rain that level 1 misses. */
@@ -54,7 +56,7 @@ function createCanvas(shape: GridShape, cells: Uint16Array, coarse: Field): Canv
       else if (level > 0 || cell > 0) texture[at] = logs[cell]! - level;
     }
   }
-  return { width, height, side, blank, texture, frame: new Uint16Array(cells.length) };
+  return { width, height, side, scan: cells, blank, texture, frame: new Uint16Array(cells.length) };
 }
 
 function addLumps(rain: Field, nodes: Int32Array, lumps: Field, paths: Paths, share: number): void {
@@ -70,15 +72,19 @@ function addLumps(rain: Field, nodes: Int32Array, lumps: Field, paths: Paths, sh
   }
 }
 
-/** Paints the squares between the nodes. The outermost reach beyond them, to the grid's edge. */
-function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, share: number): void {
-  const { width, height, side, texture, frame } = canvas;
+/**
+ * Paints the squares between the nodes. The outermost reach beyond them, to the grid's edge.
+ * As far as rain is steady, it is the scan's own, carried along.
+ */
+function paint(canvas: Canvas, rain: Field, surveyed: Survey, paths: Paths, share: number): void {
+  const { unseen, steadiness } = surveyed;
+  const { width, height, side, scan, texture, frame } = canvas;
   const { width: across, height: down, values } = rain;
   const [east, south] = [paths.velocity.east.values, paths.velocity.south.values];
   const [reach, perCell] = [side * paths.reach, 1 / side];
   // Locals are quicker than a module's constants.
   const [steps, bare] = [STEPS_PER_LOG, BARE_LOG];
-  const [cellOfStep, first, last, noData] = [CELL_OF_STEP, FIRST_STEP, LAST_STEP, NO_DATA];
+  const [cellOfStep, last, noData] = [CELL_OF_STEP, LAST_STEP, NO_DATA];
 
   for (let y = -1; y < down; y++) {
     const top = Math.max(0, y) * across;
@@ -94,8 +100,11 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
       const c = values[bottom + left]!;
       const d = values[bottom + right]!;
       const dry = unseen[top + left] ? noData : 0;
+      // Drizzle from out of sight is no promise that nothing heavier comes.
+      const first = dry === 0 ? FIRST_STEP : FIRST_RAIN_STEP;
       const isBare = a < bare && b < bare && c < bare && d < bare;
-      if (isBare && dry === 0) continue;
+      const steady = steadiness[top + left]!;
+      if (isBare && dry === 0 && steady === 0) continue;
 
       const backX = Math.floor(reach * east[top + left]! + 0.5) | 0;
       const backY = Math.floor(reach * south[top + left]! + 0.5) | 0;
@@ -106,6 +115,7 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
         from >= backX && to - backX <= width && rowFrom >= backY && lastRow - backY <= height;
       const back = isInside ? backY * width + backX : 0;
       const grain = isInside && !isBare ? share * steps : 0;
+      const held = isInside ? steady : 0;
       const inset = (from - firstColumn + 0.5) * perCell;
       for (let row = rowFrom; row < lastRow; row++) {
         const lower = (row - firstRow + 0.5) * perCell;
@@ -113,7 +123,11 @@ function paint(canvas: Canvas, rain: Field, unseen: Uint8Array, paths: Paths, sh
         const rise = (b + (d - b) * lower - start) * steps;
         let level = start * steps + rise * inset;
         for (let at = row * width + from, end = at + to - from; at < end; at++) {
-          const index = (level + grain * texture[at - back]!) | 0;
+          let drawn = level + grain * texture[at - back]!;
+          if (held > 0 && scan[at - back] !== noData) {
+            drawn += held * (LOG_OF_CELL[scan[at - back]!]! * steps - drawn);
+          }
+          const index = drawn | 0;
           level += rise * perCell;
           if (frame[at] === noData) continue;
           frame[at] = index < first ? dry : cellOfStep[index < last ? index : last]!;
@@ -133,12 +147,18 @@ export function createRenderer(
   const canvas = createCanvas(shape, scan, coarse);
   const lumps = blend(coarse, 1, enlarge(analysis.rain(2), coarse), -1);
 
-  return (rain, { nodes, unseen }, paths) => {
+  return (rain, surveyed, paths) => {
     const { lead } = paths;
-    addLumps(rain, nodes, lumps, paths, -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes));
+    addLumps(
+      rain,
+      surveyed.nodes,
+      lumps,
+      paths,
+      -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes),
+    );
     canvas.frame.set(canvas.blank);
     const fresh = Math.exp(-((lead / TEXTURE.minutes) ** 2));
-    paint(canvas, rain, unseen, paths, fresh + (1 - fresh) * TEXTURE.lasting);
+    paint(canvas, rain, surveyed, paths, fresh + (1 - fresh) * TEXTURE.lasting);
     return canvas.frame;
   };
 }

@@ -4,7 +4,7 @@ import { clamp } from '@/core/numbers';
 import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import type { Position } from '../grid/geometry';
-import { type Doubt, type Field, fromLog, type Lattice, onLattice, sample } from '../nowcast';
+import { type Likelihood, type Field, fromLog, type Lattice, onLattice, sample } from '../nowcast';
 
 import { cellReader, cutBlocks, packBlocks, type Raster } from './raster';
 
@@ -13,15 +13,15 @@ const CHANCE_STEPS = 200;
 const STEPS_PER_LOG = 40;
 const MOST_STEPS = 255;
 
-export type StoredDoubt = Raster & Lattice;
+export type StoredLikelihood = Raster & Lattice;
 
-export function packDoubt({
+export function packLikelihood({
   chance,
   low,
   high,
   step,
   offset,
-}: Doubt<Field> & Lattice): StoredDoubt {
+}: Likelihood<Field> & Lattice): StoredLikelihood {
   const cells = new Uint16Array(PARTS * chance.values.length);
   for (let node = 0; node < chance.values.length; node++) {
     if (chance.values[node] === 0) continue;
@@ -37,7 +37,9 @@ export function packDoubt({
 }
 
 /** Gives the chance of rain, and the likely range in mm/h, at a position on the grid. */
-export function doubtReader(stored: StoredDoubt): (position: Position) => Doubt<number> {
+export function likelihoodReader(
+  stored: StoredLikelihood,
+): (position: Position) => Likelihood<number> {
   const read = cellReader(stored);
   const [lastX, lastY] = [stored.width / PARTS - 1, stored.height - 1];
   return (position) => {

@@ -1,34 +1,34 @@
-/** The network runs at a few key leads. Between two of them, its results are blended along the way. */
+/** The network runs at a few main leads. Between two of them, its results are blended along the way. */
 
 import { createField, type Field, sample } from './field';
 import type { Paths } from './paths';
 
-/** The first is the scan itself. After the last, a key follows at each further span of the same length. */
-const KEY_MINUTES = [0, 10, 30, 60];
+/** The first is the scan itself. After the last, another follows every `LATER_SPAN_MINUTES`. */
+const MAIN_LEADS = [0, 10, 30, 60];
 const LATER_SPAN_MINUTES = 30;
 
-/** The keys on either side of a lead. Both are the lead itself if that is a key. */
-export function keysAround(lead: number): [before: number, after: number] {
-  const after = KEY_MINUTES.find((key) => key >= lead);
-  if (after !== undefined) return [KEY_MINUTES.findLast((key) => key <= lead) ?? after, after];
+/** The main leads on either side of a lead. Both are the lead itself if it is one of them. */
+export function mainLeadsAround(lead: number): [before: number, after: number] {
+  const after = MAIN_LEADS.find((main) => main >= lead);
+  if (after !== undefined) return [MAIN_LEADS.findLast((main) => main <= lead) ?? after, after];
   const spans = lead / LATER_SPAN_MINUTES;
   return [Math.floor(spans) * LATER_SPAN_MINUTES, Math.ceil(spans) * LATER_SPAN_MINUTES];
 }
 
-export interface Key {
+export interface FieldAtLead {
   lead: number;
   field: Field;
 }
 
-/** Where the rain is out of the radar's sight at one key, the other one decides. */
+/** Where the rain is out of the radar's sight at one main lead, the other one decides. */
 function sightOf({ width, height, values }: Field, x: number, y: number): number {
   const isInside = x > -0.5 && y > -0.5 && x < width - 0.5 && y < height - 0.5;
   return 1e-3 + (isInside ? values[((y + 0.5) | 0) * width + ((x + 0.5) | 0)]! : 0);
 }
 
 /** A new field for the paths' lead, which is `elsewhere` beyond the given nodes. */
-export function blendKeys(
-  [before, after]: [Key, Key],
+export function blendBetween(
+  [before, after]: [FieldAtLead, FieldAtLead],
   { lead, velocity }: Paths,
   nodes: Int32Array,
   coverage: Field,
