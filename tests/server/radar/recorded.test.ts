@@ -71,7 +71,7 @@ describe.skipIf(!hasRecordedData)('recorded provider files', () => {
       for (const rate of [points[index].mmPerHour, served]) {
         expect(rate).toEqual(range && near(clamp(rate, ...range), 1.9));
       }
-      const colours = served === null ? [CLEAR, NO_RADAR_RGBA] : range.map(legendColour);
+      const colours = served === null ? [CLEAR, NO_RADAR_RGBA] : [legendColour(served)];
       expect(colours).toContainEqual(await colourAt(past[0].path, spot, source.maxZoom));
     }
   });

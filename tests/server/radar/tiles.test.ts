@@ -49,6 +49,20 @@ describe('tiles', () => {
     expect(colours.size).toBe(RAIN_BANDS.filter(({ from }) => from <= 20).length);
   });
 
+  it("draw a slanting edge as a line, not as the grid's stairs", async () => {
+    // Radars report in steps, as here, so blending alone would trace every cell.
+    const { frame, tile } = await show((col, row) => (col - 100 > (row - 100) / 2 ? 1.4 : 0.7));
+    const pixel = await tile(frame, tileAt(HOLLAND.spot(100, 100), 11));
+    const edge = range(256)
+      .map((top) =>
+        range(256).findIndex((left) => String(pixel(left, top)) === String(legendColour(1.4))),
+      )
+      .filter((left) => left > 0);
+    const bends = edge.slice(16).map((left, top) => Math.abs(left - 2 * edge[top + 8] + edge[top]));
+    expect(edge.length).toBeGreaterThan(100);
+    expect(Math.max(...bends)).toBeLessThanOrEqual(3);
+  });
+
   it('keep one intense cell at every zoom', async () => {
     const { frame, tile } = await show((col, row) => (col === 77 && row === 131 ? 40 : 0));
     for (const zoom of range(10)) {

@@ -6,7 +6,7 @@ import { rateOfCode } from '../codes';
 const CLEAR_RGBA: Rgba = [0, 0, 0, 0];
 
 /** Raise it when tiles are drawn differently, because caches keep them for good. */
-const DRAWING_VERSION = 1;
+const DRAWING_VERSION = 2;
 
 export const TILE_STYLE = JSON.stringify([DRAWING_VERSION, RAIN_BANDS, NO_RADAR_RGBA]);
 
@@ -20,6 +20,7 @@ export const STRIPE = PALETTE.indexOf(NO_RADAR_RGBA);
 
 /** The palette index of each coded rate. */
 export const COLOUR_OF = Uint8Array.from({ length: 256 }, (_, code) => {
-  const rate = rateOfCode(code) ?? 0;
+  const rate = rateOfCode(code);
+  if (rate === null) return STRIPE;
   return rate < RAIN_BANDS[0].from ? CLEAR : PALETTE.indexOf(classify(RAIN_BANDS, rate).rgba);
 });

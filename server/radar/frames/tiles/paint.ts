@@ -5,7 +5,7 @@ import { lerp } from '@/core/numbers';
 import { NO_DATA_CODE } from '../codes';
 import { BLOCK_SIDE, type Block, inflateBlock, pasteBlock } from '../raster';
 
-import { blend, blendWeight, WEIGHT_STEPS } from './blend';
+import { blend, BLEND_REACH, type Patch, patchOf } from './blend';
 import { CLEAR, COLOUR_OF, PALETTE, STRIPE } from './colours';
 import { MESH_NODES, MESH_STEP, TILE_SIZE, type TilePlan } from './plan';
 
@@ -13,11 +13,6 @@ export interface TileJob {
   plan: TilePlan;
   /** The stored blocks of the plan's window, row by row. */
   blocks: Block<Uint8Array>[];
-}
-
-interface Cells {
-  cells: Uint8Array;
-  width: number;
 }
 
 /** The period divides the tile's size, so the stripes run on across tiles. */
@@ -30,30 +25,30 @@ function hatch(x: number, y: number): number {
   return (x + y) % STRIPE_PERIOD < STRIPE_WIDTH ? STRIPE : CLEAR;
 }
 
-/** The window's cells inside a border of no data, so that every cell has four neighbours. */
-function assemble({ plan: { window }, blocks }: TileJob): Cells {
-  const width = window.columns * BLOCK_SIDE + 2;
-  const cells = new Uint8Array(width * (window.rows * BLOCK_SIDE + 2)).fill(NO_DATA_CODE);
+/** The window's cells inside a border of no data, so that every cell has all its neighbours. */
+function assemble({ plan: { window, pixelSpan }, blocks }: TileJob): Patch {
+  const width = window.columns * BLOCK_SIDE + 2 * BLEND_REACH;
+  const cells = new Uint8Array(width * (window.rows * BLOCK_SIDE + 2 * BLEND_REACH)).fill(
+    NO_DATA_CODE,
+  );
   blocks.forEach((block, index) => {
     const [across, down] = [index % window.columns, Math.floor(index / window.columns)];
     pasteBlock(
       inflateBlock(block),
       { cells, width },
-      across * BLOCK_SIDE + 1,
-      down * BLOCK_SIDE + 1,
+      across * BLOCK_SIDE + BLEND_REACH,
+      down * BLOCK_SIDE + BLEND_REACH,
     );
   });
-  return { cells, width };
+  return patchOf(cells, width, pixelSpan);
 }
 
-/** Fills a row of pixels with coded rates. `line` holds the positions of its mesh nodes. */
-function sampleRow(
-  { cells, width }: Cells,
-  weights: Uint16Array,
-  line: Int32Array,
-  codes: Uint8Array,
-): void {
-  const [lastCol, lastRow] = [width - 1, cells.length / width - 1];
+/** Fills a row of pixels with codes of their colours. `line` holds the positions of its mesh nodes. */
+function sampleRow(patch: Patch, line: Int32Array, codes: Uint8Array): void {
+  const { cells, width } = patch;
+  const [lastCol, lastRow] = [width - BLEND_REACH, cells.length / width - BLEND_REACH];
+  const colours = COLOUR_OF;
+  const first = BLEND_REACH - 1;
   for (let node = 0, x = 0; x < codes.length; node += 2) {
     const colStep = ((line[node + 2]! - line[node]!) / MESH_STEP) | 0;
     const rowStep = ((line[node + 3]! - line[node + 1]!) / MESH_STEP) | 0;
@@ -62,17 +57,16 @@ function sampleRow(
     for (const end = x + MESH_STEP; x < end; x++) {
       const left = col >> 16;
       const top = row >> 16;
-      if (left < 0 || left >= lastCol || top < 0 || top >= lastRow) codes[x] = NO_DATA_CODE;
+      if (left < first || left >= lastCol || top < first || top >= lastRow) codes[x] = NO_DATA_CODE;
       else {
         const at = top * width + left;
         const a = cells[at]!;
-        const b = cells[at + 1]!;
-        const c = cells[at + width]!;
-        const d = cells[at + width + 1]!;
-        codes[x] =
-          a === b && a === c && a === d
-            ? a
-            : blend(a, b, c, d, weights[(col >> 8) & 255]!, weights[(row >> 8) & 255]!);
+        const colour = colours[a];
+        const isFlat =
+          colour === colours[cells[at + 1]!] &&
+          colour === colours[cells[at + width]!] &&
+          colour === colours[cells[at + width + 1]!];
+        codes[x] = isFlat ? a : blend(patch, at, (col >> 8) & 255, (row >> 8) & 255);
       }
       col = (col + colStep) | 0;
       row = (row + rowStep) | 0;
@@ -95,21 +89,20 @@ function colourRows(codesOf: (y: number) => Uint8Array): Uint8Array {
 }
 
 export function paintTile(job: TileJob): Uint8Array {
-  const { mesh, pixelSpan } = job.plan;
-  const cells = assemble(job);
-  const weights = Uint16Array.from({ length: WEIGHT_STEPS }, (_, step) =>
-    blendWeight(step, pixelSpan),
-  );
+  const { mesh } = job.plan;
+  const patch = assemble(job);
   const line = new Int32Array(2 * MESH_NODES);
   const codes = new Uint8Array(TILE_SIZE);
   return colourRows((y) => {
     const above = Math.floor(y / MESH_STEP) * line.length;
     const fall = ((y % MESH_STEP) + 0.5) / MESH_STEP;
     for (let at = 0; at < line.length; at++) {
-      // The border adds a cell and a centre lies half a cell in, which leaves half a cell.
-      line[at] = (lerp(mesh[above + at]!, mesh[above + line.length + at]!, fall) + 0.5) * ONE_CELL;
+      // Counted from the middle of the border's first cell.
+      line[at] =
+        (lerp(mesh[above + at]!, mesh[above + line.length + at]!, fall) + BLEND_REACH - 0.5) *
+        ONE_CELL;
     }
-    sampleRow(cells, weights, line, codes);
+    sampleRow(patch, line, codes);
     return codes;
   });
 }

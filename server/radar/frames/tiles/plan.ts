@@ -6,6 +6,8 @@ import { clamp } from '@/core/numbers';
 import type { Grid, Position } from '../../grid/geometry';
 import { BLOCK_SIDE, blocksAcross } from '../raster';
 
+import { BLEND_REACH } from './blend';
+
 export const TILE_SIZE = 256;
 /** Positions are projected every so many pixels, and interpolated between. */
 export const MESH_STEP = 16;
@@ -75,8 +77,11 @@ export function finestPixelAt(
 
 function blockRange(positions: number[], cells: number): [first: number, count: number] {
   const known = positions.filter(Number.isFinite);
-  const first = Math.max(0, Math.floor((Math.min(...known) - 1) / BLOCK_SIDE));
-  const end = Math.min(blocksAcross(cells), Math.ceil((Math.max(...known) + 1) / BLOCK_SIDE));
+  const first = Math.max(0, Math.floor((Math.min(...known) - BLEND_REACH) / BLOCK_SIDE));
+  const end = Math.min(
+    blocksAcross(cells),
+    Math.ceil((Math.max(...known) + BLEND_REACH) / BLOCK_SIDE),
+  );
   return end > first ? [first, end - first] : [0, 0];
 }
 
