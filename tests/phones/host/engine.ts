@@ -36,6 +36,7 @@ export function createEngine(platform: Platform) {
   const global = run('globalThis');
   const parse = run('JSON.parse');
   const faults: string[] = [];
+  const warnings: string[] = [];
   const timers = new Set<number>();
   let isStopped = false;
 
@@ -77,6 +78,7 @@ export function createEngine(platform: Platform) {
     nativePerformanceNow: () => performance.now(),
     nativeLoggingHook(message: string, level: number) {
       if (level >= ERROR_LEVEL) faults.push(message);
+      else if (level === ERROR_LEVEL - 1) warnings.push(message);
     },
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
@@ -90,6 +92,7 @@ export function createEngine(platform: Platform) {
     global,
     /** Exceptions and logged errors. */
     faults,
+    warnings,
     run,
     enter,
     later,

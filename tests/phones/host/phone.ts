@@ -54,7 +54,7 @@ export function launchPhone({ backendUrl, system: given = {}, ...chosen }: Launc
   installReactNativeModules({ engine, device, system, renderer }, map.modules);
   installExpoModules(
     { engine, device, system },
-    { ...fileModules(cache), ...notifications.modules, ExpoFetchModule: fetchModule(send) },
+    { ...fileModules(cache, system), ...notifications.modules, ExpoFetchModule: fetchModule(send) },
   );
   const bundle = bundleFile(device.platform);
   engine.run(readFileSync(bundle, 'utf8'), bundle);
@@ -67,6 +67,7 @@ export function launchPhone({ backendUrl, system: given = {}, ...chosen }: Launc
     ...screen,
     system,
     map,
+    warnings: engine.warnings,
     notifications,
     frameOf: renderer.frameOf,
     setAppState: (state: System['appState']) => changeAppState(engine, system, state),

@@ -64,7 +64,13 @@ function NativeMap({
 }: NativeMapProps): ReactNode {
   const duration = useReducedMotion() ? 0 : CAMERA_MS;
   const camera = useRef<CameraRef>(null);
-  const reports = useLoadReports({ layers, onEvent }, onFail);
+  // A broken archive fails tile by tile, after which the map says that it has finished loading.
+  const hasFailed = useRef(false);
+  const fail = (cause: string): void => {
+    if (!hasFailed.current) onFail(cause);
+    hasFailed.current = true;
+  };
+  const reports = useLoadReports({ layers, onEvent }, fail);
   const [hasStyle, setHasStyle] = useState(false);
   const [first] = useState(() => ({ ...restingView(start), padding }));
   const [style] = useState(() => mapStyle(look, files));
@@ -111,8 +117,10 @@ function NativeMap({
         reports.onNewView();
       }}
       // Later than the style, which loads even where the archive is broken.
-      onDidFinishLoadingMap={() => onEvent({ type: 'mapReady' })}
-      onDidFailLoadingMap={() => onFail("MapLibre couldn't load the style")}
+      onDidFinishLoadingMap={() => {
+        if (!hasFailed.current) onEvent({ type: 'mapReady' });
+      }}
+      onDidFailLoadingMap={() => fail("MapLibre couldn't load the style")}
       onDidFinishRenderingFrame={reports.onPartialRender}
       onDidFinishRenderingFrameFully={reports.onFullRender}
     >

@@ -6,6 +6,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { PHONE_EXPORT } from '../../../../scripts/phone-bundles';
 
+import type { System } from './system';
+
 class Entry {
   #uri: string;
 
@@ -52,10 +54,11 @@ class FileSystemDirectory extends Entry {
   }
 }
 
-export function fileModules(cache: string) {
+export function fileModules(cache: string, system: System) {
   return {
     ExpoAsset: {
       async downloadAsync(_source: string, hash: string, type: string) {
+        system.assetRequests.push(type);
         const file = path.join(cache, `ExponentAsset-${hash}.${type}`);
         copyFileSync(path.join(PHONE_EXPORT, 'assets', hash), file);
         return pathToFileURL(file).href;

@@ -1,5 +1,10 @@
 /** Stands in for MapLibre Native: it fetches each rain layer's tile, and reports as that does. */
 
+import { existsSync, readFileSync } from 'node:fs';
+
+import { bytesToHeader, Compression } from 'pmtiles';
+
+import { NATIVE_LOG } from '../../../support/native-map-log';
 import type { Engine } from '../engine';
 import type { Renderer } from '../renderer';
 import { descendants, isMap, type View } from '../view';
@@ -28,6 +33,19 @@ export const rainSources = (map: View) =>
 const isShown = (source: View): boolean =>
   source.children[0].props.reactStyle.rasterOpacity.stylevalue.value !== 0;
 
+export const archiveOf = (map: View) =>
+  new URL(JSON.parse(map.props.mapStyle).sources.base.url.replace('pmtiles://', ''));
+
+/** What is logged of an archive that can't be read. The map loads all the same, and stays empty. */
+function archiveFaults(map: View): string[] {
+  const file = archiveOf(map);
+  if (!existsSync(file)) return [NATIVE_LOG.source('base', 'path not found')];
+  const header = bytesToHeader(new Uint8Array(readFileSync(file).subarray(0, 127)).buffer);
+  if (header.internalCompression === Compression.None) return [];
+  const cause = 'Error parsing PMTiles directory: incorrect header check';
+  return ['0/0/0=>0', '1/0/0=>1'].map((tile) => NATIVE_LOG.tile(tile, 'base', cause));
+}
+
 export type MapStandIn = ReturnType<typeof createMap>;
 
 export function createMap(engine: Engine, renderer: Renderer, send: Send) {
@@ -36,6 +54,8 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
   const tiles = new Map<number, Buffer | 'loading'>();
   const loadedMaps = new Set<number>();
   let drawn = '';
+  let shownTag: number | undefined;
+  let blinks = 0;
 
   const current = () => renderer.all().find(isMap);
 
@@ -54,10 +74,7 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
       // A failed tile counts as loaded. This line is the only sign of it.
       tiles.set(source.tag, Buffer.alloc(0));
       const { z, x, y } = tile;
-      log(
-        'error',
-        `Failed to load tile ${z}/${x}/${y}=>${z} for source ${source.props.id}: ${message}`,
-      );
+      log('error', NATIVE_LOG.tile(`${z}/${x}/${y}=>${z}`, source.props.id, message));
     }
     render();
   }
@@ -69,10 +86,15 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
     if (!loadedMaps.has(map.tag)) {
       loadedMaps.add(map.tag);
       renderer.emit(map, 'topDidFinishLoadingStyle');
+      for (const fault of archiveFaults(map)) log('error', fault);
       renderer.emit(map, 'topDidFinishLoadingMap');
     }
     const sources = rainSources(map);
     for (const source of sources) if (!tiles.has(source.tag)) void load(map, source);
+
+    const nextTag = sources.find(isShown)?.tag;
+    if (shownTag && nextTag && !sources.some(({ tag }) => tag === shownTag)) blinks++;
+    shownTag = nextTag;
 
     const isLoading = ({ tag }: View) => tiles.get(tag) === 'loading';
     const state = `${map.tag} ${sources.map((source) => [source.tag, isLoading(source), isShown(source)])}`;
@@ -97,6 +119,13 @@ export function createMap(engine: Engine, renderer: Renderer, send: Send) {
         },
       },
     },
+    /** Opens the archive again, as a move to other tiles would. */
+    reload() {
+      loadedMaps.clear();
+      render();
+    },
+    /** How often a frame was removed in the very update that showed the next, which iOS may split. */
+    blinks: () => blinks,
     /** The address and the picture of the rain on screen. The picture is missing until it has come. */
     shown() {
       const map = current();

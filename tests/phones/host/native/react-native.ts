@@ -88,7 +88,13 @@ export function installReactNativeModules(
       queueMicrotask: (task: () => void) => queueMicrotask(() => engine.enter(task)),
     },
     RNCAsyncStorage: asyncStorage(system, engine),
-    RNCNetInfo: { getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }) },
+    RNCNetInfo: {
+      getCurrentState: async () => ({
+        type: system.isOnMobileData ? 'cellular' : 'wifi',
+        isConnected: true,
+        details: { isConnectionExpensive: system.isOnMobileData },
+      }),
+    },
     RNCSafeAreaContext: constants({
       initialWindowMetrics: { insets, frame: { x: 0, y: 0, width, height } },
     }),

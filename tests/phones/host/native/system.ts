@@ -17,6 +17,9 @@ export interface System {
   /** Answers a request in the backend's place, or returns nothing to let it through. */
   intercept: (url: URL, init?: RequestInit) => Promise<Response> | Response | undefined;
   requests: URL[];
+  isOnMobileData: boolean;
+  /** The type of each bundled asset that the app has asked to have copied out. */
+  assetRequests: string[];
 }
 
 export function createSystem(given: Partial<System>): System {
@@ -31,6 +34,8 @@ export function createSystem(given: Partial<System>): System {
     notifications: [],
     intercept: () => undefined,
     requests: [],
+    isOnMobileData: false,
+    assetRequests: [],
     ...given,
   };
 }
