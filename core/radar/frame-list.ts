@@ -57,7 +57,7 @@ export function isScanExpired(scanTime: number, now: number): boolean {
 /** Older than its source should be. */
 export function isScanLate(source: RadarSource, scanTime: number, now: number): boolean {
   const late = now - scanTime > (source.stepMinutes + LATE_AFTER_MINUTES) * MINUTE;
-  return (late && source.kind !== 'model') || isScanExpired(scanTime, now);
+  return late || isScanExpired(scanTime, now);
 }
 
 /** The list's series, if it is from a radar that sees the spot at this instant. */

@@ -7,6 +7,10 @@ export interface Status {
   remedy?: 'wait' | 'retry';
 }
 
+/** Headlines for when there is no sentence. */
+export const CHECKING = 'Checking for rain…';
+export const NO_OUTLOOK = 'Rain outlook unavailable';
+
 const NO_MODEL_MAP = {
   budget: "The server's allowance of model maps is used up for now.",
   provider: "The weather model didn't answer.",
@@ -17,29 +21,23 @@ interface Circumstances {
   /** The list, a tapped spot's rain or a run of tiles didn't come. */
   failed: boolean;
   loading: boolean;
-  frameList: FrameList | undefined;
+  list: FrameList | undefined;
   mapless: boolean;
 }
 
 /** What keeps the map from showing rain, if anything. */
-export function statusOf({
-  online,
-  failed,
-  loading,
-  frameList,
-  mapless,
-}: Circumstances): Status | null {
+export function statusOf({ online, failed, loading, list, mapless }: Circumstances): Status | null {
   if (!online || failed) {
     const message = online ? "The server didn't answer." : "You're offline.";
     return { title: 'Radar needs a connection', message, remedy: 'retry' };
   }
-  if (frameList?.unavailable) {
-    const message = NO_MODEL_MAP[frameList.unavailable];
+  if (list?.unavailable) {
+    const message = NO_MODEL_MAP[list.unavailable];
     return { title: 'No rain map right now', message, remedy: 'retry' };
   }
-  if (!frameList?.frames.length) {
+  if (!list?.frames.length) {
     return loading
-      ? { title: 'Loading the radar…', remedy: 'wait' }
+      ? { title: 'Loading the rain map…', remedy: 'wait' }
       : { title: 'No radar here', message: 'No radar covers this place.' };
   }
   return mapless

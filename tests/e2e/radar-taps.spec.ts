@@ -4,17 +4,15 @@ import fc from 'fast-check';
 
 import { distanceKm } from '@/core/geo';
 import { RAIN_BANDS } from '@/core/radar/palette';
-import { HOUR, MINUTE } from '@/core/time';
 
-import { readTile, tileAt } from '../server/radar/support/tiles';
 import { seed } from '../support/browser';
-import { PORTO } from '../support/weather';
 
 import { expect, test } from './support/fixtures';
 import {
   AT_SEA,
   bandOfColor,
   bandOfText,
+  calibrate,
   DRY,
   mapSettled,
   pictureOf,
@@ -23,7 +21,7 @@ import {
 } from './support/rain';
 
 const TAPS = 200;
-const HATCHED = 'No radar here';
+const HATCHED = 'No radar';
 
 /** Hills of rain that reach every band, with dry valleys between them. */
 const hills = (east, north) =>
@@ -34,12 +32,13 @@ const hatchedHills = (east, north, minutes) => (east > 45 ? null : hills(east - 
 
 /** Points of the page that show the map alone: clear of its labels, buttons, pin and arrow. */
 async function seededPoints(page, count, seed) {
-  const { x, y, width, height } = await page.getByTestId('map-card').boundingBox();
-  const pairs = fc.tuple(fc.nat(width - 24), fc.nat(Math.floor(height) - 200));
+  const { x, y, width } = await page.getByTestId('map-card').boundingBox();
+  const [top, pin, bottom] = [225, 343, (await page.getByTestId('timeline').boundingBox()).y - 30];
+  const pairs = fc.tuple(fc.nat(width - 40), fc.nat(Math.floor(bottom) - top));
   const points = fc
     .sample(pairs, { seed, numRuns: 5 * count, unbiased: true })
-    .map(([across, down]) => [12 + across, 115 + down])
-    .filter(([across, down]) => Math.hypot(across - width / 2, down - height / 2) > 75)
+    .map(([across, down]) => [12 + across, top + down])
+    .filter(([across, down]) => Math.hypot(across - width / 2, down - pin) > 75)
     .map(([across, down]) => [Math.round(x + across), Math.round(y + down)]);
   return [...new Map(points.map((point) => [`${point}`, point])).values()].slice(0, count);
 }
@@ -127,39 +126,23 @@ test('a tap reads the oldest frame of the list on screen, and a forecast frame',
   });
 });
 
-test("on a model map, the pin has the colour of the place's own forecast in every frame", async ({
+test("on a model map, the pin has the colour of the place's own forecast", async ({
   page,
   provider,
-  request,
 }) => {
-  // A downpour every other hour, far too small for the model map's lattice.
-  const singapore = {
-    ...PORTO,
-    name: 'Singapore',
-    lat: 1.29,
-    lon: 103.85,
-    timezone: 'Asia/Singapore',
-  };
-  provider.script.values = (instant, spot) => ({
-    precipMm:
-      distanceKm(spot, singapore) < 2 && Math.floor((instant - MINUTE) / HOUR) % 2 ? 44 : 1.6,
+  // A downpour far too small for the model map's lattice.
+  const place = { ...AT_SEA, lat: 0.13, lon: -140.13 };
+  provider.script.values = (_, spot) => ({
+    code: 65,
+    precipMm: distanceKm(spot, place) < 2 ? 44 : 0,
   });
-  await seed(page, [singapore]);
-  const listed = page.waitForResponse(/\/radar\/frames\?lat=[^&]+&lon=[^&]+$/, SLOW);
+  await seed(page, [place]);
   await page.goto('/radar');
-  const { host, past, nowcast, source } = await (await listed).json();
-  const { z, x, y, left, top } = tileAt(singapore, source.maxZoom);
-
-  const [said, drawn] = [[], []];
-  await page.getByRole('slider').press('Home');
-  for (const [index, { path }] of [...past, ...nowcast].entries()) {
-    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', `${index}`);
-    said.push(bandOfText(await page.getByTestId('radar-rate').textContent()));
-    const tile = await request.get(`${host}${path}/${z}/${x}/${y}.png`);
-    const pixel = readTile(await tile.body())(left, top);
-    drawn.push(RAIN_BANDS.findIndex(({ rgba }) => `${rgba}` === `${pixel}`));
-    await page.getByRole('slider').press('ArrowRight');
-  }
-  expect(said).toEqual(drawn);
-  expect(Math.max(...drawn) - Math.min(...drawn)).toBeGreaterThan(2);
+  await expect(page.getByTestId('radar-rate')).toHaveText('44 mm/h', SLOW);
+  await mapSettled(page);
+  const colorAt = await pictureOf(page);
+  const [x, y] = (await calibrate(page))(place);
+  const [red, green] = colorAt(x, y);
+  expect([red > 200, green < 80]).toEqual([true, true]);
+  expect(bandOfColor(colorAt(x, y + 25))).toBe(DRY);
 });

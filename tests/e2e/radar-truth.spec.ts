@@ -17,7 +17,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function tapMap(page) {
-  await page.getByTestId('map-card').click({ position: { x: 60, y: 200 } });
+  await page.getByTestId('map-card').click({ position: { x: 60, y: 300 } });
 }
 
 async function expectLatestScan(page) {
@@ -98,7 +98,6 @@ for (const outage of ['hangs', 'is dropped']) {
     await expect(page.getByText(NO_CONNECTION)).toBeVisible(SLOW);
     await expect(page.getByText("The server didn't answer.")).toBeVisible();
     const stopped = await time.textContent();
-    await expect(page.getByTestId('timeline-time')).toContainText(stopped.slice(0, 5));
 
     await button(page, 'Zoom out').click();
     await button(page, 'Zoom out').click();
@@ -130,7 +129,7 @@ test('coming back, or a pause of hours, shows the latest scan', async ({ page })
   await page.getByRole('slider').press('End');
   radar.script = { scan: Date.now() + 3 * HOUR };
   await page.clock.fastForward(3 * HOUR);
-  await expect(page.getByText(/^Radar scan (just now|\d min ago)$/)).toBeVisible();
+  await expect(page.getByTestId('radar-note')).toHaveText(/^scan (just now|\d min ago)$/);
   await expectLatestScan(page);
 });
 
@@ -168,10 +167,13 @@ test('after 50 minutes offline, sentence and graph both come from the forecast',
   await context.setOffline(true);
   await expect(page.getByText(NO_CONNECTION)).toBeVisible();
   await page.clock.fastForward(50 * MINUTE);
-  const screen = page.getByRole('main').filter({ has: page.getByTestId('map-card') });
-  await expect(screen.getByText('· Model estimate')).toBeVisible();
-  await expect(screen.getByTestId('small-rain-graph')).toBeVisible();
-  await expect(page.getByTestId('timeline').getByTestId('rain-bar')).toHaveCount(0);
-  await expect(page.getByTestId('radar-forecast-part')).toBeHidden();
-  await expect(page.getByTestId('map-caveat')).toHaveText('Out of date');
+  await expect(page.getByTestId('map-card').getByText('Model estimate')).toBeVisible();
+  await expect(page.getByTestId('timeline').getByTestId('rain-bar')).toHaveCount(9);
+  await expect(page.getByTestId('radar-time')).toHaveText(/^Now .*0.4 mm\/h/);
+  await expect(page.getByTestId('map-caveat')).toHaveText('Radar out of date');
+  await expect(page.getByTestId('map-veil')).toBeVisible();
+
+  // The old scans can still be looked at, and the forecast says nothing of them.
+  await page.getByRole('slider').press('Home');
+  await expect(page.getByTestId('radar-time')).toHaveText(/^\d\d:\d\d .*ago$/);
 });

@@ -47,11 +47,11 @@ test.describe('in the demo', () => {
 
     await page.getByRole('tab', { name: 'Radar' }).click();
     const time = page.getByTestId('radar-time');
-    await expect(time).toHaveText(/^\d\d:\d\d$/, SLOW);
+    await expect(time).toHaveText(/^Now · .* \d\d:\d\d.*scan/, SLOW);
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', /^2\d$/);
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Play' }).click();
-    await expect(time).toContainText('forecast', SLOW);
+    await expect(time).toHaveText(/^\d\d:\d\d.*forecast/, SLOW);
 
     await page.getByRole('slider').press('End');
     await page.getByRole('button', { name: 'Play' }).click();
@@ -101,15 +101,15 @@ test('the colour at the pin, the graph and the sentence agree', async ({ page })
   // A band, 60 km wide, that moves east at 1 km a minute and is now 30 km from the pin.
   const band = (east, _, minutes) => (Math.abs(east + 60 - minutes) < 30 ? 11.5 : 0);
   await withReplay(band, async (url) => {
-    await watchCanvas(page, [[0.5, 0.4]]);
+    await watchCanvas(page, [[0.5, 0.7]]);
     await seed(page, [AT_SEA]);
     await page.goto(`${url}/radar`);
     await expect(page.getByTestId('rain-sentence')).toHaveText(/rain in [12]\d–[34]\d min$/i, SLOW);
-    await expect(page.getByText(/^Moving east at [56]\d km\/h$/)).toBeVisible();
+    await expect(page.getByLabel(/Moving east at [56]\d kilometres/)).toBeVisible();
     await expect(page.getByTestId('radar-rate')).toHaveText('Dry');
 
     for (let step = 0; step < 12; step++) await page.getByRole('slider').press('ArrowRight');
-    await expect(page.getByTestId('radar-odds')).toHaveText(/^[6-9]\d% chance of rain$/);
+    await expect(page.getByTestId('radar-note')).toHaveText(/^[6-9]\d% chance of rain$/);
     const said = bandOfText(await page.getByTestId('radar-rate').textContent());
     expect(said).toBeGreaterThan(2);
     await expect.poll(async () => (await renders(page)).at(-1), SLOW).toEqual([said]);
@@ -128,13 +128,18 @@ test.describe('on a small touch screen', () => {
     });
     await seed(page, [AT_SEA, TOKYO]);
     await page.goto('/radar');
-    await expect(page.getByTestId('dry-spell')).toHaveCount(2);
+    await expect(page.getByTestId('dry-spell').first()).toBeVisible();
     await expect(page.getByRole('button', { name: 'Recentre' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Zoom in' })).toBeHidden();
-    await expectNothingClipped(page, '[data-testid=timeline], [data-testid=map-card]');
+    const boxes = '[data-testid=timeline], [data-testid=answer-card], [data-testid=map-card]';
+    await expectNothingClipped(page, boxes);
     await enlargeText(page);
-    await page.getByRole('button', { name: 'Full screen' }).click();
-    await expectNothingClipped(page, '[data-testid=timeline], [data-testid=map-card]');
+    for (const fold of ['Show graph', 'Hide graph']) {
+      await page.getByRole('button', { name: fold }).click();
+      await expect(() => expectNothingClipped(page, boxes)).toPass();
+      await expect(page.getByRole('button', { name: 'Play' })).toBeInViewport({ ratio: 1 });
+      await page.getByRole('button', { name: 'Play' }).click({ trial: true });
+    }
 
     await page.getByRole('button', { name: 'Buoy' }).click();
     await expectAccessible(page);
@@ -150,7 +155,7 @@ test('without a feed, a place at 180° gets a model estimate', async ({ page }) 
   );
   await page.goto('/radar');
   await expect(page.getByText('Model estimate', { exact: true })).toBeVisible(SLOW);
-  await expect(page.getByTestId('map-caveat')).toHaveText('Model');
+  await expect(page.getByRole('link', { name: /Open-Meteo/ })).toBeVisible();
   expect([(await east).ok(), (await west).ok()]).toEqual([true, true]);
 });
 

@@ -59,7 +59,7 @@ test.each(PHONES)(
     await phone.tap('Play');
     await expect
       .poll(async () => textOf(await phone.byId('radar-time')), PATIENCE)
-      .toMatch('forecast');
+      .toMatch(/^\d.*forecast/);
     await phone.tap('Pause');
     expect(phone.map.shown().address).not.toBe(scan);
     await phone.inspect('radar');

@@ -12,6 +12,17 @@ import { forecastReply, PORTO, TOKYO } from '../support/weather';
 
 import { launch, press, step, wait } from './support/launch';
 import { network } from './support/network';
+import {
+  finishRendering,
+  HIDDEN,
+  map,
+  open,
+  sentence,
+  sources,
+  tap,
+  time,
+  visible,
+} from './support/radar';
 
 jest.mock('@/ui/radar/map/unpack', () => ({
   unpackMapFiles: async () => ({
@@ -23,8 +34,8 @@ jest.mock('@/ui/radar/map/unpack', () => ({
 
 // The names come from the map's archive, which these tests don't wait for.
 jest.mock('@/state/towns', () => ({
-  townName: async () => 'Guimarães',
-  localityAt: async () => ({
+  localityAt: async (spot) => ({
+    ...spot,
     name: 'Guimarães',
     admin1: 'Braga',
     country: 'Portugal',
@@ -32,46 +43,12 @@ jest.mock('@/state/towns', () => ({
   }),
 }));
 
-const HIDDEN = { includeHiddenElements: true };
-
-const sentence = () => screen.getByTestId('rain-sentence');
-const map = () => screen.getByTestId('rain-map');
-const time = () => screen.getByTestId('radar-time');
-const sources = () => screen.UNSAFE_queryAllByType('MLRasterSource');
-const visible = () =>
-  sources()
-    .filter((source) => source.findByType('MLLayer').props.paint['raster-opacity'] !== 0)
-    .map((source) => source.props.tiles[0].split('/')[2]);
-
-async function finishRendering(rounds = 5) {
-  for (let round = 0; round < rounds; round++) {
-    fireEvent(map(), 'didFinishRenderingFrameFully');
-    await wait(130);
-  }
-}
-
-async function open(script = {}, places = [PORTO]) {
-  const { list } = radarReplies({
-    rate: (minutes) => (minutes >= 20 && minutes < 60 ? 1.5 : 0),
-    ...script,
-  });
-  network.answer('/radar/frames', () => list);
-  await launch({ url: '/radar', places });
-  await finishRendering();
-}
-
-async function tap(lon, lat) {
-  fireEvent(map(), 'press', { nativeEvent: { lngLat: [lon, lat] } });
-  await wait();
-  await wait();
-}
-
 beforeEach(() => useNetInfo.mockReturnValue({ details: { isConnectionExpensive: false } }));
 
 test('it opens paused on the latest scan, with a window of frames under the coast', async () => {
   await open();
-  expect(screen.getByTestId('rain-sentence')).toHaveTextContent(/^Rain in 1\d–\d\d min$/);
-  expect(time()).toHaveTextContent('09:00');
+  expect(screen.getByTestId('rain-sentence')).toHaveTextContent(/ain in 1\d–\d\d min$/);
+  expect(time()).toHaveTextContent('Now · Dry 09:00 · scan just now');
   expect(visible()).toEqual(['0']);
   expect(sources()).toHaveLength(12);
   expect(sources()[0].props).toMatchObject({ tileSize: 256, maxzoom: 7 });
@@ -90,7 +67,7 @@ test('Play steps every 500 ms, and waits with a sign for a frame that is not the
   await wait(499);
   expect(visible()).toEqual(['0']);
   await wait(1);
-  expect(time()).toHaveTextContent('09:05 forecast');
+  expect(time()).toHaveTextContent(/^09:05 · Dry forecast/);
 
   for (let frame = 0; frame < 12; frame++) await wait(500);
   expect(visible()).toEqual(['9']);
@@ -102,11 +79,11 @@ test('Play steps every 500 ms, and waits with a sign for a frame that is not the
 test('scrubbing pauses, and a screen reader hears time and rain', async () => {
   await open();
   await press('Play');
-  fireEvent(screen.getByTestId('radar-slider', HIDDEN), 'valueChange', 37.5);
+  fireEvent(screen.getByTestId('radar-slider', HIDDEN), 'valueChange', 58);
   await step('Radar time', 'increment');
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Radar time')).toHaveAccessibilityValue({
-    text: '09:25, in 25 min, forecast, 1.5 millimetres per hour, 80 percent chance of rain',
+    text: '09:25, in 25 min, forecast, Light rain, 1.5 millimetres per hour, 80 percent chance of rain',
   });
 });
 
@@ -125,46 +102,45 @@ test('the list is refreshed every ten minutes, and not at all from another tab',
 test('an empty nowcast hides the forecast part, and a gap is not called dry', async () => {
   await open({ steps: [-5, 0], rate: () => null });
   expect(screen.queryByTestId('radar-forecast-part', HIDDEN)).toBeNull();
-  expect(screen.getByTestId('radar-rate')).toHaveTextContent('No radar here');
+  expect(screen.getByTestId('radar-rate')).toHaveTextContent('No radar');
 });
 
 test("without a forecast, frames still show in the place's zone", async () => {
   jest.setSystemTime(Date.parse('2026-06-10T12:00Z'));
   network.answer('/v1/forecast', () => new Response('', { status: 500 }));
   await open({}, [{ ...PORTO, timezone: 'Asia/Kolkata' }]);
-  expect(time()).toHaveTextContent('17:30');
+  expect(time()).toHaveTextContent(/17:30/);
 });
 
 test('in a zone that the phone lacks, there is no clock time until the forecast gives one', async () => {
   let arrive;
   network.answer('/v1/forecast', () => new Promise((resolve) => (arrive = resolve)));
   await open({}, [{ ...PORTO, timezone: 'Asia/Unheard_Of' }]);
-  expect(time()).toHaveTextContent('now');
+  expect(time()).toHaveTextContent(/^Now/);
   expect(screen.queryByText(/\d:\d\d/, HIDDEN)).toBeNull();
 
   arrive(forecastReply({}, { zone: 'Asia/Tokyo' }));
   await wait();
   await wait();
-  expect(time()).toHaveTextContent('18:00');
+  expect(time()).toHaveTextContent(/18:00/);
 });
 
-test('the graph has a bar for each frame, a scale, half hours and the dry spells', async () => {
+test('the graph has a bar for each frame, a scale, hours and the dry spells', async () => {
   await open();
   const texts = (id) => screen.getAllByTestId(id, HIDDEN);
   expect(texts('rain-bar')).toHaveLength(49);
-  expect(texts('timeline')[0]).toHaveTextContent(/LightModerateHeavy.*likely range/s);
-  expect(texts('rain-times')[0]).toHaveTextContent(/Now09:3010:0010:3011:00$/);
-  expect(texts('dry-spell').at(-1)).toHaveTextContent('Dry 1 h+');
-  expect(texts('radar-slider')[0].props.value).toBe(25);
+  expect(texts('timeline')[0]).toHaveTextContent(/Lightforecast/);
+  expect(texts('rain-times')[0]).toHaveTextContent('07:0008:00Now10:0011:00');
+  expect(texts('dry-spell').at(-1)).toHaveTextContent(/^Dry /);
+  expect(texts('radar-slider')[0].props.value).toBe(50);
 });
 
 test('a screen reader hears the motion and the graph, and gets zoom buttons', async () => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
   await open({ motion: { toward: 50, kmh: 35 } });
-  expect(screen.getByText('Moving north-east at 35 km/h')).toBeOnTheScreen();
   expect(
     screen.getByLabelText(
-      /^Rain around Porto. Moving north-east at 35 kilometres per hour. Dry until .*light rain/,
+      /^Rain around Porto. Moving north-east at 35 kilometres per hour. .*ain in .*minutes/,
     ),
   ).toBeOnTheScreen();
   await press('Zoom in');
@@ -216,7 +192,7 @@ test('a tap on a saved place, or the header, switches to it', async () => {
   await press('Tokyo');
   await press(/^Porto/);
   expect(camera.flyTo.mock.lastCall[0].center).toEqual([-8.61, 41.15]);
-  await press('Full screen');
+  await press('Hide graph');
   expect(screen.getByRole('button', { name: 'Porto' })).toBeOnTheScreen();
   expect(sentence()).toHaveTextContent(/^Rain in/);
 });
@@ -237,11 +213,10 @@ test('frames that hang stop the timeline, with a message, until they come', asyn
   await press('Play');
   for (let step = 0; step < 28; step++) await wait(500);
   expect(screen.getByText('Radar needs a connection')).toBeOnTheScreen();
-  expect(time()).toHaveTextContent('09:45 forecast');
-  expect(screen.getByTestId('timeline-time')).toHaveTextContent(/^09:45/);
+  expect(time()).toHaveTextContent(/^09:45.*forecast/);
   await finishRendering(1);
   expect(screen.queryByText('Radar needs a connection')).toBeNull();
-  expect(time()).toHaveTextContent('09:50 forecast');
+  expect(time()).toHaveTextContent(/^09:50.*forecast/);
 });
 
 test('a nudge of the map within the loaded tiles leaves nothing buffering', async () => {

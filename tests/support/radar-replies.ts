@@ -53,6 +53,22 @@ export function radarReplies({
   return { list, point };
 }
 
+/** The model's list for the next day. `rate` is by hours from the present one. */
+export function dayList(rate: (hours: number) => number = () => 0) {
+  const scanTime = Math.floor(Date.now() / 3_600_000) * 3600;
+  const times = Array.from({ length: 25 }, (_, hours) => scanTime + hours * 3600);
+  const [present, ...nowcast] = times.map((time, hours) => ({ time, path: `/frame/${hours}` }));
+  return {
+    id: `day-${scanTime}`,
+    host: '',
+    source: { ...SOURCE, kind: 'model', credit: 'Test model', stepMinutes: 60 },
+    scanTime,
+    past: [present],
+    nowcast,
+    series: times.map((time, hours) => ({ time, mmPerHour: rate(hours), chance: null })),
+  };
+}
+
 /** A tapped spot is answered from the list that it names, however old that has become. */
 export const scanOfList = (url: string) => 1000 * Number(/list=list-(\d+)/.exec(url)[1]);
 

@@ -30,16 +30,20 @@ const SECOND_TRY = {
   retryDelay: 0,
 };
 
+/** `scans` is radar alone, and free. The others spend the backend's budget for model maps. */
+const LIST_OPTIONS = { scans: '&only=radar', map: '', day: '&range=24h' };
+
+type ListKind = keyof typeof LIST_OPTIONS;
+
 const at = ({ lat, lon }: Coordinates): string => `lat=${lat}&lon=${lon}`;
-const listKey = (kind: 'scans' | 'map', spot: Coordinates): unknown[] => ['radar', kind, spot];
+const listKey = (kind: ListKind, spot: Coordinates): unknown[] => ['radar', kind, spot];
 
 /** Also while the next attempt is under way, when the query itself forgets its error. */
 function hasFailed({ errorUpdatedAt, dataUpdatedAt }: UseQueryResult): boolean {
   return errorUpdatedAt > dataUpdatedAt;
 }
 
-/** `scans` is radar alone, and free. Without radar, `map` spends the backend's model budget. */
-function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQueryResult<FrameList> {
+function useList(kind: ListKind, place: Place, enabled: boolean): UseQueryResult<FrameList> {
   const spot = sharedCoordinates(place);
   return useQuery<FrameList>({
     ...SECOND_TRY,
@@ -49,13 +53,13 @@ function useList(kind: 'scans' | 'map', place: Place, enabled: boolean): UseQuer
     refetchInterval: ({ state }) =>
       state.error ? RETRY : state.data?.unavailable ? FRESH_FOR : REFRESH,
     queryFn: async ({ signal }) => {
-      const path = `/radar/frames?${at(spot)}${kind === 'scans' ? '&only=radar' : ''}`;
-      const frameList = frameListOf(await requestBackend(path, framesReplySchema, { signal }));
+      const path = `/radar/frames?${at(spot)}${LIST_OPTIONS[kind]}`;
+      const list = frameListOf(await requestBackend(path, framesReplySchema, { signal }));
       // Radar may have come in since the first request.
-      if (kind === 'map' && freshRadar(frameList, Date.now())) {
-        queryClient.setQueryData(listKey('scans', spot), frameList);
+      if (kind === 'map' && freshRadar(list, Date.now())) {
+        queryClient.setQueryData(listKey('scans', spot), list);
       }
-      return frameList;
+      return list;
     },
   });
 }
@@ -81,7 +85,7 @@ export function useIsRadarPending(place: Place, active: boolean): boolean {
 
 export interface FrameListRequest {
   /** The last one loaded, also after a failure. */
-  frameList: FrameList | undefined;
+  list: FrameList | undefined;
   /** A list that may have frames is still to come. */
   loading: boolean;
   failed: boolean;
@@ -94,24 +98,40 @@ export function useFrameList(place: Place, active: boolean): FrameListRequest {
   const lacksRadar = scans.data !== undefined && !freshRadar(scans.data, now);
   const map = useList('map', place, active && lacksRadar && !scans.isFetching);
   return {
-    frameList: (lacksRadar && map.data) || scans.data,
+    list: (lacksRadar && map.data) || scans.data,
     loading: !(lacksRadar ? map : scans).data,
     failed: hasFailed(scans) || (lacksRadar && hasFailed(map)),
   };
 }
 
+/** The model's frames for the next day. It is asked for only while `wanted`. */
+export function useDayList(place: Place, wanted: boolean): FrameListRequest {
+  const day = useList('day', place, wanted);
+  return { list: day.data, loading: !day.data, failed: hasFailed(day) };
+}
+
+/** Starts a newly saved spot on the frames that it was tapped in, until it has lists of its own. */
+export function lendLists(from: Place, spot: Coordinates): void {
+  for (const kind of ['scans', 'map'] as const) {
+    const list = queryClient.getQueryData<FrameList>(listKey(kind, sharedCoordinates(from)));
+    if (!list) continue;
+    const series = queryClient.getQueryData<RainSeries>(spotQuery(spot, list).queryKey) ?? null;
+    queryClient.setQueryData(listKey(kind, spot), { ...list, series }, { updatedAt: 0 });
+  }
+}
+
 export function spotQuery(
   spot: Coordinates | null,
-  frameList: FrameList | undefined,
+  list: FrameList | undefined,
 ): UseQueryOptions<RainSeries | null> {
-  const list = frameList?.id;
+  const id = list?.id;
   return {
     ...SECOND_TRY,
-    queryKey: ['radar', 'spot', spot, list],
+    queryKey: ['radar', 'spot', spot, id],
     staleTime: Infinity,
     queryFn: async ({ signal }) => {
-      if (!spot || !list) return null;
-      const path = `/radar/point?${at(spot)}&list=${encodeURIComponent(list)}`;
+      if (!spot || !id) return null;
+      const path = `/radar/point?${at(spot)}&list=${encodeURIComponent(id)}`;
       return seriesOf(await requestBackend(path, pointReplySchema, { signal }));
     },
   };
@@ -127,11 +147,11 @@ export interface SpotRequest {
 /** The rain at a spot, in the very frames of a list. */
 export function useSpotSeries(
   spot: Coordinates | null,
-  frameList: FrameList | undefined,
+  list: FrameList | undefined,
   active: boolean,
 ): SpotRequest {
   const query = useQuery({
-    ...spotQuery(spot, frameList),
+    ...spotQuery(spot, list),
     enabled: active && spot !== null,
     refetchInterval: ({ state }) => (state.error ? RETRY : false),
     // A refreshed list doesn't blank the spot's answer while it is asked for again.

@@ -1,68 +1,83 @@
 import { useMemo } from 'react';
 
-import { type Coordinates, sharesWeather } from '@/core/geo';
+import { sharesWeather } from '@/core/geo';
+import type { Outlook } from '@/core/outlook';
+import { hourSteps, stepsOf } from '@/core/outlook/steps';
 import type { Place } from '@/core/places';
-import { isScanExpired, type FrameList, type MapFrame, scanTimeOf } from '@/core/radar/frame-list';
-import { placeScene, type Scene, spotScene } from '@/core/radar/scene';
+import type { FrameRange, Motion } from '@/core/radar/api';
+import { type FrameList, isScanExpired } from '@/core/radar/frame-list';
+import { type Playlist, playlistOf } from '@/core/radar/playlist';
 import { type Clock, isKnownZone } from '@/core/time';
 
 import { useNow } from '../clock';
-import { useClock, useMeasures } from '../settings';
-import { useForecast } from '../weather';
+import { usePlaceWeather } from '../place-weather';
+import { useClock } from '../settings';
 
-import { useIsRadarPending, useFrameList, useSpotSeries } from './queries';
+import { useDayList, useFrameList, useSpotSeries } from './queries';
+import type { Tap } from './tapped-spot';
 
-const NO_FRAMES: MapFrame[] = [];
-
-export interface RadarView {
-  frameList: FrameList | undefined;
-  frames: MapFrame[];
-  scene: Scene;
-  /** Null until the place's zone is known: this phone may not know the one it was saved with. */
+export interface RadarView extends Playlist {
+  range: FrameRange;
+  /** The range's list. */
+  list: FrameList | undefined;
+  /** The next two hours in words, in either range. */
+  outlook: Outlook | null;
+  motion: Motion | null;
+  /** Null until the zone is known: this phone may not know the one that a place was saved with. */
   clock: Clock | null;
   /** The map's frames are still to come. */
   loading: boolean;
-  /** The answer is still to come. */
+  /** The words are still to come. */
   pending: boolean;
   failed: boolean;
 }
 
-/** A list's frames, without a forecast that was made too long ago. */
-function useFrames(frameList: FrameList | undefined, now: number): MapFrame[] {
-  const all = frameList?.frames ?? NO_FRAMES;
-  const expired = isScanExpired(scanTimeOf(all), now);
-  return useMemo(() => (expired ? all.filter(({ forecast }) => !forecast) : all), [all, expired]);
-}
-
 /** All that the radar screen knows of a place, or of a spot that was tapped on its map. */
-export function useRadarView(place: Place, spot: Coordinates | null, active: boolean): RadarView {
+export function useRadarView(
+  place: Place,
+  tap: Tap,
+  range: FrameRange,
+  active: boolean,
+): RadarView {
   const now = useNow();
-  const { rainRate } = useMeasures();
-  const forecast = useForecast(place, { cachedOnly: !active });
-  const { frameList, loading, failed } = useFrameList(place, active);
-  const tapped = useSpotSeries(spot, frameList, active);
-  const isRadarPending = useIsRadarPending(place, active);
+  const isDay = range === '24h';
+  const near = useFrameList(place, active);
+  const day = useDayList(place, active && isDay);
+  const nearAtSpot = useSpotSeries(tap.position, near.list, active);
+  const dayAtSpot = useSpotSeries(isDay ? tap.position : null, day.list, active);
+  const [{ list, loading, failed }, atSpot] = isDay ? [day, dayAtSpot] : [near, nearAtSpot];
 
-  // After a move, the forecast is the old town's until the new one is in.
-  const snapshot = sharesWeather(forecast.spot, place) ? forecast.data : null;
-  const zone = snapshot?.zone ?? place.timezone;
-  const zoneClock = useClock(zone);
-  const clock = useMemo(() => (isKnownZone(zoneClock.zone) ? zoneClock : null), [zoneClock]);
+  const modelMap = near.list?.series?.basis === 'model' ? near.list.series : null;
+  const weather = usePlaceWeather(place, { active, onMap: true, modelMap });
+  const { steps, pending, outlookAt } = weather;
+  const snapshot = sharesWeather(weather.forecast.spot, place) ? weather.forecast.data : null;
 
-  const scene = useMemo(() => {
-    const context = clock && { snapshot, clock, rainRate };
-    return spot
-      ? spotScene(tapped.series, context, now)
-      : placeScene(frameList, isRadarPending ? null : context, now);
-  }, [spot, tapped.series, frameList, isRadarPending, snapshot, clock, rainRate, now]);
+  const isElsewhere = tap.position !== null;
+  const spotClock = useClock(tap.zone);
+  const clock = isKnownZone(tap.zone) ? spotClock : weather.clock;
+  const series = isElsewhere ? atSpot.series : list?.series;
+
+  const playlist = useMemo(() => {
+    const drawn = stepsOf(series?.samples ?? [], snapshot);
+    // Quarter hours wait for the radar, which may be about to overrule them.
+    const own = isDay ? snapshot && hourSteps(snapshot, now) : !pending && steps;
+    return playlistOf({ range, list, drawn, own: own || [], isElsewhere }, now);
+  }, [range, isDay, list, series, snapshot, steps, pending, isElsewhere, now]);
+
+  const spotOutlook = useMemo(
+    () => (isElsewhere ? outlookAt(nearAtSpot.series, clock) : null),
+    [isElsewhere, outlookAt, nearAtSpot.series, clock],
+  );
 
   return {
-    frameList,
-    frames: useFrames(frameList, now),
-    scene,
+    ...playlist,
+    range,
+    list,
+    outlook: isElsewhere ? spotOutlook : weather.outlook,
+    motion: series && !isScanExpired(series.scanTime, now) ? (series.motion ?? null) : null,
     clock,
     loading,
-    pending: spot ? tapped.loading : isRadarPending || forecast.loading,
-    failed: failed || tapped.failed,
+    pending: isElsewhere ? nearAtSpot.loading || atSpot.loading : pending,
+    failed: failed || atSpot.failed,
   };
 }

@@ -1,59 +1,59 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RAIN_BANDS } from '@/core/radar/palette';
 import { INTENSITIES, intensityOf } from '@/core/radar/rain';
-import { RADIUS, SPACE } from '@/theme/metrics';
+import { amount } from '@/core/units';
+import { useMeasures } from '@/state/settings';
+import { SPACE } from '@/theme/metrics';
 
-import { GraphText } from './graph/GraphText';
-import { Hatching } from './Hatching';
-import { MapChip } from './MapChip';
+import { Text } from '../kit/Text';
+
 import { useRainColor } from './use-rain-color';
 
-const GROUPS = INTENSITIES.map(({ word }) => ({
-  word,
-  rates: RAIN_BANDS.map(({ from }) => from).filter((from) => intensityOf(from) === word),
-}));
+interface KeyRowProps {
+  label: string;
+  note?: string;
+  /** The drawing that is explained. */
+  children: ReactNode;
+}
 
-/** `gap` names the hatched areas. */
-export const Legend = memo(function Legend({ gap }: { gap: string }): ReactNode {
-  const colorOf = useRainColor();
+export function KeyRow({ label, note, children }: KeyRowProps): ReactNode {
   return (
-    <MapChip
-      accessible
-      role="img"
-      aria-label={`Legend: faint blue is light rain, full blue moderate, and yellow to pink heavy. Hatching: ${gap}.`}
-      style={styles.legend}
-    >
-      {GROUPS.map(({ word, rates }) => (
-        <View key={word} style={styles.group}>
-          <View style={styles.strip}>
-            {rates.map((rate) => (
-              <View key={rate} style={[styles.band, { backgroundColor: colorOf(rate) }]} />
-            ))}
-          </View>
-          <GraphText color="body">{word}</GraphText>
-        </View>
-      ))}
-      <View style={styles.group}>
-        <View style={styles.strip}>
-          <Hatching gap={4} />
-        </View>
-        <GraphText color="body">{gap}</GraphText>
+    <View style={styles.row}>
+      <View aria-hidden style={styles.drawing}>
+        {children}
       </View>
-    </MapChip>
+      <Text variant="label" style={styles.words}>
+        {label}
+        {note && <Text variant="label" weight="medium" color="muted">{` · ${note}`}</Text>}
+      </Text>
+    </View>
   );
-});
+}
+
+/** The rain's colours, on the map and in the graph. */
+export function Legend(): ReactNode {
+  const colorOf = useRainColor();
+  const { rainRate } = useMeasures();
+  return INTENSITIES.map(({ word, from }) => (
+    <KeyRow key={word} label={word} note={`from ${amount(from, rainRate).text}`}>
+      {RAIN_BANDS.filter((band) => intensityOf(band.from) === word).map((band) => (
+        <View key={band.from} style={[styles.band, { backgroundColor: colorOf(band.from) }]} />
+      ))}
+    </KeyRow>
+  ));
+}
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: 3, pointerEvents: 'none' },
-  group: { minWidth: 50, gap: SPACE.xxs, alignItems: 'center' },
-  strip: {
-    alignSelf: 'stretch',
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  drawing: {
+    width: 48,
+    height: 18,
     flexDirection: 'row',
-    height: 5,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
-  band: { flex: 1 },
+  words: { flex: 1 },
+  band: { flex: 1, alignSelf: 'stretch' },
 });

@@ -20,10 +20,10 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     alignSelf: 'flex-start',
     columnGap: SPACE.sm,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.xs + SPACE.xxs,
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.bar,
+    borderRadius: RADIUS.cell,
+    backgroundColor: colors.card,
     boxShadow: SHADOW.floating,
   },
 }));

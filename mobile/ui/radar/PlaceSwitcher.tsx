@@ -6,7 +6,9 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { type Place, regionOf } from '@/core/places';
+import type { Place } from '@/core/places';
+import { CHECKING, NO_OUTLOOK } from '@/core/radar/status';
+import { usePlaceWeather } from '@/state/place-weather';
 import { selectPlace, usePlaceName, usePlaces } from '@/state/places';
 import { SIZE, SPACE } from '@/theme/metrics';
 
@@ -17,6 +19,28 @@ import { Row } from '../kit/Row';
 import { Sheet, SheetTitle } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+
+interface PlaceChoiceProps {
+  place: Place;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** The headline is Home's, from radar or the place's own forecast, and so needs no model map. */
+function PlaceChoice({ place, isSelected, onPress }: PlaceChoiceProps): ReactNode {
+  const { outlook, pending } = usePlaceWeather(place, { active: true });
+  return (
+    <Touchable aria-current={isSelected} onPress={onPress}>
+      <Row
+        label={usePlaceName(place)}
+        caption={outlook?.headline ?? (pending ? CHECKING : NO_OUTLOOK)}
+        glyph={place.isCurrent ? NavigationArrowIcon : MapPinIcon}
+      >
+        {isSelected && <Icon glyph={CheckIcon} color="link" weight="bold" />}
+      </Row>
+    </Touchable>
+  );
+}
 
 interface PlaceSheetProps {
   selected: Place;
@@ -41,18 +65,16 @@ function PlaceSheet({ selected, onClose }: PlaceSheetProps): ReactNode {
     >
       <FlatList
         data={places}
+        // Each row asks for its own weather, so few are kept beyond those in sight.
+        windowSize={2}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
-          <Touchable aria-current={item.id === selected.id} onPress={() => choose(item)}>
-            <Row
-              label={item.name}
-              caption={item.isCurrent ? 'Current location' : regionOf(item)}
-              glyph={item.isCurrent ? NavigationArrowIcon : MapPinIcon}
-            >
-              {item.id === selected.id && <Icon glyph={CheckIcon} color="link" weight="bold" />}
-            </Row>
-          </Touchable>
+          <PlaceChoice
+            place={item}
+            isSelected={item.id === selected.id}
+            onPress={() => choose(item)}
+          />
         )}
       />
     </Sheet>
@@ -70,7 +92,7 @@ export function PlaceSwitcher({ place }: { place: Place }): ReactNode {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Text variant="row" color="link" maxScale={1.5} numberOfLines={1} style={styles.name}>
+        <Text variant="label" color="link" maxScale={1.5} numberOfLines={1} style={styles.name}>
           {usePlaceName(place)}
         </Text>
         <Icon glyph={CaretDownIcon} size={14} color="link" weight="bold" />

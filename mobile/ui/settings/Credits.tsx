@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../kit/Card';
 import { ExternalLink } from '../kit/ExternalLink';
 import { Text } from '../kit/Text';
-import { OSM_COPYRIGHT } from '../radar/MapCredit';
+import { OSM_COPYRIGHT } from '../radar/InfoSheet';
 
 const CREDITS = [
   ['Weather data by Open-Meteo.com', 'https://open-meteo.com/'],

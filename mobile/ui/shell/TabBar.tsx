@@ -22,11 +22,9 @@ export const TABS = [
   { route: 'settings', label: 'Settings', glyph: GearSixIcon },
 ];
 
-export function TabBar({ state, navigation, descriptors }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const lift = useTabBarLift();
-  // A screen sets a style only to hide the bar.
-  if (descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle) return null;
   return (
     <View role="navigation" style={[styles.dock, { bottom: lift }]}>
       <FloatingBar role="tablist" style={styles.bar}>

@@ -112,3 +112,18 @@ export async function withReplay(
     rmSync(folder, { recursive: true });
   }
 }
+
+/** Learns from two taps where the map lies. Gives the point of the page for any coordinates. */
+export async function calibrate(page: Page) {
+  const read = async (x: number, y: number) => {
+    const asked = page.waitForRequest('**/radar/point?*');
+    await page.mouse.click(x, y);
+    const { searchParams } = new URL((await asked).url());
+    return { x, y, lat: Number(searchParams.get('lat')), lon: Number(searchParams.get('lon')) };
+  };
+  const [a, b] = [await read(30, 260), await read(300, 520)];
+  return ({ lat, lon }) => [
+    a.x + ((b.x - a.x) * (lon - a.lon)) / (b.lon - a.lon),
+    a.y + ((b.y - a.y) * (lat - a.lat)) / (b.lat - a.lat),
+  ];
+}

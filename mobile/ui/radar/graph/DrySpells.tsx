@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DrySpell } from '@/core/radar/answer';
-import { drySpellLabel } from '@/core/radar/labels';
+import type { Bracket } from '@/core/outlook';
 import { SPACE } from '@/theme/metrics';
 import { DRY_INK } from '@/theme/rain';
 
@@ -12,45 +11,45 @@ import { useTheme } from '../../kit/theme';
 import { GraphText, useGraphTextScale } from './GraphText';
 
 /** Over a short spell a label takes two lines, and this much room for the second. */
-const NARROWEST_LABEL = 54;
+const NARROWEST_LABEL = 46;
+
+/** Without its far leg where the spell lasts beyond the forecast. */
+export function BracketLine({ open }: { open?: boolean }): ReactNode {
+  const borderColor = DRY_INK[useTheme().scheme];
+  return <View style={[styles.bracket, { borderColor }, open && styles.open]} />;
+}
+
+interface DrySpellsProps {
+  brackets: readonly Bracket[];
+  x: Axis;
+}
 
 /** A bracket over each stretch in which one could set out. */
-export const DrySpells = memo(function DrySpells({
-  spells,
-  x,
-}: {
-  spells: readonly DrySpell[];
-  x: Axis;
-}): ReactNode {
+export const DrySpells = memo(function DrySpells({ brackets, x }: DrySpellsProps): ReactNode {
   const ink = DRY_INK[useTheme().scheme];
   const minWidth = NARROWEST_LABEL * useGraphTextScale();
-  return spells.map((spell) => {
-    const [from, to] = [x(spell.start), Math.min(100, x(spell.end))];
+  return brackets.map(({ start, end, open, label }) => {
+    const [from, to] = [Math.max(0, x(start)), Math.min(100, x(end))];
     return (
       <View
-        key={spell.start}
+        key={start}
         testID="dry-spell"
         style={[styles.spell, { left: percent(from), width: percent(to - from) }]}
       >
         <View style={[styles.label, { minWidth }]}>
           <GraphText color={ink} weight="bold" align="center" numberOfLines={2}>
-            {drySpellLabel(spell)}
+            {label}
           </GraphText>
         </View>
-        <View style={[styles.bracket, { borderColor: ink }, spell.open && styles.open]} />
+        <BracketLine open={open} />
       </View>
     );
   });
 });
 
 const styles = StyleSheet.create({
-  spell: { position: 'absolute', bottom: '26%', paddingRight: SPACE.xs },
+  spell: { position: 'absolute', bottom: SPACE.sm, paddingRight: SPACE.xxs },
   label: { width: '100%', alignSelf: 'center' },
-  bracket: {
-    height: 5,
-    marginTop: 1,
-    borderWidth: 1.5,
-    borderBottomWidth: 0,
-  },
+  bracket: { width: '100%', height: 5, marginTop: 1, borderWidth: 1.5, borderBottomWidth: 0 },
   open: { borderRightWidth: 0 },
 });

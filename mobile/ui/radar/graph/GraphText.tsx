@@ -4,13 +4,13 @@ import { Text, type TextProps } from '../../kit/Text';
 import { useTheme } from '../../kit/theme';
 
 /** A graph can't grow with its words. A screen reader hears all that they say. */
-const MAX_SCALE = 1.15;
+export const GRAPH_TEXT_SCALE = 1.15;
 
 export function GraphText(props: TextProps): ReactNode {
-  return <Text variant="micro" maxScale={MAX_SCALE} numberOfLines={1} {...props} />;
+  return <Text variant="micro" maxScale={GRAPH_TEXT_SCALE} numberOfLines={1} {...props} />;
 }
 
 /** How much larger than usual a graph's words are. */
 export function useGraphTextScale(): number {
-  return Math.min(useTheme().fontScale, MAX_SCALE);
+  return Math.min(useTheme().fontScale, GRAPH_TEXT_SCALE);
 }

@@ -1,82 +1,93 @@
 import { Fragment, memo, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type RainSeries, type Sample, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import type { Falls, Step } from '@/core/outlook/steps';
+import { type RainSeries, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
 
 import { type Axis, percent, type Span } from '../../chart/geometry';
-import { themedStyles } from '../../kit/theme';
+import { useTheme } from '../../kit/theme';
 import { Hatching } from '../Hatching';
 import { useRainColor } from '../use-rain-color';
 
-import { rateHeight, slotsOf } from './scales';
+import { Bar, type BarLook } from './Bar';
+import { rateScale, slotsOf } from './scales';
 
 /** The air on each side of a bar: a share of its slot, up to a percentage of the graph. */
 const AIR = { share: 0.12, most: 0.6 };
 
-export const RANGE_OPACITY = 0.24;
+const LOOKS: Record<Falls, BarLook> = {
+  rain: 'rain',
+  thunder: 'rain',
+  snow: 'snow',
+  freezingRain: 'ice',
+};
 
-function standing([from, to]: Span, air = Math.min(AIR.most, AIR.share * (to - from))): ViewStyle {
-  return { left: percent(from + air), width: percent(to - from - 2 * air) };
-}
-
-/** Neighbouring slots without a rate, joined. */
-function unknownStretches(samples: readonly Sample[], slots: Span[]): Span[] {
-  const stretches: Span[] = [];
-  slots.forEach(([from, to], index) => {
-    if (samples[index]?.mmPerHour !== null) return;
-    const before = samples[index - 1]?.mmPerHour === null ? stretches.pop() : undefined;
-    stretches.push([before?.[0] ?? from, to]);
-  });
-  return stretches;
-}
-
-/** Whether more rain than expected is likely enough to show. */
-export function hasRange({ mmPerHour, high = 0 }: Sample): boolean {
-  return mmPerHour !== null && high >= TRACE_MM_PER_HOUR && high > mmPerHour;
-}
-
-interface RainBarsProps {
-  samples: readonly Sample[];
+interface StepsProps {
+  steps: readonly Step[];
   basis: RainSeries['basis'];
   x: Axis;
+}
+
+type Placed = Step & { slot: Span };
+
+function placed({ steps, basis, x }: StepsProps): Placed[] {
+  const slots = slotsOf(steps, basis);
+  return steps.map((step, index) => {
+    const [from = 0, to = 0] = slots[index] ?? [];
+    return { ...step, slot: [x(from), x(to)] };
+  });
+}
+
+const fills = ([from, to]: Span): ViewStyle[] => [
+  styles.tall,
+  { left: percent(from), width: percent(to - from) },
+];
+
+/** Hatches the steps without a rate, which a gap in the scans has too. Neighbours are joined. */
+function Unknown({ steps }: { steps: Placed[] }): ReactNode {
+  const stretches: Span[] = [];
+  steps.forEach(({ mmPerHour, slot: [from, to] }, index) => {
+    if (mmPerHour !== null) return;
+    const before = steps[index - 1]?.mmPerHour === null ? stretches.pop() : undefined;
+    stretches.push([before?.[0] ?? from, to]);
+  });
+  return stretches.map((stretch) => (
+    <View key={stretch[0]} testID="rain-unknown" style={fills(stretch)}>
+      <Hatching gap={6} />
+    </View>
+  ));
+}
+
+interface RainBarsProps extends StepsProps {
   /** Adds a grey bar behind each forecast, up to the top of its likely range. */
   ranges?: boolean;
 }
 
-/** A bar for each sample, in the map's colours. A dry one is a dash, and an unknown one hatched. */
-export const RainBars = memo(function RainBars({
-  samples,
-  basis,
-  x,
-  ranges,
-}: RainBarsProps): ReactNode {
-  const styles = useStyles();
+/** A bar for each step, and a dash for a dry one. */
+export const RainBars = memo(function RainBars({ ranges, ...props }: RainBarsProps): ReactNode {
   const colorOf = useRainColor();
-  const slots = slotsOf(
-    samples.map(({ time }) => x(time)),
-    basis,
-  );
-  const tall = (mmPerHour = 0): ViewStyle => ({ height: percent(rateHeight(mmPerHour)) });
-
+  const { y } = rateScale(props.steps);
+  const steps = placed(props);
   return (
     <>
-      {unknownStretches(samples, slots).map((stretch) => (
-        <View key={stretch[0]} style={[styles.unknown, standing(stretch, 0)]}>
-          <Hatching gap={7} />
-        </View>
-      ))}
-      {samples.map((sample, index) => {
-        const { time, mmPerHour: rate, high } = sample;
-        const slot = slots[index];
-        if (rate === null || !slot) return null;
-        const look =
-          rate < TRACE_MM_PER_HOUR ? styles.dry : { ...tall(rate), backgroundColor: colorOf(rate) };
+      <Unknown steps={steps} />
+      {steps.map(({ time, mmPerHour: rate, high = 0, falls, slot: [from, to] }) => {
+        if (rate === null) return null;
+        const air = Math.min(AIR.most, AIR.share * (to - from));
+        const span: Span = [from + air, to - air];
+        const look = rate < TRACE_MM_PER_HOUR ? 'dry' : LOOKS[falls];
         return (
           <Fragment key={time}>
-            {ranges && hasRange(sample) && (
-              <View style={[styles.bar, styles.range, standing(slot), tall(high)]} />
+            {ranges && high >= TRACE_MM_PER_HOUR && high > rate && (
+              <Bar look="range" span={span} height={y(high)} />
             )}
-            <View testID="rain-bar" style={[styles.bar, standing(slot), look]} />
+            <Bar
+              testID={look === 'snow' || look === 'ice' ? `${look}-bar` : 'rain-bar'}
+              look={look}
+              span={span}
+              height={y(rate)}
+              color={colorOf(rate)}
+            />
           </Fragment>
         );
       })}
@@ -84,9 +95,21 @@ export const RainBars = memo(function RainBars({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
-  bar: { position: 'absolute', bottom: 0, borderTopLeftRadius: 2.5, borderTopRightRadius: 2.5 },
-  dry: { height: 2, backgroundColor: colors.disabled },
-  range: { backgroundColor: colors.cloud, opacity: RANGE_OPACITY },
-  unknown: { position: 'absolute', top: 0, bottom: 0 },
-}));
+/** The same steps as colours alone, to fill a slider's track. */
+export const RainStrip = memo(function RainStrip(props: StepsProps): ReactNode {
+  const { colors } = useTheme();
+  const colorOf = useRainColor();
+  const steps = placed(props);
+  return (
+    <>
+      <Unknown steps={steps} />
+      {steps.map(({ time, mmPerHour: rate, falls, slot }) => {
+        if (rate === null || rate < TRACE_MM_PER_HOUR) return null;
+        const backgroundColor = LOOKS[falls] === 'ice' ? colors.ice : colorOf(rate);
+        return <View key={time} testID="rain-stripe" style={[fills(slot), { backgroundColor }]} />;
+      })}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ tall: { position: 'absolute', top: 0, bottom: 0 } });

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DrySpell } from '@/core/radar/answer';
-import { INTENSITIES, type RainSeries, type Sample } from '@/core/radar/rain';
+import type { Bracket } from '@/core/outlook';
+import type { Step } from '@/core/outlook/steps';
+import type { RainSeries } from '@/core/radar/rain';
 import { SPACE } from '@/theme/metrics';
 
 import { type Axis, percent } from '../../chart/geometry';
@@ -11,94 +12,85 @@ import { themedStyles } from '../../kit/theme';
 import { DrySpells } from './DrySpells';
 import { GraphText } from './GraphText';
 import { RainBars } from './RainBars';
-import { rateHeight } from './scales';
-import { halfHours } from './ticks';
+import { rateScale } from './scales';
 
-/** Above the graph's box, for the word "forecast". */
-export const HEADROOM = 14;
+/** Above the tallest bar, for the word "forecast". */
+const HEADROOM = 14;
 
-/** Each word with the stretch of the height that it names. */
-const ROWS = INTENSITIES.map(({ from, word }, index) => {
-  const bottom = index === 0 ? 0 : rateHeight(from);
-  return { word, bottom, top: rateHeight(INTENSITIES[index + 1]?.from ?? Infinity) };
-});
-
-/** The graph's scale, to stand beside it at the same height. */
-export const RateLabels = memo(function RateLabels(): ReactNode {
+/** The graph's scale in words. It fills a column as high as the graph. */
+export const RateLabels = memo(function RateLabels({
+  steps,
+}: {
+  steps: readonly Step[];
+}): ReactNode {
   const styles = useStyles();
-  return ROWS.map(({ word, bottom, top }) => (
-    <View
-      key={word}
-      aria-hidden
-      style={[styles.row, { bottom: percent(bottom), height: percent(top - bottom) }]}
-    >
-      <GraphText>{word}</GraphText>
+  if (steps.length === 0) return null;
+  return (
+    <View aria-hidden style={styles.plot}>
+      {rateScale(steps).rows.map(({ word, span: [bottom, top] }) => (
+        <View
+          key={word}
+          style={[styles.row, { bottom: percent(bottom), height: percent(top - bottom) }]}
+        >
+          <GraphText>{word}</GraphText>
+        </View>
+      ))}
     </View>
-  ));
+  );
 });
 
 interface RainGraphProps {
-  /** Empty for a timeline without a graph. */
-  samples: readonly Sample[];
+  steps: readonly Step[];
   basis: RainSeries['basis'];
-  drySpells: readonly DrySpell[];
+  brackets?: readonly Bracket[];
   x: Axis;
-  /** Where the forecast begins. Null when there is none. */
-  forecastFrom: number | null;
-  zone: string | undefined;
+  /** Where the forecast begins, in percent, if there is one. */
+  forecastFrom?: number;
 }
 
 /** Fills its parent. */
 export const RainGraph = memo(function RainGraph({
-  samples,
+  steps,
   basis,
-  drySpells,
+  brackets,
   x,
   forecastFrom,
-  zone,
 }: RainGraphProps): ReactNode {
   const styles = useStyles();
-  const ticks = zone === undefined ? [] : halfHours(x, zone);
   return (
     <View aria-hidden testID="rain-graph" style={StyleSheet.absoluteFill}>
-      {forecastFrom !== null && (
+      {forecastFrom !== undefined && (
         <View
           testID="radar-forecast-part"
-          style={[styles.forecast, { left: percent(x(forecastFrom)) }]}
+          style={[styles.forecast, { left: percent(forecastFrom) }]}
         >
-          <GraphText>forecast</GraphText>
+          <GraphText style={styles.forecastWord}>forecast</GraphText>
         </View>
       )}
-      {samples.length > 0 &&
-        ROWS.slice(1).map(({ word, bottom }) => (
-          <View key={word} style={[styles.level, { bottom: percent(bottom) }]} />
-        ))}
-      {ticks.map((time) => (
-        <View key={time} style={[styles.tick, { left: percent(x(time)) }]} />
-      ))}
-      <RainBars samples={samples} basis={basis} x={x} ranges />
-      <DrySpells spells={drySpells} x={x} />
+      <View style={styles.plot}>
+        {steps.length > 0 &&
+          rateScale(steps).rows.map(({ word, span }) => (
+            <View key={word} style={[styles.level, { bottom: percent(span[1]) }]} />
+          ))}
+        <RainBars steps={steps} basis={basis} x={x} ranges />
+        {brackets && <DrySpells brackets={brackets} x={x} />}
+      </View>
     </View>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { position: 'absolute', left: 0, right: -SPACE.md, justifyContent: 'center' },
+  plot: { flex: 1, marginTop: HEADROOM },
+  row: { position: 'absolute', left: 0, right: 0, justifyContent: 'center' },
   forecast: {
     position: 'absolute',
-    top: -HEADROOM,
-    right: -SPACE.xs,
-    bottom: 0,
-    paddingLeft: SPACE.sm,
-    borderTopRightRadius: SPACE.sm,
-    backgroundColor: colors.inset,
-  },
-  level: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
-  tick: {
-    position: 'absolute',
     top: 0,
-    bottom: -SPACE.xs,
-    width: 1,
-    backgroundColor: colors.divider,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: SPACE.xs,
+    borderTopRightRadius: SPACE.xs,
+    backgroundColor: colors.night,
   },
+  forecastWord: { position: 'absolute', top: -1, right: SPACE.xs },
+  level: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
 }));

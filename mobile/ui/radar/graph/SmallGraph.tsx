@@ -1,13 +1,13 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { stepsOf } from '@/core/outlook/steps';
 import type { RainAnswer } from '@/core/radar/answer';
 import type { Clock } from '@/core/time';
 import { SPACE } from '@/theme/metrics';
 
-import { across, timeSpan } from '../../chart/geometry';
-
 import { RainBars } from './RainBars';
+import { timeScale } from './scales';
 import { TimeAxis } from './TimeAxis';
 
 interface SmallGraphProps {
@@ -22,14 +22,11 @@ export const SmallGraph = memo(function SmallGraph({
   now,
   clock,
 }: SmallGraphProps): ReactNode {
-  const x = useMemo(() => {
-    const [first, last] = timeSpan(samples);
-    return across([Math.min(first, now), last]);
-  }, [samples, now]);
+  const { x } = useMemo(() => timeScale(samples, sentence.basis), [samples, sentence.basis]);
   return (
     <View aria-hidden testID="small-rain-graph" style={styles.graph}>
       <View style={styles.bars}>
-        <RainBars samples={samples} basis={sentence.basis} x={x} />
+        <RainBars steps={stepsOf(samples, null)} basis={sentence.basis} x={x} />
       </View>
       <TimeAxis x={x} now={now} clock={clock} />
     </View>

@@ -1,41 +1,80 @@
 /** Where times and rates lie on a rain graph, in percent of its box. */
 
-import { scaleLinear } from 'd3-scale';
+import { scaleSqrt } from 'd3-scale';
 
-import { clamp } from '@/core/numbers';
-import type { RainSeries } from '@/core/radar/rain';
+import { INTENSITIES, type Intensity, type RainSeries, type Sample } from '@/core/radar/rain';
+import { MINUTE } from '@/core/time';
 
 import { across, type Axis, type Span } from '../../chart/geometry';
 
-/** The past is there for context, so it gets at most this much of the width. */
-const PAST_WIDTH = 25;
+/** For a series of one. */
+const USUAL_STEP = 5 * MINUTE;
 
-/** How far the outer bars may reach beyond the axis. */
-const OVERHANG = 1.5;
+/** The scale ends at the first of these rates that holds the peak. */
+const CEILINGS = [1, 2.5, 7.6, 30, 100];
 
-/** Light, moderate and heavy get about a third each, whatever the day, so that a height means something. */
-export const rateHeight: Axis = scaleLinear(
-  [0, 0.1, 0.5, 1, 2.5, 7.6, 15, 30, 60, 100],
-  [0, 6, 14, 22, 33, 64, 77, 88, 96, 100],
-).clamp(true);
+/** With nothing to show, all three words stand there, so that the graph explains itself. */
+const DRY_CEILING = 30;
 
-/** Squeezes the time before the latest scan, to leave room for what is to come. */
-export function timeAxis([from, to]: Span, scanTime: number): Axis {
-  if (scanTime <= from || scanTime >= to) return across([from, to]);
-  const pastWidth = Math.min(PAST_WIDTH, across([from, to])(scanTime));
-  return scaleLinear([from, scanTime, to], [0, pastWidth, 100]);
-}
+type Timed = readonly { time: number }[];
 
 /**
- * The stretch that each position stands for. Radar's is an instant, so it reaches halfway to its
- * neighbours. A model's begins a step, and lasts until the next.
+ * The stretch of time that each item stands for. Radar's is an instant, so it reaches halfway to
+ * its neighbours. A model's begins a step.
  */
-export function slotsOf(positions: readonly number[], basis: RainSeries['basis']): Span[] {
-  const within = (edge: number): number => clamp(edge, -OVERHANG, 100 + OVERHANG);
-  return positions.map((at, index) => {
-    const [before = -Infinity, after = Infinity] = [positions[index - 1], positions[index + 1]];
+export function slotsOf(items: Timed, basis: RainSeries['basis']): Span[] {
+  const gapAfter = (index: number): number | undefined => {
+    const [from, to] = [items[index], items[index + 1]];
+    return from && to && to.time - from.time;
+  };
+  const lastGap = gapAfter(items.length - 2) ?? USUAL_STEP;
+  return items.map(({ time }, index) => {
+    const after = gapAfter(index) ?? lastGap;
+    const before = gapAfter(index - 1) ?? after;
     return basis === 'model'
-      ? [at, within(after)]
-      : [within((at + before) / 2), within((at + after) / 2)];
+      ? [time, time + Math.min(after, lastGap)]
+      : [time - before / 2, time + after / 2];
   });
+}
+
+export interface TimeScale {
+  /** Even, from the start of the first slot to the end of the last, so that no bar is cut. */
+  x: Axis;
+  slots: Span[];
+  /** Where each item's mark stands: at a radar's instant, or in the middle of a model's step. */
+  positions: number[];
+}
+
+export function timeScale(items: Timed, basis: RainSeries['basis']): TimeScale {
+  const spans = slotsOf(items, basis);
+  const x = across([spans[0]?.[0] ?? 0, spans.at(-1)?.[1] ?? 0]);
+  const slots = spans.map(([from, to]): Span => [x(from), x(to)]);
+  const positions =
+    basis === 'model'
+      ? slots.map(([from, to]) => (from + to) / 2)
+      : items.map(({ time }) => x(time));
+  return { x, slots, positions };
+}
+
+export interface RateScale {
+  y: (mmPerHour: number) => number;
+  /** Each word with the stretch of the height that it names, from the foot up. */
+  rows: { word: Intensity; span: Span }[];
+}
+
+/** The strengths up to the heaviest rain's share the height equally, so that drizzle shows too. */
+export function rateScale(samples: readonly Sample[]): RateScale {
+  const peak = Math.max(0, ...samples.map(({ mmPerHour }) => mmPerHour ?? 0));
+  const isDry = peak < INTENSITIES[0].from;
+  const ceiling = isDry ? DRY_CEILING : (CEILINGS.find((rate) => peak < rate) ?? peak);
+  const words = INTENSITIES.filter(({ from }) => from < ceiling);
+  const edge = (index: number): number => (100 * index) / words.length;
+  const rates = [0, ...words.slice(1).map(({ from }) => from), ceiling];
+  return {
+    y: scaleSqrt(
+      rates,
+      rates.map((_, index) => edge(index)),
+    ).clamp(true),
+    rows: words.map(({ word }, index) => ({ word, span: [edge(index), edge(index + 1)] })),
+  };
 }

@@ -1,8 +1,12 @@
-import { type Clock, formatHour, HOUR, offsetAt } from '@/core/time';
+import { type Clock, DAY, formatHour, HOUR, localDate, offsetAt, shortWeekday } from '@/core/time';
 
 import type { Axis } from '../../chart/geometry';
 
 const HALF_HOUR = HOUR / 2;
+const INTERVALS = [HALF_HOUR, HOUR, 2 * HOUR, 3 * HOUR, 6 * HOUR];
+
+/** Labels read as a row of separate times when they stand this many widths apart. */
+const SPACING = 1.3;
 
 export const NOW_LABEL = 'Now';
 
@@ -12,39 +16,37 @@ export interface Tick {
   at: number;
 }
 
-/** The whole and half hours along an axis, on the place's own clock. */
-export function halfHours(x: Axis, zone: string): number[] {
+/** Round times on the place's own clock, as close together as `room` allows. */
+function clockTicks(x: Axis, clock: Clock, room: number): Tick[] {
   const [from, to] = [Math.round(x.invert(0)), Math.round(x.invert(100))];
-  const offset = offsetAt(from, zone);
+  const interval = INTERVALS.find((each) => x(from + each) >= SPACING * room) ?? DAY / 2;
+  const isRound = (time: number, unit: number): boolean =>
+    (time + offsetAt(time, clock.zone)) % unit === 0;
+
+  const offset = offsetAt(from, clock.zone);
   const first = Math.ceil((from + offset) / HALF_HOUR) * HALF_HOUR - offset;
-  const count = Math.floor((to - first) / HALF_HOUR) + 1;
-  return Array.from({ length: count }, (_, index) => first + index * HALF_HOUR);
+  return Array.from(
+    { length: Math.floor((to - first) / HALF_HOUR) + 1 },
+    (_, n) => first + n * HALF_HOUR,
+  )
+    .filter((time) => isRound(time, interval))
+    .map((time) => {
+      const at = x(time);
+      if (interval > 2 * HOUR && isRound(time, DAY)) {
+        return { at, label: shortWeekday(localDate(time, clock.zone)) };
+      }
+      // The hours on either side of a half hour say whether it is AM or PM.
+      const label = formatHour(time, clock);
+      return { at, label: isRound(time, HOUR) ? label : label.replace(/\s\w+$/, '') };
+    });
 }
 
-/** Whole hours before half hours, and later before earlier. */
-function clockTicks(x: Axis, clock: Clock): Tick[] {
-  const times = halfHours(x, clock.zone).reverse();
-  const isWhole = (time: number): boolean => (time + offsetAt(time, clock.zone)) % HOUR === 0;
-  return [...times.filter(isWhole), ...times.filter((time) => !isWhole(time))].map((time) => {
-    const label = formatHour(time, clock);
-    // The hours on either side say whether it is AM or PM.
-    return { at: x(time), label: isWhole(time) ? label : label.replace(/\s\w+$/, '') };
-  });
-}
-
-/** As many labels as stay `room` percent apart. */
+/** "Now" and the clock's times, no two of them less than `room` percent apart. */
 export function labelledTicks(x: Axis, now: number, clock: Clock | null, room: number): Tick[] {
-  const candidates = clock ? clockTicks(x, clock) : [];
-  const ticks: Tick[] = [];
-  const present = x(now);
-  if (present >= 0 && present <= 100 + room / 4) {
-    // "Now" leans aside a little for the next half hour, which is the one that people plan by.
-    const furthest = Math.max(0, present - room / 2);
-    const clear = candidates.map(({ at }) => at - room).filter((at) => at >= furthest);
-    ticks.push({ label: NOW_LABEL, at: Math.min(present, ...clear) });
-  }
-  for (const tick of candidates) {
-    if (ticks.every(({ at }) => Math.abs(at - tick.at) > 0.999 * room)) ticks.push(tick);
-  }
-  return ticks.sort((a, b) => a.at - b.at);
+  const ticks = clock ? clockTicks(x, clock, room) : [];
+  const present = { label: NOW_LABEL, at: x(now) };
+  if (present.at < -room || present.at > 100 + room / 4) return ticks;
+  present.at = Math.max(0, present.at);
+  const clear = ticks.filter(({ at }) => Math.abs(at - present.at) >= room);
+  return [...clear, present].sort((a, b) => a.at - b.at);
 }
