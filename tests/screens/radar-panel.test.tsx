@@ -92,9 +92,9 @@ test('a gap in the scans is hatched, and the slider steps over it', async () => 
 });
 
 test("the switcher gives each place's headline, and asks for no model map", async () => {
+  forecast({ precipMm: 9, code: 65 });
   await open({}, [PORTO, TOKYO]);
   network.answer('/radar/frames', () => NO_FRAMES);
-  forecast({ precipMm: 9, code: 65 });
   await press('Porto');
   await wait();
   expect(screen.getByRole('button', { name: /^Porto.*ain in/ })).toBeOnTheScreen();

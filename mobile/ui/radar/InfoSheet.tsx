@@ -87,5 +87,5 @@ export function InfoSheet({ view, onClose }: { view: RadarView; onClose: () => v
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
 });

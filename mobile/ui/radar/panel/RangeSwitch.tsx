@@ -15,7 +15,7 @@ const CHOICES: { value: FrameRange; label: string; hint: string }[] = [
 ];
 
 /** The pill is lower than its target, to leave the readout's second line free beneath it. */
-const AIR = { top: 7, bottom: 9 };
+const AIR = { top: 7, bottom: 10 };
 
 interface RangeSwitchProps {
   range: FrameRange;

@@ -7,20 +7,21 @@ import { Text, type TextProps } from '../../kit/Text';
 import { useTheme } from '../../kit/theme';
 import { useLasted } from '../use-lasted';
 
-import { PANEL_TEXT_SCALE, type PanelSize } from './size';
+import type { PanelSize, TextBox } from './size';
 import type { ReadoutWords } from './use-readout';
 
 /** A shorter wait isn't worth a flicker. */
 const NOTICEABLE_MS = 200;
 
-/** What the range switch takes from the first line. */
-const SWITCH_WIDTH = 98;
+/** A letter's usual width, as a share of the font's size. */
+const LETTER_WIDTH = { figure: 0.53, caption: 0.48 };
 
-/** A first line of more characters, such as "14:30 · Freezing rain", is set smaller. */
-const ROOMY_TITLE = 15;
-
-function Fact(props: TextProps): ReactNode {
-  return <Text variant="caption" maxScale={PANEL_TEXT_SCALE.facts} {...props} />;
+/** Long words, such as "Freezing rain may fall", get smaller letters rather than an ellipsis. */
+function fitted(variant: 'figure' | 'caption', text: string, box: TextBox): TextProps {
+  const largest = (box.lines * box.width) / (LETTER_WIDTH[variant] * text.length);
+  const style = { fontSize: Math.min(box.fontSize, largest), lineHeight: box.height / box.lines };
+  // The box's size has the user's text size in it already.
+  return { variant, style, allowFontScaling: false };
 }
 
 interface ReadoutProps {
@@ -34,50 +35,57 @@ export function Readout({ words, buffering, size }: ReadoutProps): ReactNode {
   const { colors } = useTheme();
   const waits = useLasted(buffering, NOTICEABLE_MS);
   const { when, word, clockTime, isForecast, rate, note } = words;
-  const isLong = `${when}${word}`.length > ROOMY_TITLE;
-  const title = {
-    variant: isLong ? 'label' : 'figure',
-    weight: 'bold',
-    maxScale: PANEL_TEXT_SCALE.title,
-  } as const;
+  const lead = word ? `${when} · ` : when;
+  const title = fitted('figure', lead + (word ?? ''), size.title);
+  const all = [clockTime, isForecast && 'forecast', rate, note].filter(Boolean).join(' · ');
+  const fact = fitted('caption', all, size.facts);
+
   const facts = [
     (clockTime || isForecast) && (
       <>
         {clockTime && `${clockTime}${isForecast ? ' ' : ''}`}
         {isForecast && (
-          <Fact weight="bold" color="link">
+          <Text {...fact} weight="bold" color="link">
             forecast
-          </Fact>
+          </Text>
         )}
       </>
     ),
-    rate && <Fact testID="radar-rate">{rate}</Fact>,
-    note && <Fact testID="radar-note">{note}</Fact>,
+    rate && (
+      <Text {...fact} testID="radar-rate">
+        {rate}
+      </Text>
+    ),
+    note && (
+      <Text {...fact} testID="radar-note">
+        {note}
+      </Text>
+    ),
   ].filter(Boolean);
 
   return (
     <View testID="radar-time" style={styles.readout}>
-      <View style={[styles.title, { height: size.title }, !size.isNarrow && styles.besideSwitch]}>
-        <Text {...title} numberOfLines={1} adjustsFontSizeToFit style={styles.shrinks}>
-          {word ? `${when} · ` : when}
+      <View style={[styles.title, { width: size.title.width }]}>
+        <Text {...title} numberOfLines={1} style={[title.style, styles.shrinks]}>
+          {lead}
           <Text {...title} testID={rate ? undefined : 'radar-rate'}>
             {word}
           </Text>{' '}
         </Text>
         {waits && <ActivityIndicator aria-label="Buffering" color={colors.accent} />}
       </View>
-      <Fact
-        numberOfLines={size.isNarrow ? 2 : 1}
-        adjustsFontSizeToFit
-        style={{ height: size.facts }}
+      <Text
+        {...fact}
+        numberOfLines={size.facts.lines}
+        style={[fact.style, { height: size.facts.height }]}
       >
-        {facts.map((fact, index) => (
+        {facts.map((each, index) => (
           <Fragment key={index}>
             {index > 0 && ' · '}
-            {fact}
+            {each}
           </Fragment>
         ))}
-      </Fact>
+      </Text>
     </View>
   );
 }
@@ -85,6 +93,5 @@ export function Readout({ words, buffering, size }: ReadoutProps): ReactNode {
 const styles = StyleSheet.create({
   readout: { pointerEvents: 'none' },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  besideSwitch: { marginRight: SWITCH_WIDTH },
   shrinks: { flexShrink: 1 },
 });
