@@ -6,9 +6,8 @@ import { z } from 'zod';
 import { RequestError } from '@/core/http';
 import { AIR_QUERY, FORECAST_QUERY } from '@/core/open-meteo/client';
 import { type Endpoint, ENDPOINTS, type Query } from '@/core/open-meteo/endpoints';
-import { replySchema, unreadable } from '@/core/open-meteo/reply';
 import { MOST_MATCHES } from '@/core/open-meteo/search';
-import { readAirQuality, readSnapshot } from '@/core/open-meteo/snapshot';
+import { assertUsable } from '@/core/open-meteo/usable';
 import { DAY, MINUTE } from '@/core/time';
 
 import { createBudget, mayHaveCounted } from './budget';
@@ -51,15 +50,6 @@ interface Answer {
   isKept: boolean;
 }
 
-/** Throws where the app would refuse the reply. A search that found nothing looks like an empty one. */
-function isWorthKeeping(endpoint: Endpoint, body: object, now: number): boolean {
-  if (endpoint === 'search') return 'results' in body;
-  const reply = replySchema.safeParse(body);
-  if (!reply.success) throw unreadable('it is no forecast');
-  (endpoint === 'forecast' ? readSnapshot : readAirQuality)(reply.data, now);
-  return true;
-}
-
 /** What the provider bills for a request of up to 14 days. */
 function callsFor({ current, minutely_15, hourly, daily }: Query): number {
   const variables = [current, minutely_15, hourly, daily].filter(Boolean).join().split(',');
@@ -80,7 +70,9 @@ export function startProxy(app: FastifyInstance, context: Context, prefix: strin
     }
     try {
       const reply = await openMeteo.call(endpoint, query, z.looseObject({}), { urgent: true });
-      return { body: JSON.stringify(reply), isKept: isWorthKeeping(endpoint, reply, now()) };
+      assertUsable(endpoint, reply, now());
+      // A search that found nothing can't be told from an empty reply.
+      return { body: JSON.stringify(reply), isKept: endpoint !== 'search' || 'results' in reply };
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
       if (!mayHaveCounted(error)) await refund();

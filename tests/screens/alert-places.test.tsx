@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { act, screen } from 'expo-router/testing-library';
 
 import { useAlertChoices } from '@/state/alerts/choices';
+import '@/state/alerts/notifier';
 import { removePlace, savePlace, setCurrentPlace } from '@/state/places';
 import { useSession } from '@/state/session';
 

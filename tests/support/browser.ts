@@ -7,9 +7,11 @@ import type { Locality } from '@/core/places';
 
 import { storageOf } from './storage';
 
-const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-  ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-);
+const onPath = process.env
+  .PATH!.split(path.delimiter)
+  .flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
+  );
 
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROME_PATH ?? onPath.find(existsSync),

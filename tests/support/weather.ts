@@ -3,7 +3,14 @@ import type { Locality } from '@/core/places';
 import { DAY, HOUR, MINUTE, offsetAt } from '@/core/time';
 import type { HourField, Value } from '@/core/weather/snapshot';
 
-const city = (name, admin1, country, lat, lon, timezone): Locality => ({
+const city = (
+  name: string,
+  admin1: string,
+  country: string,
+  lat: number,
+  lon: number,
+  timezone: string,
+): Locality => ({
   name,
   admin1,
   country,
@@ -40,15 +47,17 @@ const MILD: Required<Script> = {
 const steps = (start: number, step: number, length: number) =>
   Array.from({ length }, (_, index) => start + index * step);
 
-function section(times: number[], variables, script, lag = 0) {
+type Variables = Record<string, readonly unknown[]>;
+
+function section(times: number[], variables: Variables, script: object, lag = 0) {
   const columns = Object.entries(script).map(([field, value]) => [
-    variables[field][0],
+    variables[field]![0],
     times.map((time) => (typeof value === 'function' ? value(time + lag) : value)),
   ]);
   return { time: times.map((time) => time / 1000), ...Object.fromEntries(columns) };
 }
 
-function current(time: number, variables, script) {
+function current(time: number, variables: Variables, script: object) {
   const columns = Object.entries<Value[]>(section([time], variables, script));
   return Object.fromEntries(columns.map(([name, [value]]) => [name, value]));
 }

@@ -20,6 +20,7 @@ export const useInbox = createPersistedStore(
     shown: z.array(z.string()).catch([]),
     unwatched: z.array(z.string()).catch([]),
     pushed: z.boolean().catch(false),
+    uncheckedSince: z.number().nullable().catch(null),
   }),
 );
 
@@ -33,8 +34,8 @@ async function exchange(): Promise<void> {
 
   for (;;) {
     const confirmed = useInbox.getState().shown;
-    const { alerts, unwatched, pushed } = await fetchAlerts(installId, confirmed);
-    useInbox.setState({ shown: [], unwatched, pushed });
+    const { alerts, ...status } = await fetchAlerts(installId, confirmed);
+    useInbox.setState({ shown: [], ...status });
     // The user may have left the town that an alert is for.
     await positionSettled();
     const shown: string[] = [];

@@ -7,6 +7,7 @@ import { unitsOf, useSettings } from '../settings';
 import { prefsOf, useAlertChoices } from './choices';
 import { notifier } from './notifier';
 import { enqueue } from './outbox';
+import { watchPlaces } from './watched';
 
 export const REFUSAL = 'Alerts are off because notifications are not allowed.';
 
@@ -22,7 +23,8 @@ function switchOff(): void {
   if (!choices.enabled) return;
   const prefs = prefsOf({ ...choices, enabled: false }, unitsOf(useSettings.getState()));
   void enqueue({ prefs, places: null, registration: { token: null } });
-  useAlertChoices.setState({ enabled: false, sentLocation: null });
+  useAlertChoices.setState({ enabled: false });
+  watchPlaces([]);
 }
 
 export async function switchAlerts(on: boolean): Promise<void> {

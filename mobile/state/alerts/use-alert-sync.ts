@@ -13,7 +13,7 @@ import { secureInstallId } from './install-id';
 import { notifier } from './notifier';
 import { enqueue, useOutbox } from './outbox';
 import { followPermission } from './switch';
-import { watchedPlaces } from './watched';
+import { watchPlaces } from './watched';
 
 const COLLECT_EVERY = 30 * SECOND;
 
@@ -39,13 +39,10 @@ export function useAlertSync(): void {
   // Everything is sent again on foreground, so a backend that has lost it recovers.
   useEffect(() => {
     if (!enabled || !foreground) return;
-    const watched = watchedPlaces(places);
-    const sentLocation = watched.find(({ isCurrent }) => isCurrent);
-    if (sentLocation) useAlertChoices.setState({ sentLocation });
     let timer: ReturnType<typeof setTimeout>;
     void enqueue({
       prefs: prefsOf({ enabled, categories, quietStart, quietEnd }, units),
-      places: { places: watched },
+      places: { places: watchPlaces(places) },
     }).then(() => (timer = setTimeout(collectAlerts, FIRST_COLLECTION_AFTER)));
     return () => clearTimeout(timer);
   }, [enabled, categories, quietStart, quietEnd, units, places, foreground]);

@@ -2,21 +2,12 @@ import type { AlertSubject } from '@/core/alerts/api';
 import { isQuiet } from '@/core/alerts/rules';
 import { fixedZone, MINUTE } from '@/core/time';
 
-import { placesRestored } from '../places';
-import { useSession } from '../session';
-import { useSettings } from '../settings';
-
 import { useAlertChoices } from './choices';
 import { placeOf } from './watched';
 
 /** The backend asks the same, but may not have heard of the user's latest change. */
 export async function isWanted(subject: AlertSubject): Promise<boolean> {
-  await Promise.all([
-    useAlertChoices.restored,
-    useSettings.restored,
-    useSession.restored,
-    placesRestored,
-  ]);
+  const place = await placeOf(subject);
   const { enabled, categories, quietStart, quietEnd } = useAlertChoices.getState();
   // Hermes rejects some zones by name.
   const zone = fixedZone(-new Date().getTimezoneOffset() * MINUTE);
@@ -24,6 +15,6 @@ export async function isWanted(subject: AlertSubject): Promise<boolean> {
     enabled &&
     (!subject.category || categories[subject.category]) &&
     !isQuiet({ quietStart, quietEnd, zone }, Date.now()) &&
-    placeOf(subject)?.alertsEnabled === true
+    place?.alertsEnabled === true
   );
 }

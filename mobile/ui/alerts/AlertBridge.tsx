@@ -8,8 +8,8 @@ import { notify } from '@/state/notices';
 
 import { openHome } from '../kit/navigation';
 
-function openPlace(subject: AlertSubject): void {
-  const place = placeOf(subject);
+async function openPlace(subject: AlertSubject): Promise<void> {
+  const place = await placeOf(subject);
   if (!place) notify(`${subject.placeName ?? 'That place'} is no longer among your places.`);
   openHome(place?.id);
 }

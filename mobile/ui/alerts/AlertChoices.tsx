@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { CATEGORIES, type Category } from '@/core/alerts/api';
 import { CATEGORY_NAMES } from '@/core/alerts/wording';
+import { deviceZone, formatDayAndTime } from '@/core/time';
 import { format, type Measures } from '@/core/units';
 import {
   DANGEROUS_COLD_C,
@@ -17,7 +18,8 @@ import { useInbox } from '@/state/alerts/inbox';
 import { notifier } from '@/state/alerts/notifier';
 import { useSyncFailed } from '@/state/alerts/outbox';
 import { REFUSAL, switchAlerts, usePermission } from '@/state/alerts/switch';
-import { useMeasures } from '@/state/settings';
+import { useNow } from '@/state/clock';
+import { useClock, useMeasures } from '@/state/settings';
 
 import { Section } from '../kit/Card';
 import { Row, Rows } from '../kit/Row';
@@ -37,12 +39,24 @@ function thresholds({ rain, snow, temperature }: Measures): Record<Category, str
   };
 }
 
+function OutageRow({ since }: { since: number }): ReactNode {
+  const time = formatDayAndTime(since, useNow(), useClock(deviceZone()));
+  return (
+    <Row
+      label={`Nothing checked since ${time}`}
+      caption="The server gets no forecasts, so a warning could be missed."
+      glyph={CloudSlashIcon}
+    />
+  );
+}
+
 /** Everything on the Alerts screen above its places. */
 export function AlertChoices(): ReactNode {
   const { enabled, categories } = useAlertChoices();
   const { refused } = usePermission();
   const unsent = useSyncFailed();
   const pushed = useInbox((inbox) => inbox.pushed);
+  const uncheckedSince = useInbox((inbox) => inbox.uncheckedSince);
   const captions = thresholds(useMeasures());
   const promise = enabled && !pushed ? notifier.caveat : 'Warnings for the next 12 hours.';
 
@@ -57,6 +71,7 @@ export function AlertChoices(): ReactNode {
           onChange={switchAlerts}
         />
         {refused && <SystemSettingsRow permission="notifications" />}
+        {enabled && uncheckedSince !== null && <OutageRow since={uncheckedSince} />}
         {unsent && (
           <Row
             label="The server hasn't answered"

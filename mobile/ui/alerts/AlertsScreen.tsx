@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { sharesWeather } from '@/core/geo';
 import type { Place } from '@/core/places';
 import { useAlertChoices } from '@/state/alerts/choices';
 import { useInbox } from '@/state/alerts/inbox';
@@ -14,16 +15,26 @@ import { ToggleRow } from '../kit/ToggleRow';
 import { AlertChoices } from './AlertChoices';
 
 const UNWATCHED = "Not watched: the server can't fetch a forecast for it.";
+const STILL_WARNED = 'You are here, so “Current location” still warns of it.';
 
-function PlaceToggle({ place }: { place: Place }): ReactNode {
-  const name = usePlaceName(place);
+/** What a place's switch doesn't say by itself. `here` is the current location, if that is shown. */
+function useCaveat(place: Place, here: Place | undefined): string | undefined {
   const enabled = useAlertChoices((choices) => choices.enabled);
-  const unwatched = useInbox((inbox) => inbox.unwatched.includes(place.id));
+  const id = useAlertChoices(({ sentLocation }) => (place.isCurrent ? sentLocation?.id : place.id));
+  const isUnwatched = useInbox(({ unwatched }) => unwatched.some((each) => each === id));
+  if (!enabled) return undefined;
+  if (place.alertsEnabled) return isUnwatched ? UNWATCHED : undefined;
+  return here?.alertsEnabled && sharesWeather(here, place) ? STILL_WARNED : undefined;
+}
+
+function PlaceToggle({ place, here }: { place: Place; here?: Place }): ReactNode {
+  const name = usePlaceName(place);
+  const caveat = useCaveat(place, here);
   return (
     <Card flush style={styles.place}>
       <ToggleRow
         label={place.isCurrent ? 'Current location' : name}
-        caption={enabled && place.alertsEnabled && unwatched ? UNWATCHED : undefined}
+        caption={caveat}
         value={place.alertsEnabled}
         onChange={(alertsEnabled) => putPlaces({ ...place, alertsEnabled })}
       />
@@ -33,6 +44,7 @@ function PlaceToggle({ place }: { place: Place }): ReactNode {
 
 export function AlertsScreen(): ReactNode {
   const places = usePlaces();
+  const here = places.find(({ isCurrent }) => isCurrent);
   return (
     <Page title="Alerts" scrolls={false}>
       <FlatList
@@ -47,7 +59,7 @@ export function AlertsScreen(): ReactNode {
             {places.length > 0 && <Section title="Places" />}
           </>
         }
-        renderItem={({ item }) => <PlaceToggle place={item} />}
+        renderItem={({ item }) => <PlaceToggle place={item} here={here} />}
       />
     </Page>
   );

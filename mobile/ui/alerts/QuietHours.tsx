@@ -3,8 +3,9 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EMPTY_QUIET_HOURS } from '@/core/alerts/api';
 import { formatTime, localTime, MINUTE } from '@/core/time';
-import { switchQuietHours, useAlertChoices } from '@/state/alerts/choices';
+import { moveQuietHours, switchQuietHours, useAlertChoices } from '@/state/alerts/choices';
 import { useClock } from '@/state/settings';
 
 import { IconButton } from '../kit/Button';
@@ -16,22 +17,29 @@ import { useAnnouncement } from '../kit/use-announcement';
 
 const STEP = 30 * MINUTE;
 
+const EDGES = [
+  ['quietStart', 'Start'],
+  ['quietEnd', 'End'],
+] as const;
+
 /** Room for the widest time, so that the buttons stay under the thumb. */
 const TIME_WIDTH = { '24h': 48, '12h': 80 };
 
 interface TimeRowProps {
   label: string;
   time: string;
+  /** Why the last step was refused. */
+  refusal?: string;
   onChange: (time: string) => void;
 }
 
-function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
+function TimeRow({ label, time, refusal, onChange }: TimeRowProps): ReactNode {
   const clock = useClock('+00:00');
   const instant = Date.parse(`2000-01-01T${time}Z`);
   const shown = formatTime(instant, clock);
   const minWidth = TIME_WIDTH[clock.timeFormat] * useTheme().fontScale;
   const [shifted, setShifted] = useState(false);
-  useAnnouncement(shifted ? shown : null);
+  useAnnouncement(refusal ?? (shifted ? shown : null));
 
   function shift(by: number): void {
     setShifted(true);
@@ -39,7 +47,7 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
   }
 
   return (
-    <Row label={label}>
+    <Row label={label} caption={refusal}>
       <View style={styles.time}>
         <IconButton
           label={`${label} earlier`}
@@ -64,25 +72,30 @@ function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
 }
 
 export function QuietHours(): ReactNode {
-  const { quietStart, quietEnd } = useAlertChoices();
-  const change = useAlertChoices.setState;
+  const choices = useAlertChoices();
+  const [refused, setRefused] = useState<string | null>(null);
   return (
     <Rows>
       <ToggleRow
         label="Quiet hours"
         caption="A warning waits until they end, if its weather is still ahead."
-        value={quietStart !== null}
-        onChange={switchQuietHours}
+        value={choices.quietStart !== null}
+        onChange={(on) => {
+          setRefused(null);
+          switchQuietHours(on);
+        }}
       />
-      {quietStart && (
-        <TimeRow
-          label="Start"
-          time={quietStart}
-          onChange={(time) => change({ quietStart: time })}
-        />
-      )}
-      {quietEnd && (
-        <TimeRow label="End" time={quietEnd} onChange={(time) => change({ quietEnd: time })} />
+      {EDGES.map(
+        ([edge, label]) =>
+          choices[edge] && (
+            <TimeRow
+              key={edge}
+              label={label}
+              time={choices[edge]}
+              refusal={refused === edge ? EMPTY_QUIET_HOURS : undefined}
+              onChange={(time) => setRefused(moveQuietHours(edge, time) ? null : edge)}
+            />
+          ),
       )}
     </Rows>
   );
