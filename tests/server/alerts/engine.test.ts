@@ -53,7 +53,7 @@ test('of two backends, one makes the regular run of each half hour', async () =>
       at: clock.now + HOUR,
     })),
   );
-  for (const _run of [1, 2]) {
+  for (let runs = 0; runs < 2; runs++) {
     pass(HOUR / 2);
     await expect.poll(lastCheck, PATIENCE).toBe(clock.now);
   }

@@ -40,7 +40,7 @@ test('a job that is woken while it works runs once more afterwards, also after a
   const job = createJob(work, { signal: new AbortController().signal, onError });
   job.wake();
   await vi.waitFor(() => expect(work).toHaveBeenCalledTimes(1));
-  for (const _call of [1, 2, 3]) job.wake();
+  for (let calls = 0; calls < 3; calls++) job.wake();
   await nextTurn();
   expect(work).toHaveBeenCalledTimes(1);
 

@@ -202,7 +202,8 @@ describe('an alert belongs to its area', () => {
     const install = await registered([IN_PORTO]);
     await run();
     await titles(install);
-    for (const _twice of [1, 2]) await install.put('prefs', { ...PREFS, enabled: false });
+    for (let calls = 0; calls < 2; calls++)
+      await install.put('prefs', { ...PREFS, enabled: false });
     await install.register(places);
     await run(MINUTE, 'catchUp');
     expect(await titles(install)).toEqual(heard);
