@@ -57,11 +57,10 @@ function prevailingCode(hours: readonly Hour[]): Value {
 export function nameDay(snapshot: Snapshot, day: Pick<Day, 'date' | 'code'>): DayName {
   const hours = hoursOn(snapshot, day.date);
   const episodes = episodesBetween(snapshot, ...spanOfDate(day.date, snapshot.zone));
-  const [danger] = worstFirst(episodes).filter(({ level }) => level === 'danger');
+  const dangers = worstFirst(episodes.filter(({ level }) => level === 'danger'));
+  const [danger] = dangers;
   const uncoded = UNCODED.find((kind) => kind === danger?.kind);
-  const coded = worstFirst(episodes).find(
-    ({ kind, level }) => level === 'danger' && !UNCODED.some((each) => each === kind),
-  );
+  const coded = dangers.find(({ kind }) => !UNCODED.some((each) => each === kind));
   const { label, sky } = conditionOf(
     coded?.worst.row.code ?? fallingCode(episodes, hours) ?? prevailingCode(hours) ?? day.code,
   );

@@ -72,7 +72,7 @@ test('an entry is migrated before it is checked, and only from the formats that 
   const { z } = require('zod');
   jest.doMock('@/state/weather-upgrade', () => ({
     ...jest.requireActual('@/state/weather-upgrade'),
-    upgradeAirQuality: ({ index }) => ({ usAqi: index }),
+    airToFormat2: ({ index }) => ({ usAqi: index }),
   }));
   const app = await start({
     'cache:air:a': entry(1, { index: 40 }),

@@ -12,6 +12,10 @@ async function start(disk: Record<string, string>, { capacity = Infinity, region
   jest.resetModules();
   const { getLocales } = require('expo-localization');
   getLocales.mockReturnValue([{ ...getLocales()[0], ...region }]);
+  jest.doMock('@/core/time', () => ({
+    ...jest.requireActual('@/core/time'),
+    deviceZone: () => 'America/Chicago',
+  }));
   const notify = jest.fn();
   jest.doMock('@/state/notices', () => ({ notify }));
   const storage = require('@react-native-async-storage/async-storage');

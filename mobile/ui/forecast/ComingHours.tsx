@@ -63,7 +63,7 @@ export const ComingHours = memo(function ComingHours({
               <Text variant="caption">{time}</Text>
               <WeatherGlyph code={code} isDay={isDay} />
               <Text variant="row">{format(tempC, temperature)}</Text>
-              <Text variant="caption" color={chanceColor(sky)}>
+              <Text variant="caption" color={chanceColor(hour.precipProbPct, sky)}>
                 {format(hour.precipProbPct, PERCENT)}
               </Text>
             </Touchable>

@@ -88,7 +88,11 @@ function DayRow({ day, name, today, span, onPress }: DayRowProps): ReactNode {
           {day.date === today ? 'Today' : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`}
         </Text>
         <WeatherGlyph symbol={name.symbol} />
-        <Text variant="caption" color={chanceColor(name.symbol)} style={width(35)}>
+        <Text
+          variant="caption"
+          color={chanceColor(day.precipProbMaxPct, name.symbol)}
+          style={width(35)}
+        >
           {format(day.precipProbMaxPct, PERCENT)}
         </Text>
       </View>

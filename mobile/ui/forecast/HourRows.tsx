@@ -61,11 +61,11 @@ export function HourRows({ hours, zone }: { hours: Hour[]; zone: string }): Reac
             </View>
             <View style={[styles.group, styles.rest, { flexBasis: REST_WIDTH * fontScale }]}>
               <View style={styles.rain}>
-                <Text variant="caption" color={chanceColor(sky)}>
+                <Text variant="caption" color={chanceColor(hour.precipProbPct, sky)}>
                   {format(hour.precipProbPct, PERCENT)}
                 </Text>
                 {amount ? (
-                  <Text variant="caption" color={chanceColor(sky)}>
+                  <Text variant="caption" color={chanceColor(hour.precipProbPct, sky)}>
                     {format(amount, measure)}
                   </Text>
                 ) : null}
