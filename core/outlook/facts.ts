@@ -5,16 +5,15 @@ import { HOUR, MINUTE } from '../time';
 import type { Window } from './arrival';
 import {
   dangerOf,
-  type Fall,
   isSameFall,
   isStronger,
   type Phase,
   phasesOf,
   stretchesOf,
-  unseenFall,
   worstOf,
 } from './phases';
 import { isFalling, isWet, type Spell, type Spells } from './spells';
+import type { Fall } from './steps';
 
 /** A shorter dry spell is no time to set out. */
 export const USEFUL_SPELL = 20 * MINUTE;
@@ -68,8 +67,8 @@ export const isLikely = ({ steps }: Spell): boolean =>
   steps.some(({ chance }) => (chance ?? 1) >= LIKELY);
 
 /** What a spell would bring, if it isn't drawn as falling. */
-function riskIn({ kind, steps: [step] }: Spell): Fall {
-  return kind === 'unseen' ? unseenFall(step) : { falls: step.falls, strength: null };
+export function riskIn({ kind, steps: [{ expected, falls }] }: Spell): Fall {
+  return (kind === 'unseen' && expected) || { falls, strength: null };
 }
 
 /** How a spell that isn't dry is announced. */

@@ -40,7 +40,7 @@ function codeNow({ spells: [spell], basis }: Spells, forecast: Conditions, hour?
   return skyOnly(forecast.code);
 }
 
-/** The code, amount and chance for what is left of an hour. */
+/** An hour as radar sees it. The one under way is told by what is left of it, as a whole hour's amount. */
 function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
   const [start, end] = [Math.max(hour.time, now), hour.time + HOUR];
   const isCurrent = hour.time <= now;
@@ -68,9 +68,14 @@ function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
   const lean = clamp((lead - RADAR_ALONE) / (FORECAST_ALONE - RADAR_ALONE), 0, 1);
   const precipProbPct = isWetNow ? 100 : round(lerp(byRadar, hour.precipProbPct ?? byRadar, lean));
   if (!isWet) return { ...hour, code: skyOnly(hour.code), precipMm: 0, snowCm: 0, precipProbPct };
-  const precipMm = (mean * (end - start)) / HOUR;
   const { code } = steps[rates.indexOf(Math.max(...rates))]!;
-  return { ...hour, code, precipMm, snowCm: atRate(hour, precipMm).snowCm ?? null, precipProbPct };
+  return {
+    ...hour,
+    code,
+    precipMm: mean,
+    snowCm: atRate(hour, mean).snowCm ?? null,
+    precipProbPct,
+  };
 }
 
 /** A dry spell that runs to the nowcast's end reaches the full two hours, if the forecast agrees. */
@@ -122,11 +127,16 @@ export function mergeWeather(
   if (!spells) return { snapshot: forecast, conditions, steps, spells };
 
   const hours = hoursFrom(forecast, now, HOURS_IN_REACH);
-  const revised = spells.basis === 'radar' && hours.map((hour) => hourByRadar(hour, spells));
-  return {
-    snapshot: revised ? reviseHours(forecast, revised) : forecast,
-    conditions: { ...conditions, code: codeNow(spells, conditions, hours[0]) },
-    steps,
-    spells,
-  };
+  const revised =
+    spells.basis === 'radar'
+      ? reviseHours(
+          forecast,
+          hours.map((hour) => hourByRadar(hour, spells)),
+        )
+      : forecast;
+  const code = codeNow(spells, conditions, hours[0]);
+  const { current } = forecast;
+  const isOverruled = current && !conditions.estimated && current.code !== code;
+  const snapshot = isOverruled ? { ...revised, current: { ...current, code } } : revised;
+  return { snapshot, conditions: { ...conditions, code }, steps, spells };
 }

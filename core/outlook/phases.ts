@@ -2,14 +2,7 @@
 
 import { runsOf } from './runs';
 import type { KnownStep, Spell } from './spells';
-import type { Falls, Step, Strength } from './steps';
-
-/** What falls, as words can name it. */
-export interface Fall {
-  falls: Falls;
-  /** Null where it varies or isn't known, so that none is promised. */
-  strength: Strength | null;
-}
+import type { Fall } from './steps';
 
 export interface Phase extends Fall, Pick<Spell, 'start' | 'end' | 'open'> {
   spell: Spell;
@@ -35,11 +28,6 @@ export function worstOf(phases: readonly Phase[], than = 0): Phase | undefined {
   return most > than ? phases.find((phase) => dangerOf(phase) === most) : undefined;
 }
 
-/** What the forecast expects at a step where radar sees nothing. */
-export function unseenFall({ expected, falls }: Step): Fall {
-  return expected === 'drizzle' ? { falls: 'rain', strength: 'Fine' } : { falls, strength: null };
-}
-
 /** Ice and thunder are the warning, however hard they come down. */
 function fallOf({ falls, strength }: KnownStep, { kind }: Spell): Fall {
   if (kind === 'drizzle') return { falls: 'rain', strength: 'Fine' };
@@ -49,7 +37,12 @@ function fallOf({ falls, strength }: KnownStep, { kind }: Spell): Fall {
 }
 
 export function phasesOf(spell: Spell): [Phase, ...Phase[]] {
-  const steps = spell.steps.map((step) => ({ ...step, ...fallOf(step, spell) }));
+  const steps = spell.steps.map((step, index) => {
+    // A frame that the spell bridges goes by the name of the one before it.
+    const isBridged = !step.strength || (step.falls === 'rain' && step.strength === 'Fine');
+    const named = (isBridged && spell.steps[index - 1]) || step;
+    return { time: step.time, ...fallOf(named, spell) };
+  });
   const runs = runsOf(steps, ({ falls, strength }) => `${falls} ${strength}`);
   return runs.map((run, index): Phase => {
     const [{ falls, strength, time: start }] = run;

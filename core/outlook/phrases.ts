@@ -4,10 +4,9 @@ import { type Clock, formatTime, HOUR, localDate, MINUTE } from '../time';
 import { amount, type Measure } from '../units';
 
 import type { Window } from './arrival';
-import type { Fall } from './phases';
 import { SOON } from './situation';
 import type { Spell } from './spells';
-import type { Falls } from './steps';
+import type { Fall, Falls } from './steps';
 
 /** Scans fall on odd minutes, but nothing here is known to the minute. */
 const GRAIN = 5 * MINUTE;

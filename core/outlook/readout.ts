@@ -4,7 +4,6 @@ import { clamp, round } from '../numbers';
 import { RAIN_MM_PER_HOUR } from '../radar/rain';
 import { amount, type Measure, PERCENT } from '../units';
 
-import { unseenFall } from './phases';
 import { capital, nameOf, type Voice } from './phrases';
 import type { Step } from './steps';
 
@@ -37,8 +36,8 @@ export function describeStep(step: Step, { isForecast, rainRate, voice }: Tellin
   const { mmPerHour, chance, strength, falls, expected } = step;
   const only = (what: string): Readout => ({ what, word: what, rate: null, chance: null });
   if (mmPerHour === null) return only('No data');
-  if (!strength && expected && expected !== 'thunder') {
-    return only(`${capital(nameOf(unseenFall(step)))} may fall`);
+  if (!strength && expected && expected.falls !== 'thunder') {
+    return only(`${capital(nameOf(expected))} may fall`);
   }
   const odds = isForecast && chance !== null ? describeChance(chance, step, voice) : null;
   if (!strength) return { ...only('Dry'), chance: odds };

@@ -2,8 +2,8 @@
 
 import { MINUTE } from '../time';
 
-import type { Fact, FactKind } from './facts';
-import { isStronger, phasesOf, stretchesOf, unseenFall } from './phases';
+import { type Fact, type FactKind, riskIn } from './facts';
+import { isStronger, phasesOf, stretchesOf } from './phases';
 import { capital, minutesOf, minutesTo, nameOf, type Phrases, showerOf } from './phrases';
 import type { Lead, LeadKind, Situation } from './situation';
 import { isFalling, type Spell } from './spells';
@@ -77,11 +77,10 @@ export function wordsOf({ lead, facts }: Situation, say: Phrases): [string, ...s
 
 /** What a spell is called, and until when. One in which snow turns to rain has two names. */
 function namesOf(spell: Spell): { name: string; end: number; open: boolean }[] {
-  const fall = { falls: spell.steps[0].falls, strength: null };
+  const fall = riskIn(spell);
   if (spell.kind === 'dry') return [{ ...spell, name: 'dry' }];
   if (spell.kind === 'aloft') return [{ ...spell, name: 'probably dry' }];
-  if (spell.kind === 'unseen')
-    return [{ ...spell, name: `${nameOf(unseenFall(spell.steps[0]))} may fall` }];
+  if (spell.kind === 'unseen') return [{ ...spell, name: `${nameOf(fall)} may fall` }];
   if (!isFalling(spell)) return [{ ...spell, name: `${showerOf(fall)} is possible` }];
   return stretchesOf(spell).map((stretch) => {
     const isHeavyAtTimes = phasesOf(spell).some(

@@ -12,22 +12,16 @@ import {
   laterDanger,
   lengthOf,
   type MaybeFact,
+  riskIn,
   strengthChange,
   SURE_OF_HEAVY,
   typeChange,
   USEFUL_SPELL,
   wayOut,
 } from './facts';
-import {
-  dangerOf,
-  type Fall,
-  type Phase,
-  phasesOf,
-  stretchesOf,
-  unseenFall,
-  worstOf,
-} from './phases';
+import { dangerOf, type Phase, phasesOf, stretchesOf, worstOf } from './phases';
 import { HORIZON, isFalling, isWet, type Spell, type Spells } from './spells';
+import type { Fall } from './steps';
 
 /** Rain that is due within this time makes the headline. Later, the dry time before it does. */
 export const SOON = 47.5 * MINUTE;
@@ -144,7 +138,7 @@ function quietLead({ spells, now }: Spells): Lead {
   if (spell.kind === 'dry' && length >= USEFUL_SPELL) return { kind: 'dry', spell };
   const near = spells.filter(({ start }) => start - now < USEFUL_SPELL);
   const unseen = near.find(({ kind }) => kind === 'unseen');
-  if (unseen) return { kind: 'unseen', fall: unseenFall(unseen.steps[0]) };
+  if (unseen) return { kind: 'unseen', fall: riskIn(unseen) };
   return { kind: near.some(({ kind }) => kind === 'aloft') ? 'aloft' : 'dryForNow' };
 }
 

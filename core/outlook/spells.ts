@@ -67,8 +67,8 @@ function mayRain({ mmPerHour, chance }: KnownStep): boolean {
 }
 
 function mayStorm(step: KnownStep, { basis, scanTime }: StepSeries): boolean {
-  if (basis === 'model') return step.falls === 'thunder' || step.expected === 'thunder';
-  return step.expected === 'thunder' && step.time - scanTime >= STORMS_UNFORESEEN_AFTER;
+  if (basis === 'model') return step.falls === 'thunder';
+  return step.expected?.falls === 'thunder' && step.time - scanTime >= STORMS_UNFORESEEN_AFTER;
 }
 
 /** In a nowcast, one frame without rain is no break, and one of light rain or drizzle is a speck. */
@@ -95,7 +95,7 @@ function radarKinds(known: readonly KnownStep[]): (SpellKind | null)[] {
     const isAloft = run.every(({ step }) => step.mayEvaporate || !step.strength);
     return run.map(({ kind, step }) => {
       if (kind) return isAloft ? 'aloft' : kind;
-      return step.expected && step.expected !== 'thunder' ? 'unseen' : null;
+      return step.expected && step.expected.falls !== 'thunder' ? 'unseen' : null;
     });
   });
 }

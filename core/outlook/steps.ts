@@ -9,7 +9,7 @@ import {
 } from '../radar/rain';
 import { HOUR } from '../time';
 import { conditionOf } from '../weather/codes';
-import { allHours, type Hour, hoursFrom } from '../weather/forecast';
+import { type Hour, hoursFrom } from '../weather/forecast';
 import { agreedCode, isFallingCode, precipitationOf } from '../weather/precipitation';
 import type { Snapshot, Value } from '../weather/snapshot';
 
@@ -23,6 +23,13 @@ export type Falls = 'rain' | 'snow' | 'freezingRain' | 'thunder';
 /** `Fine` is drizzle, or the least of snow. */
 export type Strength = 'Fine' | Intensity;
 
+/** What falls, as words can name it. */
+export interface Fall {
+  falls: Falls;
+  /** Null where it varies or isn't known, so that none is promised. */
+  strength: Strength | null;
+}
+
 export interface Step extends Sample {
   /** What falls, or on a dry step what would. */
   falls: Falls;
@@ -31,7 +38,7 @@ export interface Step extends Sample {
   /** The weather code of what falls. Null when nothing does. */
   code: Value;
   /** What the forecast is confident of in this hour, if radar can miss or not foresee it. */
-  expected: 'drizzle' | Exclude<Falls, 'rain'> | null;
+  expected: Fall | null;
   /** The air is too dry for this little rain to be sure of reaching the ground. */
   mayEvaporate: boolean;
 }
@@ -62,11 +69,14 @@ export function atRate(hour: Partial<Hour>, mmPerHour: number): Partial<Hour> {
   };
 }
 
-function expectedIn(hour: Partial<Hour>): Step['expected'] {
+function expectedIn(hour: Partial<Hour>): Fall | null {
   const { kind } = precipitationOf(hour);
   const isConfident = (hour.precipProbPct ?? 0) >= CONFIDENT_PCT;
   if (!isConfident || kind === 'none' || kind === 'rain') return null;
-  return kind === 'freezingDrizzle' ? 'freezingRain' : kind;
+  return {
+    falls: FALLS[kind],
+    strength: kind === 'drizzle' || kind === 'freezingDrizzle' ? 'Fine' : null,
+  };
 }
 
 function stepOf(sample: Sample, hour: Partial<Hour>): Step {
@@ -99,7 +109,10 @@ function withReading(hour: Hour, { current }: Snapshot): Hour {
 
 /** Without a forecast, whatever falls is rain. */
 export function stepsOf(samples: readonly Sample[], snapshot: Snapshot | null): Step[] {
-  const hours = snapshot ? allHours(snapshot).map((hour) => withReading(hour, snapshot)) : [];
+  const [from = 0, to = 0] = [samples[0]?.time, samples.at(-1)?.time];
+  const hours = snapshot
+    ? hoursFrom(snapshot, from, (to - from) / HOUR + 1).map((hour) => withReading(hour, snapshot))
+    : [];
   return samples.map((sample) => {
     const hour = hours.find(({ time }) => time <= sample.time && sample.time < time + HOUR);
     return stepOf(sample, hour ?? {});

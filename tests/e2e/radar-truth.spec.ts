@@ -45,7 +45,7 @@ test('header, icon and sky follow the radar, wet or dry, also after Refresh', as
   radar.script = {};
   await button(page, 'Refresh').click();
   await expect(page.getByTestId('current-temperature')).toHaveText('9°');
-  await expect(page.getByTestId('rain-card')).toContainText('Dry until');
+  await expect(page.getByTestId('rain-card')).toContainText('Dry for two hours');
   await expect(page.getByText(/^Overcast · H/)).toBeVisible();
   await expect(page.getByTestId(/^sky-overcast/)).toBeVisible();
   await expect(present.getByLabel(/Overcast/)).toBeAttached();

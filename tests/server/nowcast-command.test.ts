@@ -83,6 +83,6 @@ test('--at words each point, in order', async () => {
   expect(ahead.headline + ahead.detail).toContain(
     `in ${ahead.arrival.from}–${ahead.arrival.to} min`,
   );
-  expect(aside).toMatchObject({ headline: 'Dry until at least 14:00', dryMinutes: 120 });
+  expect(aside).toMatchObject({ headline: 'Dry for two hours', dryMinutes: 120 });
   expect(outside).toMatchObject({ headline: 'No radar here', arrival: null, dryMinutes: 0 });
 });

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Place } from '@/core/places';
 import type { Snapshot } from '@/core/weather/snapshot';
+import { usePlaceWeather } from '@/state/place-weather';
 import { usePlace } from '@/state/places';
-import { useForecast } from '@/state/weather';
 
 import { Page } from '../kit/Page';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -12,7 +12,6 @@ import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { ForecastPending } from './ForecastPending';
 import { ProviderCredit } from './ProviderCredit';
 import { UpdatedChip } from './UpdatedChip';
-import { useRadarHours } from './use-radar-hours';
 
 interface ForecastPageProps {
   title: string;
@@ -27,27 +26,12 @@ export function ForecastPage(props: ForecastPageProps): ReactNode {
 }
 
 function KnownPlace({ place, title, children }: ForecastPageProps & { place: Place }): ReactNode {
-  const forecast = useForecast(place, { urgent: true });
+  const { forecast, snapshot } = usePlaceWeather(place, { active: useIsFocused(), urgent: true });
   return (
     <Page title={title} subtitle={forecast.name}>
       <UpdatedChip forecast={forecast} />
-      {forecast.data ? (
-        <WithRadar place={place} snapshot={forecast.data}>
-          {children}
-        </WithRadar>
-      ) : (
-        <ForecastPending forecast={forecast} />
-      )}
+      {snapshot ? children(snapshot) : <ForecastPending forecast={forecast} />}
       <ProviderCredit />
     </Page>
   );
-}
-
-interface WithRadarProps extends Pick<ForecastPageProps, 'children'> {
-  place: Place;
-  snapshot: Snapshot;
-}
-
-function WithRadar({ place, snapshot, children }: WithRadarProps): ReactNode {
-  return children(useRadarHours(place, snapshot));
 }

@@ -3,16 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { conditionsByRadar } from '@/core/radar/present';
 import { format, speak } from '@/core/units';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
-import { conditionsAt } from '@/core/weather/forecast';
 import { useNow } from '@/state/clock';
 import { useIsPositionOld } from '@/state/location/locate';
-import { useFreshRadar } from '@/state/radar/queries';
+import { usePlaceWeather } from '@/state/place-weather';
 import { useMeasures } from '@/state/settings';
-import { useAirQuality, useForecast } from '@/state/weather';
+import { useAirQuality } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
 
 import { AqiBadge } from '../forecast/AqiBadge';
@@ -32,15 +30,9 @@ interface PlaceSummaryProps extends TouchableProps {
 export function PlaceSummary({ place, visible, ...props }: PlaceSummaryProps): ReactNode {
   const now = useNow();
   const { temperature } = useMeasures();
-  const forecast = useForecast(place, { cachedOnly: !visible });
-  const radar = useFreshRadar(place, false);
+  const { forecast, conditions } = usePlaceWeather(place, { active: visible });
   const air = useAirQuality(place, { cachedOnly: !visible }).data;
-  const {
-    tempC = null,
-    code = null,
-    isDay,
-    estimated,
-  } = forecast.data ? conditionsByRadar(conditionsAt(forecast.data, now), radar, now) : {};
+  const { tempC = null, code = null, isDay, estimated } = conditions ?? {};
   const usAqi = air && airAt(air, now).usAqi;
   const waiting = !forecast.data && !forecast.problem;
   const condition = waiting

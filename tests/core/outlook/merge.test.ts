@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest';
+
+import { MINUTE } from '@/core/time';
+import { conditionOf } from '@/core/weather/codes';
+import { hoursFrom } from '@/core/weather/forecast';
+
+import { DRIZZLE, DRY, forecast, ICE, radar, RAIN, SCAN, SNOW, STORM, weather } from './support';
+
+function told(marks, hours, { later = 0, ...options } = {}) {
+  const all = weather(marks && radar(marks), forecast(hours, options), { later });
+  return {
+    words: all.words,
+    header: conditionOf(all.conditions.code).label,
+    hours: hoursFrom(all.snapshot, SCAN + later * MINUTE, 3),
+    dryMinutes: all.outlook?.dryMinutes,
+    brackets: all.outlook?.brackets,
+  };
+}
+
+describe('a place has one "now"', () => {
+  test.each([
+    ['H', DRY, 'Heavy rain'],
+    ['M', DRY, 'Rain'],
+    ['l', { ...RAIN, code: 65 }, 'Light rain'],
+    ['d', DRY, 'Light drizzle'],
+    ['_', RAIN, 'Overcast'],
+    ['_', STORM, 'Overcast'],
+    ['H', STORM, 'Thunderstorm'],
+    ['_', { ...DRY, code: 45 }, 'Fog'],
+    ['M', SNOW, 'Heavy snow'],
+    ['l', { ...DRY, tempC: -8 }, 'Snow'],
+    ['H', ICE, 'Heavy freezing rain'],
+    ['?', RAIN, 'Light rain'],
+  ])('radar of %s under %j is "%s"', (marks, hour, header) => {
+    expect(told(marks, [hour]).header).toBe(header);
+  });
+
+  test("without radar, the header follows the sentence's quarter hour", () => {
+    expect(told(null, [RAIN], { current: { code: 65 } })).toMatchObject({
+      header: 'Light rain',
+      words: expect.stringMatching(/^Light rain now/),
+    });
+    expect(told(null, [DRY], { current: { code: 51 } })).toMatchObject({
+      header: 'Overcast',
+      words: expect.stringMatching(/^Dry for two hours/),
+    });
+  });
+});
+
+describe('radar against the forecast', () => {
+  test.each([
+    [SNOW, 'Snow may fall', 'Snow'],
+    [DRIZZLE, 'Drizzle may fall', 'Light drizzle'],
+    [ICE, 'Freezing rain may fall', 'Freezing rain'],
+    [{ ...DRIZZLE, code: 56, tempC: -1 }, 'Freezing drizzle may fall', 'Freezing drizzle'],
+  ])('dry radar promises nothing against %j', (hour, headline, header) => {
+    const all = told('_', [{ ...hour, precipProbPct: 70 }]);
+    expect(all).toMatchObject({
+      words: `${headline} | Forecast, but not seen on radar`,
+      header,
+      dryMinutes: 0,
+      brackets: [],
+    });
+    expect(all.hours[1]).toMatchObject({
+      code: hour.code,
+      precipProbPct: 70,
+      precipMm: hour.precipMm,
+    });
+  });
+
+  test('it promises up to the hour in which they may begin', () => {
+    expect(told('_', [DRY, SNOW])).toMatchObject({
+      words: 'Dry for 60 min | Snow may fall from 15:00',
+      dryMinutes: 60,
+    });
+  });
+
+  test.each([
+    { ...SNOW, precipProbPct: 69 },
+    { ...RAIN, precipProbPct: 100 },
+  ])('it wins against %j', (hour) => {
+    const all = told('_', [hour]);
+    expect(all).toMatchObject({ header: 'Overcast', dryMinutes: 120 });
+    expect(all.hours[0]).toMatchObject({ code: 3, precipMm: 0, snowCm: 0 });
+  });
+
+  test('a weak echo over very dry air may not reach the ground', () => {
+    const desert = { ...DRY, code: 1, tempC: 32, humidityPct: 15 };
+    const all = told('l', [desert]);
+    expect(all).toMatchObject({
+      words: 'Probably dry | Rain on radar may not reach the ground',
+      header: 'Mostly clear',
+      dryMinutes: 0,
+    });
+    expect(all.hours[0]).toMatchObject({ code: 1, precipMm: 0 });
+    expect(told('lM', [desert]).header).toBe('Light rain');
+    expect(told('l', [{ ...desert, humidityPct: 31 }]).header).toBe('Light rain');
+  });
+
+  test("an hour's chance leans towards the forecast's as the lead grows", () => {
+    const { hours } = told('_', [{ ...STORM, precipProbPct: 60 }]);
+    expect(hours.map(({ precipProbPct }) => precipProbPct)).toEqual([7, 33, 60]);
+  });
+
+  test("radar can't promise away a storm that is forecast for over an hour ahead", () => {
+    const all = told('_', [DRY, STORM]);
+    expect(all.words).toBe('Dry for 60 min | A thunderstorm is possible from 15:00');
+    expect(all.hours[1].code).toBe(95);
+  });
+
+  test.each(['___________d_', '___________l_', '___________l?'])(
+    "an hour that is wet now doesn't read as dry: %s",
+    (marks) => {
+      const [hour] = told(marks, [DRY], { later: 56 }).hours;
+      expect([conditionOf(hour.code).sky, hour.precipProbPct]).toEqual(['rain', 100]);
+    },
+  );
+
+  test('a later hour follows the radar only if that sees its end', () => {
+    expect(told('____________M', [{ ...RAIN, precipMm: 9 }]).hours).toMatchObject([
+      { code: 3, precipMm: 0 },
+      { code: 63, precipMm: 4 },
+      { code: 61, precipMm: 9, precipProbPct: 90 },
+    ]);
+    expect(told(`${'_'.repeat(18)}?`, [RAIN]).hours[1]).toMatchObject({ code: 61, precipMm: 1 });
+  });
+
+  test('a downpour late in the hour is still a downpour, for whatever reads the hours', () => {
+    const { snapshot } = weather(radar('H'), forecast([DRY]), { later: 45 });
+    expect(hoursFrom(snapshot, SCAN, 1)).toMatchObject([{ code: 65, precipMm: 30 }]);
+    expect(snapshot.current.code).toBe(65);
+  });
+
+  test('a few passing drops leave an hour dry', () => {
+    expect(told('____dd_', [RAIN]).hours[0]).toMatchObject({ code: 3, precipMm: 0 });
+  });
+});
