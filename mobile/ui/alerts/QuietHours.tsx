@@ -1,3 +1,4 @@
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactNode, useState } from 'react';
@@ -28,18 +29,16 @@ const TIME_WIDTH = { '24h': 48, '12h': 80 };
 interface TimeRowProps {
   label: string;
   time: string;
-  /** Why the last step was refused. */
-  refusal?: string;
   onChange: (time: string) => void;
 }
 
-function TimeRow({ label, time, refusal, onChange }: TimeRowProps): ReactNode {
+function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
   const clock = useClock('+00:00');
   const instant = Date.parse(`2000-01-01T${time}Z`);
   const shown = formatTime(instant, clock);
   const minWidth = TIME_WIDTH[clock.timeFormat] * useTheme().fontScale;
   const [shifted, setShifted] = useState(false);
-  useAnnouncement(refusal ?? (shifted ? shown : null));
+  useAnnouncement(shifted ? shown : null);
 
   function shift(by: number): void {
     setShifted(true);
@@ -47,7 +46,7 @@ function TimeRow({ label, time, refusal, onChange }: TimeRowProps): ReactNode {
   }
 
   return (
-    <Row label={label} caption={refusal}>
+    <Row label={label}>
       <View style={styles.time}>
         <IconButton
           label={`${label} earlier`}
@@ -73,7 +72,8 @@ function TimeRow({ label, time, refusal, onChange }: TimeRowProps): ReactNode {
 
 export function QuietHours(): ReactNode {
   const choices = useAlertChoices();
-  const [refused, setRefused] = useState<string | null>(null);
+  const [refused, setRefused] = useState(false);
+  useAnnouncement(refused ? EMPTY_QUIET_HOURS : null);
   return (
     <Rows>
       <ToggleRow
@@ -81,7 +81,7 @@ export function QuietHours(): ReactNode {
         caption="A warning waits until they end, if its weather is still ahead."
         value={choices.quietStart !== null}
         onChange={(on) => {
-          setRefused(null);
+          setRefused(false);
           switchQuietHours(on);
         }}
       />
@@ -92,11 +92,11 @@ export function QuietHours(): ReactNode {
               key={edge}
               label={label}
               time={choices[edge]}
-              refusal={refused === edge ? EMPTY_QUIET_HOURS : undefined}
-              onChange={(time) => setRefused(moveQuietHours(edge, time) ? null : edge)}
+              onChange={(time) => setRefused(!moveQuietHours(edge, time))}
             />
           ),
       )}
+      {refused && <Row label={EMPTY_QUIET_HOURS} glyph={InfoIcon} />}
     </Rows>
   );
 }
