@@ -12,7 +12,7 @@ import {
   stretchesOf,
   worstOf,
 } from './phases';
-import { isFalling, isWet, type Spell, type Spells } from './spells';
+import { isFalling, isWet, riskAt, type Spell, type Spells } from './spells';
 import type { Fall } from './steps';
 
 /** A shorter dry spell is no time to set out. */
@@ -66,10 +66,7 @@ export const lengthOf = ({ start, end }: Spell, now: number): number => end - Ma
 export const isLikely = ({ steps }: Spell): boolean =>
   steps.some(({ chance }) => (chance ?? 1) >= LIKELY);
 
-/** What a spell would bring, if it isn't drawn as falling. */
-export function riskIn({ kind, steps: [{ expected, falls }] }: Spell): Fall {
-  return (kind === 'unseen' && expected) || { falls, strength: null };
-}
+export const riskIn = ({ steps }: Spell): Fall => riskAt(steps[0]);
 
 /** How a spell that isn't dry is announced. */
 export function announce(spell: Spell, { spells, arrival, now }: Spells): Fact {
@@ -87,20 +84,26 @@ export function announce(spell: Spell, { spells, arrival, now }: Spells): Fact {
   return { kind: kind === 'drizzle' || isLikely(spell) ? 'begins' : 'possible', at, fall };
 }
 
+/** The first danger that isn't drawn but may come, if it is worse than what the words have named. */
+export function undrawnDanger(named: Fall, all: Spells): MaybeFact {
+  const spell = all.spells.find(
+    (each) =>
+      (each.kind === 'unseen' || each.kind === 'possible') &&
+      dangerOf(riskIn(each)) > dangerOf(named),
+  );
+  return spell && announce(spell, all);
+}
+
 /** The worst danger after the start of what the words have named. */
-export function laterDanger(named: Phase, { spells, basis, now }: Spells): MaybeFact {
+export function laterDanger(named: Phase, all: Spells): MaybeFact {
+  const { spells, basis, now } = all;
   const later = spells
     .filter(isWet)
     .flatMap(phasesOf)
     .filter(({ start }) => start > named.start)
     .filter((phase) => phase.start >= named.end || dangerOf(phase) > dangerOf(named));
   const fall = worstOf(later);
-  if (!fall) {
-    const ice = spells.find(
-      (spell) => spell.kind === 'unseen' && dangerOf(riskIn(spell)) > dangerOf(named),
-    );
-    return ice && { kind: 'unseen', at: Math.max(ice.start, now), fall: riskIn(ice) };
-  }
+  if (!fall) return undrawnDanger(named, all);
   const at = fall.start;
   const isSameSpell = fall.spell === named.spell;
   if (isSameFall(fall, named)) {

@@ -3,14 +3,13 @@
 import { clamp, lerp, round } from '../numbers';
 import { forecastSamples, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain';
 import { HOUR, MINUTE } from '../time';
-import { conditionOf } from '../weather/codes';
 import { reviseHours } from '../weather/days';
 import { type Conditions, conditionsAt, type Hour, hoursFrom } from '../weather/forecast';
-import { agreedCode } from '../weather/precipitation';
+import { agreedCode, isFallingCode } from '../weather/precipitation';
 import type { Snapshot, Value } from '../weather/snapshot';
 
 import { HORIZON, isFalling, type Spells, spellsOf } from './spells';
-import { atRate, type Step, stepsOf } from './steps';
+import { atRate, isStormy, type Step, stepsOf } from './steps';
 
 /** The hour under way, and the two that the nowcast reaches into. */
 const HOURS_IN_REACH = 3;
@@ -19,6 +18,10 @@ const RADAR_ALONE = 15 * MINUTE;
 const FORECAST_ALONE = 150 * MINUTE;
 /** A nowcast ends two hours after its scan. The forecast may vouch for this much beyond it. */
 const LONGEST_TAIL = 30 * MINUTE;
+
+/** An hour counts as seen to its end from a frame this near to that. */
+const NEAR_THE_END = 7.5 * MINUTE;
+const OVERCAST = 3;
 
 export interface MergedWeather {
   /** With radar's view of the next hours. */
@@ -29,12 +32,11 @@ export interface MergedWeather {
 }
 
 /** The forecast's code with nothing falling. */
-const skyOnly = (code: Value): Value =>
-  agreedCode({ code: conditionOf(code).sky === 'thunder' ? 61 : code, precipMm: 0 });
+const skyOnly = (code: Value): Value => (isFallingCode(code) ? OVERCAST : code);
 
 function codeNow({ spells: [spell], basis }: Spells, forecast: Conditions, hour?: Hour): Value {
   const [step] = spell.steps;
-  if (basis === 'model' && conditionOf(forecast.code).sky === 'thunder') return forecast.code;
+  if (basis === 'model' && isStormy(forecast)) return forecast.code;
   if (isFalling(spell)) return step.code;
   if (spell.kind === 'unseen' && hour) return agreedCode(hour);
   return skyOnly(forecast.code);
@@ -48,7 +50,7 @@ function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
   const steps = spells
     .flatMap((spell) => spell.steps.map((step) => ({ ...step, spell })))
     .filter(({ time }, index) => (index === 0 ? isCurrent : time >= hour.time && time < end));
-  const isSeenToEnd = spells.at(-1)!.end >= end - 7.5 * MINUTE;
+  const isSeenToEnd = spells.at(-1)!.end >= end - NEAR_THE_END;
   if (steps.length === 0 || !(isSeenToEnd || isWetNow)) return hour;
 
   const rates = steps.map(({ spell, mmPerHour }) => (isFalling(spell) ? mmPerHour : 0));
@@ -56,10 +58,7 @@ function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
   // A few passing drops don't make a wet hour.
   const isWet =
     isWetNow || mean >= TRACE_MM_PER_HOUR || steps.some(({ spell }) => spell.kind === 'wet');
-  const isUnforeseen = steps.some(
-    ({ spell, expected }) => spell.kind === 'unseen' || (spell.kind === 'possible' && expected),
-  );
-  if (!isWet && isUnforeseen) return hour;
+  if (!isWet && steps.some(({ spell }) => spell.kind === 'unseen')) return hour;
 
   const byRadar =
     100 *
@@ -67,6 +66,8 @@ function hourByRadar(hour: Hour, { spells, now }: Spells): Hour {
   const lead = (start + end) / 2 - now;
   const lean = clamp((lead - RADAR_ALONE) / (FORECAST_ALONE - RADAR_ALONE), 0, 1);
   const precipProbPct = isWetNow ? 100 : round(lerp(byRadar, hour.precipProbPct ?? byRadar, lean));
+  const mayStorm = steps.some((step) => step.isStormy && step.spell.kind === 'possible');
+  if (!isWet && mayStorm) return { ...hour, precipProbPct };
   if (!isWet) return { ...hour, code: skyOnly(hour.code), precipMm: 0, snowCm: 0, precipProbPct };
   const { code } = steps[rates.indexOf(Math.max(...rates))]!;
   return {

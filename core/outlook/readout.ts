@@ -36,7 +36,7 @@ export function describeStep(step: Step, { isForecast, rainRate, voice }: Tellin
   const { mmPerHour, chance, strength, falls, expected } = step;
   const only = (what: string): Readout => ({ what, word: what, rate: null, chance: null });
   if (mmPerHour === null) return only('No data');
-  if (!strength && expected && expected.falls !== 'thunder') {
+  if (!strength && expected) {
     return only(`${capital(nameOf(expected))} may fall`);
   }
   const odds = isForecast && chance !== null ? describeChance(chance, step, voice) : null;

@@ -8,7 +8,7 @@ import { capital, minutesOf, minutesTo, nameOf, type Phrases, showerOf } from '.
 import type { Lead, LeadKind, Situation } from './situation';
 import { isFalling, type Spell } from './spells';
 
-/** Speech leaves out a risk this short that only leads into or out of the rain. */
+/** Speech leaves out a risk this short that only leads into the rain. */
 const FRINGE = 15 * MINUTE;
 
 const HEADLINES: { [Kind in LeadKind]: (lead: Lead<Kind>, say: Phrases) => string } = {

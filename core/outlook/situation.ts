@@ -16,11 +16,12 @@ import {
   strengthChange,
   SURE_OF_HEAVY,
   typeChange,
+  undrawnDanger,
   USEFUL_SPELL,
   wayOut,
 } from './facts';
 import { dangerOf, type Phase, phasesOf, stretchesOf, worstOf } from './phases';
-import { HORIZON, isFalling, isWet, type Spell, type Spells } from './spells';
+import { HORIZON, isFalling, isWet, SLACK, type Spell, type Spells } from './spells';
 import type { Fall } from './steps';
 
 /** Rain that is due within this time makes the headline. Later, the dry time before it does. */
@@ -133,7 +134,7 @@ function quietLead({ spells, now }: Spells): Lead {
     return spell.open ? { kind: 'falling', fall } : { kind: 'ending', fall, at: spell.end };
   }
   if (spell.kind === 'dry' && spell.open) {
-    return { kind: length > HORIZON - 2.5 * MINUTE ? 'dry' : 'dryAtLeast', spell };
+    return { kind: length > HORIZON - SLACK ? 'dry' : 'dryAtLeast', spell };
   }
   if (spell.kind === 'dry' && length >= USEFUL_SPELL) return { kind: 'dry', spell };
   const near = spells.filter(({ start }) => start - now < USEFUL_SPELL);
@@ -181,16 +182,17 @@ function noRain(all: Spells): Draft {
   const { spells, now, safeUntil } = all;
   const lead = quietLead(all);
   const first = spells.find(({ kind }) => kind !== 'dry');
+  if (!first) return [lead];
+  const worse = undrawnDanger(riskIn(first), all);
   const atOdds = caveat(lead, all);
-  if (!first || atOdds)
-    return [lead, atOdds, first && lead.kind !== 'dry' && breakAfter(first, all)];
+  if (atOdds) return [lead, atOdds, worse, lead.kind !== 'dry' && breakAfter(first, all)];
   const holds = safeUntil - Math.max(now, first.start) >= USEFUL_SPELL;
   const promise: MaybeFact = holds && { kind: 'nothingHeavier', at: safeUntil };
-  if (first !== spells[0] || !isFalling(first)) return [lead, announce(first, all), promise];
+  if (first !== spells[0] || !isFalling(first)) return [lead, announce(first, all), worse, promise];
   const dry = breakAfter(first, all);
   const risky = spells.find(({ end }) => end > safeUntil);
   const risk = risky && announce({ ...risky, kind: 'possible', start: safeUntil }, all);
-  return [lead, dry && dry.at === first.end ? dry : promise || dry || risk];
+  return [lead, dry && dry.at === first.end ? dry : promise || dry || risk, worse];
 }
 
 function draft(all: Spells): Draft {
@@ -218,6 +220,12 @@ function draft(all: Spells): Draft {
 /** `notes` are from outside the spells: what comes after them, or how the map differs. */
 export function situationOf(all: Spells, notes: MaybeFact[] = []): Situation {
   const [lead, foremost, ...rest] = draft(all).filter(Boolean) as [Lead, ...Fact[]];
-  const facts = [foremost, ...notes, ...rest].flatMap((fact) => fact || []).slice(0, MOST_FACTS);
+  const facts = [foremost, ...notes, ...rest]
+    .flatMap((fact) => fact || [])
+    .filter(
+      (fact, index, found) =>
+        index === found.findIndex(({ kind, at }) => kind === fact.kind && at === fact.at),
+    )
+    .slice(0, MOST_FACTS);
   return { lead, facts: facts.sort((a, b) => a.at - b.at) };
 }

@@ -12,7 +12,7 @@ import { HOUR, MINUTE } from '../time';
 
 import { arrivalWindow, type Window } from './arrival';
 import { runsOf } from './runs';
-import type { Step } from './steps';
+import type { Fall, Step } from './steps';
 
 export const HORIZON = 2 * HOUR;
 export const QUARTER = 15 * MINUTE;
@@ -24,7 +24,7 @@ const LEAST_KNOWN = 10 * MINUTE;
 /** Radar can't foresee a storm that hasn't begun, so from here the forecast's storms count. */
 const STORMS_UNFORESEEN_AFTER = HOUR;
 /** Times are told to five minutes, so a step this far past the horizon still lies on it. */
-const SLACK = 2.5 * MINUTE;
+export const SLACK = 2.5 * MINUTE;
 
 /**
  * Only `dry` is a promise. `possible` has a real chance of rain, but none on the map. `unseen` is
@@ -66,9 +66,13 @@ function mayRain({ mmPerHour, chance }: KnownStep): boolean {
   return mmPerHour >= RAIN_MM_PER_HOUR || (chance ?? 0) >= REAL_CHANCE;
 }
 
-function mayStorm(step: KnownStep, { basis, scanTime }: StepSeries): boolean {
-  if (basis === 'model') return step.falls === 'thunder';
-  return step.expected?.falls === 'thunder' && step.time - scanTime >= STORMS_UNFORESEEN_AFTER;
+function mayStorm({ isStormy, time }: KnownStep, { basis, scanTime }: StepSeries): boolean {
+  return isStormy && (basis === 'model' || time - scanTime >= STORMS_UNFORESEEN_AFTER);
+}
+
+/** What a step would bring, where nothing lasting is drawn. */
+export function riskAt({ expected, isStormy, falls }: Step): Fall {
+  return expected ?? { falls: isStormy ? 'thunder' : falls, strength: null };
 }
 
 /** In a nowcast, one frame without rain is no break, and one of light rain or drizzle is a speck. */
@@ -95,7 +99,7 @@ function radarKinds(known: readonly KnownStep[]): (SpellKind | null)[] {
     const isAloft = run.every(({ step }) => step.mayEvaporate || !step.strength);
     return run.map(({ kind, step }) => {
       if (kind) return isAloft ? 'aloft' : kind;
-      return step.expected && step.expected.falls !== 'thunder' ? 'unseen' : null;
+      return step.expected ? 'unseen' : null;
     });
   });
 }
@@ -129,7 +133,10 @@ export function spellsOf(series: StepSeries, now: number): Spells | null {
     const isSafe = !isRisky && (!kind || kind === 'drizzle');
     return { step, isSafe, kind: kind ?? (isRisky ? 'possible' : 'dry') };
   });
-  const spells = runsOf(judged, ({ kind }) => kind).map((run, index, runs): Spell => {
+  const runs = runsOf(judged, ({ kind, step }) =>
+    kind === 'possible' || kind === 'unseen' ? `${kind} ${riskAt(step).falls}` : kind,
+  );
+  const spells = runs.map((run, index): Spell => {
     const next = runs[index + 1]?.[0];
     return {
       kind: run[0].kind,

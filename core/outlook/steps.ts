@@ -37,8 +37,10 @@ export interface Step extends Sample {
   strength: Strength | null;
   /** The weather code of what falls. Null when nothing does. */
   code: Value;
-  /** What the forecast is confident of in this hour, if radar can miss or not foresee it. */
+  /** What the forecast is confident of in this hour, if it is something that radar can miss. */
   expected: Fall | null;
+  /** The forecast has thunder in this hour. */
+  isStormy: boolean;
   /** The air is too dry for this little rain to be sure of reaching the ground. */
   mayEvaporate: boolean;
 }
@@ -56,11 +58,14 @@ const FALLS = {
 /** Snow is graded by its depth, as in the forecast's own hours. */
 const SNOW_STRENGTHS: Record<number, Intensity> = { 73: 'Moderate', 75: 'Heavy', 86: 'Heavy' };
 
+export const isStormy = ({ code = null }: { code?: Value }): boolean =>
+  conditionOf(code).sky === 'thunder';
+
 /** The hour's kind of weather, at another rate. */
 export function atRate(hour: Partial<Hour>, mmPerHour: number): Partial<Hour> {
   const { precipMm, snowCm } = hour;
   // A few drops under a storm cloud are no storm yet.
-  const isFringe = mmPerHour < RAIN_MM_PER_HOUR && conditionOf(hour.code ?? null).sky === 'thunder';
+  const isFringe = mmPerHour < RAIN_MM_PER_HOUR && isStormy(hour);
   return {
     ...hour,
     code: isFringe ? null : hour.code,
@@ -72,7 +77,7 @@ export function atRate(hour: Partial<Hour>, mmPerHour: number): Partial<Hour> {
 function expectedIn(hour: Partial<Hour>): Fall | null {
   const { kind } = precipitationOf(hour);
   const isConfident = (hour.precipProbPct ?? 0) >= CONFIDENT_PCT;
-  if (!isConfident || kind === 'none' || kind === 'rain') return null;
+  if (!isConfident || ['none', 'rain', 'thunder'].includes(kind)) return null;
   return {
     falls: FALLS[kind],
     strength: kind === 'drizzle' || kind === 'freezingDrizzle' ? 'Fine' : null,
@@ -93,6 +98,7 @@ function stepOf(sample: Sample, hour: Partial<Hour>): Step {
     strength: isFalling ? (falls === 'snow' ? ofSnow : ofRain) : null,
     code,
     expected: expectedIn(hour),
+    isStormy: isStormy(hour),
     mayEvaporate:
       isFalling && intensityOf(rate) === 'Light' && (hour.humidityPct ?? 100) <= PARCHED_PCT,
   };
@@ -102,8 +108,7 @@ function stepOf(sample: Sample, hour: Partial<Hour>): Step {
 function withReading(hour: Hour, { current }: Snapshot): Hour {
   if (!current || current.time < hour.time || current.time >= hour.time + HOUR) return hour;
   const knowsBetter =
-    conditionOf(current.code).sky === 'thunder' ||
-    (isFallingCode(current.code) && !isFallingCode(hour.code));
+    isStormy(current) || (isFallingCode(current.code) && !isFallingCode(hour.code));
   return knowsBetter ? { ...hour, code: current.code } : hour;
 }
 
