@@ -2,28 +2,27 @@
 
 import { HOUR } from '../time';
 import type { Measure } from '../units';
+import type { Episode } from '../weather/episodes';
 import type { StateField } from '../weather/snapshot';
 
 import { AHEAD_HOURS, type Moment, type Stretch } from './moment';
-import type { Point } from './reading';
-import { best, isComplete, knownOf, pointsAround } from './series';
+import { best, isComplete, knownOf, type Point, pointsAround } from './series';
 import { say, sayHours, sayTime, sayWhen } from './speech';
 
-const WEIGHTS = ['quiet', 'usual', 'notable', 'hazard'] as const;
+const WEIGHTS = ['quiet', 'usual', 'notable', 'caution', 'danger'] as const;
 
 /** A high or low has to hold its own for this long on both sides. */
 const STANDS_OUT_FOR = 5 * HOUR;
 const LEAST_TURN_C = 1;
 
-export type Line = {
+export interface Line {
   text: string;
+  weight: (typeof WEIGHTS)[number];
   /** What the line speaks of, which the drawing marks. */
   focus?: Point;
-} & (
-  | { weight: Exclude<(typeof WEIGHTS)[number], 'hazard'> }
-  /** `name` stands in a list of hazards: `strong gusts`. */
-  | { weight: 'hazard'; name: string }
-);
+  /** The one that its name, hours and value come from. */
+  episode?: Episode;
+}
 
 /** Of equal weights, the first one listed. */
 export function weightiest(candidates: readonly (Line | null)[]): Line | null {

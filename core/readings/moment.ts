@@ -1,21 +1,34 @@
 import { HOUR } from '../time';
 import type { Measures } from '../units';
-import { conditionsAt, type Hour, hoursFrom, isEstimated, valueAt } from '../weather/forecast';
+import { type Episode, episodesAhead } from '../weather/episodes';
+import {
+  conditionsAt,
+  type Hour,
+  hoursFrom,
+  isEstimated,
+  rowAt,
+  valueAt,
+} from '../weather/forecast';
 import {
   byField,
+  type HourField,
   type Snapshot,
   STATE_FIELDS,
-  type StateField,
   type Values,
 } from '../weather/snapshot';
 
 /** How far a tile looks ahead. */
 export const AHEAD_HOURS = 24;
 
-/** The air at one time. */
+export type Span = readonly [from: number, to: number];
+
+/** What an hour brings in all. Every instant within the hour has the same. */
+const AMOUNT_FIELDS = ['precipMm', 'precipProbPct', 'snowCm'] as const;
+
+/** The air at one time, and what falls in that hour. */
 export interface Sample {
   time: number;
-  values: Values<StateField>;
+  values: Values<HourField>;
 }
 
 /** Samples in order of time: the coming hours, or one day. */
@@ -29,21 +42,39 @@ export interface Moment extends Sample {
   /** When the values held. The present ones can be up to an hour old. */
   readAt: number;
   /** The present values that come from the forecast. */
-  estimated: readonly StateField[];
+  estimated: readonly HourField[];
+  /** The present, and the 24 hours after it. */
+  ahead: Stretch;
+  /** Those that are under way at present, or start within 24 hours. */
+  episodes: readonly Episode[];
   measures: Measures;
   /** Sentences are made twice: short for the eye, and in full words for the ear. */
   voice: 'text' | 'spoken';
 }
 
+export const sampleOf = (hour: Hour): Sample => ({ time: hour.time, values: hour });
+
+function amountsAt({ hourly }: Snapshot, time: number): Values<(typeof AMOUNT_FIELDS)[number]> {
+  const row = rowAt(hourly.time, time, HOUR);
+  return byField(AMOUNT_FIELDS, (field) => hourly[field][row] ?? null);
+}
+
+/** A sample, and so many of the hours after it. */
+export function stretchFrom(snapshot: Snapshot, first: Sample, hours: number): Stretch {
+  return [first, ...hoursFrom(snapshot, first.time + HOUR, hours).map(sampleOf)];
+}
+
 export function momentAt(snapshot: Snapshot, now: number, measures: Measures): Moment {
-  const values = conditionsAt(snapshot, now);
+  const conditions = conditionsAt(snapshot, now);
+  const sample = { time: now, values: { ...conditions, ...amountsAt(snapshot, now) } };
   return {
+    ...sample,
     snapshot,
-    time: now,
     isPresent: true,
-    values,
-    readAt: values.time,
-    estimated: STATE_FIELDS.filter((field) => isEstimated(values, field)),
+    readAt: conditions.time,
+    estimated: STATE_FIELDS.filter((field) => isEstimated(conditions, field)),
+    ahead: stretchFrom(snapshot, sample, AHEAD_HOURS),
+    episodes: episodesAhead(snapshot, now),
     measures,
     voice: 'text',
   };
@@ -57,14 +88,8 @@ export function momentOf(present: Moment, { time, values }: Sample): Moment {
 
 /** Any instant of a forecast, between its hours too. */
 export function sampleAt(snapshot: Snapshot, time: number): Sample {
-  return { time, values: byField(STATE_FIELDS, (field) => valueAt(snapshot, field, time)) };
+  const air = byField(STATE_FIELDS, (field) => valueAt(snapshot, field, time));
+  return { time, values: { ...air, ...amountsAt(snapshot, time) } };
 }
 
 export const aloud = (at: Moment): Moment => ({ ...at, voice: 'spoken' });
-
-export const sampleOf = (hour: Hour): Sample => ({ time: hour.time, values: hour });
-
-/** The present, and the hours after it. */
-export function stretchAhead(present: Moment, hours = AHEAD_HOURS): Stretch {
-  return [present, ...hoursFrom(present.snapshot, present.time + HOUR, hours).map(sampleOf)];
-}

@@ -1,15 +1,12 @@
 import type { Scale } from '../numbers';
 import type { Measure, Measures } from '../units';
-import type { StateField, Value } from '../weather/snapshot';
+import type { Episode, EpisodeKind } from '../weather/episodes';
+import type { HourField, Snapshot, StateField } from '../weather/snapshot';
 
 import type { Line } from './lines';
-import type { Moment, Stretch } from './moment';
-import type { Extremes } from './series';
-
-export interface Point {
-  time: number;
-  value: Value;
-}
+import type { Moment, Span, Stretch } from './moment';
+import type { Extremes, Point } from './series';
+import type { Fallen } from './totals';
 
 /** A colour by its meaning. The theme says what each looks like. */
 export type Tone = 'neutral' | 'blue' | 'teal' | 'green' | 'yellow' | 'orange' | 'red' | 'violet';
@@ -41,6 +38,8 @@ export interface ChartStyle {
   exponent?: number;
   bands?: Scale<Band>;
   zones?: readonly Zone[];
+  /** A bar for each hour, coloured by what falls, in place of a line. */
+  bars?: boolean;
   /** A second, dashed line. */
   companion?: { field: StateField; label: string };
   /** Arrows along the top, which show where the wind goes. */
@@ -50,34 +49,48 @@ export interface ChartStyle {
 /** A tile's small picture. Positions run from 0 to 1. */
 export type Drawing =
   | { kind: 'curve' }
+  | { kind: 'bars' }
   | { kind: 'compass'; towards: number | null; notes: string[] }
-  | { kind: 'scale'; tones: Tone[]; ends: [string, string]; now: number; coming: number | null };
+  | { kind: 'scale'; tones: Tone[]; now: number; coming: number | null };
 
-/** One day in a sentence. */
-export interface DaySentence {
-  text: string;
-  hazard: boolean;
-  /** Its most telling hour, where the cursor starts. */
+/** How a reading moves over a day or the next 24 hours, its episodes aside. */
+export interface Course {
+  sentences: string[];
+  /** Its most telling hour. */
   focus: Point;
 }
 
+/** A quantity, and the unit in which it is shown. */
+export interface Quantity {
+  field: HourField;
+  measure: (measures: Measures) => Measure;
+}
+
 /** All there is to know about one reading. Tile, sheet, comparison and speech follow from it. */
-export interface Reading {
+export interface Reading extends Quantity {
   id: string;
   title: string;
-  field: StateField;
-  measure: (measures: Measures) => Measure;
   /** A sentence or two on what the number means. */
   explanation: string;
   chart: ChartStyle;
+  /** The kinds that its tile and sheet tell of. Each kind belongs to one reading. */
+  episodes: readonly EpisodeKind[];
+
+  /** For a reading that adds up. Its tile is a row wide, and places compare by their totals. */
+  totalOver?: (snapshot: Snapshot, span: Span) => Fallen | null;
+  /** Another quantity to show for these samples, where that says more than its own. */
+  axisFor?: (samples: Stretch) => Quantity | null;
 
   /** Null drops the word out. */
   word: (value: number, at: Moment) => string | null;
   /** What else there is to say of the value, in lower case. */
   details?: (value: number, at: Moment) => string[];
-  /** The lines that are true of the coming hours. Asked even without a present value. */
-  candidates: (at: Moment, ahead: Stretch) => (Line | null)[];
+  /**
+   * The lines that are true of the coming hours, given its own episodes. A danger or caution gets
+   * its line without this. Asked even without a present value.
+   */
+  candidates: (at: Moment, ahead: Stretch, episodes: readonly Episode[]) => (Line | null)[];
   drawing: (value: number, at: Moment, line: Line | null) => Drawing;
-  /** Asked only for a day that has values. `at` gives the units and the voice. */
-  day: (at: Moment, day: Stretch, extremes: Extremes) => DaySentence;
+  /** Asked only for a span that has values. `at` gives the units and the voice. */
+  course: (at: Moment, samples: Stretch, extremes: Extremes, span: Span) => Course;
 }

@@ -13,7 +13,7 @@ export function unrounded([first, ...rest]: Scale<Band>): Scale<Band> {
 
 /** Equal segments, with marks that stay clear of the edges of their own. */
 export function scaleDrawing(
-  { bands, top, ends }: { bands: Scale<Band>; top: number; ends: [string, string] },
+  { bands, top }: { bands: Scale<Band>; top: number },
   value: number,
   line: Line | null,
 ): Drawing {
@@ -28,7 +28,6 @@ export function scaleDrawing(
   return {
     kind: 'scale',
     tones: bands.map(({ tone }) => tone),
-    ends,
     now: position(value),
     coming: coming === null ? null : position(coming),
   };

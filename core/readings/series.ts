@@ -1,24 +1,30 @@
 /** One quantity over a stretch of time. */
 
-import type { StateField } from '../weather/snapshot';
+import type { HourField, Value } from '../weather/snapshot';
 
 import { AHEAD_HOURS, type Moment, type Sample, type Stretch } from './moment';
-import type { Point } from './reading';
+
+export interface Point {
+  time: number;
+  value: Value;
+}
 
 /** A sample that has the wanted value. */
 export interface Known extends Sample {
   value: number;
 }
 
-export function knownOf(stretch: Stretch, field: StateField): Known[] {
-  return stretch.flatMap(({ time, values }) => {
+export function knownOf(stretch: Stretch, field: HourField): Known[] {
+  const known: Known[] = [];
+  for (const { time, values } of stretch) {
     const value = values[field];
-    return value === null ? [] : { time, values, value };
-  });
+    if (value !== null) known.push({ time, values, value });
+  }
+  return known;
 }
 
 /** Whether no coming hour lacks the field, as a claim about all of them needs. */
-export function isComplete(ahead: Stretch, field: StateField): boolean {
+export function isComplete(ahead: Stretch, field: HourField): boolean {
   return knownOf(ahead, field).length > AHEAD_HOURS;
 }
 
@@ -57,7 +63,7 @@ export function pairsOf<Item extends { time: number }>(
 }
 
 /** The hours between two instants, with the present value among them. */
-export function pointsAround(at: Moment, field: StateField, from: number, to: number): Point[] {
+export function pointsAround(at: Moment, field: HourField, from: number, to: number): Point[] {
   const { hourly } = at.snapshot;
   const hours = hourly.time.flatMap((time, row) =>
     time >= from && time <= to && time !== at.time

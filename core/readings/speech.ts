@@ -1,9 +1,19 @@
 /** The pieces that sentences are made of, in a moment's units, clock and voice. */
 
-import { type Clock, dayName, formatHour, HOUR, localDate, shortWeekday } from '../time';
+import {
+  addDays,
+  type Clock,
+  dayName,
+  formatDate,
+  formatHour,
+  HOUR,
+  localDate,
+  shortWeekday,
+} from '../time';
 import { amount, type Measure } from '../units';
 
 import type { Moment } from './moment';
+import type { Extremes, Known } from './series';
 
 /** Further off than this, a time of day alone could be taken for today's. */
 const UNAMBIGUOUS = 12 * HOUR;
@@ -16,17 +26,10 @@ export function say(at: Moment, metric: number, measure: Measure): string {
   return amount(metric, measure)[at.voice];
 }
 
-/** Leaves out a unit that the eye has just seen. */
-export function sayDigits(at: Moment, metric: number, measure: Measure): string {
-  return amount(metric, measure)[at.voice === 'text' ? 'digits' : 'spoken'];
-}
-
 /** The gap between two numbers as they are shown, so that the user's own sum comes out the same. */
 export function sayGap(at: Moment, from: number, to: number, measure: Measure): string {
   const shown = Math.abs(amount(to, measure).value - amount(from, measure).value);
-  const gap = amount(shown, { ...measure, factor: 1, offset: 0 });
-  if (at.voice === 'spoken') return gap.spoken;
-  return gap.symbol === '°' ? gap.text : gap.digits;
+  return say(at, shown, { ...measure, factor: 1, offset: 0 });
 }
 
 export function sayHours(at: Moment, hours: number): string {
@@ -40,20 +43,69 @@ export function sayHour(at: Moment, time: number): string {
 
 /** `16:00`, or `Thu 16:00`. */
 export function sayTime(at: Moment, time: number): string {
+  const hour = sayHour(at, time);
+  if (time - at.time <= UNAMBIGUOUS) return hour;
   const { zone } = at.snapshot;
   const [date, today] = [localDate(time, zone), localDate(at.time, zone)];
-  const hour = sayHour(at, time);
-  if (time - at.time <= UNAMBIGUOUS || date === today) return hour;
-  return at.voice === 'text'
-    ? `${shortWeekday(date)} ${hour}`
-    : `${hour} ${dayName(date, today).toLowerCase()}`;
+  if (date === today) return hour;
+  if (at.voice === 'text') return `${shortWeekday(date)} ${hour}`;
+  return `${hour} ${date === addDays(today, 1) ? 'tomorrow' : `on ${dayName(date, today)}`}`;
 }
 
 /** `now`, `at 16:00` or `Thu 16:00`. */
 export function sayWhen(at: Moment, time: number): string {
-  if (time === at.time) return 'now';
+  if (time <= at.time) return 'now';
   const words = sayTime(at, time);
   return /^\d/.test(words) ? `at ${words}` : words;
+}
+
+/** `Today`, `Friday`, or `Friday 15 January` once a weekday could mean two days. */
+export function nameDate(date: string, present: Moment): string {
+  const today = localDate(present.time, present.snapshot.zone);
+  const name = dayName(date, today);
+  return date < addDays(today, 6) ? name : `${name} ${formatDate(date)}`;
+}
+
+/** `Tomorrow 14:00` */
+export function nameHour(time: number, present: Moment): string {
+  return `${nameDate(localDate(time, present.snapshot.zone), present)} ${sayHour(present, time)}`;
+}
+
+export function nameTime(time: number, present: Moment): string {
+  return time === present.time ? 'Now' : nameHour(time, present);
+}
+
+/** An instant in another place, where its clock differs: `18:00 there`, or `Thu 02:00 there`. */
+export function sayThere(there: Moment, here: Moment, time: number): string | null {
+  const hour = sayHour(there, time);
+  const date = localDate(time, there.snapshot.zone);
+  if (date !== localDate(time, here.snapshot.zone)) return `${shortWeekday(date)} ${hour} there`;
+  return hour === sayHour(here, time) ? null : `${hour} there`;
+}
+
+/** `at 16:00` where the day is known, or `now`. */
+export function sayAt(at: Moment, time: number): string {
+  return time === at.time ? 'now' : `at ${sayHour(at, time)}`;
+}
+
+/** `Low of 2° at 06:00, high of 9° at 15:00`, in order of time; or `Steady near 5°` within `least`. */
+export function sayRange(
+  at: Moment,
+  { low, high }: Extremes,
+  measure: Measure,
+  least: number,
+): string {
+  if (high.value - low.value < least) {
+    return `Steady near ${say(at, (low.value + high.value) / 2, measure)}`;
+  }
+  const sayTurn = (turn: Known): string =>
+    `${turn === low ? 'low' : 'high'} of ${say(at, turn.value, measure)} ${sayAt(at, turn.time)}`;
+  return capitalized((low.time < high.time ? [low, high] : [high, low]).map(sayTurn).join(', '));
+}
+
+/** `a, b and c` */
+export function listed(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
 export const capitalized = (words: string): string =>

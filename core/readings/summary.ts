@@ -1,9 +1,13 @@
+import { DAY } from '../time';
 import { type Amount, amount } from '../units';
+import { type Episode, worstFirst } from '../weather/episodes';
 
+import { episodeLine } from './episode-words';
 import { type Line, weightiest } from './lines';
-import { aloud, type Moment, type Stretch, stretchAhead } from './moment';
+import { AHEAD_HOURS, aloud, type Moment, type Span } from './moment';
 import type { Drawing, Reading } from './reading';
 import { capitalized } from './speech';
+import { type Portion, portionsOf, sayPortions } from './totals';
 
 /** A reading at one moment. */
 export interface Verdict {
@@ -15,62 +19,113 @@ export interface Verdict {
   estimated: boolean;
 }
 
+/** What a reading adds up to over a named span. */
+export interface Total {
+  name: 'Last' | 'Next';
+  /** Null where hours are missing. */
+  portions: [Portion, ...Portion[]] | null;
+}
+
 /** Everything on a tile. */
 export interface Summary extends Verdict {
   reading: Reading;
   present: Moment;
-  ahead: Stretch;
   line: Line | null;
   drawing: Drawing | null;
+  /** Stands in for the present value, for a reading that adds up. */
+  totals: Total[] | null;
 }
+
+const UNAVAILABLE: Verdict = {
+  value: null,
+  shown: null,
+  word: 'Unavailable',
+  details: [],
+  estimated: false,
+};
 
 export function verdictOf(reading: Reading, at: Moment): Verdict {
   const value = at.values[reading.field];
-  if (value === null) {
-    return { value, shown: null, word: 'Unavailable', details: [], estimated: false };
-  }
+  if (value === null) return UNAVAILABLE;
+  const { field, measure } = reading.axisFor?.([at]) ?? reading;
   return {
     value,
-    shown: amount(value, reading.measure(at.measures)),
+    shown: amount(at.values[field] ?? value, measure(at.measures)),
     word: reading.word(value, at),
     details: reading.details?.(value, at) ?? [],
     estimated: at.estimated.includes(reading.field),
   };
 }
 
-export function speakVerdict(reading: Reading, at: Moment): string {
-  const { shown, word, details, estimated } = verdictOf(reading, aloud(at));
+/** What places are compared by: the value at a moment, or the total over a span. */
+export function standingOf(reading: Reading, at: Moment, span: Span): Verdict {
+  if (!reading.totalOver) return verdictOf(reading, at);
+  const fallen = reading.totalOver(at.snapshot, span);
+  if (!fallen) return UNAVAILABLE;
+  const [{ shown, of }, ...more] = portionsOf(fallen, at.measures);
+  const word = [of, ...(more.length > 0 ? [sayPortions(more, at.voice)] : [])].join(', and ');
+  return {
+    value: fallen.waterMm,
+    shown,
+    word: capitalized(word) || null,
+    details: [],
+    estimated: false,
+  };
+}
+
+export function speakVerdict({ shown, word, details, estimated }: Verdict): string {
   return [shown?.spoken, word, ...details, estimated && 'estimated'].filter(Boolean).join(', ');
 }
 
-/** The whole tile in words, a hazard first. */
-export function speakTile({ reading, present, ahead }: Summary): string {
-  const verdict = speakVerdict(reading, present);
-  const line = weightiest(reading.candidates(aloud(present), ahead));
-  if (line?.weight === 'hazard') return `${reading.title} warning: ${line.text}. Now ${verdict}.`;
-  return `${reading.title}: ${verdict}.${line ? ` ${line.text}.` : ''}`;
+export function episodesOfReading(reading: Reading, episodes: readonly Episode[]): Episode[] {
+  return episodes.filter(({ kind }) => reading.episodes.includes(kind));
 }
 
-export function summarize(readings: readonly Reading[], present: Moment): Summary[] {
-  const ahead = stretchAhead(present);
-  return readings.map((reading) => {
-    const verdict = verdictOf(reading, present);
-    const line = weightiest(reading.candidates(present, ahead));
-    return {
-      ...verdict,
-      reading,
-      present,
-      ahead,
-      line,
-      drawing: verdict.value === null ? null : reading.drawing(verdict.value, present, line),
-    };
-  });
+/** The most important thing about the next 24 hours. A danger or caution outweighs all else. */
+export function lineOf(reading: Reading, present: Moment): Line | null {
+  const episodes = episodesOfReading(reading, present.episodes);
+  const warning = worstFirst(episodes).find(({ level }) => level !== 'plain');
+  return weightiest([
+    ...reading.candidates(present, present.ahead, episodes),
+    warning ? episodeLine(present, warning) : null,
+  ]);
 }
 
-/** `Frost, strong gusts and fog`, or null when no tile has a hazard. */
-export function listHazards(summaries: readonly Summary[]): string | null {
-  const names = summaries.flatMap(({ line }) => (line?.weight === 'hazard' ? line.name : []));
-  const last = names.pop();
-  if (last === undefined) return null;
-  return capitalized(names.length > 0 ? `${names.join(', ')} and ${last}` : last);
+function totalsOf({ totalOver }: Reading, { snapshot, time, measures }: Moment): Total[] | null {
+  if (!totalOver) return null;
+  const total = (name: Total['name'], span: Span): Total => {
+    const fallen = totalOver(snapshot, span);
+    return { name, portions: fallen && portionsOf(fallen, measures) };
+  };
+  return [total('Last', [time - DAY, time]), total('Next', [time, time + DAY])];
+}
+
+export function summarize(reading: Reading, present: Moment): Summary {
+  const verdict = verdictOf(reading, present);
+  const line = lineOf(reading, present);
+  return {
+    ...verdict,
+    reading,
+    present,
+    line,
+    drawing: verdict.value === null ? null : reading.drawing(verdict.value, present, line),
+    totals: totalsOf(reading, present),
+  };
+}
+
+function speakTotal({ name, portions }: Total): string {
+  const total = portions ? sayPortions(portions, 'spoken') : 'unavailable';
+  return `${total} in the ${name.toLowerCase()} ${AHEAD_HOURS} hours`;
+}
+
+/** The whole tile in words, a danger or caution first. */
+export function speakTile({ reading, present, totals }: Summary): string {
+  const at = aloud(present);
+  const state = totals?.map(speakTotal).join(', ') ?? speakVerdict(verdictOf(reading, at));
+  const line = lineOf(reading, at);
+  if (line?.weight === 'danger' || line?.weight === 'caution') {
+    const kind = line.weight === 'danger' ? 'warning' : 'caution';
+    return `${reading.title} ${kind}: ${line.text}. ${totals ? '' : 'Now '}${state}.`;
+  }
+  return `${reading.title}: ${state}.${line ? ` ${line.text}.` : ''}`;
 }

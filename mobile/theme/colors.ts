@@ -21,9 +21,14 @@ const light = {
   high: '#BC3F3B',
   low: '#2569AA',
   danger: '#B3261E',
-  /** Hazardous weather, on a card or on `warningWash`. */
+  /** Dangers and cautions, on a card or on `warningWash`. */
   warning: '#9C3A06',
-  warningWash: '#FDEEDF',
+  warningWash: '#FFE6D0',
+  /** The danger banner, and the text on it. */
+  warningFill: '#9C3A06',
+  onWarning: '#FFFFFF',
+  /** A danger's or caution's hours on a chart, laid thinly over the nights. */
+  warningShade: '#F58A31',
   disabled: '#B4C0CE',
 
   /** Lines and fills. Text on a fill takes `button` and `onButton`. */
@@ -35,6 +40,7 @@ const light = {
   rain: '#1C93C4',
   /** Freezing rain. It always has a shape or a word of its own too. */
   ice: '#C2338F',
+  snow: '#7C83DB',
   sun: '#D9871F',
   sunGlyph: '#F2B200',
   cloud: '#8FA2B8',
@@ -62,7 +68,10 @@ const dark: Colors = {
   low: '#7DB7EC',
   danger: '#FF9C94',
   warning: '#FFC285',
-  warningWash: '#3A3340',
+  warningWash: '#43291F',
+  warningFill: '#AE440A',
+  onWarning: '#FFFFFF',
+  warningShade: '#FF9440',
   disabled: '#66788F',
 
   accent: '#5FA3CE',
@@ -72,6 +81,7 @@ const dark: Colors = {
 
   rain: '#3FC1EF',
   ice: '#F78FD0',
+  snow: '#DDE3FF',
   sun: '#E8A94E',
   sunGlyph: '#FFCC00',
   cloud: '#C9D6E4',

@@ -1,6 +1,6 @@
 export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, gap: 14, lg: 16, xl: 24, xxl: 32 };
 
-export const RADIUS = { card: 24, cell: 16, control: 12, field: 10, pill: 999 };
+export const RADIUS = { sky: 32, card: 24, cell: 16, control: 12, field: 10, pill: 999 };
 
 export const SIZE = {
   /** The least that a thumb can hit. */

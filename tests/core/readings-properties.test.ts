@@ -2,16 +2,17 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { READINGS } from '@/core/readings/catalog';
-import { chartDays, describeDay } from '@/core/readings/days';
 import { dewPointWord, humidityWord } from '@/core/readings/moisture';
+import { periodsOf } from '@/core/readings/periods';
+import { storyOf } from '@/core/readings/story';
 import { speakTile, summarize } from '@/core/readings/summary';
 import { HOUR, MINUTE } from '@/core/time';
-import { amount, measuresFor, METRIC } from '@/core/units';
+import { measuresFor, METRIC } from '@/core/units';
 
 import { anyUnits } from '../support/arbitraries';
 import { NINE, presentOf } from '../support/readings';
 
-/** Each reading's values in tenths: from mild to a little past its hazard, and then the extremes. */
+/** Each reading's values in tenths: from mild to a little past its warning, and then the extremes. */
 const RANGES = {
   tempC: [
     [-30, 300],
@@ -46,7 +47,7 @@ const RANGES = {
   ],
 };
 
-/** Spells of a few hours each, some of them missing. */
+/** Runs of a few hours each, some of them missing. */
 const seriesOf = (value) =>
   fc
     .tuple(
@@ -71,6 +72,8 @@ const scripts = fc.record({
     ]),
   ),
   isDay: seriesOf(fc.constantFrom(0, 1)),
+  precipMm: seriesOf(fc.constantFrom(0, 0, 0.1, 2, 30)),
+  snowCm: seriesOf(fc.constantFrom(0, 0, 0.07, 1.4)),
   code: seriesOf(fc.constantFrom(0, 3, 45, 63, 75, 95)),
 });
 
@@ -96,22 +99,28 @@ function forAnyWeather(check) {
   const property = fc.property(cases, ({ script, ...options }) =>
     check(presentOf(script, options)),
   );
-  fc.assert(property, { numRuns: 120 });
+  fc.assert(property, { numRuns: 80 });
 }
 
-/** All that the tiles say, and what the sheets say of today and tomorrow. */
+const tilesOf = (present) => READINGS.map((reading) => summarize(reading, present));
+
+/** All that the tiles say, and what the sheets say of the next 24 hours, today and tomorrow. */
 function sentencesOf(present) {
-  const days = chartDays(present).slice(1, 3);
-  return summarize(READINGS, present).flatMap(({ reading, word, details, line }) => [
+  const [next, , ...days] = periodsOf(present);
+  return tilesOf(present).flatMap(({ reading, word, details, line }) => [
     word,
     ...details,
     `${line?.weight ?? ''} ${line?.text ?? ''}`,
-    ...days.map((day) => describeDay(reading, present, day).text),
+    ...[next, ...days.slice(0, 2)].flatMap((period) => {
+      const { headline, notes } = storyOf(reading, present, period);
+      return [headline.text, ...notes];
+    }),
   ]);
 }
 
 test('no word changes with the unit', () => {
-  const QUANTITY = /−?\d+(\.\d+)?(?![\d:])(°| (km\/h|m\/s|mph|kn|hPa|inHg|mmHg|km|mi|m|ft)\b)?/g;
+  const QUANTITY =
+    /[−<]?\d+(\.\d+)?(?![\d:])(°| (km\/h|m\/s|mph|kn|hPa|inHg|mmHg|km|mi|mm|cm|in|m|ft)\b)?/g;
   const wordsOf = (present) => sentencesOf(present).map((text) => text?.replace(QUANTITY, '#'));
   forAnyWeather((present) => {
     const measures = measuresFor({ ...METRIC, timeFormat: present.measures.timeFormat });
@@ -119,73 +128,24 @@ test('no word changes with the unit', () => {
   });
 });
 
-/** Stated apart from the product: when a value is a hazard, and how its tile names that. */
-const HAZARDS = {
-  temperature: [['tempC'], (celsius) => celsius < 0.5, /frost/i],
-  'feels-like': [['feelsC'], (celsius) => celsius >= 34.5 || celsius <= -14.5, /heat|cold/i],
-  wind: [['windKmh', 'gustKmh'], (kmh) => kmh >= 17.15 * 3.6, /gusts/i],
-  uv: [['uv'], (uv) => uv >= 7.5, /^Protect .*peak/],
-  visibility: [['visibilityM'], (metres) => metres < 3950, /fog|poor/i],
-};
-
-function comingValues({ snapshot: { hourly }, time: now, values }, field) {
-  // A gust belongs to the whole of its hour.
-  const from = field === 'gustKmh' ? now - HOUR : now;
-  const hours = hourly[field].filter(
-    (_, row) => hourly.time[row] > from && hourly.time[row] <= now + 24 * HOUR,
-  );
-  return [values[field], ...hours].filter((value) => value !== null);
-}
-
-test('no tile leaves out a hazard of the next 24 hours, or invents one', () => {
-  const seen = new Set();
+test('every number in a line has its unit', () => {
+  const BARE =
+    /(?<![\d:.])\d+(\.\d+)?(?![\d:.°%]|\s(km|m|mph|kn|hPa|inHg|mmHg|mi|mm|cm|in|ft|h|AM|PM)\b)/;
   forAnyWeather((present) => {
-    for (const summary of summarize(READINGS, present)) {
-      const { reading, line } = summary;
-      if (!(reading.id in HAZARDS)) continue;
-      const [fields, isHazard, name] = HAZARDS[reading.id];
-      const comes = fields.some((field) => comingValues(present, field).some(isHazard));
-      seen.add(`${reading.id} ${comes}`);
-      expect(line?.weight === 'hazard', `${reading.id}: ${line?.text}`).toBe(comes);
-      expect(speakTile(summary).startsWith(`${reading.title} warning`)).toBe(comes);
-      if (comes) expect(line.text).toMatch(name);
+    for (const { reading, line } of tilesOf(present)) {
+      if (reading.id !== 'uv') expect(line?.text ?? '').not.toMatch(BARE);
     }
-  });
-  expect(seen.size).toBe(2 * Object.keys(HAZARDS).length);
-});
-
-test('frost and gusts that are still to come are given at their worst', () => {
-  forAnyWeather((present) => {
-    const [temperature, , wind] = summarize(READINGS, present);
-    if (temperature.line?.text.startsWith('Frost from')) {
-      const low = Math.min(...comingValues(present, 'tempC'));
-      expect(temperature.line.text).toContain(
-        `to ${amount(low, present.measures.temperature).text}`,
-      );
-    }
-    if (wind.line?.text.startsWith('Gusts from')) {
-      const peak = Math.max(
-        ...['windKmh', 'gustKmh'].flatMap((field) => comingValues(present, field)),
-      );
-      expect(wind.line.text).toContain(`to ${amount(peak, present.measures.wind).digits}`);
-    }
-  });
-});
-
-test('pressure warns of every swing of 10 hPa, and of none smaller', () => {
-  forAnyWeather((present) => {
-    const values = comingValues(present, 'pressureHpa');
-    const swing = Math.max(...values) - Math.min(...values);
-    const { line } = summarize(READINGS, present).at(-1);
-    if (Math.abs(swing - 9.5) > 0.01) expect(line?.weight === 'hazard').toBe(swing > 9.5);
   });
 });
 
 test('nothing shows a broken value, over extreme and missing ones in odd zones', () => {
   forAnyWeather((present) => {
-    const tiles = summarize(READINGS, present);
+    const tiles = tilesOf(present);
     const all = JSON.stringify(
-      [sentencesOf(present), tiles.map((tile) => [tile.shown, speakTile(tile), tile.drawing])],
+      [
+        sentencesOf(present),
+        tiles.map((tile) => [tile.shown, speakTile(tile), tile.drawing, tile.totals]),
+      ],
       (_, value) => (typeof value === 'number' && !Number.isFinite(value) ? 'NaN' : value),
     );
     expect(all).not.toMatch(

@@ -139,7 +139,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
     await page.emulateMedia({ colorScheme });
     await page.goto('/');
-    await expect(page.locator(TILES)).toHaveCount(8);
+    await expect(page.locator(TILES)).toHaveCount(9);
     const columns = () =>
       page
         .locator(TILES)
@@ -158,7 +158,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.setViewportSize({ width, height: 800 });
       await enlargeText(page, scale);
       await expect.poll(columns).toBe(count);
-      await expect(() => expectNothingClipped(page, TILES)).toPass();
+      await expect(() => expectNothingClipped(page, `${TILES}, [data-testid=hazards]`)).toPass();
     }
     await expectAccessible(page);
     await page.getByTestId('reading-wind').click();

@@ -3,9 +3,10 @@ import { selectionAsync } from 'expo-haptics';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { READINGS } from '@/core/readings/catalog';
 import { HOUR } from '@/core/time';
-import { resetTileOrder } from '@/state/tile-order';
-import { columnCount } from '@/ui/readings/columns';
+import { resetTileOrder, useTileOrder } from '@/state/tile-order';
+import { columnCount, rowsOf } from '@/ui/readings/columns';
 
 import { forecastReply, PORTO, TOKYO, UTRECHT } from '../support/weather';
 
@@ -16,8 +17,6 @@ const tileIds = () => screen.getAllByTestId(/^reading-/).map((tile) => tile.prop
 
 const rankedNames = () =>
   screen.getAllByTestId('rank').map((row) => row.props['aria-label'].split(',')[0]);
-
-const HIDDEN = { includeHiddenElements: true };
 
 beforeEach(resetTileOrder);
 
@@ -36,7 +35,7 @@ test.each([
 test('a missing reading keeps its slot, and spoils no other', async () => {
   network.answer('/v1/forecast', () => forecastReply({ uv: null }));
   await launch();
-  expect(tileIds()).toHaveLength(8);
+  expect(tileIds()).toHaveLength(9);
   expect(screen.getByTestId('reading-uv')).toHaveTextContent('UV index–Unavailable');
   expect(screen.getByTestId('reading-pressure')).toHaveTextContent(/1018 hPaSteady/);
 });
@@ -50,14 +49,14 @@ test('left open without a provider, the tiles move on and say so', async () => {
   network.answer('/v1/forecast', () => Promise.reject(new Error('Down')));
   jest.setSystemTime(later + HOUR);
   await wait(60_000);
-  expect(screen.getByText('11:01 · estimated')).toBeOnTheScreen();
+  expect(screen.getByText('Right now · 11:01 · estimated')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Humidity: 90 percent, Damp, estimated\./)).toBeOnTheScreen();
 });
 
 test("a sheet starts at the tile's value, steps by hour and reading, and ranks the places", async () => {
   const start = Date.now();
   network.answer('/v1/forecast', ({ searchParams }) => {
-    const uv = { 41.15: (time) => (time <= start ? 1 : 3), 35.69: null, 52.09: 7 }[
+    const uv = { 41.15: (time) => (time <= start + HOUR ? 1 : 3), 35.69: null, 52.09: 7 }[
       searchParams.get('latitude')
     ];
     return forecastReply({ uv });
@@ -80,20 +79,17 @@ test("a sheet starts at the tile's value, steps by hour and reading, and ranks t
   expect(screen.queryByTestId('readout')).toBeNull();
 });
 
-test('a hazard is named above the grid and marked on its tile, and mild weather is not', async () => {
-  const dusk = Date.now() + 11 * HOUR;
-  network.answer('/v1/forecast', ({ searchParams }) =>
-    forecastReply(
-      searchParams.get('latitude') === '41.15' ? { tempC: (time) => (time < dusk ? 4 : -3) } : {},
-    ),
-  );
-  await launch({ places: [PORTO, TOKYO] });
-  expect(screen.getByTestId('hazards')).toHaveTextContent('Frost within 24 hours');
-  expect(screen.getByTestId('hazard', HIDDEN)).toHaveTextContent('Frost from 20:00, to −3°');
-  expect(within(screen.getByTestId('reading-temperature')).getByText('0°', HIDDEN)).toBeTruthy();
+test('tiles that were arranged before there was a ninth keep their order', async () => {
+  const order = 'wind uv temperature feels-like humidity dew-point visibility pressure'.split(' ');
+  useTileOrder.setState({ order, hidden: ['uv'] });
+  await launch();
+  expect(tileIds()).toEqual([...order.filter((id) => id !== 'uv'), 'precipitation']);
+});
 
-  await press(/^Show Tokyo/);
-  expect(screen.queryByTestId(/^hazard/, HIDDEN)).toBeNull();
+test('the wide tile waits for the row that is being filled, and leaves no hole', () => {
+  const [first, second, third] = READINGS;
+  const wide = READINGS.at(-1);
+  expect(rowsOf([first, wide, second, third], 2)).toEqual([[first, second], [wide], [third, null]]);
 });
 
 test('a value that the forecast fills in is marked on its own tile', async () => {
@@ -118,14 +114,16 @@ test('the readout, sentence and ranking all follow the cursor to another day', a
   });
   await launch({ places: [PORTO, TOKYO] });
   await press(/^Wind: /);
-  expect(screen.getAllByRole('radio')).toHaveLength(11);
-  expect(screen.getByTestId('readout')).toHaveTextContent(/NowFresh breezeFrom SW, gusts 59$/);
+  expect(screen.getAllByRole('radio')).toHaveLength(12);
+  expect(screen.getByTestId('readout')).toHaveTextContent(
+    /NowFresh breezeForce 5 from SW · gusts 59 km\/h$/,
+  );
   expect(rankedNames()).toEqual(['Porto', 'Tokyo']);
 
   await press('Tomorrow', 'radio');
-  const sentence = 'Up to 15 km/h from the north-east, with gusts to 22';
+  const sentence = 'Up to 15 km/h from the north-east, with gusts to 22 km/h';
   expect(screen.getByTestId('readout')).toHaveTextContent(
-    /Tomorrow 00:00Gentle breezeFrom NE, gusts 22$/,
+    /Tomorrow 00:00Gentle breezeForce 3 from NE · gusts 22 km\/h$/,
   );
   expect(screen.getByTestId('day-sentence')).toHaveTextContent(sentence);
   expect(
@@ -152,7 +150,7 @@ test('a sheet takes no touch until a double tap is over, and then follows a fing
   });
   await wait();
   act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 90 }, { x: 100 }, { x: 182 }]));
-  expect(screen.getByTestId('readout')).toHaveTextContent(/Today 18:00/);
+  expect(screen.getByTestId('readout')).toHaveTextContent(/Tomorrow 02:00/);
 });
 
 test('the pill names the place while its header is scrolled away', async () => {

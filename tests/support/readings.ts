@@ -22,7 +22,7 @@ export function presentOf(
 export const reading = (id: string) => READINGS.find((each) => each.id === id);
 
 export function tile(id: string, script: Script, options?) {
-  const [summary] = summarize([reading(id)], presentOf(script, options));
+  const summary = summarize(reading(id), presentOf(script, options));
   return { ...summary, spoken: speakTile(summary) };
 }
 
@@ -35,3 +35,13 @@ export const ahead = (of) => (time: number) => of((time - NINE) / HOUR);
 /** A script that starts at `first`, and changes at each of the hours from nine. */
 export const steps = (first, ...changes: [hours: number, value: number | null][]) =>
   ahead((hours) => (changes.findLast(([from]) => hours >= from) ?? [0, first])[1]);
+
+export const US = {
+  units: {
+    tempUnit: 'F',
+    windUnit: 'mph',
+    pressureUnit: 'inHg',
+    distanceUnit: 'mi',
+    timeFormat: '12h',
+  },
+};

@@ -18,7 +18,10 @@ describe.each(['light', 'dark'] as const)('in the %s theme', (scheme) => {
         expectReadable(colors[ink], colors[ground]);
       }
     }
-    expectReadable(colors.warning, colors.warningWash);
+    for (const ink of ['heading', 'body', 'muted', 'warning']) {
+      expectReadable(colors[ink], colors.warningWash);
+    }
+    expectReadable(colors.onWarning, colors.warningFill);
     expectReadable(colors.onButton, colors.button);
   });
 

@@ -1,22 +1,27 @@
 import { round } from '../../numbers';
 import { conditionOf } from '../../weather/codes';
-import { sayRange } from '../days';
+import { EPISODE_RULES } from '../../weather/episode-kinds';
+import { findRuns, type Limit } from '../../weather/runs';
+import { sayRunsOn } from '../episode-words';
 import { type Line, trend } from '../lines';
 import { COMFORT, dewPointWord, MUGGY_FROM_C } from '../moisture';
 import type { Moment, Sample, Stretch } from '../moment';
 import type { Reading } from '../reading';
-import { scaleDrawing, unrounded } from '../scales';
-import { knownOf } from '../series';
-import { capitalized, sayTime } from '../speech';
-import { type Limit, saySpells, spellsOf } from '../spells';
-
-import { FROST } from './temperature';
+import { unrounded } from '../scales';
+import { type Known, knownOf } from '../series';
+import { sayRange, sayTime } from '../speech';
 
 const NEAR_SATURATION_C = 2;
 const STILL_KMH = 15;
 const CHANGE_C = 2;
 
-const MUGGY: Limit = { isPast: (celsius) => round(celsius) >= MUGGY_FROM_C, worse: 'up' };
+const isMuggy = (celsius: number): boolean => round(celsius) >= MUGGY_FROM_C;
+
+const MUGGY: Limit<Known> = {
+  measure: ({ value }) => isMuggy(value) && value,
+  worse: 'up',
+  lullHours: 2,
+};
 
 /** Moisture settles on a still night under an open sky, when the air is nearly saturated. */
 function settles({ values: { tempC, dewPointC, windKmh, isDay, code } }: Sample): boolean {
@@ -27,7 +32,7 @@ function settles({ values: { tempC, dewPointC, windKmh, isDay, code } }: Sample)
 
 function settling(at: Moment, ahead: Stretch): Line | null {
   const damp = ahead.slice(1).filter(settles);
-  const icy = damp.find(({ values }) => FROST.isPast(Number(values.tempC)));
+  const icy = damp.find(({ values }) => EPISODE_RULES.frost.measure(values) !== false);
   if (icy) return { weight: 'notable', text: `Ice on cars by ${sayTime(at, icy.time)}` };
   return damp[0] ? { weight: 'usual', text: `Dew likely by ${sayTime(at, damp[0].time)}` } : null;
 }
@@ -37,11 +42,10 @@ function mugginess(at: Moment, ahead: Stretch): Line | null {
   const present = at.values.dewPointC;
   if (present === null) return null;
   const focus = knownOf(ahead, 'dewPointC').find(
-    ({ value }) =>
-      MUGGY.isPast(value) !== MUGGY.isPast(present) && Math.abs(value - present) >= 2 * CHANGE_C,
+    ({ value }) => isMuggy(value) !== isMuggy(present) && Math.abs(value - present) >= 2 * CHANGE_C,
   );
   if (!focus) return null;
-  const turn = MUGGY.isPast(present) ? 'Fresher' : 'Turning muggy';
+  const turn = isMuggy(present) ? 'Fresher' : 'Turning muggy';
   return { weight: 'notable', text: `${turn} by ${sayTime(at, focus.time)}`, focus };
 }
 
@@ -58,6 +62,7 @@ export const dewPoint: Reading = {
     bands: unrounded(COMFORT),
     companion: { field: 'tempC', label: 'Air' },
   },
+  episodes: [],
 
   word: (value, at) => dewPointWord(value, at.values.humidityPct),
 
@@ -67,13 +72,16 @@ export const dewPoint: Reading = {
     trend(at, ahead, 'dewPointC', at.measures.temperature, CHANGE_C),
   ],
 
-  drawing: (value, _at, line) =>
-    scaleDrawing({ bands: COMFORT, top: 28, ends: ['Not sticky', 'Stifling'] }, value, line),
+  drawing: () => ({ kind: 'curve' }),
 
-  day(at, day, extremes) {
-    const range = capitalized(sayRange(at, extremes, at.measures.temperature, CHANGE_C));
-    const spells = spellsOf(knownOf(day, 'dewPointC'), MUGGY);
-    const muggy = spells.length > 0 ? `, with muggy air ${saySpells(at, day, spells)}` : '';
-    return { text: range + muggy, hazard: false, focus: extremes.high };
+  course(at, samples, extremes, span) {
+    const muggy = findRuns(knownOf(samples, 'dewPointC'), MUGGY);
+    return {
+      sentences: [
+        sayRange(at, extremes, at.measures.temperature, CHANGE_C),
+        ...(muggy.length > 0 ? [`Muggy ${sayRunsOn(at, span, muggy)}`] : []),
+      ],
+      focus: extremes.high,
+    };
   },
 };

@@ -1,45 +1,18 @@
 import { round } from '../../numbers';
+import { EPISODE_RULES } from '../../weather/episode-kinds';
 import { DANGEROUS_COLD_C, DANGEROUS_HEAT_C } from '../../weather/thresholds';
 import { vapourPressure } from '../../weather/vapour';
-import { sayRange } from '../days';
 import { type Line, nextTurn, trend } from '../lines';
 import type { Moment } from '../moment';
 import type { Reading } from '../reading';
-import { type Known, knownOf } from '../series';
-import { capitalized, say, sayGap } from '../speech';
-import { type Limit, saySpells, spellsOf, warning } from '../spells';
+import { sayGap, sayRange } from '../speech';
 
 import { FELT_C } from './temperature';
 
 /** A cause is named when it accounts for this much of the gap. */
 const MAIN_SHARE = 0.4;
 
-type Danger = Limit & { name: 'heat' | 'cold' };
-
-const HEAT: Danger = {
-  name: 'heat',
-  isPast: (felt) => round(felt) >= DANGEROUS_HEAT_C,
-  worse: 'up',
-};
-const COLD: Danger = {
-  name: 'cold',
-  isPast: (felt) => round(felt) <= DANGEROUS_COLD_C,
-  worse: 'down',
-};
-const DANGERS = [HEAT, COLD];
-
-function danger(at: Moment, series: Known[], limit: Danger): Line | null {
-  const name = capitalized(limit.name);
-  const felt = ({ value }: Known): string => say(at, value, at.measures.temperature);
-  return warning(at, series, limit, {
-    name: () => `dangerous ${limit.name}`,
-    coming: (worst, start) => `Dangerous ${limit.name} from ${start}, to ${felt(worst)}`,
-    lasting: (worst, when) => `${name} holds, ${felt(worst)} ${when}`,
-    ending: (worst, end, worsens) =>
-      worsens ? `${name} to ${felt(worst)}, easing by ${end}` : `${name} easing by ${end}`,
-    returning: (worst, end) => `${name} eases by ${end}, then back to ${felt(worst)}`,
-  });
-}
+const DANGERS = ['heat', 'cold'] as const;
 
 /** Zero where it is too small to feel. */
 function gapFromAir({ values: { feelsC, tempC } }: Moment): number | null {
@@ -87,17 +60,17 @@ export const feelsLike: Reading = {
       { limit: DANGEROUS_HEAT_C, side: 'above', name: 'Dangerous heat', tone: 'red' },
     ],
   },
+  episodes: DANGERS,
 
   word(value, at) {
-    const present = DANGERS.find(({ isPast }) => isPast(value));
-    if (present) return `Dangerous ${present.name}`;
+    const danger = DANGERS.find((kind) => EPISODE_RULES[kind].measure({ feelsC: value }) !== false);
+    if (danger) return EPISODE_RULES[danger].name;
     const gap = gapFromAir(at);
     if (gap === null) return null;
     return gap === 0 ? 'About the same' : gap > 0 ? 'Warmer' : 'Cooler';
   },
 
   candidates: (at, ahead) => [
-    ...DANGERS.map((limit) => danger(at, knownOf(ahead, 'feelsC'), limit)),
     cause(at),
     nextTurn(at, 'feelsC'),
     trend(at, ahead, 'feelsC', at.measures.temperature, 2),
@@ -105,13 +78,8 @@ export const feelsLike: Reading = {
 
   drawing: () => ({ kind: 'curve' }),
 
-  day(at, day, extremes) {
-    const dangers = DANGERS.flatMap((limit) => {
-      const spells = spellsOf(knownOf(day, 'feelsC'), limit);
-      return spells.length > 0 ? `with dangerous ${limit.name} ${saySpells(at, day, spells)}` : [];
-    });
-    const range = capitalized(sayRange(at, extremes, at.measures.temperature, FELT_C));
-    const focus = COLD.isPast(extremes.low.value) ? extremes.low : extremes.high;
-    return { text: [range, ...dangers].join(', '), hazard: dangers.length > 0, focus };
-  },
+  course: (at, _samples, extremes) => ({
+    sentences: [sayRange(at, extremes, at.measures.temperature, FELT_C)],
+    focus: extremes.high,
+  }),
 };

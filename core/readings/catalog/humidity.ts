@@ -1,10 +1,9 @@
 import { PERCENT } from '../../units';
-import { sayRange } from '../days';
 import { trend } from '../lines';
 import { humidityWord, SATURATION } from '../moisture';
 import type { Reading } from '../reading';
 import { scaleDrawing } from '../scales';
-import { capitalized } from '../speech';
+import { sayRange } from '../speech';
 
 const CHANGE_PCT = 8;
 
@@ -16,15 +15,14 @@ export const humidity: Reading = {
   explanation:
     'How close the air is to holding all the moisture it can. It rises as the air cools, so it is usually highest at dawn.',
   chart: { paint: 'blue', floor: 0, leastSpan: 100 },
+  episodes: [],
 
   word: (value, at) => humidityWord(value, at.values.dewPointC),
   candidates: (at, ahead) => [trend(at, ahead, 'humidityPct', PERCENT, CHANGE_PCT)],
-  drawing: (value, _at, line) =>
-    scaleDrawing({ bands: SATURATION, top: 100, ends: ['Dry', 'Saturated'] }, value, line),
+  drawing: (value, _at, line) => scaleDrawing({ bands: SATURATION, top: 100 }, value, line),
 
-  day: (at, _day, extremes) => ({
-    text: capitalized(sayRange(at, extremes, PERCENT, CHANGE_PCT)),
-    hazard: false,
+  course: (at, _samples, extremes) => ({
+    sentences: [sayRange(at, extremes, PERCENT, CHANGE_PCT)],
     focus: extremes.high,
   }),
 };

@@ -3,6 +3,7 @@ import type { Reading } from '../reading';
 import { dewPoint } from './dew-point';
 import { feelsLike } from './feels-like';
 import { humidity } from './humidity';
+import { precipitation } from './precipitation';
 import { pressure } from './pressure';
 import { temperature } from './temperature';
 import { uv } from './uv';
@@ -19,4 +20,5 @@ export const READINGS: readonly Reading[] = [
   dewPoint,
   visibility,
   pressure,
+  precipitation,
 ];

@@ -5,7 +5,7 @@ import { type Line, steady } from '../lines';
 import type { Moment, Stretch } from '../moment';
 import type { Reading } from '../reading';
 import { best, type Known, knownOf, pairsOf } from '../series';
-import { capitalized, say, sayDigits, sayGap, sayHour, sayTime } from '../speech';
+import { capitalized, say, sayAt, sayGap, sayTime } from '../speech';
 import { tideAt } from '../tide';
 
 const TENDENCY = 3 * HOUR;
@@ -18,8 +18,8 @@ const PACE: Scale<{ from: number; adverb: string }> = [
   { from: 6.1, adverb: ' very rapidly' },
 ];
 
-/** In hPa: over three hours for `moving`, and over up to a day for the others. */
-const LEAST = { moving: 0.6, swing: 3, notable: 6, hazard: 10 };
+/** In hPa: over three hours for `moving`, and over up to a day for a `swing`. */
+const LEAST = { moving: 0.6, swing: 3 };
 
 type Level = Pick<Known, 'time' | 'value'>;
 
@@ -33,7 +33,6 @@ function weatherChange({ snapshot }: Moment, from: Level, to: Level): number {
 interface Swing {
   from: Known;
   to: Known;
-  hPa: number;
 }
 
 /** The widest rise or fall that is more than the tide. */
@@ -43,13 +42,13 @@ function swingOf(at: Moment, stretch: Stretch): Swing | null {
     (pair) => size(pair) >= LEAST.swing && weatherChange(at, ...pair) >= LEAST.swing,
   );
   const widest = best(pairs, size);
-  return widest ? { from: widest[0], to: widest[1], hPa: round(size(widest)) } : null;
+  return widest ? { from: widest[0], to: widest[1] } : null;
 }
 
 function swingLine(at: Moment, ahead: Stretch): Line | null {
   const swing = swingOf(at, ahead);
   if (!swing) return null;
-  const { from, to: focus, hPa } = swing;
+  const { from, to: focus } = swing;
   const sayMove = (start: number, end: number): string =>
     `${end > start ? 'up' : 'down'} ${sayGap(at, start, end, at.measures.pressure)}`;
   const present = at.values.pressureHpa ?? from.value;
@@ -59,9 +58,7 @@ function swingLine(at: Moment, ahead: Stretch): Line | null {
       ? sayMove(present, focus.value)
       : `${sayMove(present, from.value)}, then ${sayMove(from.value, focus.value)}`;
   const text = `${capitalized(moves)} by ${sayTime(at, focus.time)}`;
-  const name = `a big pressure ${focus.value > from.value ? 'rise' : 'drop'}`;
-  if (hPa >= LEAST.hazard) return { weight: 'hazard', name, text, focus };
-  return { weight: hPa >= LEAST.notable ? 'notable' : 'usual', text, focus };
+  return { weight: 'usual', text, focus };
 }
 
 export const pressure: Reading = {
@@ -72,6 +69,7 @@ export const pressure: Reading = {
   explanation:
     'Given at sea level. A fall often brings cloud, wind and rain, and a large swing can set off migraine. A small rise and fall twice a day is only the tide of the air.',
   chart: { paint: 'blue', leastSpan: 10 },
+  episodes: [],
 
   word(value, at) {
     const time = at.readAt - TENDENCY;
@@ -85,17 +83,18 @@ export const pressure: Reading = {
   candidates: (at, ahead) => [swingLine(at, ahead), steady(at, ahead, 'pressureHpa')],
   drawing: () => ({ kind: 'curve' }),
 
-  day(at, day, { low, high }) {
+  course(at, samples, { low, high }) {
     const { pressure: measure } = at.measures;
-    const swing = swingOf(at, day);
+    const swing = swingOf(at, samples);
     if (!swing) {
-      const text = `Steady near ${say(at, (low.value + high.value) / 2, measure)}`;
-      return { text, hazard: false, focus: low };
+      const level = say(at, (low.value + high.value) / 2, measure);
+      return { sentences: [`Steady near ${level}`], focus: low };
     }
-    const { from, to, hPa } = swing;
-    const start = `${sayDigits(at, from.value, measure)} at ${sayHour(at, from.time)}`;
-    const end = `${say(at, to.value, measure)} at ${sayHour(at, to.time)}`;
+    const { from, to } = swing;
+    const [start, end] = [from, to].map(
+      ({ value, time }) => `${say(at, value, measure)} ${sayAt(at, time)}`,
+    );
     const way = to.value > from.value ? 'Rises' : 'Falls';
-    return { text: `${way} from ${start} to ${end}`, hazard: hPa >= LEAST.hazard, focus: to };
+    return { sentences: [`${way} from ${start} to ${end}`], focus: to };
   },
 };

@@ -1,31 +1,38 @@
 import { round } from '../../numbers';
 import { DAY, HOUR } from '../../time';
+import type { Episode } from '../../weather/episodes';
 import { valueAt } from '../../weather/forecast';
-import { sayRange } from '../days';
+import { FREEZING_C } from '../../weather/thresholds';
 import { type Line, nextTurn, trend } from '../lines';
 import type { Moment } from '../moment';
 import type { Reading } from '../reading';
 import { best, type Known, knownOf, pairsOf } from '../series';
-import { capitalized, say, sayGap, sayTime } from '../speech';
-import { type Limit, saySpells, spellsOf, warning } from '../spells';
-
-export const FROST: Limit = { isPast: (celsius) => round(celsius) <= 0, worse: 'down' };
+import { say, sayGap, sayRange, sayTime, sayWhen } from '../speech';
 
 /** Two temperatures closer than this are the same to anyone outdoors. */
 export const FELT_C = 1;
 
 const SHARP = { changeC: 8, within: 6 * HOUR, beyondUsualC: 6 };
 
-function frost(at: Moment, series: Known[]): Line | null {
-  const low = ({ value }: Known): string => say(at, value, at.measures.temperature);
-  return warning(at, series, FROST, {
-    name: () => 'frost',
-    coming: (worst, start) => `Frost from ${start}, to ${low(worst)}`,
-    lasting: (worst, when) => `Frost holds, ${low(worst)} ${when}`,
-    ending: (worst, end, worsens) =>
-      `Frost ${worsens ? `to ${low(worst)}` : 'now'}, thaw from ${end}`,
-    returning: (worst, end) => `Thaw from ${end}, then frost to ${low(worst)}`,
-  });
+/** A frost that has already begun is no news. Its end is, if that is in sight. */
+function lastingFrost(at: Moment, episode: Episode | undefined): Line | null {
+  if (episode?.level !== 'plain') return null;
+  const { worst, end, isOpenEnded } = episode;
+  const low = say(at, Number(worst.value), at.measures.temperature);
+  if (isOpenEnded || end > at.time + DAY) {
+    const text = `Frost holds, ${low} ${sayWhen(at, worst.time)}`;
+    return { weight: 'usual', text, focus: worst, episode };
+  }
+  const thaw = `from ${sayTime(at, end)}`;
+  const deepens = Number(worst.value) <= (at.values.tempC ?? FREEZING_C) - FELT_C;
+  return deepens
+    ? { weight: 'usual', text: `Frost to ${low}, thaw ${thaw}`, focus: worst, episode }
+    : {
+        weight: 'usual',
+        text: `Thaw ${thaw}`,
+        focus: { time: end, value: valueAt(at.snapshot, 'tempC', end) },
+        episode,
+      };
 }
 
 /** A quick change that the same hours didn't bring the day before, as a desert evening would. */
@@ -69,8 +76,9 @@ export const temperature: Reading = {
   chart: {
     paint: 'warmth',
     leastSpan: 6,
-    zones: [{ limit: 0, side: 'below', name: 'Freezing', tone: 'blue' }],
+    zones: [{ limit: FREEZING_C, side: 'below', name: 'Freezing', tone: 'blue' }],
   },
+  episodes: ['frost'],
 
   word(value, at) {
     const before = valueAt(at.snapshot, 'tempC', at.readAt - DAY);
@@ -81,24 +89,18 @@ export const temperature: Reading = {
     return `${gap} ${value > before ? 'above' : 'below'} ${then}`;
   },
 
-  candidates(at, ahead) {
-    const series = knownOf(ahead, 'tempC');
-    return [
-      frost(at, series),
-      sharpChange(at, series),
-      differentDay(at),
-      nextTurn(at, 'tempC'),
-      trend(at, ahead, 'tempC', at.measures.temperature, 2),
-    ];
-  },
+  candidates: (at, ahead, [frost]) => [
+    lastingFrost(at, frost),
+    sharpChange(at, knownOf(ahead, 'tempC')),
+    differentDay(at),
+    nextTurn(at, 'tempC'),
+    trend(at, ahead, 'tempC', at.measures.temperature, 2),
+  ],
 
   drawing: () => ({ kind: 'curve' }),
 
-  day(at, day, extremes) {
-    const range = capitalized(sayRange(at, extremes, at.measures.temperature, FELT_C));
-    const frosts = spellsOf(knownOf(day, 'tempC'), FROST);
-    if (frosts.length === 0) return { text: range, hazard: false, focus: extremes.high };
-    const text = `${range}, with frost ${saySpells(at, day, frosts)}`;
-    return { text, hazard: true, focus: extremes.low };
-  },
+  course: (at, _samples, extremes) => ({
+    sentences: [sayRange(at, extremes, at.measures.temperature, FELT_C)],
+    focus: extremes.high,
+  }),
 };

@@ -1,54 +1,42 @@
 import { round, type Scale } from '../../numbers';
-import { HOUR, localDate } from '../../time';
+import { HOUR } from '../../time';
 import { INDEX } from '../../units';
 import { POLAR_WORDS } from '../../weather/forecast';
+import { findRuns, type Limit } from '../../weather/runs';
+import { VERY_HIGH_UV } from '../../weather/thresholds';
+import { sayHoursAhead, sayRunsOn } from '../episode-words';
 import type { Line } from '../lines';
-import { AHEAD_HOURS, type Moment, type Stretch, stretchAhead } from '../moment';
+import { AHEAD_HOURS, type Moment, type Stretch, stretchFrom } from '../moment';
 import type { Band, Reading } from '../reading';
 import { bandOf, scaleDrawing, unrounded } from '../scales';
-import { isComplete, knownOf } from '../series';
-import { say, sayHour, sayTime } from '../speech';
-import { type Limit, saySpells, type Spell, spellsOf } from '../spells';
+import { isComplete, type Known, knownOf } from '../series';
+import { say, sayAt } from '../speech';
 
 const PROTECT_FROM = 3;
-const VERY_HIGH_FROM = 8;
 
 const WHO_CLASSES: Scale<Band> = [
   { from: 0, word: 'Low', tone: 'green' },
   { from: PROTECT_FROM, word: 'Moderate', tone: 'yellow' },
   { from: 6, word: 'High', tone: 'orange' },
-  { from: VERY_HIGH_FROM, word: 'Very high', tone: 'red' },
+  { from: VERY_HIGH_UV, word: 'Very high', tone: 'red' },
   { from: 11, word: 'Extreme', tone: 'violet' },
 ];
 
 /** Cloudy hours in between are no reason to stop. */
-const BURNING: Limit = { isPast: (uv) => round(uv) >= PROTECT_FROM, worse: 'up', lullHours: 8 };
+const BURNING: Limit<Known> = {
+  measure: ({ value }) => round(value) >= PROTECT_FROM && value,
+  worse: 'up',
+  lullHours: 8,
+};
 
-const isVeryHigh = (uv: number): boolean => round(uv) >= VERY_HIGH_FROM;
-
-function sayWindow(at: Moment, { start, end }: Spell): string {
-  if (start === at.time) return end === null ? 'your skin' : `until ${sayTime(at, end)}`;
-  if (end === null) return `from ${sayTime(at, start)}`;
-  return `${sayTime(at, start)}${at.voice === 'text' ? '–' : ' to '}${sayHour(at, end)}`;
-}
-
-function protection(at: Moment, ahead: Stretch): Line | null {
+function protection(at: Moment): Line | null {
   // A window that opens in time is given whole.
-  const spells = spellsOf(knownOf(stretchAhead(at, 2 * AHEAD_HOURS), 'uv'), BURNING).filter(
-    ({ start }) => start <= at.time + AHEAD_HOURS * HOUR,
-  );
-  const [spell] = spells;
-  if (!spell) return null;
-  const text = `Protect ${sayWindow(at, spell)}`;
-  if (!knownOf(ahead, 'uv').some(({ value }) => isVeryHigh(value))) {
-    return { weight: 'usual', text, focus: spell.worst };
-  }
-
-  const focus = (spells.find(({ worst }) => isVeryHigh(worst.value)) ?? spell).worst;
-  const { zone } = at.snapshot;
-  const isLater = localDate(focus.time, zone) !== localDate(spell.start, zone);
-  const peak = `peak of ${say(at, focus.value, INDEX)}${isLater ? ' tomorrow' : ''}`;
-  return { weight: 'hazard', name: 'very high UV', text: `${text}, ${peak}`, focus };
+  const hours = knownOf(stretchFrom(at.snapshot, at, 2 * AHEAD_HOURS), 'uv');
+  const [window] = findRuns(hours, BURNING);
+  if (!window || window.start > at.time + AHEAD_HOURS * HOUR) return null;
+  const isOpenEnded = window.end > (hours.at(-1)?.time ?? 0);
+  const text = `Protect ${sayHoursAhead(at, { ...window, isOpenEnded })}`;
+  return { weight: 'usual', text, focus: window.worst };
 }
 
 function safety(ahead: Stretch): Line | null {
@@ -65,19 +53,19 @@ export const uv: Reading = {
   explanation:
     'How fast the sun can burn your skin. From 3, use shade, a hat and sunscreen: thin cloud lets most of it through.',
   chart: { paint: 'bands', floor: 0, leastSpan: 4, bands: unrounded(WHO_CLASSES) },
+  episodes: ['uv'],
 
   word: (value) => bandOf(WHO_CLASSES, value).word,
-  candidates: (at, ahead) => [protection(at, ahead), safety(ahead)],
-  drawing: (value, _at, line) =>
-    scaleDrawing({ bands: WHO_CLASSES, top: 14, ends: ['Low', 'Extreme'] }, value, line),
+  candidates: (at, ahead) => [protection(at), safety(ahead)],
+  drawing: (value, _at, line) => scaleDrawing({ bands: WHO_CLASSES, top: 14 }, value, line),
 
-  day(at, day, { high }) {
-    const spells = spellsOf(knownOf(day, 'uv'), BURNING);
-    const peak = `Peaks at ${say(at, high.value, INDEX)}`;
-    const text =
-      spells.length > 0
-        ? `${peak} around ${sayHour(at, high.time)}, so protect your skin ${saySpells(at, day, spells)}`
+  course(at, samples, { high }, span) {
+    const burning = findRuns(knownOf(samples, 'uv'), BURNING);
+    const peak = `High of ${say(at, high.value, INDEX)}`;
+    const sentence =
+      burning.length > 0
+        ? `${peak} ${sayAt(at, high.time)}, so protect your skin ${sayRunsOn(at, span, burning)}`
         : `${round(high.value) > 0 ? peak : 'Stays at 0'}, so you need no protection`;
-    return { text, hazard: isVeryHigh(high.value), focus: high };
+    return { sentences: [sentence], focus: high };
   },
 };

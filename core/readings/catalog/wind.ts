@@ -1,71 +1,40 @@
-import { round } from '../../numbers';
-import { valueAt } from '../../weather/forecast';
 import { BEAUFORT, beaufortBand, beaufortForce } from '../beaufort';
 import { type Line, trend } from '../lines';
 import type { Moment, Sample, Stretch } from '../moment';
 import type { Reading } from '../reading';
 import { extremesOf, type Known, knownOf } from '../series';
-import { capitalized, say, sayDigits, sayHour, sayTime, sayWhen } from '../speech';
-import { type Limit, warning } from '../spells';
+import { capitalized, say, sayHour, sayTime, sayWhen } from '../speech';
+import { namePoint, originOf, POINTS, windShiftOf } from '../wind-shift';
 
 const FRESH_BREEZE = 5;
-const GALE = 8;
-
-/** From gale force on, gusts break twigs and push cyclists about. */
-const STRONG_GUSTS: Limit = { isPast: (kmh) => beaufortForce(kmh) >= GALE, worse: 'up' };
 
 /** About two forces. */
 const CHANGE_KMH = 12;
 const LEAST_TREND_KMH = 8;
 const LEAST_GUST_KMH = 5;
 
-const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
-const SPOKEN_POINTS = 'north north-east east south-east south south-west west north-west'.split(
-  ' ',
-);
-
-/** Where the wind comes from. Calm air has no direction, whatever the model says. */
-function origin({ windKmh, windDirDeg }: Sample['values']): number | null {
-  return windKmh === null || beaufortForce(windKmh) === 0 ? null : windDirDeg;
-}
-
 function towards(values: Sample['values']): number | null {
-  const from = origin(values);
+  const from = originOf(values);
   return from === null ? null : (from + 180) % 360;
 }
 
-function namePoint({ values }: Sample, names: string[]): string | undefined {
-  const from = origin(values);
-  return from === null ? undefined : names.at(round(from / 45) % names.length);
-}
-
+/** `force 4 from SW` and `gusts 41 km/h`. */
 function details(value: number, at: Moment): string[] {
-  const point = namePoint(at, at.voice === 'text' ? POINTS : SPOKEN_POINTS);
+  const point = namePoint(at, at.voice === 'text' ? POINTS.short : POINTS.long);
   const gust = at.values.gustKmh ?? 0;
   return [
-    point ? `from ${point}` : [],
-    gust - value >= LEAST_GUST_KMH ? `gusts ${sayDigits(at, gust, at.measures.wind)}` : [],
+    `force ${beaufortForce(value)}${point ? ` from ${point}` : ''}`,
+    gust - value >= LEAST_GUST_KMH ? `gusts ${say(at, gust, at.measures.wind)}` : [],
   ].flat();
 }
 
-/** The strongest wind at each time. The present has the rest of its hour to come. */
-function peaksOf(at: Moment, stretch: Stretch): Known[] {
-  return stretch.flatMap(({ time, values }) => {
-    const thisHour = time === at.time ? valueAt(at.snapshot, 'gustKmh', time) : null;
-    const speeds = [values.gustKmh, values.windKmh, thisHour].filter((speed) => speed !== null);
-    return speeds.length > 0 ? { time, values, value: Math.max(...speeds) } : [];
-  });
-}
-
-function gusts(at: Moment, ahead: Stretch): Line | null {
-  const peak = ({ value }: Known): string => `to ${sayDigits(at, value, at.measures.wind)}`;
-  return warning(at, peaksOf(at, ahead), STRONG_GUSTS, {
-    name: () => 'strong gusts',
-    coming: (worst, start) => `Gusts from ${start}, ${peak(worst)}`,
-    lasting: (worst, when) => `Gusts ${peak(worst)} ${when}`,
-    ending: (worst, end) => `Gusts ${peak(worst)}, easing by ${end}`,
-    returning: (worst, end) => `Easing by ${end}, then gusts ${peak(worst)}`,
-  });
+/** `Veering north-west by 00:00` */
+function turning(at: Moment, stretch: Stretch, sayBy: typeof sayTime): Line | null {
+  const shift = windShiftOf(stretch);
+  if (!shift) return null;
+  const { way, reached } = shift;
+  const text = `${way} ${namePoint(reached, POINTS.long)} by ${sayBy(at, reached.time)}`;
+  return { weight: 'usual', text };
 }
 
 /** A fresh breeze or more that is on its way, or on its way out. */
@@ -114,12 +83,13 @@ export const wind: Reading = {
     companion: { field: 'gustKmh', label: 'Gusts' },
     bearing: towards,
   },
+  episodes: ['gale', 'gusts'],
 
   word: (value) => beaufortBand(value).word,
   details,
 
   candidates: (at, ahead) => [
-    gusts(at, ahead),
+    turning(at, ahead, sayTime),
     change(at, ahead),
     trend(at, ahead, 'windKmh', at.measures.wind, LEAST_TREND_KMH),
   ],
@@ -130,17 +100,17 @@ export const wind: Reading = {
     notes: details(value, at).map(capitalized),
   }),
 
-  day(at, day, { high }) {
-    const point = namePoint(high, SPOKEN_POINTS);
-    const peak = extremesOf(peaksOf(at, day))?.high.value ?? high.value;
+  course(at, samples, { high }, [from]) {
+    const point = namePoint(high, POINTS.long);
+    const gust = extremesOf(knownOf(samples, 'gustKmh'))?.high.value ?? high.value;
     const strength = [
       `up to ${say(at, high.value, at.measures.wind)}`,
       point && ` from the ${point}`,
-      peak - high.value >= LEAST_GUST_KMH &&
-        `, with gusts to ${sayDigits(at, peak, at.measures.wind)}`,
+      gust - high.value >= LEAST_GUST_KMH && `, with gusts to ${say(at, gust, at.measures.wind)}`,
     ];
-    const shape = shapeOf(at, knownOf(day, 'windKmh'), high).join(' and ');
+    const shape = shapeOf(at, knownOf(samples, 'windKmh'), high).join(' and ');
     const text = [shape, strength.filter(Boolean).join('')].filter(Boolean).join(': ');
-    return { text: capitalized(text), hazard: STRONG_GUSTS.isPast(peak), focus: high };
+    const turn = turning(at, samples, from === at.time ? sayTime : sayHour);
+    return { sentences: [capitalized(text), ...(turn ? [turn.text] : [])], focus: high };
   },
 };

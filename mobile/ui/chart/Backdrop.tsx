@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
@@ -10,7 +10,8 @@ import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 
 import { hourTicks, nightsOf, valueTicks } from './axes';
-import { Curves, Zones } from './Curves';
+import { Bars } from './Bars';
+import { Curves, Shades, Zones } from './Curves';
 import { percent } from './geometry';
 import { Canvas, Stroke } from './marks';
 import { type Plot, zonesOf } from './plot';
@@ -21,8 +22,10 @@ export const GUTTER = 46;
 const LABEL_HEIGHT = 16;
 const STRIP_WIDTH = 5;
 
-/** An hour's label starts at its tick, so none fits further right than this. */
-const LAST_TICK = 88;
+const HOUR_LABEL_WIDTH = 64;
+
+/** In percent of the width: the room that an hour's label needs beside the edge, and beside "Now". */
+const HOUR_ROOM = { edge: 5, now: 13 };
 
 /** The scale's colours stand beside the plot, where neither nights nor lines run through them. */
 function BandStrip({ plot: { style, y, height } }: { plot: Plot }): ReactNode {
@@ -47,14 +50,15 @@ interface BackdropProps {
 }
 
 /** Everything that stands still while the cursor moves. */
-export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
+export function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
   const { colors } = useTheme();
-  const { x, y, height, present, samples } = plot;
+  const { x, y, height, present, samples, style } = plot;
+  const now = samples.includes(present) ? x(present.time) : null;
   const [values, hours] = [valueTicks(plot), hourTicks(plot, tickHours)];
-  const rules = [
-    ...values.map(({ at }) => `M0 ${y(at)}H100`),
-    ...hours.map(({ at }) => `M${x(at)} 0V${height}`),
-  ];
+  const rules = values.map(({ at }) => `M0 ${y(at)}H100`);
+  const notches = hours.map(({ at }) => `M${x(at)} ${height}v-5`);
+  const labels = hours.filter(({ at }) => now === null || Math.abs(x(at) - now) >= HOUR_ROOM.now);
+  if (now !== null) labels.push({ at: present.time, label: 'Now' });
   const nights = nightsOf(plot).map(([from, to]) => `M${x(from)} 0H${x(to)}V${height}H${x(from)}Z`);
 
   return (
@@ -62,11 +66,12 @@ export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProp
       <Canvas height={height}>
         <Path d={nights.join('')} fill={colors.night} />
         <Zones plot={plot} />
-        <Stroke path={rules.join('')} color={colors.divider} width={1} />
-        {samples.includes(present) && (
-          <Stroke path={`M${x(present.time)} 0V${height}`} color={colors.accent} width={1} dashed />
+        <Shades plot={plot} />
+        <Stroke path={[...rules, ...notches].join('')} color={colors.divider} width={1} />
+        {now !== null && (
+          <Stroke path={`M${now} 0V${height}`} color={colors.accent} width={1} dashed />
         )}
-        <Curves plot={plot} />
+        {style.bars ? <Bars plot={plot} /> : <Curves plot={plot} />}
       </Canvas>
       <BandStrip plot={plot} />
       {zonesOf(plot).map(({ name, side }) => (
@@ -79,21 +84,21 @@ export const Backdrop = memo(function Backdrop({ plot, tickHours }: BackdropProp
           {label}
         </Text>
       ))}
-      {hours
-        .filter(({ at }) => x(at) <= LAST_TICK)
-        .map(({ at, label }) => (
-          <Text
-            key={at}
-            variant="micro"
-            maxScale={1.2}
-            style={[styles.hour, { left: percent(x(at)) }]}
-          >
-            {label}
-          </Text>
-        ))}
+      {labels.map(({ at, label }) => (
+        <Text
+          key={at}
+          variant="micro"
+          color={at === present.time ? 'heading' : undefined}
+          align="center"
+          maxScale={1.2}
+          style={[styles.hour, { left: percent(Math.max(x(at), HOUR_ROOM.edge)) }]}
+        >
+          {label}
+        </Text>
+      ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   band: {
@@ -112,5 +117,11 @@ const styles = StyleSheet.create({
     width: GUTTER - SPACE.xs,
     marginTop: -LABEL_HEIGHT / 2,
   },
-  hour: { position: 'absolute', top: '100%', marginTop: SPACE.xs },
+  hour: {
+    position: 'absolute',
+    top: '100%',
+    width: HOUR_LABEL_WIDTH,
+    marginTop: SPACE.xs,
+    marginLeft: -HOUR_LABEL_WIDTH / 2,
+  },
 });

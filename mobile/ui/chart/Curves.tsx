@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
+import { clamp } from '@/core/numbers';
 import { blend } from '@/theme/blend';
 import { TONES } from '@/theme/tones';
 
@@ -11,7 +12,7 @@ import { ShadedStroke, Stroke, Wash } from './marks';
 import { colorAt, type Plot, zonesOf } from './plot';
 
 /** A shaded line has a colour stop for every so many points of height. */
-const STOP_EVERY = 9;
+const STOP_EVERY = 16;
 
 /** Opaque, so that a night behind it doesn't change its colour. */
 export function Zones({ plot }: { plot: Plot }): ReactNode {
@@ -25,6 +26,31 @@ export function Zones({ plot }: { plot: Plot }): ReactNode {
       fill={blend(colors.card, TONES[tone], scheme === 'dark' ? 0.26 : 0.16)}
     />
   ));
+}
+
+const SHADE_OPACITY = { caution: 0.13, danger: 0.27 };
+
+/** The hours of the plot's cautions and dangers. Those of one level don't darken where they overlap. */
+export function Shades({ plot: { x, height, shaded } }: { plot: Plot }): ReactNode {
+  const { colors } = useTheme();
+  return Object.entries(SHADE_OPACITY).map(([level, opacity]) => {
+    const boxes = shaded
+      .filter((episode) => episode.level === level)
+      .map(
+        ({ start, end }) => `M${clamp(x(start), 0, 100)} 0V${height}H${clamp(x(end), 0, 100)}V0Z`,
+      );
+    return (
+      boxes.length > 0 && (
+        <Path
+          key={level}
+          testID={`shade-${level}`}
+          d={boxes.join('')}
+          fill={colors.warningShade}
+          fillOpacity={opacity}
+        />
+      )
+    );
+  });
 }
 
 /** A plot's lines, for a canvas of its height. */

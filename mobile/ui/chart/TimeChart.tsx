@@ -1,7 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Point } from '@/core/readings/reading';
+import type { Point } from '@/core/readings/series';
 import { SPACE } from '@/theme/metrics';
 
 import { useTheme } from '../kit/theme';
@@ -13,8 +13,6 @@ import { Dot } from './marks';
 import { colorAt, percentDown, type Plot } from './plot';
 
 export const CHART_HEIGHT = 190;
-
-const StillArrows = memo(Arrows);
 
 interface TimeChartProps {
   plot: Plot;
@@ -31,12 +29,12 @@ export function TimeChart({ plot, tickHours, cursor, children }: TimeChartProps)
   const left = x(cursor.time);
   return (
     <View style={styles.chart}>
-      {style.bearing && <StillArrows plot={plot} bearing={style.bearing} />}
+      {style.bearing && <Arrows plot={plot} bearing={style.bearing} />}
       <View style={{ height }}>
         <Backdrop plot={plot} tickHours={tickHours} />
-        <View style={[styles.cursor, { left: percent(left), backgroundColor: colors.muted }]} />
+        <View style={[styles.cursor, { left: percent(left), backgroundColor: colors.link }]} />
         {children}
-        {cursor.value !== null && (
+        {cursor.value !== null && !style.bars && (
           <Dot
             x={left}
             y={percentDown(plot, cursor.value)}
@@ -52,5 +50,5 @@ export function TimeChart({ plot, tickHours, cursor, children }: TimeChartProps)
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xxs, paddingRight: GUTTER, paddingBottom: SPACE.xl },
-  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, marginLeft: -0.5 },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1.5, marginLeft: -0.75 },
 });

@@ -6,9 +6,10 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
-import type { Point } from '@/core/readings/reading';
+import type { Span } from '@/core/readings/moment';
+import type { Point } from '@/core/readings/series';
 
-export type Span = readonly [from: number, to: number];
+export type { Span };
 export type Axis = ScaleLinear<number, number>;
 
 export const across = (span: Span): Axis => scaleLinear(span, [0, 100]);

@@ -2,10 +2,12 @@ import { scalePow } from 'd3-scale';
 
 import { clamp, classify } from '@/core/numbers';
 import type { Moment, Stretch } from '@/core/readings/moment';
-import type { ChartStyle, Point, Reading, Zone } from '@/core/readings/reading';
+import type { ChartStyle, Reading, Zone } from '@/core/readings/reading';
+import type { Point } from '@/core/readings/series';
 import { MINUTE } from '@/core/time';
 import type { Measure } from '@/core/units';
-import type { StateField } from '@/core/weather/snapshot';
+import type { Episode } from '@/core/weather/episodes';
+import type { HourField } from '@/core/weather/snapshot';
 import type { Scheme } from '@/theme/colors';
 import { warmthPaint } from '@/theme/temperature';
 import { TONES } from '@/theme/tones';
@@ -30,10 +32,12 @@ export interface Plot {
   span: Span;
   present: Moment;
   style: ChartStyle;
+  field: HourField;
   measure: Measure;
   samples: Stretch;
   points: Point[];
   companion?: Point[];
+  shaded: readonly Episode[];
 }
 
 interface Frame {
@@ -43,9 +47,11 @@ interface Frame {
   margins: [top: number, bottom: number];
   /** The values that the axis must hold, where those are more than the drawn ones. */
   range?: Span;
+  /** The dangers and cautions among these have their hours shaded. */
+  shaded?: readonly Episode[];
 }
 
-function pointsOf(samples: Stretch, field: StateField): Point[] {
+function pointsOf(samples: Stretch, field: HourField): Point[] {
   return samples.map(({ time, values }) => ({ time, value: values[field] }));
 }
 
@@ -62,7 +68,7 @@ export function rangeOf({ field, chart }: Charted, samples: Stretch): Span {
 
 export function plotOf(charted: Charted, present: Moment, samples: Stretch, frame: Frame): Plot {
   const { field, measure, chart } = charted;
-  const { span, height, margins, range = rangeOf(charted, samples) } = frame;
+  const { span, height, margins, range = rangeOf(charted, samples), shaded = [] } = frame;
   const drawn = samples.includes(present)
     ? samples.filter((each) => each === present || Math.abs(each.time - present.time) >= CROWDING)
     : samples;
@@ -73,6 +79,8 @@ export function plotOf(charted: Charted, present: Moment, samples: Stretch, fram
     span,
     present,
     style: chart,
+    field,
+    shaded,
     measure: measure(present.measures),
     samples,
     points: pointsOf(drawn, field),
@@ -80,7 +88,11 @@ export function plotOf(charted: Charted, present: Moment, samples: Stretch, fram
   };
 }
 
-export function colorAt({ paint, bands }: ChartStyle, value: number, scheme: Scheme): string {
+export function colorAt(
+  { paint, bands }: Pick<ChartStyle, 'paint' | 'bands'>,
+  value: number,
+  scheme: Scheme,
+): string {
   if (paint === 'warmth') return warmthPaint(value, scheme);
   if (paint !== 'bands') return TONES[paint];
   return TONES[bands ? classify(bands, value).tone : 'neutral'];

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Place } from '@/core/places';
 import { dayName, formatDate, localDate, shortWeekday } from '@/core/time';
 import { format, PERCENT, speak } from '@/core/units';
 import { type DayName, nameDay } from '@/core/weather/day-names';
@@ -22,20 +21,18 @@ import { WeatherGlyph } from '../kit/WeatherGlyph';
 
 import { chanceColor } from './chance-color';
 import { RangeBar } from './RangeBar';
-import { useRadarHours } from './use-radar-hours';
 
 const DAYS = 10;
 
 interface DayListProps {
-  place: Place;
+  placeId: string;
   snapshot: Snapshot;
 }
 
 export const DayList = memo(function DayList({
-  place,
-  snapshot: forecast,
+  placeId,
+  snapshot,
 }: DayListProps): ReactNode {
-  const snapshot = useRadarHours(place, forecast);
   const now = useNow();
   const today = localDate(now, snapshot.zone);
   const days = daysFrom(snapshot, now).slice(0, DAYS);
@@ -53,7 +50,7 @@ export const DayList = memo(function DayList({
             name={nameDay(snapshot, day)}
             today={today}
             span={span}
-            onPress={() => router.push(`/day/${place.id}/${day.date}`)}
+            onPress={() => router.push(`/day/${placeId}/${day.date}`)}
           />
         ))}
       </Rows>

@@ -1,71 +1,86 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import type { Place } from '@/core/places';
-import { conditionsByRadar } from '@/core/radar/present';
-import { conditionsAt } from '@/core/weather/forecast';
+import { momentAt } from '@/core/readings/moment';
+import type { Reading } from '@/core/readings/reading';
 import { useNow } from '@/state/clock';
 import { followPosition } from '@/state/location/locate';
-import { refreshRadar, useFreshRadar } from '@/state/radar/queries';
-import { useAirQuality, useForecast } from '@/state/weather';
+import { usePlaceWeather } from '@/state/place-weather';
+import { refreshRadar } from '@/state/radar/queries';
+import { useMeasures } from '@/state/settings';
+import { useAirQuality } from '@/state/weather';
 
 import { AdSlot } from '../ads/AdSlot';
 import { AirCard } from '../forecast/AirCard';
+import { ComingHours } from '../forecast/ComingHours';
 import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
 import { ProviderCredit } from '../forecast/ProviderCredit';
+import { ReadingSheet } from '../readings/ReadingSheet';
 import { ReadingsGrid } from '../readings/ReadingsGrid';
 
+import { DangerBanner } from './DangerBanner';
 import { Header } from './Header';
-import { NextHours } from './NextHours';
+import { RainCard } from './RainCard';
 import { SkyScroll } from './SkyScroll';
 
-/** One element for every place, which React then has no need to render again. */
-const FOOTER = (
-  <>
-    <AdSlot />
-    <ProviderCredit />
-  </>
-);
-
-const Air = memo(function Air({ place, urgent }: { place: Place; urgent: boolean }): ReactNode {
+function Air({ place, urgent }: { place: Place; urgent: boolean }): ReactNode {
   return <AirCard air={useAirQuality(place, { urgent })} />;
-});
+}
 
-export const PlacePage = memo(function PlacePage({ place }: { place: Place }): ReactNode {
+interface PlacePageProps {
+  place: Place;
+  /** False for the neighbours that show during a swipe. */
+  isSelected: boolean;
+}
+
+export function PlacePage({ place, isSelected }: PlacePageProps): ReactNode {
   const now = useNow();
+  const measures = useMeasures();
   const visible = useIsFocused();
-  const forecast = useForecast(place, { urgent: visible });
-  const { data: snapshot, name } = forecast;
-  // After a move the page shows the old town until the new forecast is in, and so does its radar.
-  const { lat, lon } = forecast.spot;
-  const shown = useMemo(() => ({ ...place, lat, lon }), [place, lat, lon]);
-  const radar = useFreshRadar(shown, visible);
-  const conditions = snapshot && conditionsByRadar(conditionsAt(snapshot, now), radar, now);
+  const weather = usePlaceWeather(place, { active: visible, urgent: visible });
+  const { forecast, snapshot, conditions } = weather;
+  const present = useMemo(
+    () => snapshot && momentAt(snapshot, now, measures),
+    [snapshot, now, measures],
+  );
+  const [open, setOpen] = useState<Reading | null>(null);
 
   return (
-    <SkyScroll
-      conditions={conditions}
-      onRefresh={() =>
-        Promise.all([forecast.refresh(), refreshRadar(), place.isCurrent && followPosition()])
-      }
-      header={<Header place={place} forecast={forecast} conditions={conditions} />}
-      horizon={
-        snapshot ? (
-          <NextHours place={shown} snapshot={snapshot} />
+    <>
+      <SkyScroll
+        conditions={conditions}
+        onRefresh={() =>
+          Promise.all([forecast.refresh(), refreshRadar(), place.isCurrent && followPosition()])
+        }
+        header={<Header place={place} forecast={forecast} conditions={conditions} />}
+        banner={
+          present && <DangerBanner present={present} isShown={visible && isSelected} onOpen={setOpen} />
+        }
+      >
+        {present && conditions ? (
+          <>
+            <RainCard weather={weather} />
+            <ComingHours placeId={place.id} snapshot={present.snapshot} conditions={conditions} />
+            <ReadingsGrid present={present} onOpen={setOpen} />
+            <DayList placeId={place.id} snapshot={present.snapshot} />
+            <Air place={place} urgent={visible} />
+            <AdSlot />
+            <ProviderCredit />
+          </>
         ) : (
           <ForecastPending forecast={forecast} />
-        )
-      }
-    >
-      {snapshot && (
-        <>
-          <ReadingsGrid placeId={place.id} name={name} snapshot={snapshot} />
-          <DayList place={shown} snapshot={snapshot} />
-          <Air place={place} urgent={visible} />
-          {FOOTER}
-        </>
+        )}
+      </SkyScroll>
+      {open && present && (
+        <ReadingSheet
+          first={open}
+          place={{ id: place.id, name: forecast.name }}
+          present={present}
+          onClose={() => setOpen(null)}
+        />
       )}
-    </SkyScroll>
+    </>
   );
-});
+}

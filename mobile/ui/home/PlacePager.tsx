@@ -70,7 +70,7 @@ export function PlacePager({ places, selected }: PlacePagerProps): ReactNode {
         {[0, 1, -1].map((step) =>
           step === 0 || swiping ? (
             <Slot key={slot + step} slot={slot + step} position={position} inert={swiping}>
-              <PlacePage place={placeAt(step)} />
+              <PlacePage place={placeAt(step)} isSelected={step === 0} />
             </Slot>
           ) : (
             <Prefetch key={slot + step} place={placeAt(step)} />

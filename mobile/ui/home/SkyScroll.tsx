@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { conditionOf } from '@/core/weather/codes';
 import type { Conditions } from '@/core/weather/forecast';
-import { SPACE } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { skyGradient } from '@/theme/skies';
 
 import { layout, useTabBarRoom } from '../kit/layout';
@@ -17,6 +17,9 @@ import { TOP_PILL_ROOM } from './TopPill';
 /** Scrolled this far, the place's name has left the screen. */
 const HEADER_GONE = 28;
 
+/** How far the first card reaches up into the sky. */
+const OVERLAP = SPACE.xxl;
+
 /** Told, as a page scrolls, whether its header is out of sight. */
 export const HeaderWatcher = createContext((_gone: boolean): void => {});
 
@@ -25,8 +28,9 @@ interface SkyScrollProps {
   onRefresh: () => Promise<unknown>;
   /** White text on the sky. */
   header: ReactNode;
-  /** Cards only: the sky fades into the page behind them, where no text colour would read. */
-  horizon: ReactNode;
+  /** Stands under the header, and is read before it. */
+  banner: ReactNode;
+  /** The first must be a card: it can lie across the sky's edge, where no text colour would read. */
   children: ReactNode;
 }
 
@@ -35,7 +39,7 @@ export function SkyScroll({
   conditions,
   onRefresh,
   header,
-  horizon,
+  banner,
   children,
 }: SkyScrollProps): ReactNode {
   const { scheme, colors } = useTheme();
@@ -51,26 +55,25 @@ export function SkyScroll({
       <View style={[styles.lowerHalf, { backgroundColor: colors.page }]} />
       <ScrollView
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { backgroundColor: colors.page, paddingBottom: tabBarRoom },
+        ]}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => watchHeader(nativeEvent.contentOffset.y > HEADER_GONE)}
         refreshControl={<Refresher onRefresh={onRefresh} />}
       >
-        <LinearGradient testID={`sky-${sky}-${isDay ? 'day' : 'night'}`} colors={[zenith, haze]}>
-          <View style={[layout.column, styles.header]}>{header}</View>
-        </LinearGradient>
-        <LinearGradient colors={[haze, colors.page]} style={styles.seam}>
-          <View style={[layout.column, styles.horizon]}>{horizon}</View>
-        </LinearGradient>
-        <View
-          style={[
-            styles.ground,
-            styles.seam,
-            { backgroundColor: colors.page, paddingBottom: tabBarRoom },
-          ]}
-        >
-          <View style={layout.column}>{children}</View>
+        <View style={styles.top}>
+          <View style={[layout.column, styles.banner]}>{banner}</View>
+          <LinearGradient
+            testID={`sky-${sky}-${isDay ? 'day' : 'night'}`}
+            colors={[zenith, haze]}
+            style={styles.sky}
+          >
+            <View style={layout.column}>{header}</View>
+          </LinearGradient>
         </View>
+        <View style={[layout.column, styles.cards]}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -80,11 +83,18 @@ const styles = StyleSheet.create({
   // Leaves sideways swipes in a browser to the pager.
   scroll: { touchAction: 'pan-y' },
   content: { flexGrow: 1 },
-  header: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
-  horizon: { paddingBottom: SPACE.gap },
-  // Without an overlap, the sky shows through as a hairline at some pixel densities.
-  seam: { marginTop: -1 },
-  ground: { flexGrow: 1 },
+  // The banner is the first child, so that screen readers come to it first.
+  top: { flexDirection: 'column-reverse' },
+  banner: { zIndex: 1 },
+  sky: {
+    // Without an overlap, the page shows through as a hairline at some pixel densities.
+    marginTop: -1,
+    marginBottom: -OVERLAP,
+    paddingBottom: OVERLAP + SPACE.gap,
+    borderBottomLeftRadius: RADIUS.sky,
+    borderBottomRightRadius: RADIUS.sky,
+  },
+  cards: { gap: SPACE.md },
   // What shows when the page bounces: sky at its top, and ground at its end.
   lowerHalf: { ...StyleSheet.absoluteFill, top: '50%' },
 });

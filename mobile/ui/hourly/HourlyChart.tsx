@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { temperature } from '@/core/readings/catalog/temperature';
-import { nameHour } from '@/core/readings/days';
+
 import { type Moment, sampleOf } from '@/core/readings/moment';
-import { sayHour } from '@/core/readings/speech';
+import { nameHour, sayHour } from '@/core/readings/speech';
 import { HOUR } from '@/core/time';
 import { format, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';

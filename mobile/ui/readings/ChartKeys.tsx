@@ -7,16 +7,18 @@ import { format } from '@/core/units';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { TONES } from '@/theme/tones';
 
+import { barLookOf } from '../chart/Bars';
 import { Key } from '../chart/Key';
 import type { Plot } from '../chart/plot';
 import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 
-/** Names the dashed line with its value under the cursor, and the ends of the coloured strip. */
+/** Names the kinds of bar, the dashed line with its value under the cursor, and the strip's ends. */
 export function ChartKeys({ plot, at }: { plot: Plot; at: Moment }): ReactNode {
   const { colors } = useTheme();
-  const { companion, bands } = plot.style;
-  if (!companion && !bands) return null;
+  const { companion, bands, bars } = plot.style;
+  const looks = new Set(bars ? plot.samples.flatMap((sample) => barLookOf(sample) ?? []) : []);
+  if (!companion && !bands && looks.size === 0) return null;
 
   const [low = 0, high = 0] = [plot.height, 0].map(plot.y.invert);
   const shown = bands?.filter(
@@ -25,6 +27,11 @@ export function ChartKeys({ plot, at }: { plot: Plot; at: Moment }): ReactNode {
   const tones = [...new Set(shown?.map(({ tone }) => tone))];
   return (
     <View style={styles.keys}>
+      {[...looks].map(({ name, color }) => (
+        <Key key={name} color={colors[color]} width={7}>
+          {name}
+        </Key>
+      ))}
       {companion && (
         <Key color={colors.muted} width={1.25} dashed>
           {`${companion.label} ${format(at.values[companion.field], plot.measure)}`}

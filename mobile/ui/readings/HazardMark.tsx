@@ -6,7 +6,7 @@ import { useTheme } from '../kit/theme';
 
 const MOST_GROWTH = 1.6;
 
-/** Stands beside every hazard, so that colour is not its only sign. It grows with the text. */
+/** Stands beside every danger, so that colour is not its only sign. It grows with the text. */
 export function HazardMark({
   size = 14,
   color = 'warning',

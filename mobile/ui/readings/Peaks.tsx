@@ -1,9 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
 import type { Stretch } from '@/core/readings/moment';
-import type { Reading } from '@/core/readings/reading';
 import { extremesOf, type Known, knownOf } from '@/core/readings/series';
 import { SPACE } from '@/theme/metrics';
 
@@ -23,18 +22,17 @@ const EDGE = 9;
 const ROOM_BELOW = 22;
 
 interface PeaksProps {
-  reading: Reading;
   plot: Plot;
-  day: Stretch;
+  samples: Stretch;
 }
 
-/** Labels a day's high and low, and its strongest gust. */
-export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): ReactNode {
+/** Labels a period's high and low, and its strongest gust. */
+export function Peaks({ plot, samples }: PeaksProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { x, y, height, measure, style } = plot;
-  const extremes = extremesOf(knownOf(day, reading.field));
-  if (!extremes) return null;
+  const extremes = extremesOf(knownOf(samples, plot.field));
+  if (!extremes || style.bars) return null;
   const { low, high } = extremes;
 
   const mark = (name: string, { time, value }: Known, shift: number, color: string): ReactNode => {
@@ -53,7 +51,7 @@ export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): Re
 
   const isFlat = shortValue(low.value, measure) === shortValue(high.value, measure);
   const lowShift = height - y(low.value) < ROOM_BELOW ? LABEL.above : LABEL.below;
-  const gust = style.bearing && extremesOf(knownOf(day, 'gustKmh'))?.high;
+  const gust = style.bearing && extremesOf(knownOf(samples, 'gustKmh'))?.high;
   return (
     <View testID="peaks" aria-hidden style={StyleSheet.absoluteFill}>
       {mark('H', high, LABEL.above, colorAt(style, high.value, scheme))}
@@ -65,7 +63,7 @@ export const Peaks = memo(function Peaks({ reading, plot, day }: PeaksProps): Re
         mark('Gusts', gust, LABEL.above, colors.muted)}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   place: {

@@ -1,11 +1,18 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { type Moment, momentAt, momentOf, sampleAt } from '@/core/readings/moment';
+import {
+  aloud,
+  type Moment,
+  momentAt,
+  momentOf,
+  sampleAt,
+  type Span,
+} from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
-import { sayHour } from '@/core/readings/speech';
-import { speakVerdict, verdictOf } from '@/core/readings/summary';
+import { sayThere } from '@/core/readings/speech';
+import { speakVerdict, standingOf } from '@/core/readings/summary';
 import { useForecast } from '@/state/weather';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
@@ -16,7 +23,7 @@ import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 
 import { useHasLargeText } from './columns';
-import { ReadingValue } from './ReadingValue';
+import { Figure, warmthOf } from './Figure';
 
 interface RankRowProps {
   place: Place;
@@ -25,17 +32,20 @@ interface RankRowProps {
   /** That of the place whose sheet this is. */
   present: Moment;
   time: number;
+  /** What a reading that adds up is summed over. */
+  span: Span;
   own: boolean;
   /** Only rows on screen are fetched. */
   visible: boolean;
 }
 
-export const RankRow = memo(function RankRow({
+export function RankRow({
   place,
   share,
   reading,
   present,
   time,
+  span,
   own,
   visible,
 }: RankRowProps): ReactNode {
@@ -43,11 +53,9 @@ export const RankRow = memo(function RankRow({
   const hasBar = !useHasLargeText();
   const { data, name, problem } = useForecast(place, { cachedOnly: !visible });
   const at = data && momentOf(momentAt(data, present.time, present.measures), sampleAt(data, time));
-  const verdict = at && verdictOf(reading, at);
+  const verdict = at && standingOf(reading, at, span);
   const absence = problem ? 'Unavailable' : 'Loading…';
-  // The places are compared at one instant, which may be night in another zone.
-  const hour = at && sayHour(at, time);
-  const there = hour && hour !== sayHour(present, time) && `${hour} there`;
+  const there = at && !reading.totalOver && sayThere(at, present, time);
   const notes = verdict ? [verdict.word, verdict.estimated && 'estimated', there] : [absence];
 
   return (
@@ -55,7 +63,7 @@ export const RankRow = memo(function RankRow({
       testID="rank"
       accessible
       role="group"
-      aria-label={[name, at ? speakVerdict(reading, at) : absence, there]
+      aria-label={[name, at ? speakVerdict(standingOf(reading, aloud(at), span)) : absence, there]
         .filter(Boolean)
         .join(', ')}
       style={styles.row}
@@ -64,7 +72,7 @@ export const RankRow = memo(function RankRow({
         <Text weight={own ? 'bold' : 'medium'} color="heading">
           {name}
         </Text>
-        <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
+        {notes.some(Boolean) && <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>}
       </View>
       {hasBar && share !== null && typeof verdict?.value === 'number' && (
         <View style={styles.track}>
@@ -80,11 +88,15 @@ export const RankRow = memo(function RankRow({
         </View>
       )}
       <View style={styles.value}>
-        <ReadingValue reading={reading} verdict={verdict} variant="figure" />
+        <Figure
+          shown={verdict?.shown}
+          warmth={warmthOf(reading, verdict?.value)}
+          variant="figure"
+        />
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -95,7 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   besideBar: { flexBasis: '40%' },
-  track: { width: '20%' },
+  track: { width: '24%' },
   bar: { minWidth: 6, height: 6, borderRadius: RADIUS.pill },
   value: { minWidth: 78, alignItems: 'flex-end' },
 });

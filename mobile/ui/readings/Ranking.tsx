@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { nameTime } from '@/core/readings/days';
 import type { Moment } from '@/core/readings/moment';
+import { namePeriod, type Period } from '@/core/readings/periods';
 import type { Reading } from '@/core/readings/reading';
+import { nameTime } from '@/core/readings/speech';
 import { usePlaces } from '@/state/places';
 import { type Rank, useRanking } from '@/state/ranking';
 import { SPACE } from '@/theme/metrics';
@@ -22,6 +23,7 @@ const keyOf = ({ id }: Rank): string => id;
 interface RankingProps {
   reading: Reading;
   present: Moment;
+  period: Period;
   /** The cursor's. */
   time: number;
   ownId: string;
@@ -29,26 +31,31 @@ interface RankingProps {
   header: ReactElement;
 }
 
-/** One reading across all the user's places, at one instant. */
-export function Ranking({ header, ownId, reading, present, time }: RankingProps): ReactNode {
+/** One reading across all the user's places, at one instant or as a total over the period. */
+export function Ranking({
+  header,
+  ownId,
+  reading,
+  present,
+  period,
+  time,
+}: RankingProps): ReactNode {
   const saved = usePlaces();
   const places = saved.length > 1 ? saved : NONE;
-  const ranks = useRanking(places, reading, present.time, time);
+  const ranks = useRanking(places, reading, present.time, time, period.told);
   const [visible, visibility] = useVisibleRows();
 
-  const renderRow = useCallback<ListRenderItem<Rank>>(
-    ({ item: { id, place, share } }) => (
-      <RankRow
-        place={place}
-        share={share}
-        reading={reading}
-        present={present}
-        time={time}
-        own={place.id === ownId}
-        visible={visible.has(id)}
-      />
-    ),
-    [reading, present, time, ownId, visible],
+  const renderRow: ListRenderItem<Rank> = ({ item: { id, place, share } }) => (
+    <RankRow
+      place={place}
+      share={share}
+      reading={reading}
+      present={present}
+      time={time}
+      span={period.told}
+      own={place.id === ownId}
+      visible={visible.has(id)}
+    />
   );
 
   return (
@@ -60,9 +67,12 @@ export function Ranking({ header, ownId, reading, present, time }: RankingProps)
       ListHeaderComponent={
         <>
           {header}
+          <Text variant="caption" style={styles.explanation}>
+            {reading.explanation}
+          </Text>
           {places.length > 0 && (
             <Text variant="section" role="heading" aria-level={3} style={styles.heading}>
-              {`Your places · ${nameTime(time, present)}`}
+              {`Your places · ${reading.totalOver ? namePeriod(period, present) : nameTime(time, present)}`}
             </Text>
           )}
         </>
@@ -77,5 +87,6 @@ export function Ranking({ header, ownId, reading, present, time }: RankingProps)
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-  heading: { marginTop: SPACE.xl, marginBottom: SPACE.xs },
+  explanation: { marginTop: SPACE.sm },
+  heading: { marginTop: SPACE.lg, marginBottom: SPACE.xs },
 });

@@ -1,20 +1,18 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { type ChartDay, describeDay, nameDate, nameTime } from '@/core/readings/days';
 import { aloud, type Moment, sampleAt } from '@/core/readings/moment';
+import { namePeriod, type Period, toldSamples } from '@/core/readings/periods';
 import type { Reading } from '@/core/readings/reading';
-import { speakVerdict } from '@/core/readings/summary';
+import { nameTime } from '@/core/readings/speech';
+import { storyOf } from '@/core/readings/story';
+import { episodesOfReading, speakVerdict, verdictOf } from '@/core/readings/summary';
 import { SPACE } from '@/theme/metrics';
 
-import { plotOf, rangeOf } from '../chart/plot';
+import { type Plot, plotOf, rangeOf } from '../chart/plot';
 import { Scrub } from '../chart/Scrub';
 import { CHART_HEIGHT, TimeChart } from '../chart/TimeChart';
-import { layout } from '../kit/layout';
-import { Text } from '../kit/Text';
 
 import { ChartKeys } from './ChartKeys';
-import { HazardMark } from './HazardMark';
 import { Peaks } from './Peaks';
 
 /** Room for the labels of the high and the low. */
@@ -24,81 +22,80 @@ interface ReadingChartProps {
   reading: Reading;
   present: Moment;
   /** They share one axis, so that a windy day looks windier than a calm one. */
-  days: ChartDay[];
-  day: ChartDay;
-  /** The moment under the cursor, which is one of the day's. */
+  periods: readonly Period[];
+  period: Period;
+  /** The moment under the cursor, which is one of the period's. */
   at: Moment;
   /** Null for the present. */
   onPick: (time: number | null) => void;
 }
 
-/** One day of a reading: the chart, and the day in a sentence. */
+function plotPeriod(
+  reading: Reading,
+  present: Moment,
+  periods: readonly Period[],
+  period: Period,
+): Plot {
+  const { span, samples, episodes } = period;
+  const charted = { ...reading, ...reading.axisFor?.(samples) };
+  // The line runs from edge to edge, wherever the hours fall.
+  const [start, end] = [sampleAt(present.snapshot, span[0]), sampleAt(present.snapshot, span[1])];
+  const within = samples.filter(({ time }) => time < end.time);
+  return plotOf(
+    charted,
+    present,
+    within[0]?.time === start.time ? [...within, end] : [start, ...within, end],
+    {
+      span,
+      range: rangeOf(
+        charted,
+        periods.flatMap((each) => each.samples),
+      ),
+      height: CHART_HEIGHT,
+      margins: [LABEL_ROOM, reading.chart.floor === undefined ? LABEL_ROOM : SPACE.xxs],
+      shaded: episodesOfReading(reading, episodes),
+    },
+  );
+}
+
+function speakPeriod(reading: Reading, present: Moment, period: Period): string {
+  const at = aloud(present);
+  const { headline, notes } = storyOf(reading, at, period);
+  return `${reading.title} by hour. ${namePeriod(period, at)}: ${[headline.text, ...notes].join('. ')}.`;
+}
+
+/** One period of a reading, with its dangers and cautions shaded. */
 export function ReadingChart({
   reading,
   present,
-  days,
-  day,
+  periods,
+  period,
   at,
   onPick,
 }: ReadingChartProps): ReactNode {
-  const range = useMemo(
-    () =>
-      rangeOf(
-        reading,
-        days.flatMap(({ samples }) => samples),
-      ),
-    [reading, days],
+  const plot = useMemo(
+    () => plotPeriod(reading, present, periods, period),
+    [reading, present, periods, period],
   );
-  const plot = useMemo(() => {
-    const { span, samples } = day;
-    // The line runs from midnight to midnight, wherever the hours fall.
-    const [start, end] = [sampleAt(present.snapshot, span[0]), sampleAt(present.snapshot, span[1])];
-    const drawn = [...(samples[0]?.time === start.time ? [] : [start]), ...samples, end];
-    return plotOf(reading, present, drawn, {
-      span,
-      range,
-      height: CHART_HEIGHT,
-      margins: [LABEL_ROOM, reading.chart.floor === undefined ? LABEL_ROOM : SPACE.xxs],
-    });
-  }, [reading, present, day, range]);
-  const [sentence, spoken] = useMemo(
-    () => [describeDay(reading, present, day), describeDay(reading, aloud(present), day)],
-    [reading, present, day],
-  );
-  const times = day.samples.map(({ time }) => time);
-  const when = nameTime(at.time, present);
+  const label = useMemo(() => speakPeriod(reading, present, period), [reading, present, period]);
+  const times = period.samples.map(({ time }) => time);
 
   return (
-    <View style={styles.chart}>
-      <TimeChart
-        plot={plot}
-        tickHours={6}
-        cursor={{ time: at.time, value: at.values[reading.field] }}
-      >
-        <Peaks reading={reading} plot={plot} day={day.samples} />
+    <>
+      <TimeChart plot={plot} tickHours={6} cursor={{ time: at.time, value: at.values[plot.field] }}>
+        <Peaks plot={plot} samples={toldSamples(period)} />
         <Scrub
-          label={`${reading.title} by hour. ${nameDate(day.date, present)}: ${spoken.text}.`}
+          label={label}
           times={times}
-          span={day.span}
+          span={period.span}
           index={times.indexOf(at.time)}
-          valueText={`${when}: ${speakVerdict(reading, at)}`}
+          valueText={`${nameTime(at.time, present)}: ${speakVerdict(verdictOf(reading, aloud(at)))}`}
           onChange={(index) =>
             onPick(times[index] === present.time ? null : (times[index] ?? null))
           }
         />
       </TimeChart>
       <ChartKeys plot={plot} at={at} />
-      <View style={styles.sentence}>
-        {sentence.hazard && <HazardMark size={19} />}
-        <Text testID="day-sentence" variant="figure" style={layout.fill}>
-          {sentence.text}
-        </Text>
-      </View>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { gap: SPACE.sm },
-  sentence: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.sm },
-});

@@ -4,23 +4,24 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { chartDays, cursorOn, nameTime } from '@/core/readings/days';
 import type { Moment } from '@/core/readings/moment';
+import { type Cursor, type Period, periodsOf, underCursor } from '@/core/readings/periods';
 import type { Reading } from '@/core/readings/reading';
+import { storyOf } from '@/core/readings/story';
+import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
+import { useTileOrder } from '@/state/tile-order';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';
 import { Sheet, SheetTitle } from '../kit/Sheet';
-import { Text } from '../kit/Text';
 
-import { DayChips } from './DayChips';
+import { PeriodChips } from './PeriodChips';
 import { Ranking } from './Ranking';
 import { ReadingChart } from './ReadingChart';
 import { Readout } from './Readout';
+import { StoryText } from './StoryText';
 
 interface ReadingSheetProps {
-  /** The tiles, which the sheet steps through in a ring. */
-  readings: Reading[];
   first: Reading;
   place: { id: string; name: string };
   present: Moment;
@@ -28,47 +29,72 @@ interface ReadingSheetProps {
 }
 
 /** Everything in it follows one cursor, which stays put between readings. */
-export function ReadingSheet({
-  readings,
-  first,
-  place,
-  present,
-  onClose,
-}: ReadingSheetProps): ReactNode {
+export function ReadingSheet({ first, place, present, onClose }: ReadingSheetProps): ReactNode {
+  const tileOrder = useTileOrder();
   const [reading, setReading] = useState(first);
-  const [picked, setPicked] = useState<number | null>(null);
-  const days = useMemo(() => chartDays(present), [present]);
-  const { day, at } = cursorOn(days, present, picked);
+  const [cursor, setCursor] = useState<Cursor>({ date: null, time: null });
+  const periods = useMemo(() => periodsOf(present), [present]);
+  const { period, at } = underCursor(periods, present, cursor);
 
-  const header = useMemo(() => {
-    const stepBy = (step: number) => (): void =>
-      setReading(readings.at((readings.indexOf(reading) + step) % readings.length) ?? reading);
-    return (
-      <SheetTitle title={reading.title} subtitle={place.name}>
-        <IconButton label="Previous reading" glyph={CaretLeftIcon} haptic onPress={stepBy(-1)} />
-        <IconButton label="Next reading" glyph={CaretRightIcon} haptic onPress={stepBy(1)} />
-        <IconButton label="Close" glyph={XIcon} color="muted" onPress={onClose} />
-      </SheetTitle>
-    );
-  }, [readings, reading, place.name, onClose]);
+  // The sheet steps through the tiles in a ring. The banner can open one that is hidden.
+  const stepBy = (step: number): void => {
+    const shown = shownInOrder(tileOrder);
+    const ring = allInOrder(tileOrder).filter((each) => each === first || shown.includes(each));
+    setReading(ring.at((ring.indexOf(reading) + step) % ring.length) ?? reading);
+  };
+  const pickPeriod = (picked: Period): void => {
+    const time = picked.samples.includes(present) ? null : storyOf(reading, present, picked).focus;
+    setCursor({ date: picked.date, time });
+  };
 
-  const shared = { reading, present, days, onPick: setPicked };
   return (
-    <Sheet label={`${reading.title} in ${place.name}`} tall onClose={onClose} header={header}>
+    <Sheet
+      label={`${reading.title} in ${place.name}`}
+      tall
+      onClose={onClose}
+      header={
+        <SheetTitle title={reading.title} subtitle={place.name}>
+          <IconButton
+            label="Previous reading"
+            glyph={CaretLeftIcon}
+            haptic
+            onPress={() => stepBy(-1)}
+          />
+          <IconButton
+            label="Next reading"
+            glyph={CaretRightIcon}
+            haptic
+            onPress={() => stepBy(1)}
+          />
+          <IconButton label="Close" glyph={XIcon} color="muted" onPress={onClose} />
+        </SheetTitle>
+      }
+    >
       <Ranking
         reading={reading}
         present={present}
+        period={period}
         time={at.time}
         ownId={place.id}
         header={
           <View style={styles.story}>
-            <DayChips {...shared} shown={day} />
-            <Readout reading={reading} at={at} when={nameTime(at.time, present)} />
-
-            <ReadingChart {...shared} day={day} at={at} />
-            <Text variant="label" weight="regular" color="muted">
-              {reading.explanation}
-            </Text>
+            <PeriodChips
+              reading={reading}
+              present={present}
+              periods={periods}
+              shown={period}
+              onPick={pickPeriod}
+            />
+            <Readout reading={reading} present={present} at={at} />
+            <ReadingChart
+              reading={reading}
+              present={present}
+              periods={periods}
+              period={period}
+              at={at}
+              onPick={(time) => setCursor({ date: period.date, time })}
+            />
+            <StoryText reading={reading} present={present} period={period} />
           </View>
         }
       />

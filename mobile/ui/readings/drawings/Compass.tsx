@@ -9,23 +9,13 @@ import { TONES } from '@/theme/tones';
 import { Text } from '../../kit/Text';
 import { useTheme } from '../../kit/theme';
 
-/** N, E, S and W as strokes: they keep their place at any text size, and need no font. */
-const LETTERS = [
-  'M-2.4-22v-6.5l4.8 6.5v-6.5',
-  'M27.5-3.2h-4.2v6.4h4.2M23.3 0h3.6',
-  'M2.2 23c-1-1.5-4.4-1.4-4.4.6 0 2.2 4.6 1 4.6 3.2 0 2.1-3.8 2.2-4.8.5',
-  'M-29.2-3.2l1.9 6.4 1.9-5.6 1.9 5.6 1.9-6.4',
-].join('');
-
-/** Three ticks between each two letters. */
-const TICKS = [22.5, 45, 67.5]
-  .flatMap((angle) => [0, 90, 180, 270].map((quarter) => ((angle + quarter) * Math.PI) / 180))
-  .map((angle) => {
-    const at = (radius: number): string =>
-      `${radius * Math.sin(angle)} ${radius * Math.cos(angle)}`;
-    return `M${at(23.5)}L${at(27)}`;
-  })
-  .join('');
+/** A tick for each of the sixteen points, and a longer one for north. */
+const TICKS = Array.from({ length: 16 }, (_, point) => {
+  const angle = (point * Math.PI) / 8;
+  const at = (radius: number): string =>
+    `${(radius * Math.sin(angle)).toFixed(1)} ${(-radius * Math.cos(angle)).toFixed(1)}`;
+  return `M${at(point === 0 ? 20 : 24.5)}L${at(29)}`;
+}).join('');
 
 type CompassProps = Extract<Drawing, { kind: 'compass' }> & { size: number };
 
@@ -35,40 +25,31 @@ export function Compass({ towards, notes, size }: CompassProps): ReactNode {
   return (
     <View style={styles.row}>
       <Svg width={size} height={size} viewBox="-30.5 -30.5 61 61">
-        <Circle r={19} fill={colors.wash} />
-        <Path d={TICKS} stroke={colors.disabled} strokeWidth={1.3} strokeLinecap="round" />
-        <Path
-          d={LETTERS}
-          fill="none"
-          stroke={colors.muted}
-          strokeWidth={1.3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <Path d={TICKS} stroke={colors.cloud} strokeWidth={2} strokeLinecap="round" />
         {towards === null ? (
-          <Circle r={4} fill="none" stroke={TONES.blue} strokeWidth={2} />
+          <Circle r={6} fill="none" stroke={TONES.blue} strokeWidth={3} />
         ) : (
           <Path
             testID="wind-arrow"
-            d="M0-16 9 12 0 6.5-9 12Z"
+            d="M0-18 11 14 0 7.5-11 14Z"
             fill={TONES.blue}
             transform={`rotate(${towards})`}
           />
         )}
       </Svg>
-      {notes.length > 0 && (
-        <View>
-          {notes.map((note) => (
-            <Text key={note} variant="caption" color="body" maxScale={1.6}>
-              {note}
-            </Text>
-          ))}
-        </View>
-      )}
+      <Text variant="caption" color="body" style={styles.notes}>
+        {notes.join('\n')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs + SPACE.xxs,
+  },
+  notes: { flexShrink: 1 },
 });

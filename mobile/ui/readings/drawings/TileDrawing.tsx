@@ -1,24 +1,37 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Summary } from '@/core/readings/summary';
 import { SPACE } from '@/theme/metrics';
 
 import { Compass } from './Compass';
+import { HourBars } from './HourBars';
 import { Sparkline } from './Sparkline';
 import { ToneScale } from './ToneScale';
 
-export const DRAWING_HEIGHT = 60;
+const HEIGHT = 34;
 
-export const TileDrawing = memo(function TileDrawing({ summary }: { summary: Summary }): ReactNode {
+/** Keeps its room when there is nothing to draw, so that the lines of a row stay level. */
+export function TileDrawing({ summary }: { summary: Summary }): ReactNode {
   const { drawing } = summary;
-  switch (drawing?.kind) {
-    case 'curve':
-      return <Sparkline summary={summary} />;
-    case 'compass':
-      return <Compass {...drawing} size={DRAWING_HEIGHT - SPACE.xs} />;
-    case 'scale':
-      return <ToneScale {...drawing} />;
-    case undefined:
-      return null;
-  }
+  return (
+    <View aria-hidden style={[styles.drawing, drawing?.kind === 'compass' && styles.growing]}>
+      {drawing?.kind === 'curve' && <Sparkline summary={summary} height={HEIGHT} />}
+      {drawing?.kind === 'bars' && <HourBars summary={summary} height={HEIGHT} />}
+      {drawing?.kind === 'compass' && <Compass {...drawing} size={HEIGHT} />}
+      {drawing?.kind === 'scale' && <ToneScale {...drawing} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: {
+    alignSelf: 'stretch',
+    height: HEIGHT,
+    justifyContent: 'center',
+    marginVertical: SPACE.xxs,
+    marginHorizontal: SPACE.sm,
+  },
+  // Its notes are text, which grows and may wrap.
+  growing: { height: 'auto', minHeight: HEIGHT, marginHorizontal: 0 },
 });
