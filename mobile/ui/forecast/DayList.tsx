@@ -29,10 +29,7 @@ interface DayListProps {
   snapshot: Snapshot;
 }
 
-export const DayList = memo(function DayList({
-  placeId,
-  snapshot,
-}: DayListProps): ReactNode {
+export const DayList = memo(function DayList({ placeId, snapshot }: DayListProps): ReactNode {
   const now = useNow();
   const today = localDate(now, snapshot.zone);
   const days = daysFrom(snapshot, now).slice(0, DAYS);

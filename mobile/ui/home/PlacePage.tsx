@@ -17,8 +17,8 @@ import { ComingHours } from '../forecast/ComingHours';
 import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
 import { ProviderCredit } from '../forecast/ProviderCredit';
-import { ReadingSheet } from '../readings/ReadingSheet';
 import { ReadingsGrid } from '../readings/ReadingsGrid';
+import { ReadingSheet } from '../readings/ReadingSheet';
 
 import { DangerBanner } from './DangerBanner';
 import { Header } from './Header';
@@ -56,7 +56,9 @@ export function PlacePage({ place, isSelected }: PlacePageProps): ReactNode {
         }
         header={<Header place={place} forecast={forecast} conditions={conditions} />}
         banner={
-          present && <DangerBanner present={present} isShown={visible && isSelected} onOpen={setOpen} />
+          present && (
+            <DangerBanner present={present} isShown={visible && isSelected} onOpen={setOpen} />
+          )
         }
       >
         {present && conditions ? (

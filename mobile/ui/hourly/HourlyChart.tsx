@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { temperature } from '@/core/readings/catalog/temperature';
-
 import { type Moment, sampleOf } from '@/core/readings/moment';
 import { nameHour, sayHour } from '@/core/readings/speech';
 import { HOUR } from '@/core/time';
