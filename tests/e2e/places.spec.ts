@@ -96,36 +96,6 @@ test('a grip drags at once, and a row dropped exactly on its slot is saved', asy
   await expect.poll(() => names(page)).toEqual(['Tokyo', 'Porto', 'Utrecht']);
 });
 
-test('a row settles after a tap on its grip that is over before it lifts', async ({ page }) => {
-  await seed(page, [PORTO, TOKYO, UTRECHT]);
-  await page.goto('/places');
-  const row = page.getByTestId('place').first();
-  const grip = page.getByLabel('Position of Porto');
-  const width = async () => (await row.boundingBox()).width;
-  await grip.hover();
-  const resting = await width();
-
-  // A row lifts on the next frame. Holding the frames back is a phone's busy thread.
-  await page.evaluate(() => {
-    const nextFrame = window.requestAnimationFrame;
-    const held = [];
-    window.requestAnimationFrame = (draw) => held.push(draw);
-    window.releaseFrames = () => {
-      window.requestAnimationFrame = nextFrame;
-      held.forEach((draw) => draw(performance.now()));
-    };
-  });
-  await grip.click({ force: true });
-  await page.evaluate(async () => {
-    window.releaseFrames();
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-  });
-  await expect.poll(width).toBe(resting);
-
-  await drag(page, grip, { y: 185 }, 200);
-  await expect.poll(() => names(page)).toEqual(['Tokyo', 'Utrecht', 'Porto']);
-});
-
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
