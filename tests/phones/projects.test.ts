@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -32,11 +33,11 @@ function expectSize(file: string, limit: number) {
 // Hermes' compiler isn't built for Arm Linux.
 test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(PLATFORMS)(
   'Hermes compiles the %s bundle, within its size',
-  (platform) => {
+  async (platform) => {
     const bytecode = path.join(scratch, `${platform}.hbc`);
     const compiler = `node_modules/hermes-compiler/hermesc/${COMPILERS[process.platform]}`;
     const options = ['-w', '-O', '-emit-binary', '-out', bytecode];
-    execFileSync(compiler, [...options, bundleFile(platform)]);
+    await promisify(execFile)(compiler, [...options, bundleFile(platform)]);
     expectSize(bytecode, LARGEST_BYTECODE[platform]);
   },
 );
