@@ -69,10 +69,11 @@ function kindOf(hour: Falling): PrecipitationKind {
 export function precipitationOf(hour: Falling): Precipitation {
   const { precipMm = null, snowCm = null } = hour;
   const kind = kindOf(hour);
+  if (precipMm === null) return { kind, liquidMm: null, snowCm };
   const isAllSnow = kind === 'snow' && (!snowCm || isFreezing(hour));
-  const liquid = (mm: number): number =>
-    isAllSnow ? 0 : Math.max(0, round(mm - (snowCm ?? 0) / SNOW_CM_PER_MM, 2));
-  return { kind, liquidMm: precipMm === null ? null : liquid(precipMm), snowCm };
+  if (kind === 'none' || isAllSnow) return { kind, liquidMm: 0, snowCm };
+  const liquidMm = Math.max(0, round(precipMm - (snowCm ?? 0) / SNOW_CM_PER_MM, 2));
+  return { kind, liquidMm, snowCm };
 }
 
 type Strengths = readonly [light: number, moderate: number, heavy: number];

@@ -85,6 +85,12 @@ describe('each episode has its own hours and its own worst', () => {
     ]);
   });
 
+  test('snow that cuts the view from its first hour is no fog', () => {
+    expect(warnings([14, 16, { ...murk(600), code: 73, precipMm: 1, snowCm: 0.7 }])).toEqual([
+      'Very poor visibility 14:00–16:00 600 at 14:00',
+    ]);
+  });
+
   test.each([18_000, null])('a fog code is fog, with a visibility of %s', (visibilityM) => {
     expect(warnings([20, 23, { code: 45, visibilityM }])).toEqual([
       'Fog 20:00–23:00 null at 20:00',
