@@ -14,6 +14,8 @@ export const TRACE_MM_PER_HOUR = 0.1;
 /** From here it is called rain. */
 export const RAIN_MM_PER_HOUR = 0.5;
 
+/** A scan is fresh for its feed's step and this long. After that it is late. */
+export const LATE_AFTER = 20 * MINUTE;
 /** An older scan gives no nowcast. */
 export const OLDEST_USABLE_SCAN = 45 * MINUTE;
 

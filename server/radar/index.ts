@@ -13,13 +13,14 @@ import { startSources } from './sources';
 import { type FixedSource, isStale } from './sources/source';
 import { createWorkers } from './workers';
 
-function sourceHealth({ name, newest, timeline }: FixedSource, now: number): object {
+function sourceHealth({ name, newest, timeline, checks }: FixedSource, now: number): object {
   const time = newest();
   return {
     name,
     newestScan: time === undefined ? null : isoSeconds(time),
     ageMinutes: time === undefined ? null : round((now - time) / MINUTE, 1),
     stale: isStale(timeline()?.past ?? [], now),
+    ...checks(),
   };
 }
 

@@ -4,6 +4,7 @@ import { type StoredScan, storeScan } from './frames/image';
 import { toCells } from './grid/cells';
 import { createGrid, type Geometry } from './grid/geometry';
 
+export { measureScan, repairScan } from './frames/checks';
 export { makeForecast } from './frames/forecast';
 
 export function scanDemo(job: { geometry: Geometry; times: number[] }): StoredScan[] {

@@ -33,12 +33,15 @@ export interface Hole {
   km2: number;
   /** The last scan that saw it. */
   lastSeen: number;
+  /** Whether that scan is still fresh, so that its forecast may stand in. */
+  isFresh: boolean;
 }
 
 /** A sound scan, with what it truly saw. */
 export interface Sighting {
   time: number;
   seen: Squares['seen'];
+  isFresh: boolean;
 }
 
 function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Silence[] {
@@ -121,7 +124,7 @@ export function findHoles(
   earlier: readonly Sighting[],
 ): Hole[] {
   const accountedFor = squares.seen.slice();
-  return earlier.toReversed().flatMap(({ time, seen }) => {
+  return earlier.toReversed().flatMap(({ time, seen, isFresh }) => {
     const lost = indicesWhere(seen.length, (at) => seen[at]! - accountedFor[at]! >= LOST_SHARE);
     if (lost.length === 0) return [];
     const km2Of = (some: number[]): number =>
@@ -133,6 +136,7 @@ export function findHoles(
       window: windowAround(shape, squares, part, 1),
       km2: km2Of(part),
       lastSeen: time,
+      isFresh,
     }));
     for (const at of large) accountedFor[at] = seen[at]!;
     return holes;

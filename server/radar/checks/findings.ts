@@ -1,6 +1,6 @@
 /** Judges scans in the order of their times, by their traits alone. */
 
-import { MINUTE } from '@/core/time';
+import { LATE_AFTER } from '@/core/radar/rain';
 
 import type { GridShape } from '../grid/cells';
 import { pickHistory } from '../nowcast';
@@ -11,9 +11,6 @@ import { faultOf, type ScanFault } from './faults';
 import { findSpokes, type Flash } from './spokes';
 import type { Squares } from './squares';
 import type { Traits } from './traits';
-
-/** A scan counts as fresh for its feed's step and this long. */
-const FRESH_FOR = 20 * MINUTE;
 
 /** What is false in one scan. */
 export interface Cleaning {
@@ -43,6 +40,7 @@ export interface Sound {
   traits: Traits;
   fault?: undefined;
   repair: Repair;
+  holes: Hole[];
   /** False while later scans can still change it: the first hour's clutter is told by the whole hour. */
   isFinal: boolean;
   /** What the next scan is judged by. */
@@ -53,24 +51,35 @@ export type Finding = SetAside | Sound;
 
 export const isSound = (finding: Finding): finding is Sound => finding.fault === undefined;
 
-function bridgesFor(
+/** A hole is looked for in the fresh scans, and then followed for as long as it lasts. */
+function holesIn(
   shape: GridShape,
   squares: Squares,
   time: number,
   earlier: readonly Sound[],
-): Bridge[] {
-  const times = earlier.map(({ traits }) => traits.time);
-  const step = Math.min(...[...times, time].slice(1).map((later, index) => later - times[index]!));
-  const fresh = earlier
-    .filter(({ traits }) => time - traits.time <= Math.min(step, FRESH_FOR) + FRESH_FOR)
-    .map(({ traits, memory }) => ({ time: traits.time, seen: memory.seen }));
-  return findHoles(shape, squares, fresh).map((hole) => {
-    const used = pickHistory(times.filter((each) => each <= hole.lastSeen));
-    const history = earlier
-      .filter(({ traits }) => used.includes(traits.time))
-      .map(({ repair: { bridges: _, ...cleaning } }) => cleaning);
-    return { ...hole, history };
-  });
+): Hole[] {
+  const steps = earlier.map(
+    ({ traits }, index) => (earlier[index + 1]?.traits.time ?? time) - traits.time,
+  );
+  const freshFor = Math.min(LATE_AFTER, ...steps) + LATE_AFTER;
+  const followed = earlier.at(-1)?.holes.map(({ lastSeen }) => lastSeen) ?? [];
+  const sightings = earlier
+    .map(({ traits, memory }) => ({
+      time: traits.time,
+      seen: memory.seen,
+      isFresh: time - traits.time <= freshFor,
+    }))
+    .filter((sighting) => sighting.isFresh || followed.includes(sighting.time));
+  return findHoles(shape, squares, sightings);
+}
+
+/** Its history has no bridges of its own, so that no forecast is ever made from another. */
+function bridgeOver(hole: Hole, earlier: readonly Sound[]): Bridge {
+  const cleanings = earlier
+    .map(({ repair: { bridges: _, ...cleaning } }) => cleaning)
+    .filter(({ time }) => time <= hole.lastSeen);
+  const used = pickHistory(cleanings.map(({ time }) => time));
+  return { ...hole, history: cleanings.filter(({ time }) => used.includes(time)) };
 }
 
 /** `all` are the traits of every sound scan, later ones too. */
@@ -107,11 +116,13 @@ function examine(
   const silent = silentSquares(traits, silences);
   const seen = silent.length > 0 ? traits.squares.seen.slice() : traits.squares.seen;
   for (const at of silent) seen[at] = 0;
-  const bridges = bridgesFor(shape, { ...traits.squares, seen }, time, earlier);
+  const holes = holesIn(shape, { ...traits.squares, seen }, time, earlier);
+  const bridges = holes.filter(({ isFresh }) => isFresh).map((hole) => bridgeOver(hole, earlier));
 
   return {
     traits,
     repair: { time, clutter, spokes, silent, bridges },
+    holes,
     isFinal: all.at(-1)!.time >= watchEnd,
     memory: { clutter: clutterMap, flashes, silences, seen },
   };

@@ -11,7 +11,9 @@ import { isSound, judgeScans } from './findings';
 import { changesCells, type ReadCells, repairedCells } from './repair';
 import { type Traits, traitsOf } from './traits';
 
-export { FAULT_REASONS, type ScanFault } from './faults';
+export { CLUTTER_MEMORY } from './clutter';
+export type { Hole } from './dropouts';
+export { FAULT_REASONS } from './faults';
 export { type Finding, isSound, judgeScans, type Repair } from './findings';
 export { changesCells, repairedCells } from './repair';
 export { type Traits, traitsOf } from './traits';

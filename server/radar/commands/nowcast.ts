@@ -13,11 +13,12 @@ import type { StoredScan } from '../frames/image';
 import { unpackCells } from '../frames/raster';
 import { NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
 import { geometryOf, type Grid } from '../grid/geometry';
-import { nowcast, pickHistory } from '../nowcast';
+import { nowcast } from '../nowcast';
 import { EVENT_FILE, frameFile, readEvent, writeEvent } from '../readers/event-folder';
 import { isoSeconds } from '../readers/time';
 import { openRecording, type Recording } from '../sources/replay/recording';
 
+import { soundHistory } from './history';
 import { withWorkers } from './with-workers';
 
 export interface NowcastOptions {
@@ -117,7 +118,9 @@ export async function runNowcast({ folder, out, minutes, at }: NowcastOptions): 
     }
     const log = { warn: (line: unknown) => console.error(line) };
     const recording = await openRecording(folder, { workers, log });
-    const history = await Promise.all(pickHistory(recording.times).map(recording.load));
+    const history = await soundHistory(recording, workers, (text) =>
+      log.warn(`Radar recording: ${text}`),
+    );
 
     const count = out !== undefined && (await writeFrames(recording, history, { out, minutes }));
     if (!at) return `Wrote ${count} frames to ${out}`;

@@ -51,8 +51,18 @@ export function createCatalog(
     maxSize: LIST_BYTES,
     sizeCalculation: sizeOf,
   });
-  const shared = new LRUCache<string, { at: number; done: Promise<void> }>({ max: MOST_LISTS });
-  const loading = new Map<string, Promise<RainFrame | undefined>>();
+  // Lists are shared anew in each minute of the clock, so the minute is part of the key.
+  const shared = new LRUCache<string, true, () => Promise<void>>({
+    max: MOST_LISTS,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: write }) => write().then(() => true),
+  });
+  // The frame cache keeps what was loaded, so this one holds only the loads that are under way.
+  const loads = new LRUCache<string, RainFrame>({
+    max: MOST_LISTS,
+    ignoreFetchAbort: true,
+    fetchMethod: loadFrame,
+  });
 
   async function share(id: string, list: StoredList, frames: RainFrame[]): Promise<void> {
     if (!store) return;
@@ -76,11 +86,7 @@ export function createCatalog(
   }
 
   async function findFrame(id: string): Promise<RainFrame | undefined> {
-    const known = frameCache.find(id) ?? loading.get(id);
-    if (known) return known;
-    const pending = loadFrame(id).finally(() => loading.delete(id));
-    loading.set(id, pending);
-    return pending;
+    return frameCache.find(id) ?? loads.fetch(id).finally(() => loads.delete(id));
   }
 
   async function findFrames(ids: string[]): Promise<RainFrame[] | undefined> {
@@ -107,12 +113,8 @@ export function createCatalog(
       const crowdedOut = frames.filter((frame) => !frameCache.find(frame.id));
       frameCache.keep(crowdedOut, now);
 
-      let sharing = shared.get(id);
-      if (!sharing || now() - sharing.at >= SHARE_EVERY) {
-        sharing = { at: now(), done: share(id, list, frames) };
-        shared.set(id, sharing);
-      }
-      await sharing.done;
+      const minute = Math.floor(now() / SHARE_EVERY);
+      await shared.fetch(`${id} ${minute}`, { context: () => share(id, list, frames) });
       return id;
     },
 

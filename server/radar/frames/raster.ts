@@ -5,6 +5,8 @@
 
 import { deflateRawSync, inflateRawSync, type ZlibOptions } from 'node:zlib';
 
+import type { Window } from '../grid/cells';
+
 export const BLOCK_SIDE = 128;
 
 type Cells = Uint8Array | Uint16Array;
@@ -114,6 +116,24 @@ export function unpackCells(raster: Raster, stride = 1): Uint16Array {
     for (let across = 0; across < blocksAcross(raster.width); across++) {
       const block = inflateBlock(storedBlock(raster, across, down));
       if (block !== 0) pasteBlock(block, { cells, width }, across * side, down * side, stride);
+    }
+  }
+  return cells;
+}
+
+/** Inflates only the blocks that the window touches. */
+export function unpackWindow(raster: Raster, { left, top, right, bottom }: Window): Uint16Array {
+  const width = right - left;
+  const cells = new Uint16Array(width * (bottom - top));
+  for (let y = top - (top % BLOCK_SIDE); y < bottom; y += BLOCK_SIDE) {
+    for (let x = left - (left % BLOCK_SIDE); x < right; x += BLOCK_SIDE) {
+      const block = inflateBlock(storedBlock(raster, x / BLOCK_SIDE, y / BLOCK_SIDE));
+      const [first, end] = [Math.max(left, x), Math.min(right, x + BLOCK_SIDE)];
+      for (let row = Math.max(top, y); row < Math.min(bottom, y + BLOCK_SIDE); row++) {
+        const [from, to] = [(row - y) * BLOCK_SIDE + first - x, (row - top) * width + first - left];
+        if (typeof block === 'number') cells.fill(block, to, to + end - first);
+        else cells.set(block.subarray(from, from + end - first), to);
+      }
     }
   }
   return cells;

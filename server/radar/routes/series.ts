@@ -7,6 +7,7 @@ import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
 import { forecastReader } from '../frames/forecast';
 import type { RainFrame, Timeline } from '../frames/frame';
 import { fitToTiles, rateAt } from '../frames/rate';
+import { missingTimes } from '../sources/frame-times';
 
 type Rain = Pick<PointReply, 'series' | 'motion'>;
 
@@ -35,8 +36,21 @@ function modelRain({ past, nowcast }: Timeline, spot: Coordinates): Rain {
   return { series: [...past, ...nowcast].map((frame) => plainSample(frame, spot)), motion: null };
 }
 
-function radarRain({ past, nowcast, forecast }: Timeline, spot: Coordinates): Rain {
-  const seen = past.map((frame) => scanSample(frame, spot));
+/** A gap in the scans has no frames, and a sample that says unknown for each one that it lacks. */
+function seenRain({ past, source }: Timeline, spot: Coordinates): RainSample[] {
+  const missing = missingTimes(
+    past.map(({ time }) => time),
+    source.stepMinutes,
+  );
+  return [
+    ...past.map((frame) => scanSample(frame, spot)),
+    ...missing.map((time) => ({ time, mmPerHour: null, chance: null })),
+  ].sort((a, b) => a.time - b.time);
+}
+
+function radarRain(timeline: Timeline, spot: Coordinates): Rain {
+  const { nowcast, forecast } = timeline;
+  const seen = seenRain(timeline, spot);
   if (!forecast || !nowcast[0]) return { series: seen, motion: null };
   const steps = nowcast.map(({ time, image, odds }) => ({ time, image, ...odds! }));
   const { samples, motion } = forecastReader({ ...forecast, steps }, nowcast[0].grid)(spot);

@@ -1,4 +1,4 @@
-/** Turns the scans of one grid into a timeline with a nowcast. Feeds, replay and demo all use it. */
+/** Checks the scans of one grid, and makes a timeline with a nowcast of them. Feeds, replay and demo all use it. */
 
 import type { RadarSource } from '@/core/radar/api';
 import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
@@ -7,7 +7,10 @@ import { forecastGridOf, forecastJob } from '../frames/forecast';
 import { idOf, makeFrame, type Timeline } from '../frames/frame';
 import type { StoredScan } from '../frames/image';
 import type { Grid } from '../grid/geometry';
+import { pickHistory } from '../nowcast';
 
+import type { CheckReport } from './check-report';
+import { createChecker } from './checker';
 import { frameTimes, usualStepMinutes } from './frame-times';
 import { describeSource, isStale, REACH, type SourceContext } from './source';
 
@@ -16,17 +19,23 @@ type Nowcast = Pick<Timeline, 'nowcast' | 'forecast'>;
 const NO_NOWCAST: Nowcast = { nowcast: [], forecast: undefined };
 
 export interface Sequence {
-  /** Serves these scans, oldest first, together with their nowcast. One call at a time. */
+  /** Takes scans, oldest first, and serves the sound ones with their nowcast. One call at a time. */
   publish: (scans: readonly StoredScan[]) => Promise<void>;
   timeline: () => Timeline | null;
+  /** The time of the newest sound scan that was served, however old. */
+  newest: () => number | undefined;
+  checks: () => CheckReport;
 }
 
 export function createSequence(
   grid: Grid,
   about: Pick<RadarSource, 'kind' | 'credit'>,
   { workers, frameCache, now }: SourceContext,
+  warn: (text: string) => void,
 ): Sequence {
   const forecastGrid = forecastGridOf(grid);
+  const checker = createChecker(grid, workers, warn);
+  let newest: number | undefined;
   let served: Timeline | undefined;
   let latest: { basis: string; result: Nowcast } | undefined;
 
@@ -45,11 +54,13 @@ export function createSequence(
     return latest.result;
   }
 
-  async function publish(scans: readonly StoredScan[]): Promise<void> {
-    const times = scans.map(({ time }) => time);
+  async function publish(unchecked: readonly StoredScan[]): Promise<void> {
+    const times = await checker.judge(unchecked);
     const shown = frameTimes(times);
+    const scans = await checker.repaired([...shown, ...pickHistory(times)]);
     const past = scans.flatMap((scan) => (shown.includes(scan.time) ? makeFrame(scan, grid) : []));
-    const source = describeSource(grid, { ...about, stepMinutes: usualStepMinutes(times) });
+    const stepMinutes = usualStepMinutes(unchecked.map(({ time }) => time));
+    const source = describeSource(grid, { ...about, stepMinutes });
     let ahead = NO_NOWCAST;
     try {
       ahead = await forecastFrom(scans);
@@ -59,6 +70,7 @@ export function createSequence(
       frameCache.keep(ahead.nowcast, () => times.at(-1)! + OLDEST_USABLE_SCAN);
       frameCache.keep(past, ({ time }) => time + REACH);
       served = { source, past, ...ahead };
+      newest = times.at(-1) ?? newest;
     }
   }
 
@@ -68,5 +80,5 @@ export function createSequence(
     return { ...served, past, ...(isStale(past, now()) && NO_NOWCAST) };
   }
 
-  return { publish, timeline };
+  return { publish, timeline, newest: () => newest, checks: checker.report };
 }

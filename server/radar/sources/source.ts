@@ -10,6 +10,8 @@ import { MAX_ZOOM } from '../frames/tiles/plan';
 import { boundsOf, type Grid } from '../grid/geometry';
 import type { Workers } from '../workers';
 
+import type { CheckReport } from './check-report';
+
 /** How far a timeline reaches back, and ahead. */
 export const REACH = 2 * HOUR;
 
@@ -20,8 +22,9 @@ export interface FixedSource {
   /** Settles once the first scans are served, or have failed to be. */
   ready: Promise<void>;
   timeline: () => Timeline | null;
-  /** The time of the newest scan, however old. */
+  /** The time of the newest sound scan, however old. */
   newest: () => number | undefined;
+  checks: () => CheckReport | undefined;
   stop: () => void;
 }
 

@@ -57,10 +57,16 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
     const isUnchanged =
       same?.scans.length === scans.length && same.scans.every((scan, at) => scan === scans[at]);
     if (isUnchanged) return;
-    const sequence = same?.sequence ?? createSequence(grid, { kind: 'radar', credit }, context);
+    const sequence =
+      same?.sequence ?? createSequence(grid, { kind: 'radar', credit }, context, warn);
     // The scans are served even where their nowcast fails.
     await sequence.publish(scans).catch((error: unknown) => warn(`no nowcast: ${reasonOf(error)}`));
     served = { key, sequence, scans };
+  }
+
+  /** A scan that was set aside doesn't count. */
+  function newest(): number | undefined {
+    return served?.sequence.newest() ?? collector.products()[0]?.scans.at(-1)?.time;
   }
 
   function notePassedOver(others: ProductScans[]): void {
@@ -74,8 +80,8 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
   /** One line at the start and at each recovery. Trouble is logged as it begins, and hourly. */
   function report(best: ProductScans | undefined, fault: string | undefined): void {
     const why = fault ?? collector.whyEmpty();
-    const line = best ? summaryOf(best, now()) : `no scans: ${why}`;
-    const isWell = best && !fault && !isStale(best.scans, now());
+    const line = best ? summaryOf(best, now(), newest()) : `no scans: ${why}`;
+    const isWell = best && !fault && !isStale([{ time: newest()! }], now());
     const state = fault ?? (isWell ? 'well' : best ? 'stale' : 'empty');
     if (state === said?.state && (isWell || Math.abs(now() - said.at) < REMIND_EVERY)) return;
     if (!isStopped && (isWell || !said)) announce(`Radar ${name}: ${line}`);
@@ -90,10 +96,19 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
     if (best || !hasBacklog) report(best, fault);
   }
 
+  /** Scans that all look alike may be frozen or blank, which only those before them can tell. */
+  async function collect(): Promise<boolean> {
+    for (;;) {
+      const hasBacklog = await collector.poll();
+      const pictures = new Set(collector.products()[0]?.scans.map(({ image }) => image.digest));
+      if (!hasBacklog || isStopped || pictures.size !== 1) return hasBacklog;
+    }
+  }
+
   /** The reading of a backlog goes on while the scans so far get their nowcast. */
   async function step(): Promise<number> {
     let fault: string | undefined;
-    const hasBacklog = await collector.poll().catch((error: unknown) => {
+    const hasBacklog = await collect().catch((error: unknown) => {
       fault = reasonOf(error);
       return false;
     });
@@ -113,7 +128,8 @@ export function startFeed({ name, listing }: Feed, context: SourceContext): Fixe
     name,
     ready: ready.then(() => updating),
     timeline: () => served?.sequence.timeline() ?? null,
-    newest: () => collector.products()[0]?.scans.at(-1)?.time,
+    newest,
+    checks: () => served?.sequence.checks(),
     stop() {
       isStopped = true;
       stop();

@@ -31,13 +31,17 @@ export function describeProduct({ product, credit, grid }: ProductScans): string
   return `${productName(product)}${maker}, ${describeGrid(grid)}`;
 }
 
-export function summaryOf(served: ProductScans, now: number): string {
-  const newest = served.scans.at(-1)!.time;
+/** The feed's age counts from `newest`, which is earlier than its last scan if that was set aside. */
+export function summaryOf(
+  served: ProductScans,
+  now: number,
+  newest = served.scans.at(-1)!.time,
+): string {
   const step = stepMinutesOf(served);
   const age = `${describeAge(Math.max(0, now - newest))} old`;
   return [
     describeProduct(served),
     step === null ? 'one scan so far' : `every ${step} min`,
-    `newest scan ${isoSeconds(newest)} (${age}${isStale(served.scans, now) ? ', stale' : ''})`,
+    `newest scan ${isoSeconds(newest)} (${age}${isStale([{ time: newest }], now) ? ', stale' : ''})`,
   ].join(', ');
 }

@@ -33,7 +33,12 @@ export function startReplay(recording: Recording, context: SourceContext): Fixed
   let serving: Run | undefined;
 
   function begin(): Run {
-    const sequence = createSequence(grid, { kind: 'radar', credit: `${credit} (replay)` }, context);
+    const sequence = createSequence(
+      grid,
+      { kind: 'radar', credit: `${credit} (replay)` },
+      context,
+      warn,
+    );
     const shift = Math.floor(now() / MINUTE) * MINUTE - openingTime(times);
     return { sequence, shift, waiting: times, scans: [] };
   }
@@ -60,6 +65,7 @@ export function startReplay(recording: Recording, context: SourceContext): Fixed
     ...repeat(advance),
     name: 'replay',
     timeline: () => serving?.sequence.timeline() ?? null,
-    newest: () => serving?.scans.at(-1)?.time,
+    newest: () => serving?.sequence.newest(),
+    checks: () => serving?.sequence.checks(),
   };
 }
