@@ -41,20 +41,25 @@ function pickLooks(watched: readonly Traits[]): Traits[] {
  * hide. Half of the looks must show it in dry surroundings, since a storm's core can stand still too.
  */
 function steadyCells(shape: GridShape, looks: Traits[], specks: Uint32Array[][]): Set<number> {
-  const shown = new Map<number, number>();
+  // A bit for each look.
+  const shown = new Uint8Array(shape.width * shape.height);
+  const repeated = new Set<number>();
   specks.forEach((own, look) => {
-    for (const speck of own)
-      for (const at of speck) shown.set(at, (shown.get(at) ?? 0) | (1 << look));
+    for (const speck of own) {
+      for (const at of speck) {
+        if (shown[at]) repeated.add(at);
+        shown[at]! |= 1 << look;
+      }
+    }
   });
   const allowedMisses = looks.length >= 5 ? 1 : 0;
   const steady = new Set<number>();
-  for (const [at, bits] of shown) {
-    if ((bits & (bits - 1)) === 0) continue;
+  for (const at of repeated) {
     const square = squareOf(shape, looks[0]!.squares, at);
     let [showings, clearShowings, clearMisses] = [0, 0, 0];
     looks.forEach(({ squares }, look) => {
       const isClear = squares.rate[square]! < RAINY_UNITS && squares.seen[square]! > 0;
-      const isShown = (bits & (1 << look)) !== 0;
+      const isShown = (shown[at]! & (1 << look)) !== 0;
       showings += Number(isShown);
       clearShowings += Number(isClear && isShown);
       clearMisses += Number(isClear && !isShown);
@@ -121,6 +126,6 @@ export function removeClutter(shape: GridShape, cells: Uint16Array, clutter: Uin
       });
     }
     const median = around.sort((a, b) => a - b)[(around.length - 1) >> 1] ?? 0;
-    if (cells[at]! > 2 * median) cells[at] = median;
+    cells[at] = Math.min(cells[at]!, median);
   }
 }

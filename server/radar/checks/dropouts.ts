@@ -2,11 +2,11 @@
 
 import { MINUTE } from '@/core/time';
 
-import type { GridShape, Window } from '../grid/cells';
+import { type GridShape, UNITS_PER_MM, type Window } from '../grid/cells';
 
 import { isFading, LONG_LIVED } from './faults';
-import { forEachNear, indicesWhere, maskOf, patchesOf, sumOver } from './patches';
-import { areaKm2, isInFullView, rainySquares, type Squares, travelIn } from './squares';
+import { indicesWhere, near, patchesOf, sumOver } from './patches';
+import { areaKm2, isInFullView, isRainGone, rainySquares, type Squares, travelIn } from './squares';
 import type { Traits } from './traits';
 
 /** A square is lost when it has this much less coverage, in percent. */
@@ -15,9 +15,11 @@ const LOST_SHARE = 25;
 const SMALLEST_KM2 = 300;
 /** A larger hole is bridged in parts, which bounds the memory that a bridge takes. */
 const PART_KM = 600;
-/** So much rain doesn't vanish without a trace from one scan to the next. */
-const VANISHED_KM2 = 2000;
+/** So much rain doesn't vanish in one step: its area, and its mm/h × km² for each minute of the step. */
+const VANISHED = { km2: 1500, rainPerMinute: 300 };
 const LONGEST_STEP = 20 * MINUTE;
+/** A radar reaches beyond the rain that it lost. */
+const SILENT_BEYOND_KM = 40;
 /** A silent radar is back when this share of its squares has an echo. */
 const ECHOING = 0.1;
 
@@ -46,21 +48,28 @@ export interface Sighting {
 
 function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Silence[] {
   const { squares, time } = scan;
-  if (time - last.time > LONGEST_STEP) return [];
-  const reach = travelIn(squares, time - last.time);
-  const hasVanished = (at: number): boolean => {
-    let rain = 0;
-    forEachNear(squares, at, reach, (near) => void (rain += squares.rate[near]!));
-    return rain === 0 && isInFullView(squares, at, reach);
-  };
-  const vanished = rainySquares(last.squares).filter(
-    (at) => squares.rate[at] === 0 && hasVanished(at),
+  const elapsed = time - last.time;
+  if (elapsed > LONGEST_STEP) return [];
+  const reach = travelIn(squares, elapsed);
+  const isDryAround = (at: number): boolean => sumOver(near(squares, [at], 1), squares.rate) === 0;
+
+  function hasVanished(patch: number[]): boolean {
+    if (areaKm2(squares, patch.length) < VANISHED.km2) return false;
+    const rain = sumOver(patch, last.squares.rate);
+    const around = near(squares, patch, reach);
+    return (
+      areaKm2(squares, rain / UNITS_PER_MM) >= (VANISHED.rainPerMinute * elapsed) / MINUTE &&
+      isRainGone(rain, around, last.squares, squares) &&
+      patch.some((at) => isInFullView(squares, at, reach)) &&
+      !isFading([...around], time, last, prior)
+    );
+  }
+
+  const dried = rainySquares(last.squares).filter(
+    (at) => squares.rate[at] === 0 && squares.seen[at]! > 0 && isDryAround(at),
   );
-  return patchesOf(squares, vanished)
-    .filter(
-      (patch) =>
-        areaKm2(squares, patch.length) >= VANISHED_KM2 && !isFading(patch, time, last, prior),
-    )
+  return patchesOf(squares, dried)
+    .filter(hasVanished)
     .map((patch) => ({ since: time, squares: patch }));
 }
 
@@ -77,15 +86,10 @@ export function findSilences(
   return [...earlier.filter(lasts), ...(last ? newSilences(scan, last, sound.at(-2)) : [])];
 }
 
-/** The squares whose dry cells aren't to be believed. A radar reaches beyond the rain that it lost. */
+/** The squares whose dry cells aren't to be believed. */
 export function silentSquares({ squares }: Traits, silences: readonly Silence[]): number[] {
-  if (silences.length === 0) return [];
-  const mask = maskOf(
-    squares,
-    silences.flatMap((silence) => silence.squares),
-    travelIn(squares, LONGEST_STEP),
-  );
-  return indicesWhere(mask.length, (at) => mask[at] === 1);
+  const lost = silences.flatMap((silence) => silence.squares);
+  return [...near(squares, lost, Math.round(SILENT_BEYOND_KM / squares.sideKm))];
 }
 
 export function windowAround(

@@ -3,7 +3,7 @@
 import { HOUR, MINUTE } from '@/core/time';
 
 import { indicesWhere, sumOver } from './patches';
-import { areaKm2, isInFullView, rainySquares, travelIn } from './squares';
+import { areaKm2, isInFullView, isRainGone, rainySquares, travelIn } from './squares';
 import type { Traits } from './traits';
 
 export type ScanFault = 'blank' | 'frozen' | 'empty';
@@ -47,7 +47,9 @@ function isBlank(scan: Traits, earlier: readonly Traits[], followsBlank: boolean
   const [last, prior] = [earlier.at(-1)!, earlier.at(-2)];
   const { rate, seen } = scan.squares;
   const inView = indicesWhere(seen.length, (at) => seen[at]! > 0 && last.squares.seen[at]! > 0);
-  if (sumOver(inView, rate) > NEXT_TO_NOTHING * sumOver(inView, last.squares.rate)) return false;
+  const rain = sumOver(inView, last.squares.rate);
+  if (sumOver(inView, rate) > NEXT_TO_NOTHING * rain) return false;
+  if (!isRainGone(rain, inView, last.squares, scan.squares)) return false;
 
   const elapsed = scan.time - last.time;
   const rainy = rainySquares(last.squares).filter((at) => seen[at]! > 0);
@@ -71,7 +73,8 @@ function isSameRain({ squares }: Traits, { squares: other }: Traits): boolean {
     if ((squares.rate[at] === 0 && other.rate[at] === 0) || squares.seen[at] !== other.seen[at])
       continue;
     wet++;
-    if (squares.rate[at] !== other.rate[at]) changed++;
+    if (squares.rate[at] !== other.rate[at] || squares.checksum[at] !== other.checksum[at])
+      changed++;
   }
   return wet > 1 && changed <= MOST_CHANGED * wet;
 }

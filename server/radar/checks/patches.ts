@@ -14,7 +14,7 @@ export function forEachNear(
   { width, height }: Size,
   at: number,
   reach: number,
-  visit: (near: number) => void,
+  visit: (other: number) => void,
 ): void {
   const [col, row] = [at % width, Math.floor(at / width)];
   const [left, right] = [Math.max(0, col - reach), Math.min(width - 1, col + reach)];
@@ -30,14 +30,16 @@ export function indicesWhere(count: number, passes: (at: number) => boolean): nu
   return found;
 }
 
-/** 1 for these cells and all within `reach` of them. */
-export function maskOf(size: Size, cells: Iterable<number>, reach = 0): Uint8Array {
-  const mask = new Uint8Array(size.width * size.height);
-  const mark = (near: number): void => void (mask[near] = 1);
-  for (const at of cells) {
-    if (reach === 0) mask[at] = 1;
-    else forEachNear(size, at, reach, mark);
-  }
+/** These cells and all within `reach` of them. */
+export function near(size: Size, cells: Iterable<number>, reach: number): Set<number> {
+  const found = new Set<number>();
+  for (const at of cells) forEachNear(size, at, reach, (other) => found.add(other));
+  return found;
+}
+
+export function maskOf({ width, height }: Size, cells: Iterable<number>): Uint8Array {
+  const mask = new Uint8Array(width * height);
+  for (const at of cells) mask[at] = 1;
   return mask;
 }
 

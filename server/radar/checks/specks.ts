@@ -8,6 +8,8 @@ import { cellSideKm, forEachNear, maskOf, meanOver, patchesOf } from './patches'
 const WIDTH_KM = 9;
 /** Nor is a round one of this radius. */
 const BROAD_RADIUS_KM = 4;
+/** Nor is a long band, however narrow. */
+const LARGEST_KM2 = 500;
 /** A speck's cells are this many times their surroundings. */
 const CONTRAST = 4;
 const RIM_KM = 2;
@@ -64,8 +66,9 @@ function sortPatches(
   peaks: readonly number[],
 ): Record<'specks' | 'others', number[][]> {
   const isPeak = maskOf(shape, peaks);
-  const inCells = (km: number): number => Math.max(1, Math.round(km / cellSideKm(shape)));
-  const [broadReach, rimReach] = [inCells(BROAD_RADIUS_KM), inCells(RIM_KM)];
+  const cellKm = cellSideKm(shape);
+  const broadReach = Math.ceil(BROAD_RADIUS_KM / cellKm - 0.25);
+  const rimReach = Math.max(1, Math.round(RIM_KM / cellKm));
 
   /** True if the peak goes on for so many cells in each of the four directions. */
   function isInside(at: number, reach: number): boolean {
@@ -92,6 +95,7 @@ function sortPatches(
   function isSpeck(patch: number[]): boolean {
     const mean = meanOver(patch, cells);
     return (
+      patch.length * cellKm ** 2 <= LARGEST_KM2 &&
       patch.some((at) => cells[at]! >= mean / 2 && !isInside(at, 1)) &&
       !patch.some((at) => isInside(at, broadReach)) &&
       mean >= CLIFF * rimMean(patch)

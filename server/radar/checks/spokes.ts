@@ -5,8 +5,7 @@ import { MINUTE } from '@/core/time';
 
 import type { GridShape } from '../grid/cells';
 
-import { cellSideKm, forEachNear, meanOver, patchesOf } from './patches';
-import { listSpecks } from './specks';
+import { cellSideKm, near, patchesOf, sumOver } from './patches';
 import { isInFullView, squareOf, travelIn } from './squares';
 import type { Traits } from './traits';
 
@@ -31,8 +30,8 @@ interface Line {
 /** A long, straight and narrow patch of echo. */
 export interface Streak extends Line {
   cells: Uint32Array;
-  /** The mean of its cells. */
-  rate: number;
+  /** The sum of its cells. */
+  rain: number;
 }
 
 export interface Flash extends Line {
@@ -72,9 +71,7 @@ export function findStreaks(
     const { length, breadth, ...line } = measure(shape, patch);
     const isStreak =
       length >= SHORTEST_KM && breadth <= Math.min(WIDEST_KM, length / LEAST_SLENDERNESS);
-    return isStreak
-      ? { ...line, cells: Uint32Array.from(patch), rate: meanOver(patch, cells) }
-      : [];
+    return isStreak ? { ...line, cells: Uint32Array.from(patch), rain: sumOver(patch, cells) } : [];
   });
 }
 
@@ -90,24 +87,14 @@ function isAlong(line: Line, other: Line): boolean {
 
 /** True if the scan before saw the place, and had no rain from which the streak could have come. */
 function isSudden(shape: GridShape, streak: Streak, scan: Traits, before: Traits): boolean {
-  const { squares, specks } = before;
+  const { squares } = before;
   const elapsed = scan.time - before.time;
   const reach = travelIn(squares, elapsed);
   const own = [...new Set(streak.cells.map((at) => squareOf(shape, squares, at)))];
   const inView = own.filter((at) => isInFullView(squares, at, reach));
   if (elapsed > LONGEST_STEP || inView.length < own.length / 2) return false;
-  // The squares leave specks out, and a line of real showers can begin as a row of them.
-  const inSpecks = new Map<number, number>();
-  listSpecks(specks).forEach((speck, index) => {
-    for (const square of speck.map((at) => squareOf(shape, squares, at))) {
-      inSpecks.set(square, (inSpecks.get(square) ?? 0) + specks.rates[index]! / squares.side ** 2);
-    }
-  });
-  const near = new Set<number>();
-  for (const at of own) forEachNear(squares, at, reach, (square) => near.add(square));
-  const rateIn = (at: number): number => squares.rate[at]! + (inSpecks.get(at) ?? 0);
-  const earlierRain = [...near].reduce((sum, at) => sum + rateIn(at), 0) * squares.side ** 2;
-  return streak.rate * streak.cells.length >= SUDDEN_GROWTH * earlierRain;
+  const earlierRain = sumOver(near(squares, own, reach), squares.total) * squares.side ** 2;
+  return streak.rain >= SUDDEN_GROWTH * earlierRain;
 }
 
 /** The cells of the scan's spokes, and the flashes to remember. */

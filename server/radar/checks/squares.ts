@@ -4,19 +4,24 @@ import { HOUR } from '@/core/time';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
 
-import { cellSideKm, forEachNear, indicesWhere, type Size } from './patches';
+import { cellSideKm, forEachNear, indicesWhere, type Size, sumOver } from './patches';
 
 const SIDE_KM = 10;
 /** Rain seldom travels faster. */
 const FASTEST_KMH = 100;
+const LEAST_LOSS = 0.7;
 export const RAINY_UNITS = 0.2 * UNITS_PER_MM;
 
 export interface Squares extends Size {
   /** In cells. */
   side: number;
   sideKm: number;
-  /** The mean of the square's known cells, rounded up so that any rain shows. */
+  /** The mean of its known cells without the specks, so that clutter makes no dry day look wet. */
   rate: Uint16Array;
+  /** The same with the specks, most of which are small showers. */
+  total: Uint16Array;
+  /** A checksum of the cells in `rate`. It changes when rain moves within the square. */
+  checksum: Uint8Array;
   /** The percentage of its cells that have data. */
   seen: Uint8Array;
 }
@@ -33,29 +38,44 @@ export function squareOf(
   return Math.floor(cell / shape.width / side) * width + Math.floor((cell % shape.width) / side);
 }
 
-/** Only the `wet` cells count as rain. */
-export function toSquares(shape: GridShape, cells: Uint16Array, wet: Iterable<number>): Squares {
+export function toSquares(
+  shape: GridShape,
+  cells: Uint16Array,
+  wet: Record<'rain' | 'specks', Iterable<number>>,
+): Squares {
   const side = squareSide(shape);
   const [width, height] = [Math.ceil(shape.width / side), Math.ceil(shape.height / side)];
-  const [sums, known] = [new Float64Array(width * height), new Uint32Array(width * height)];
-  for (const at of wet) sums[squareOf(shape, { side, width }, at)]! += cells[at]!;
+  const known = new Uint32Array(width * height);
   for (let row = 0, at = 0; row < shape.height; row++) {
     const rowEnd = at + shape.width;
     for (let square = Math.floor(row / side) * width; at < rowEnd; square++) {
       let count = 0;
-      for (const end = Math.min(rowEnd, at + side); at < end; at++)
+      for (const end = Math.min(rowEnd, at + side); at < end; at++) {
         if (cells[at] !== NO_DATA) count++;
+      }
       known[square]! += count;
     }
   }
-  const [rate, seen] = [new Uint16Array(sums.length), new Uint8Array(sums.length)];
-  for (let at = 0; at < sums.length; at++) {
+  const seen = new Uint8Array(known.length).map((_, at) => {
     const across = Math.min(side, shape.width - (at % width) * side);
     const down = Math.min(side, shape.height - Math.floor(at / width) * side);
-    rate[at] = Math.ceil(sums[at]! / (known[at] || 1));
-    seen[at] = Math.ceil((100 * known[at]!) / (across * down));
+    return Math.ceil((100 * known[at]!) / (across * down));
+  });
+
+  const sums = new Float64Array(known.length);
+  const layout = { side, width };
+  /** Adds the cells to those before. Means are rounded up, so that any rain shows. */
+  function meansWith(added: Iterable<number>): Uint16Array {
+    for (const at of added) sums[squareOf(shape, layout, at)]! += cells[at]!;
+    return new Uint16Array(sums.length).map((_, at) => Math.ceil(sums[at]! / (known[at] || 1)));
   }
-  return { width, height, side, sideKm: side * cellSideKm(shape), rate, seen };
+  const [rate, total] = [meansWith(wet.rain), meansWith(wet.specks)];
+  const checksum = new Uint8Array(known.length);
+  for (const at of wet.rain) {
+    checksum[squareOf(shape, layout, at)]! +=
+      Math.imul(at ^ (at << 13) ^ cells[at]!, at | 1) >>> 12;
+  }
+  return { width, height, side, sideKm: side * cellSideKm(shape), rate, total, checksum, seen };
 }
 
 export function areaKm2({ sideKm }: Squares, count: number): number {
@@ -64,6 +84,16 @@ export function areaKm2({ sideKm }: Squares, count: number): number {
 
 export function rainySquares({ rate }: Squares): number[] {
   return indicesWhere(rate.length, (at) => rate[at]! >= RAINY_UNITS);
+}
+
+/** True if so much `rain` is missing from these squares, and didn't just move or break into specks. */
+export function isRainGone(
+  rain: number,
+  around: Iterable<number>,
+  before: Squares,
+  after: Squares,
+): boolean {
+  return sumOver(around, before.total) - sumOver(around, after.total) >= LEAST_LOSS * rain;
 }
 
 /** How many squares rain can cross in this time. */

@@ -15,7 +15,6 @@ export interface Traits {
   time: number;
   specks: Specks;
   streaks: Streak[];
-  /** Without the specks, so that clutter makes no dry day look wet. */
   squares: Squares;
   /** How many cells are wetter than their four neighbours, specks aside. */
   summits: number;
@@ -32,7 +31,7 @@ export function traitsOf(shape: GridShape, { time, cells }: Scan): Traits {
   const { width } = shape;
   const isSummit = (at: number): boolean =>
     cells[at]! > Math.max(cells[at - 1]!, cells[at + 1]!, cells[at - width]!, cells[at + width]!);
-  const squares = toSquares(shape, cells, rain);
+  const squares = toSquares(shape, cells, { rain, specks: specks.cells });
   return {
     time,
     specks,

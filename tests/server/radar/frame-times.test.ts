@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { MINUTE, SECOND } from '@/core/time';
-import { frameTimes } from '@/server/radar/sources/frame-times';
+import { frameTimes, missingTimes } from '@/server/radar/sources/frame-times';
 
 const shown = (minutes: number[]) =>
   frameTimes(minutes.map((minute) => minute * MINUTE)).map((time) => time / MINUTE);
@@ -33,4 +33,19 @@ it('ends on the newest scan, keeps frames four minutes apart, and keeps the earl
       expect(after).toEqual(expect.arrayContaining(before.slice(0, -1)));
     }),
   );
+});
+
+it.each([1, 2, 2.5, 3, 5, 10, 15])('finds no gap in a whole feed with a step of %d min', (step) => {
+  for (let count = 2; count < 20; count++) {
+    const times = Array.from({ length: count }, (_, index) => (7 + index * step) * MINUTE);
+    expect(missingTimes(frameTimes(times), Math.round(step))).toEqual([]);
+  }
+});
+
+it('finds each frame that is missing', () => {
+  const missing = missingTimes(
+    [0, 10, 40.2, 50].map((minute) => minute * MINUTE),
+    10,
+  );
+  expect(missing).toEqual([20 * MINUTE, 30 * MINUTE]);
 });

@@ -19,10 +19,13 @@ const COLOURS = [CLEAR, ...RAIN_BANDS.map(({ rgba }) => rgba)].map(String);
 /** From dry to a cloudburst between one cell and the next. */
 const speckled: Rain = (col, row) => [0, 0, 0.3, 2, 9, 80][(col * col + 7 * row * col + row) % 6];
 
+/** The rain moves a row from scan to scan, or it would be taken for clutter. */
 function replayOf(rain: Rain) {
   const folder = tempFolder();
-  for (const time of [-10, -5, 0].map((minutes) => NOON + minutes * MINUTE)) {
-    writeFileSync(path.join(folder, `${time}`), HOLLAND.file(time, rain));
+  for (const step of [0, 1, 2]) {
+    const time = NOON + (step - 2) * 5 * MINUTE;
+    const moved: Rain = (col, row) => rain(col, row + step);
+    writeFileSync(path.join(folder, `${time}`), HOLLAND.file(time, moved));
   }
   return folder;
 }
