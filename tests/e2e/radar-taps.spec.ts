@@ -33,7 +33,7 @@ const hatchedHills = (east, north, minutes) => (east > 45 ? null : hills(east - 
 /** Points of the page that show the map alone: clear of its labels, buttons, pin and arrow. */
 async function seededPoints(page, count, seed) {
   const { x, y, width } = await page.getByTestId('map-card').boundingBox();
-  const [top, pin, bottom] = [225, 343, (await page.getByTestId('timeline').boundingBox()).y - 30];
+  const [top, pin, bottom] = [225, 343, (await page.getByTestId('timeline').boundingBox()).y - 76];
   const pairs = fc.tuple(fc.nat(width - 40), fc.nat(Math.floor(bottom) - top));
   const points = fc
     .sample(pairs, { seed, numRuns: 5 * count, unbiased: true })

@@ -134,7 +134,7 @@ test.describe('on a small touch screen', () => {
     const boxes = '[data-testid=timeline], [data-testid=answer-card], [data-testid=map-card]';
     await expectNothingClipped(page, boxes);
     await enlargeText(page);
-    for (const fold of ['Show graph', 'Hide graph']) {
+    for (const fold of ['Hide graph', 'Show graph']) {
       await page.getByRole('button', { name: fold }).click();
       await expect(() => expectNothingClipped(page, boxes)).toPass();
       await expect(page.getByRole('button', { name: 'Play' })).toBeInViewport({ ratio: 1 });

@@ -1,6 +1,6 @@
 import { Link } from 'expo-router';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
@@ -19,7 +19,7 @@ import { Touchable } from '../kit/Touchable';
 import { MAP_TEXT_SCALE, MapChip } from './MapChip';
 
 /** Says so on the map when its rain, or the sentence, is anything but a recent radar's. */
-export function SourceLabels({ view }: { view: RadarView }): ReactNode {
+export const SourceLabels = memo(function SourceLabels({ view }: { view: RadarView }): ReactNode {
   const now = useNow();
   const { list, basis, frames, outlook } = view;
   const caveat = list?.source && caveatOf(list.source, scanTimeOf(list.frames), now);
@@ -27,7 +27,7 @@ export function SourceLabels({ view }: { view: RadarView }): ReactNode {
   return (
     <>
       {caveat && (
-        <View style={[styles.slot, styles.untouchable]}>
+        <View style={styles.untouchable}>
           <MapChip>
             <Text
               testID="map-caveat"
@@ -57,7 +57,7 @@ export function SourceLabels({ view }: { view: RadarView }): ReactNode {
       )}
     </>
   );
-}
+});
 
 export function BackButton({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
   return (
@@ -79,7 +79,7 @@ export function BackButton({ place, onPress }: { place: Place; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-  slot: { maxWidth: '100%', minHeight: SIZE.touch, justifyContent: 'center' },
+  slot: { maxWidth: '100%', minHeight: SIZE.touch, justifyContent: 'flex-end' },
   untouchable: { pointerEvents: 'none' },
   link: { textDecorationLine: 'underline' },
   oneLine: { flexWrap: 'nowrap' },

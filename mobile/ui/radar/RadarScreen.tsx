@@ -1,16 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
+import type { FrameRange } from '@/core/radar/api';
 import { isStalled } from '@/core/radar/playback';
 import { statusOf } from '@/core/radar/status';
 import { useSelectedPlace } from '@/state/places';
 import { useIsForeground, useIsOnline } from '@/state/queries';
 import { refreshRadar } from '@/state/radar/queries';
-import { useTap } from '@/state/radar/tapped-spot';
+import { type Tap, useTap } from '@/state/radar/tapped-spot';
 import { usePlayback } from '@/state/radar/use-playback';
-import { useRadarView } from '@/state/radar/use-radar-view';
+import { type RadarView, useRadarView } from '@/state/radar/use-radar-view';
 import { useRange } from '@/state/radar/use-range';
 import { SPACE } from '@/theme/metrics';
 
@@ -32,18 +33,41 @@ export function RadarScreen(): ReactNode {
   return place ? <PlaceRadar place={place} /> : <NoPlacesScreen title="Radar" />;
 }
 
+/** Holds what a step of playback leaves unchanged, so that a step redraws only map and panel. */
 function PlaceRadar({ place }: { place: Place }): ReactNode {
-  const online = useIsOnline();
   const focused = useIsFocused();
   const active = useIsForeground() && focused;
-  const { margins, padding, panel, isCramped, setFolded } = useScreenLayout();
-  const map = useRef<RadarMapControls>(null);
-
   const [range, setRange] = useRange(place, focused);
   const tap = useTap(place, focused);
   const view = useRadarView(place, tap, range, active);
+  return (
+    <Player
+      place={place}
+      view={view}
+      tap={tap}
+      focused={focused}
+      active={active}
+      onRange={setRange}
+    />
+  );
+}
+
+interface PlayerProps {
+  place: Place;
+  view: RadarView;
+  tap: Tap;
+  /** The tab is open. It is `active` while the app is in front too. */
+  focused: boolean;
+  active: boolean;
+  onRange: (range: FrameRange) => void;
+}
+
+function Player({ place, view, tap, focused, active, onRange }: PlayerProps): ReactNode {
+  const online = useIsOnline();
+  const { margins, padding, panel, isCramped, setFolded } = useScreenLayout();
+  const map = useRef<RadarMapControls>(null);
+  const { range, list, loading } = view;
   const [playback, send] = usePlayback(view, `${place.id} ${range}`, active);
-  const { list, loading } = view;
   const { mapless } = playback;
 
   const stalled = isStalled(playback);
@@ -57,11 +81,14 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
     send({ type: 'timedOut' });
     return refreshRadar();
   };
-  const recentre = (): void => {
+  const recentre = useCallback(() => {
     tap.clear();
     map.current?.recentre();
-  };
-  const rangeSwitch = <RangeSwitch range={range} onChange={setRange} floating={panel.isNarrow} />;
+  }, [tap]);
+  const zoom = useCallback((levels: number) => map.current?.zoomBy(levels), []);
+
+  const back = tap.name !== null && <BackButton place={place} onPress={recentre} />;
+  const rangeSwitch = <RangeSwitch range={range} onChange={onRange} floating={panel.isNarrow} />;
 
   return (
     <View role="main" testID="map-card" style={layout.fill}>
@@ -78,21 +105,21 @@ function PlaceRadar({ place }: { place: Place }): ReactNode {
       <View style={[layout.column, styles.overlay, margins]}>
         <AnswerCard place={place} view={view} tap={tap} />
         <View style={styles.tools}>
-          <View style={styles.labels}>
-            {panel.isNarrow && rangeSwitch}
-            <SourceLabels view={view} />
-            {tap.name !== null && <BackButton place={place} onPress={recentre} />}
-          </View>
+          <View style={styles.corner}>{panel.isNarrow ? rangeSwitch : back}</View>
           <MapButtons
             view={view}
             hasMap={!mapless}
             inRow={isCramped}
             onRecentre={recentre}
-            onZoom={(levels) => map.current?.zoomBy(levels)}
+            onZoom={zoom}
           />
         </View>
         {status && <RadarStatus status={status} onRetry={retry} />}
         <View style={styles.dock}>
+          <View style={styles.chips}>
+            {panel.isNarrow && back}
+            <SourceLabels view={view} />
+          </View>
           {!mapless && <MapFoot />}
           <PlaybackPanel
             view={view}
@@ -117,6 +144,13 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  labels: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  corner: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACE.xs,
+    pointerEvents: 'box-none',
+  },
   dock: { gap: SPACE.xs, pointerEvents: 'box-none' },
 });

@@ -3,13 +3,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Status } from '@/core/radar/status';
 import { SECOND } from '@/core/time';
-import { SPACE } from '@/theme/metrics';
+import { SHADOW, SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
 import { useTheme } from '../kit/theme';
 import { useAnnouncement } from '../kit/use-announcement';
+
+import { MAP_TEXT_SCALE } from './MapChip';
 
 /** An attempt that fails at once would look like none at all. */
 const SHORTEST_ATTEMPT = SECOND;
@@ -33,11 +35,11 @@ export function RadarStatus({ status, onRetry }: RadarStatusProps): ReactNode {
   return (
     <Card aria-live="polite" style={styles.card}>
       <View style={styles.words}>
-        <Text variant="row" maxScale={1.5}>
+        <Text variant="row" maxScale={MAP_TEXT_SCALE}>
           {status.title}
         </Text>
         {status.message && (
-          <Text variant="caption" maxScale={1.5}>
+          <Text variant="caption" maxScale={MAP_TEXT_SCALE}>
             {trying ? 'Trying again…' : status.message}
           </Text>
         )}
@@ -59,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     paddingVertical: SPACE.md,
-    borderRadius: SPACE.lg,
+    boxShadow: SHADOW.floating,
   },
   words: { flexGrow: 1, flexBasis: 120 },
 });

@@ -121,7 +121,7 @@ export async function calibrate(page: Page) {
     const { searchParams } = new URL((await asked).url());
     return { x, y, lat: Number(searchParams.get('lat')), lon: Number(searchParams.get('lon')) };
   };
-  const [a, b] = [await read(30, 260), await read(300, 520)];
+  const [a, b] = [await read(30, 260), await read(300, 500)];
   return ({ lat, lon }) => [
     a.x + ((b.x - a.x) * (lon - a.lon)) / (b.lon - a.lon),
     a.y + ((b.y - a.y) * (lat - a.lat)) / (b.lat - a.lat),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FrameRange } from '@/core/radar/api';
@@ -24,7 +24,11 @@ interface RangeSwitchProps {
   floating: boolean;
 }
 
-export function RangeSwitch({ range, onChange, floating }: RangeSwitchProps): ReactNode {
+export const RangeSwitch = memo(function RangeSwitch({
+  range,
+  onChange,
+  floating,
+}: RangeSwitchProps): ReactNode {
   const styles = useStyles();
   const pill = [styles.pill, !floating && AIR];
   return (
@@ -52,7 +56,7 @@ export function RangeSwitch({ range, onChange, floating }: RangeSwitchProps): Re
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row' },
