@@ -1,5 +1,5 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '@/core/places';
@@ -43,11 +43,7 @@ interface AnswerCardProps {
 }
 
 /** Whose rain this is, and the answer in words. Short of room, it scrolls, and the panel stays. */
-export const AnswerCard = memo(function AnswerCard({
-  place,
-  view,
-  tap,
-}: AnswerCardProps): ReactNode {
+export function AnswerCard({ place, view, tap }: AnswerCardProps): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const { width } = useWindowDimensions();
@@ -108,7 +104,7 @@ export const AnswerCard = memo(function AnswerCard({
       </ScrollView>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   card: {

@@ -2,7 +2,7 @@ import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { RadarView } from '@/state/radar/use-radar-view';
@@ -23,7 +23,7 @@ interface MapButtonsProps {
   onZoom: (levels: number) => void;
 }
 
-export const MapButtons = memo(function MapButtons({
+export function MapButtons({
   view,
   hasMap,
   inRow,
@@ -54,7 +54,7 @@ export const MapButtons = memo(function MapButtons({
       {showsInfo && <InfoSheet view={view} onClose={() => setShowsInfo(false)} />}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   stack: { gap: SPACE.sm, pointerEvents: 'box-none' },

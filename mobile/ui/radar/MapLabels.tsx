@@ -1,6 +1,6 @@
 import { Link } from 'expo-router';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
@@ -19,7 +19,7 @@ import { Touchable } from '../kit/Touchable';
 import { MAP_TEXT_SCALE, MapChip } from './MapChip';
 
 /** Says so on the map when its rain, or the sentence, is anything but a recent radar's. */
-export const SourceLabels = memo(function SourceLabels({ view }: { view: RadarView }): ReactNode {
+export function SourceLabels({ view }: { view: RadarView }): ReactNode {
   const now = useNow();
   const { list, basis, frames, outlook } = view;
   const caveat = list?.source && caveatOf(list.source, scanTimeOf(list.frames), now);
@@ -57,7 +57,7 @@ export const SourceLabels = memo(function SourceLabels({ view }: { view: RadarVi
       )}
     </>
   );
-});
+}
 
 export function BackButton({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
   return (

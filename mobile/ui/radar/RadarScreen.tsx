@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
@@ -81,11 +81,11 @@ function Player({ place, view, tap, focused, active, onRange }: PlayerProps): Re
     send({ type: 'timedOut' });
     return refreshRadar();
   };
-  const recentre = useCallback(() => {
+  const recentre = (): void => {
     tap.clear();
     map.current?.recentre();
-  }, [tap]);
-  const zoom = useCallback((levels: number) => map.current?.zoomBy(levels), []);
+  };
+  const zoom = (levels: number): void => map.current?.zoomBy(levels);
 
   const back = tap.name !== null && <BackButton place={place} onPress={recentre} />;
   const rangeSwitch = <RangeSwitch range={range} onChange={onRange} floating={panel.isNarrow} />;

@@ -10,8 +10,11 @@ import { useTheme } from '../../kit/theme';
 
 import { GraphText, useGraphTextScale } from './GraphText';
 
-/** Over a short spell a label takes two lines, and this much room for the second. */
-const NARROWEST_LABEL = 46;
+/** Over a short spell a label breaks after "Dry", and takes this much room for each letter left. */
+const LETTER_WIDTH = 6.6;
+
+/** From this percentage on, a centred label could stick out of the graph. */
+const NEAR_EDGE = 90;
 
 /** Without its far leg where the spell lasts beyond the forecast. */
 export function BracketLine({ open }: { open?: boolean }): ReactNode {
@@ -27,16 +30,17 @@ interface DrySpellsProps {
 /** A bracket over each stretch in which one could set out. */
 export const DrySpells = memo(function DrySpells({ brackets, x }: DrySpellsProps): ReactNode {
   const ink = DRY_INK[useTheme().scheme];
-  const minWidth = NARROWEST_LABEL * useGraphTextScale();
+  const letterWidth = LETTER_WIDTH * useGraphTextScale();
   return brackets.map(({ start, end, open, label }) => {
     const [from, to] = [Math.max(0, x(start)), Math.min(100, x(end))];
+    const minWidth = letterWidth * (label.length - label.indexOf(' '));
     return (
       <View
         key={start}
         testID="dry-spell"
         style={[styles.spell, { left: percent(from), width: percent(to - from) }]}
       >
-        <View style={[styles.label, { minWidth }]}>
+        <View style={[styles.label, { minWidth }, to > NEAR_EDGE && styles.atEdge]}>
           <GraphText color={ink} weight="bold" align="center" numberOfLines={2}>
             {label}
           </GraphText>
@@ -50,6 +54,7 @@ export const DrySpells = memo(function DrySpells({ brackets, x }: DrySpellsProps
 const styles = StyleSheet.create({
   spell: { position: 'absolute', bottom: SPACE.sm, paddingRight: SPACE.xxs },
   label: { width: '100%', alignSelf: 'center' },
+  atEdge: { alignSelf: 'flex-end' },
   bracket: { width: '100%', height: 5, marginTop: 1, borderWidth: 1.5, borderBottomWidth: 0 },
   open: { borderRightWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FrameRange } from '@/core/radar/api';
@@ -24,11 +24,7 @@ interface RangeSwitchProps {
   floating: boolean;
 }
 
-export const RangeSwitch = memo(function RangeSwitch({
-  range,
-  onChange,
-  floating,
-}: RangeSwitchProps): ReactNode {
+export function RangeSwitch({ range, onChange, floating }: RangeSwitchProps): ReactNode {
   const styles = useStyles();
   const pill = [styles.pill, !floating && AIR];
   return (
@@ -56,7 +52,7 @@ export const RangeSwitch = memo(function RangeSwitch({
       ))}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row' },
