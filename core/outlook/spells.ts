@@ -17,8 +17,9 @@ import type { Fall, Step } from './steps';
 export const HORIZON = 2 * HOUR;
 export const QUARTER = 15 * MINUTE;
 
-/** Dry weather is promised only while the chance of rain stays under this. */
-const REAL_CHANCE = 0.08;
+/** Dry weather is promised only while the chance of rain stays under this: less soon after the scan. */
+const REAL_CHANCE = { soon: 0.04, later: 0.07 };
+const SOON = 30 * MINUTE;
 /** With less than this known ahead, only rain that is falling is worth telling. */
 const LEAST_KNOWN = 10 * MINUTE;
 /** Radar can't foresee a storm that hasn't begun, so from here the forecast's storms count. */
@@ -61,9 +62,14 @@ export const isWet = ({ kind }: Spell): boolean => kind === 'wet';
 
 export const isFalling = ({ kind }: Spell): boolean => kind === 'wet' || kind === 'drizzle';
 
-/** Whether a step rules out a promise of dry weather. */
-function mayRain({ mmPerHour, chance }: KnownStep): boolean {
-  return mmPerHour >= RAIN_MM_PER_HOUR || (chance ?? 0) >= REAL_CHANCE;
+/** The steps that rule out a promise of dry weather. A risk doesn't end just because it gets later. */
+function mayRain(known: readonly KnownStep[], scanTime: number): boolean[] {
+  let isReal = false;
+  return known.map(({ time, mmPerHour, chance }) => {
+    const least = isReal || time - scanTime <= SOON ? REAL_CHANCE.soon : REAL_CHANCE.later;
+    isReal = (chance ?? 0) >= least;
+    return isReal || mmPerHour >= RAIN_MM_PER_HOUR;
+  });
 }
 
 function mayStorm({ isStormy, time }: KnownStep, { basis, scanTime }: StepSeries): boolean {
@@ -125,11 +131,12 @@ export function spellsOf(series: StepSeries, now: number): Spells | null {
   const isComing = basis === 'radar' && firstWet && firstWet !== first;
   const arrival = isComing ? arrivalWindow(known, firstWet.time, scanTime) : null;
 
+  const risks = mayRain(known, scanTime);
   const judged = known.map((step, index) => {
     const kind = drawn[index];
     // Once the rain may begin, dry weather is no longer promised.
     const isDue = arrival && index > 0 && step.time >= arrival.from && step.time < firstWet!.time;
-    const isRisky = isDue || mayRain(step) || mayStorm(step, series);
+    const isRisky = isDue || risks[index] || mayStorm(step, series);
     const isSafe = !isRisky && (!kind || kind === 'drizzle');
     return { step, isSafe, kind: kind ?? (isRisky ? 'possible' : 'dry') };
   });

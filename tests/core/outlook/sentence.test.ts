@@ -65,10 +65,16 @@ describe('from radar alone', () => {
     ]);
   });
 
-  test('dry weather is promised while the chance is under 8%', () => {
-    const promised = (chance) =>
-      weather(radar('_', SCAN, (step) => (step < 12 ? 0 : chance))).outlook.dryMinutes;
-    expect([promised(0.079), promised(0.08)]).toEqual([120, 60]);
+  test('dry weather is promised while the chance is under 4% for half an hour, and then 7%', () => {
+    const promised = (from, chance) =>
+      weather(radar('_', SCAN, (step) => (5 * step < from ? 0 : chance))).outlook.dryMinutes;
+    expect([promised(30, 0.039), promised(30, 0.04)]).toEqual([120, 30]);
+    expect([promised(35, 0.069), promised(35, 0.07)]).toEqual([120, 35]);
+  });
+
+  test('a small chance that stays is not followed by dry weather', () => {
+    const { spells } = weather(radar('_', SCAN, (step) => (step < 4 ? 0 : 0.05))).spells;
+    expect(spells.map(({ kind }) => kind)).toEqual(['dry', 'possible']);
   });
 
   test('a window is given from a chance of 55% that it holds the start', () => {
