@@ -14,7 +14,7 @@ import { MOTION_LEVEL } from './motion';
 import { createOdds } from './odds';
 import { createPaths, type Paths } from './paths';
 import { atLevel, finestCells } from './pyramid';
-import { type Likelihood, likelihoodOf, drawnRain, DRY_LOG } from './rates';
+import { drawnRain, DRY_LOG, type Likelihood, likelihoodOf } from './rates';
 import { createRenderer } from './render';
 import { leanToScan } from './steady';
 import { createSurveyor, type Survey } from './survey';
@@ -52,8 +52,8 @@ export function onLattice(
   return [(col - offset) / step, (row - offset) / step];
 }
 
-export interface Step {
-  /** The rain on the grid. The next step reuses this buffer. */
+export interface AtLead {
+  /** The rain on the grid. The next lead reuses this buffer. */
   cells: Uint16Array;
   /** Worked out on demand. */
   likelihood: () => Likelihood<Field> & Lattice;
@@ -62,7 +62,7 @@ export interface Step {
 export interface Nowcast {
   /** In grid cells per minute. NaN where no rain is near enough to show it. */
   motion: { east: Field; south: Field } & Lattice;
-  at: (leadMinutes: number) => Step;
+  at: (leadMinutes: number) => AtLead;
 }
 
 interface Route {

@@ -1,6 +1,7 @@
 /**
  * The network's first layer is linear, so each cell's share of it is worked out once and not at
- * every lead: coarse levels first, and only for the cells that are asked for.
+ * every lead: coarse levels first, and only for the cells that are asked for. Working out all
+ * cells makes a nowcast 4% slower on a rainy day, and wastes more on a dry one.
  */
 
 import type { Layer } from './analysis';
@@ -59,7 +60,7 @@ export function addProducts(
   start: number,
 ): void {
   let unit = 0;
-  // Four units at a time stay in registers, which doubles the speed.
+  // Four units at a time stay in registers, which saves 8 to 15% of a nowcast's time.
   for (; unit + 4 <= units; unit += 4) {
     let a = 0;
     let b = 0;

@@ -35,12 +35,6 @@ export const LOG_OF_CELL = Float32Array.from({ length: NO_DATA }, (_, cell) =>
   toLog(cell / UNITS_PER_MM),
 );
 
-/** One sum of these gives both how many cells have data, in multiples of `SEEN`, and their log rain. */
-const SEEN = 2 ** 20;
-const TALLY_OF_CELL = Float64Array.from({ length: NO_DATA + 1 }, (_, cell) =>
-  cell === NO_DATA ? 0 : SEEN + LOG_OF_CELL[cell]!,
-);
-
 /** How many of a grid's cells make one of level 0, each way, and how wide that one is. */
 export function finestCells({ cellKm }: GridShape): { factor: number; km: number } {
   const gridKm = Math.sqrt(cellKm.x * cellKm.y);
@@ -57,20 +51,15 @@ function average(
 ): Level {
   const size = { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
   const { rain, coverage } = spare ?? { rain: createField(size), coverage: createField(size) };
-  const [sums, seen, tallies] = [rain.values, coverage.values, TALLY_OF_CELL];
-  const [share, perSeen] = [1 / factor ** 2, 1 / SEEN];
-  const line = new Float64Array(size.width * factor);
-  for (let y = 0, out = 0; y < size.height; y++) {
-    line.fill(0);
-    for (let row = y * factor; row < Math.min(height, (y + 1) * factor); row++) {
-      for (let x = 0, at = row * width; x < width; x++, at++) line[x]! += tallies[cells[at]!]!;
-    }
-    for (let x = 0; x < line.length; out++) {
-      let tally = 0;
-      for (const end = x + factor; x < end; x++) tally += line[x]!;
-      const count = (tally * perSeen) | 0;
-      sums[out] = share * (tally - count * SEEN);
-      seen[out] = share * count;
+  const [sums, seen] = [rain.values.fill(0), coverage.values.fill(0)];
+  const share = 1 / factor ** 2;
+  for (let row = 0, at = 0; row < height; row++) {
+    const first = ((row / factor) | 0) * size.width;
+    for (let column = 0; column < width; column++, at++) {
+      if (cells[at] === NO_DATA) continue;
+      const square = first + ((column / factor) | 0);
+      sums[square]! += share * LOG_OF_CELL[cells[at]!]!;
+      seen[square]! += share;
     }
   }
   return { rain, coverage };

@@ -32,16 +32,7 @@ export const DRY_LOG = -1;
 /** Six times in ten, the rate lies within the likely range. */
 const RANGE_LOG_ODDS = Math.log(0.8 / 0.2);
 
-const TABLE = { reach: 12, steps: 64 };
-const CHANCES = Float32Array.from(
-  { length: 2 * TABLE.reach * TABLE.steps + 1 },
-  (_, step) => 1 / (1 + Math.exp(TABLE.reach - step / TABLE.steps)),
-);
-
-function chanceOf(logOdds: number): number {
-  const step = (logOdds + TABLE.reach) * TABLE.steps + 0.5;
-  return step < 0 ? 0 : step < CHANCES.length ? CHANCES[step | 0]! : 1;
-}
+const chanceOf = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 
 /** The log rain at which a node's odds fall to the bars, which are log odds too. */
 function crossing(logOdds: Float32Array, start: number, bars: Float32Array): number {

@@ -42,7 +42,7 @@ function createCanvas(shape: GridShape, cells: Uint16Array, coarse: Field): Canv
   const { width, height } = shape;
   const side = 2 * finestCells(shape).factor;
   const [blank, texture] = [new Uint16Array(cells.length), new Float32Array(cells.length)];
-  const [line, logs] = [new Float32Array(coarse.width + 1), LOG_OF_CELL];
+  const line = new Float32Array(coarse.width + 1);
   const places = Float32Array.from({ length: width }, (_, column) =>
     clamp(rescale(column, side), 0, coarse.width - 1),
   );
@@ -53,7 +53,7 @@ function createCanvas(shape: GridShape, cells: Uint16Array, coarse: Field): Canv
       const left = places[column]! | 0;
       const level = line[left]! + (line[left + 1]! - line[left]!) * (places[column]! - left);
       if (cell === NO_DATA) blank[at] = NO_DATA;
-      else if (level > 0 || cell > 0) texture[at] = logs[cell]! - level;
+      else if (level > 0 || cell > 0) texture[at] = LOG_OF_CELL[cell]! - level;
     }
   }
   return { width, height, side, scan: cells, blank, texture, frame: new Uint16Array(cells.length) };
@@ -82,9 +82,6 @@ function paint(canvas: Canvas, rain: Field, surveyed: Survey, paths: Paths, shar
   const { width: across, height: down, values } = rain;
   const [east, south] = [paths.velocity.east.values, paths.velocity.south.values];
   const [reach, perCell] = [side * paths.reach, 1 / side];
-  // Locals are quicker than a module's constants.
-  const [steps, bare] = [STEPS_PER_LOG, BARE_LOG];
-  const [cellOfStep, last, noData] = [CELL_OF_STEP, LAST_STEP, NO_DATA];
 
   for (let y = -1; y < down; y++) {
     const top = Math.max(0, y) * across;
@@ -99,10 +96,10 @@ function paint(canvas: Canvas, rain: Field, surveyed: Survey, paths: Paths, shar
       const b = values[top + right]!;
       const c = values[bottom + left]!;
       const d = values[bottom + right]!;
-      const dry = unseen[top + left] ? noData : 0;
+      const dry = unseen[top + left] ? NO_DATA : 0;
       // Drizzle from out of sight is no promise that nothing heavier comes.
       const first = dry === 0 ? FIRST_STEP : FIRST_RAIN_STEP;
-      const isBare = a < bare && b < bare && c < bare && d < bare;
+      const isBare = a < BARE_LOG && b < BARE_LOG && c < BARE_LOG && d < BARE_LOG;
       const steady = steadiness[top + left]!;
       if (isBare && dry === 0 && steady === 0) continue;
 
@@ -114,23 +111,23 @@ function paint(canvas: Canvas, rain: Field, surveyed: Survey, paths: Paths, shar
       const isInside =
         from >= backX && to - backX <= width && rowFrom >= backY && lastRow - backY <= height;
       const back = isInside ? backY * width + backX : 0;
-      const grain = isInside && !isBare ? share * steps : 0;
+      const grain = isInside && !isBare ? share * STEPS_PER_LOG : 0;
       const held = isInside ? steady : 0;
       const inset = (from - firstColumn + 0.5) * perCell;
       for (let row = rowFrom; row < lastRow; row++) {
         const lower = (row - firstRow + 0.5) * perCell;
         const start = a + (c - a) * lower;
-        const rise = (b + (d - b) * lower - start) * steps;
-        let level = start * steps + rise * inset;
+        const rise = (b + (d - b) * lower - start) * STEPS_PER_LOG;
+        let level = start * STEPS_PER_LOG + rise * inset;
         for (let at = row * width + from, end = at + to - from; at < end; at++) {
           let drawn = level + grain * texture[at - back]!;
-          if (held > 0 && scan[at - back] !== noData) {
-            drawn += held * (LOG_OF_CELL[scan[at - back]!]! * steps - drawn);
+          if (held > 0 && scan[at - back] !== NO_DATA) {
+            drawn += held * (LOG_OF_CELL[scan[at - back]!]! * STEPS_PER_LOG - drawn);
           }
           const index = drawn | 0;
           level += rise * perCell;
-          if (frame[at] === noData) continue;
-          frame[at] = index < first ? dry : cellOfStep[index < last ? index : last]!;
+          if (frame[at] === NO_DATA) continue;
+          frame[at] = index < first ? dry : CELL_OF_STEP[Math.min(index, LAST_STEP)]!;
         }
       }
     }
@@ -149,13 +146,8 @@ export function createRenderer(
 
   return (rain, surveyed, paths) => {
     const { lead } = paths;
-    addLumps(
-      rain,
-      surveyed.nodes,
-      lumps,
-      paths,
-      -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes),
-    );
+    const lumpShare = -LUMPS.lasting * Math.expm1(-lead / LUMPS.minutes);
+    addLumps(rain, surveyed.nodes, lumps, paths, lumpShare);
     canvas.frame.set(canvas.blank);
     const fresh = Math.exp(-((lead / TEXTURE.minutes) ** 2));
     paint(canvas, rain, surveyed, paths, fresh + (1 - fresh) * TEXTURE.lasting);
