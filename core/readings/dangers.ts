@@ -3,10 +3,11 @@
 import { type Episode, worstFirst } from '../weather/episodes';
 
 import { READINGS } from './catalog';
-import { sayHoursAhead, sayTotal, sayWorst } from './episode-words';
+import { sayEpisodeAhead, sayTotal, sayWorst } from './episode-words';
+import { leadingEpisode } from './leading';
 import type { Moment } from './moment';
 import type { Reading } from './reading';
-import { listed, sayWhen } from './speech';
+import { sayWhen } from './speech';
 
 export interface Dangers {
   /** `Freezing rain 14:00–20:00` */
@@ -28,17 +29,20 @@ function sayHowBad(at: Moment, episode: Episode): string | null {
 /** Null on a calm day. */
 export function dangersAhead(at: Moment): Dangers | null {
   const dangers = at.episodes.filter(({ level }) => level === 'danger');
-  const [worst, ...others] = worstFirst(dangers);
+  const worst = leadingEpisode(dangers);
   if (!worst) return null;
 
-  // Two of one kind share their name, in order of time: `thunderstorm 14:00–16:00, 21:00–22:00`.
-  const kinds = [...new Set(others.map(({ name }) => name))].map((name) => {
-    const same = dangers.filter((each) => each !== worst && each.name === name);
-    return `${name.toLowerCase()} ${same.map((each) => sayHoursAhead(at, each)).join(', ')}`;
+  // Two of one kind share their name, in order of time: `thunderstorm 14:00–16:00 and 21:00–22:00`.
+  const others = dangers.filter((each) => each !== worst);
+  const kinds = [...new Set(worstFirst(others).map(({ name }) => name))].map((name) => {
+    const hours = others
+      .filter((each) => each.name === name)
+      .map((each) => sayEpisodeAhead(at, each));
+    return `${name.toLowerCase()} ${hours.join(' and ')}`;
   });
   return {
-    headline: `${worst.name} ${sayHoursAhead(at, worst)}`,
-    detail: kinds.length > 0 ? `Also ${listed(kinds)}` : sayHowBad(at, worst),
+    headline: `${worst.name} ${sayEpisodeAhead(at, worst)}`,
+    detail: kinds.length > 0 ? `Also ${kinds.join(', ')}` : sayHowBad(at, worst),
     reading: READINGS.find(({ episodes }) => episodes.includes(worst.kind)),
   };
 }

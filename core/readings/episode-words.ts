@@ -3,7 +3,7 @@
 import { DAY, HOUR } from '../time';
 import { INDEX } from '../units';
 import type { Episode, EpisodeKind } from '../weather/episodes';
-import { precipitationOf } from '../weather/precipitation';
+import { isFallingCode, precipitationOf } from '../weather/precipitation';
 
 import type { Line } from './lines';
 import type { Moment, Span } from './moment';
@@ -53,6 +53,15 @@ export function sayHoursAhead(at: Moment, { start, end, isOpenEnded }: Hours): s
   if (isEndless) return `from ${sayTime(at, start)}`;
   const sayEnd = end - start < CONFUSABLE ? sayHour : sayTime;
   return sayFromTo(at, sayTime(at, start), sayEnd(at, end));
+}
+
+/** Rain can belong to the hour under way and not be falling, and then the header says it is dry. */
+export function sayEpisodeAhead(at: Moment, episode: Episode): string {
+  const hours = sayHoursAhead(at, episode);
+  const { code } = at.values;
+  const falls = ['rain', 'snow'].includes(UNITS[episode.kind]);
+  const isPaused = falls && episode.start <= at.time && code !== null && !isFallingCode(code);
+  return isPaused ? `at times ${hours}` : hours;
 }
 
 /** Within one day: `11:00–16:00`, `until 09:00`, `from 22:00` or `all day`. */
@@ -111,7 +120,7 @@ function sayExtent(at: Moment, episode: Episode, day?: Span): string | null {
 /** `Gale gusts 21:00–04:00, to 86 km/h`: as seen from the present, or else within `day`. */
 export function episodeLine(at: Moment, episode: Episode, day?: Span): Line {
   const { level, worst } = episode;
-  const hours = day ? sayHoursOn(at, day, episode) : sayHoursAhead(at, episode);
+  const hours = day ? sayHoursOn(at, day, episode) : sayEpisodeAhead(at, episode);
   const extent = sayExtent(at, episode, day);
   return {
     weight: level === 'plain' ? 'usual' : level,

@@ -50,6 +50,8 @@ export interface Moment extends Sample {
   measures: Measures;
   /** Sentences are made twice: short for the eye, and in full words for the ear. */
   voice: 'text' | 'spoken';
+  /** The words are about one named day, so their times need no weekday. */
+  isDayNamed?: boolean;
 }
 
 export const sampleOf = (hour: Hour): Sample => ({ time: hour.time, values: hour });

@@ -44,7 +44,7 @@ export function sayHour(at: Moment, time: number): string {
 /** `16:00`, or `Thu 16:00`. */
 export function sayTime(at: Moment, time: number): string {
   const hour = sayHour(at, time);
-  if (time - at.time <= UNAMBIGUOUS) return hour;
+  if (at.isDayNamed || time - at.time <= UNAMBIGUOUS) return hour;
   const { zone } = at.snapshot;
   const [date, today] = [localDate(time, zone), localDate(at.time, zone)];
   if (date === today) return hour;
@@ -54,7 +54,7 @@ export function sayTime(at: Moment, time: number): string {
 
 /** `now`, `at 16:00` or `Thu 16:00`. */
 export function sayWhen(at: Moment, time: number): string {
-  if (time <= at.time) return 'now';
+  if (at.isDayNamed ? time === at.time : time <= at.time) return 'now';
   const words = sayTime(at, time);
   return /^\d/.test(words) ? `at ${words}` : words;
 }
@@ -83,11 +83,6 @@ export function sayThere(there: Moment, here: Moment, time: number): string | nu
   return hour === sayHour(here, time) ? null : `${hour} there`;
 }
 
-/** `at 16:00` where the day is known, or `now`. */
-export function sayAt(at: Moment, time: number): string {
-  return time === at.time ? 'now' : `at ${sayHour(at, time)}`;
-}
-
 /** `Low of 2° at 06:00, high of 9° at 15:00`, in order of time; or `Steady near 5°` within `least`. */
 export function sayRange(
   at: Moment,
@@ -99,13 +94,8 @@ export function sayRange(
     return `Steady near ${say(at, (low.value + high.value) / 2, measure)}`;
   }
   const sayTurn = (turn: Known): string =>
-    `${turn === low ? 'low' : 'high'} of ${say(at, turn.value, measure)} ${sayAt(at, turn.time)}`;
+    `${turn === low ? 'low' : 'high'} of ${say(at, turn.value, measure)} ${sayWhen(at, turn.time)}`;
   return capitalized((low.time < high.time ? [low, high] : [high, low]).map(sayTurn).join(', '));
-}
-
-/** `a, b and c` */
-export function listed(items: readonly string[]): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
 export const capitalized = (words: string): string =>

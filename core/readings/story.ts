@@ -1,8 +1,9 @@
 /** What a reading's sheet says of one period, under its chart. */
 
-import { type Episode, worstFirst } from '../weather/episodes';
+import type { Episode } from '../weather/episodes';
 
 import { episodeLine } from './episode-words';
+import { leadingWarning } from './leading';
 import type { Line } from './lines';
 import type { Moment } from './moment';
 import { type Period, toldSamples } from './periods';
@@ -19,7 +20,7 @@ export interface Story {
 
 /** The period's worst danger or caution for this reading, which marks its chip. */
 export function warningIn(reading: Reading, { episodes }: Period): Episode | undefined {
-  return worstFirst(episodesOfReading(reading, episodes)).find(({ level }) => level !== 'plain');
+  return leadingWarning(episodesOfReading(reading, episodes));
 }
 
 /** The strong gusts in which a gale builds and dies are no news beside it. */
@@ -30,27 +31,41 @@ function isShoulder({ level, start, end }: Episode, _index: number, all: Episode
   );
 }
 
+/** The tile's line leads if it is news. A high or a trend is left to the course, which says more. */
+function linesAhead(reading: Reading, present: Moment): { lead?: Line; aside?: Line } {
+  const line = lineOf(reading, present);
+  if (!line || line.weight === 'quiet') return {};
+  if (line.episode || line.weight === 'notable') return { lead: line };
+  return line.focus ? {} : { aside: line };
+}
+
 export function storyOf(reading: Reading, present: Moment, period: Period): Story {
+  const isDayNamed = period.date !== null;
   const samples = toldSamples(period);
   const extremes = extremesOf(knownOf(samples, reading.field));
-  const course = extremes && reading.course(present, samples, extremes, period.told);
+  const course =
+    extremes && reading.course({ ...present, isDayNamed }, samples, extremes, period.told);
   // Today's episodes are those still to come, so they are told from the present too.
   const day = samples.some(({ time }) => time === present.time) ? undefined : period.span;
   const warning = warningIn(reading, period);
 
-  const lead =
-    period.date === null ? lineOf(reading, present) : warning && episodeLine(present, warning, day);
+  const { lead, aside } = isDayNamed
+    ? { lead: warning && episodeLine(present, warning, day) }
+    : linesAhead(reading, present);
   const others = episodesOfReading(reading, period.episodes)
     .filter((each, index, all) => each !== lead?.episode && !isShoulder(each, index, all))
-    .map((episode) => episodeLine(present, episode, day).text);
-  const [first = 'No forecast for these hours', ...rest] = new Set([
-    ...(lead ? [lead.text, ...others] : []),
+    .map((episode) => episodeLine(present, episode, day));
+  const sentences = [
+    lead?.text,
+    ...others.filter(({ weight }) => weight !== 'usual').map(({ text }) => text),
     ...(course?.sentences ?? []),
-    ...others,
-  ]);
+    ...others.map(({ text }) => text),
+    aside?.text,
+  ].filter((text) => text !== undefined);
+  const [first = 'No forecast for these hours', ...notes] = new Set(sentences);
   return {
     headline: lead ?? { weight: 'usual', text: first },
-    notes: rest,
+    notes,
     focus: (warning?.worst ?? course?.focus ?? samples[0])?.time ?? null,
   };
 }

@@ -1,8 +1,9 @@
 import { DAY } from '../time';
 import { type Amount, amount } from '../units';
-import { type Episode, worstFirst } from '../weather/episodes';
+import type { Episode } from '../weather/episodes';
 
 import { episodeLine } from './episode-words';
+import { leadingWarning } from './leading';
 import { type Line, weightiest } from './lines';
 import { AHEAD_HOURS, aloud, type Moment, type Span } from './moment';
 import type { Drawing, Reading } from './reading';
@@ -84,7 +85,7 @@ export function episodesOfReading(reading: Reading, episodes: readonly Episode[]
 /** The most important thing about the next 24 hours. A danger or caution outweighs all else. */
 export function lineOf(reading: Reading, present: Moment): Line | null {
   const episodes = episodesOfReading(reading, present.episodes);
-  const warning = worstFirst(episodes).find(({ level }) => level !== 'plain');
+  const warning = leadingWarning(episodes);
   return weightiest([
     ...reading.candidates(present, present.ahead, episodes),
     warning ? episodeLine(present, warning) : null,

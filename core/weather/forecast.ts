@@ -17,7 +17,7 @@ import {
 } from './snapshot';
 
 /** These hold for their hour: halfway between two codes or bearings is neither. */
-const STEPPED: readonly StateField[] = ['code', 'gustKmh', 'uv', 'isDay', 'windDirDeg'];
+const STEPPED: readonly HourField[] = ['code', 'gustKmh', 'uv', 'isDay', 'windDirDeg'];
 
 export interface Conditions extends Values<StateField> {
   time: number;
@@ -46,7 +46,7 @@ export function rowAt(times: readonly number[], instant: number, period: number)
 }
 
 /** The hourly forecast's value at any instant, between its hours too. */
-export function valueAt({ hourly }: Snapshot, field: StateField, instant: number): Value {
+export function valueAt({ hourly }: Snapshot, field: HourField, instant: number): Value {
   const row = rowAt(hourly.time, instant, HOUR);
   const start = hourly.time[row];
   const before = hourly[field][row] ?? null;
@@ -81,9 +81,12 @@ export function quartersOf({ quarters }: Snapshot): { time: number; mmPerHour: V
 }
 
 function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Hour[] {
-  return hourly.time.flatMap((time, row) =>
-    wanted(time) ? { time, ...byField(HOUR_FIELDS, (field) => hourly[field][row] ?? null) } : [],
-  );
+  const hours: Hour[] = [];
+  hourly.time.forEach((time, row) => {
+    if (!wanted(time)) return;
+    hours.push({ time, ...byField(HOUR_FIELDS, (field) => hourly[field][row] ?? null) });
+  });
+  return hours;
 }
 
 /** Every hour that the snapshot has, past ones too. */

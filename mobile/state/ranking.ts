@@ -1,8 +1,8 @@
 import type { Place } from '@/core/places';
-import { sampleAt, type Span } from '@/core/readings/moment';
+import type { Span } from '@/core/readings/moment';
 import type { Reading } from '@/core/readings/reading';
-import { conditionsAt } from '@/core/weather/forecast';
-import type { Snapshot, Value } from '@/core/weather/snapshot';
+import { conditionsAt, valueAt } from '@/core/weather/forecast';
+import type { HourField, Snapshot, Value, Values } from '@/core/weather/snapshot';
 
 import { useCachedForecasts } from './weather';
 
@@ -17,32 +17,40 @@ export interface Rank {
   share: number | null;
 }
 
-/**
- * The places by their cached reading at `time`, or its total over `span`: highest first, missing
- * last. Nothing is fetched.
- */
-export function useRanking(
-  places: Place[],
-  { field, chart, totalOver }: Reading,
-  now: number,
-  time: number,
-  span: Span,
-): Rank[] {
-  const valueOf = (snapshot: Snapshot): Value => {
-    if (totalOver) return totalOver(snapshot, span)?.waterMm ?? null;
-    const { values } = sampleAt(snapshot, time);
-    return (time === now ? { ...values, ...conditionsAt(snapshot, now) } : values)[field];
-  };
-  const values = useCachedForecasts(places).map((snapshot) => snapshot && valueOf(snapshot));
+/** The instant at which places are compared, and the span for a reading that adds up. */
+interface When {
+  now: number;
+  time: number;
+  span: Span;
+}
+
+function valueOf(
+  { field, totalOver }: Reading,
+  snapshot: Snapshot,
+  { now, time, span }: When,
+): Value {
+  if (totalOver) return totalOver(snapshot, span)?.waterMm ?? null;
+  const present: Partial<Values<HourField>> = time === now ? conditionsAt(snapshot, now) : {};
+  return present[field] ?? valueAt(snapshot, field, time);
+}
+
+function rank(places: Place[], values: Value[], { floor, leastSpan }: Reading['chart']): Rank[] {
   const known = values.filter((value) => value !== null);
   // Without a true zero, the lowest place still gets a bar.
-  const foot = chart.floor ?? Math.min(...known) - chart.leastSpan / 2;
-  const reach = Math.max(chart.leastSpan, Math.max(...known) - foot);
+  const foot = floor ?? Math.min(...known) - leastSpan / 2;
+  const reach = Math.max(leastSpan, Math.max(...known) - foot);
   return places
     .map((place, index) => {
       const value = values[index] ?? null;
       return { place, share: value === null ? null : (value - foot) / reach };
     })
     .sort((a, b) => (b.share ?? -1) - (a.share ?? -1))
-    .map((rank, index) => ({ ...rank, id: String(index) }));
+    .map((each, index) => ({ ...each, id: String(index) }));
+}
+
+/** The places by their cached reading: highest first, missing last. Nothing is fetched. */
+export function useRanking(places: Place[], reading: Reading, when: When): Rank[] {
+  const snapshots = useCachedForecasts(places);
+  const values = snapshots.map((snapshot) => snapshot && valueOf(reading, snapshot, when));
+  return rank(places, values, reading.chart);
 }

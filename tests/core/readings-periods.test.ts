@@ -95,7 +95,7 @@ test.each([
     'temperature',
     { tempC: swing(1, 4) },
     'caution',
-    'Frost from 22:00, to −1° | Frost until 09:00, to −3° | Low of −3° at 03:00, high of 5° at 15:00',
+    'Frost from 22:00, to −1° | Low of −3° at 03:00, high of 5° at 15:00 | Frost until 09:00, to −3°',
   ],
   ['temperature', { tempC: -5 }, 'usual', 'Steady near −5° | Frost all day, to −5°'],
   [

@@ -187,5 +187,5 @@ test('the hourly chart gives rain to the hour that it fell in', async () => {
   await launch({ url: ([id]) => `/hourly/${id}` });
   await step('The next 48 hours', 'increment');
   expect(screen.getByText('Today 10:00')).toBeOnTheScreen();
-  expect(screen.getByText('2.0 mm by 11:00')).toBeOnTheScreen();
+  expect(screen.getByText('Light rain, 2.0 mm by 11:00')).toBeOnTheScreen();
 });

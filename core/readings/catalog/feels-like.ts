@@ -1,6 +1,5 @@
 import { round } from '../../numbers';
 import { EPISODE_RULES } from '../../weather/episode-kinds';
-import { DANGEROUS_COLD_C, DANGEROUS_HEAT_C } from '../../weather/thresholds';
 import { vapourPressure } from '../../weather/vapour';
 import { type Line, nextTurn, trend } from '../lines';
 import type { Moment } from '../moment';
@@ -55,10 +54,6 @@ export const feelsLike: Reading = {
     paint: 'warmth',
     leastSpan: 6,
     companion: { field: 'tempC', label: 'Air' },
-    zones: [
-      { limit: DANGEROUS_COLD_C, side: 'below', name: 'Dangerous cold', tone: 'violet' },
-      { limit: DANGEROUS_HEAT_C, side: 'above', name: 'Dangerous heat', tone: 'red' },
-    ],
   },
   episodes: DANGERS,
 

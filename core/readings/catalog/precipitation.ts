@@ -1,9 +1,10 @@
 import { HOUR } from '../../time';
 import { PERCENT } from '../../units';
 import { conditionOf } from '../../weather/codes';
-import { type Episode, worstFirst } from '../../weather/episodes';
+import type { Episode } from '../../weather/episodes';
 import { agreedCode, isFallingCode, precipitationOf } from '../../weather/precipitation';
 import { episodeLine } from '../episode-words';
+import { leadingEpisode } from '../leading';
 import type { Line } from '../lines';
 import { AHEAD_HOURS, type Moment, sampleAt, type Stretch } from '../moment';
 import type { Reading } from '../reading';
@@ -24,10 +25,8 @@ function saySequel({ end, kind }: Episode, episodes: readonly Episode[]): string
 
 /** The worst danger; or else the first snow, rain or drizzle, however much comes later. */
 function falling(at: Moment, episodes: readonly Episode[]): Line | null {
-  const [worst] = worstFirst(episodes);
-  if (!worst) return null;
-  const first = episodes.find(({ kind }) => kind === worst.kind);
-  const told = worst.level === 'plain' && first ? first : worst;
+  const told = leadingEpisode(episodes);
+  if (!told) return null;
   const line = episodeLine(at, told);
   const weight = line.weight === 'usual' ? 'notable' : line.weight;
   return { ...line, weight, text: line.text + saySequel(told, episodes) };

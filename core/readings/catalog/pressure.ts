@@ -5,7 +5,7 @@ import { type Line, steady } from '../lines';
 import type { Moment, Stretch } from '../moment';
 import type { Reading } from '../reading';
 import { best, type Known, knownOf, pairsOf } from '../series';
-import { capitalized, say, sayAt, sayGap, sayTime } from '../speech';
+import { capitalized, say, sayGap, sayTime, sayWhen } from '../speech';
 import { tideAt } from '../tide';
 
 const TENDENCY = 3 * HOUR;
@@ -92,7 +92,7 @@ export const pressure: Reading = {
     }
     const { from, to } = swing;
     const [start, end] = [from, to].map(
-      ({ value, time }) => `${say(at, value, measure)} ${sayAt(at, time)}`,
+      ({ value, time }) => `${say(at, value, measure)} ${sayWhen(at, time)}`,
     );
     const way = to.value > from.value ? 'Rises' : 'Falls';
     return { sentences: [`${way} from ${start} to ${end}`], focus: to };

@@ -10,7 +10,7 @@ import { AHEAD_HOURS, type Moment, type Stretch, stretchFrom } from '../moment';
 import type { Band, Reading } from '../reading';
 import { bandOf, scaleDrawing, unrounded } from '../scales';
 import { isComplete, type Known, knownOf } from '../series';
-import { say, sayAt } from '../speech';
+import { say, sayWhen } from '../speech';
 
 const PROTECT_FROM = 3;
 
@@ -64,7 +64,7 @@ export const uv: Reading = {
     const peak = `High of ${say(at, high.value, INDEX)}`;
     const sentence =
       burning.length > 0
-        ? `${peak} ${sayAt(at, high.time)}, so protect your skin ${sayRunsOn(at, span, burning)}`
+        ? `${peak} ${sayWhen(at, high.time)}, so protect your skin ${sayRunsOn(at, span, burning)}`
         : `${round(high.value) > 0 ? peak : 'Stays at 0'}, so you need no protection`;
     return { sentences: [sentence], focus: high };
   },

@@ -3,7 +3,7 @@ import { type Line, trend } from '../lines';
 import type { Stretch } from '../moment';
 import type { Band, Reading } from '../reading';
 import { knownOf } from '../series';
-import { say, sayAt } from '../speech';
+import { say, sayWhen } from '../speech';
 
 /** The limits are 1, 4, 10, 20 and 40 km. Each class starts where a distance rounds up to its own. */
 const CLASSES: Scale<Band> = [
@@ -46,7 +46,7 @@ export const visibility: Reading = {
     const sentence =
       worst === clearest
         ? `${worst.word}, at ${least} or more`
-        : `${worst.word} to ${clearest.word.toLowerCase()}, with a low of ${least} ${sayAt(at, low.time)}`;
+        : `${worst.word} to ${clearest.word.toLowerCase()}, with a low of ${least} ${sayWhen(at, low.time)}`;
     return { sentences: [sentence], focus: low };
   },
 };

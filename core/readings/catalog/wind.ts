@@ -3,7 +3,7 @@ import { type Line, trend } from '../lines';
 import type { Moment, Sample, Stretch } from '../moment';
 import type { Reading } from '../reading';
 import { extremesOf, type Known, knownOf } from '../series';
-import { capitalized, say, sayHour, sayTime, sayWhen } from '../speech';
+import { capitalized, say, sayTime, sayWhen } from '../speech';
 import { namePoint, originOf, POINTS, windShiftOf } from '../wind-shift';
 
 const FRESH_BREEZE = 5;
@@ -29,11 +29,11 @@ function details(value: number, at: Moment): string[] {
 }
 
 /** `Veering north-west by 00:00` */
-function turning(at: Moment, stretch: Stretch, sayBy: typeof sayTime): Line | null {
+function turning(at: Moment, stretch: Stretch): Line | null {
   const shift = windShiftOf(stretch);
   if (!shift) return null;
   const { way, reached } = shift;
-  const text = `${way} ${namePoint(reached, POINTS.long)} by ${sayBy(at, reached.time)}`;
+  const text = `${way} ${namePoint(reached, POINTS.long)} by ${sayTime(at, reached.time)}`;
   return { weight: 'usual', text };
 }
 
@@ -63,8 +63,8 @@ function shapeOf(at: Moment, series: Known[], peak: Known): string[] {
   const builds = foot(series.filter(({ time }) => time < peak.time).reverse());
   const eases = foot(series.filter(({ time }) => time > peak.time));
   return [
-    builds ? `builds from ${sayHour(at, builds.time)}` : [],
-    eases ? `eases by ${sayHour(at, eases.time)}` : [],
+    builds ? `builds from ${sayTime(at, builds.time)}` : [],
+    eases ? `eases by ${sayTime(at, eases.time)}` : [],
   ].flat();
 }
 
@@ -89,7 +89,7 @@ export const wind: Reading = {
   details,
 
   candidates: (at, ahead) => [
-    turning(at, ahead, sayTime),
+    turning(at, ahead),
     change(at, ahead),
     trend(at, ahead, 'windKmh', at.measures.wind, LEAST_TREND_KMH),
   ],
@@ -100,7 +100,7 @@ export const wind: Reading = {
     notes: details(value, at).map(capitalized),
   }),
 
-  course(at, samples, { high }, [from]) {
+  course(at, samples, { high }) {
     const point = namePoint(high, POINTS.long);
     const gust = extremesOf(knownOf(samples, 'gustKmh'))?.high.value ?? high.value;
     const strength = [
@@ -110,7 +110,7 @@ export const wind: Reading = {
     ];
     const shape = shapeOf(at, knownOf(samples, 'windKmh'), high).join(' and ');
     const text = [shape, strength.filter(Boolean).join('')].filter(Boolean).join(': ');
-    const turn = turning(at, samples, from === at.time ? sayTime : sayHour);
+    const turn = turning(at, samples);
     return { sentences: [capitalized(text), ...(turn ? [turn.text] : [])], focus: high };
   },
 };

@@ -25,7 +25,7 @@ const STRIP_WIDTH = 5;
 const HOUR_LABEL_WIDTH = 64;
 
 /** In percent of the width: the room that an hour's label needs beside the edge, and beside "Now". */
-const HOUR_ROOM = { edge: 5, now: 13 };
+const HOUR_ROOM = { edge: 5, now: 15 };
 
 /** The scale's colours stand beside the plot, where neither nights nor lines run through them. */
 function BandStrip({ plot: { style, y, height } }: { plot: Plot }): ReactNode {
@@ -57,7 +57,10 @@ export function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
   const [values, hours] = [valueTicks(plot), hourTicks(plot, tickHours)];
   const rules = values.map(({ at }) => `M0 ${y(at)}H100`);
   const notches = hours.map(({ at }) => `M${x(at)} ${height}v-5`);
-  const labels = hours.filter(({ at }) => now === null || Math.abs(x(at) - now) >= HOUR_ROOM.now);
+  const middleOf = (time: number): number => Math.max(x(time), HOUR_ROOM.edge);
+  const labels = hours.filter(
+    ({ at }) => now === null || Math.abs(middleOf(at) - now) >= HOUR_ROOM.now,
+  );
   if (now !== null) labels.push({ at: present.time, label: 'Now' });
   const nights = nightsOf(plot).map(([from, to]) => `M${x(from)} 0H${x(to)}V${height}H${x(from)}Z`);
 
@@ -91,7 +94,7 @@ export function Backdrop({ plot, tickHours }: BackdropProps): ReactNode {
           color={at === present.time ? 'heading' : undefined}
           align="center"
           maxScale={1.2}
-          style={[styles.hour, { left: percent(Math.max(x(at), HOUR_ROOM.edge)) }]}
+          style={[styles.hour, { left: percent(middleOf(at)) }]}
         >
           {label}
         </Text>

@@ -1,10 +1,9 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { dangersAhead } from '@/core/readings/dangers';
 import { aloud, type Moment } from '@/core/readings/moment';
-import type { Reading } from '@/core/readings/reading';
 import { SPACE } from '@/theme/metrics';
 
 import { useCardStyle } from '../kit/Card';
@@ -17,20 +16,24 @@ import { useAnnouncement } from '../kit/use-announcement';
 import { useHasLargeText } from '../readings/columns';
 import { HazardMark } from '../readings/HazardMark';
 import { unbroken } from '../readings/LineText';
+import { useOpenReading } from '../readings/ReadingOpener';
 
 interface DangerBannerProps {
   present: Moment;
   /** False on a page that is out of sight, which must not speak up. */
   isShown: boolean;
-  onOpen: (reading: Reading) => void;
 }
 
 /** Every danger of the next 24 hours, the worst first. A calm day has no banner. */
-export function DangerBanner({ present, isShown, onOpen }: DangerBannerProps): ReactNode {
+export function DangerBanner({ present, isShown }: DangerBannerProps): ReactNode {
   const styles = useStyles();
   const card = useCardStyle();
+  const openReading = useOpenReading();
   const hasLargeText = useHasLargeText();
-  const [dangers, heard] = [dangersAhead(present), dangersAhead(aloud(present))];
+  const [dangers, heard] = useMemo(
+    () => [dangersAhead(present), dangersAhead(aloud(present))],
+    [present],
+  );
   // VoiceOver reads a page from the top down, whatever the order of its views.
   useAnnouncement(isShown && heard ? `Warning: ${heard.headline}` : null);
   if (!dangers || !heard) return null;
@@ -42,7 +45,7 @@ export function DangerBanner({ present, isShown, onOpen }: DangerBannerProps): R
       spoken={`Warning: ${heard.headline}.${heard.detail ? ` ${heard.detail}.` : ''}`}
       accessibilityHint="Opens its chart"
       haptic
-      onPress={() => reading && onOpen(reading)}
+      onPress={() => reading && openReading(reading)}
       style={[card, styles.banner]}
     >
       <HazardMark size={hasLargeText ? 16 : 26} color="onWarning" />

@@ -1,12 +1,12 @@
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useLocate } from '@/state/location/use-locate';
 import { selectPlace, usePlaces } from '@/state/places';
 
 import { IconButton } from '../kit/Button';
 
-export const LocateButton = memo(function LocateButton({ active }: { active: boolean }): ReactNode {
+export function LocateButton({ active }: { active: boolean }): ReactNode {
   const [locating, locate] = useLocate();
   const [first] = usePlaces();
   return (
@@ -23,4 +23,4 @@ export const LocateButton = memo(function LocateButton({ active }: { active: boo
       }}
     />
   );
-});
+}

@@ -1,9 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { momentAt } from '@/core/readings/moment';
-import type { Reading } from '@/core/readings/reading';
 import { useNow } from '@/state/clock';
 import { followPosition } from '@/state/location/locate';
 import { usePlaceWeather } from '@/state/place-weather';
@@ -18,7 +17,7 @@ import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
 import { ProviderCredit } from '../forecast/ProviderCredit';
 import { ReadingsGrid } from '../readings/ReadingsGrid';
-import { ReadingSheet } from '../readings/ReadingSheet';
+import { ReadingOpener } from '../readings/ReadingOpener';
 
 import { DangerBanner } from './DangerBanner';
 import { Header } from './Header';
@@ -45,27 +44,22 @@ export function PlacePage({ place, isSelected }: PlacePageProps): ReactNode {
     () => snapshot && momentAt(snapshot, now, measures),
     [snapshot, now, measures],
   );
-  const [open, setOpen] = useState<Reading | null>(null);
 
   return (
-    <>
+    <ReadingOpener place={{ id: place.id, name: forecast.name }} present={present}>
       <SkyScroll
         conditions={conditions}
         onRefresh={() =>
           Promise.all([forecast.refresh(), refreshRadar(), place.isCurrent && followPosition()])
         }
         header={<Header place={place} forecast={forecast} conditions={conditions} />}
-        banner={
-          present && (
-            <DangerBanner present={present} isShown={visible && isSelected} onOpen={setOpen} />
-          )
-        }
+        banner={present && <DangerBanner present={present} isShown={visible && isSelected} />}
       >
         {present && conditions ? (
           <>
             <RainCard weather={weather} />
             <ComingHours placeId={place.id} snapshot={present.snapshot} conditions={conditions} />
-            <ReadingsGrid present={present} onOpen={setOpen} />
+            <ReadingsGrid present={present} />
             <DayList placeId={place.id} snapshot={present.snapshot} />
             <Air place={place} urgent={visible} />
             <AdSlot />
@@ -75,14 +69,6 @@ export function PlacePage({ place, isSelected }: PlacePageProps): ReactNode {
           <ForecastPending forecast={forecast} />
         )}
       </SkyScroll>
-      {open && present && (
-        <ReadingSheet
-          first={open}
-          place={{ id: place.id, name: forecast.name }}
-          present={present}
-          onClose={() => setOpen(null)}
-        />
-      )}
-    </>
+    </ReadingOpener>
   );
 }

@@ -24,11 +24,6 @@ const MARGIN = SPACE.md + REFRESHER_ROOM;
 /** The width that the pill needs for five dots, and for three dots beside a name. */
 const FITS = { fiveDots: 230, nameAndDots: 245 };
 
-/** One element for every place, which React then has no need to render again. */
-const SEARCH_BUTTON = (
-  <IconButton label="Search" glyph={MagnifyingGlassIcon} onPress={() => router.push('/search')} />
-);
-
 interface TopPillProps {
   places: Place[];
   selected: Place;
@@ -45,7 +40,11 @@ export function TopPill({ places, selected, named }: TopPillProps): ReactNode {
   return (
     <View style={[styles.dock, { top: top + SPACE.sm }]}>
       <FloatingBar style={[styles.pill, { maxWidth: room }]}>
-        {SEARCH_BUTTON}
+        <IconButton
+          label="Search"
+          glyph={MagnifyingGlassIcon}
+          onPress={() => router.push('/search')}
+        />
         {named ? <PillName place={selected} /> : <LocateButton active={selected.isCurrent} />}
         {hasDots && <PlaceDots places={places} selected={selected} most={most} />}
       </FloatingBar>

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   besideBar: { flexBasis: '40%' },
-  track: { width: '24%' },
+  track: { width: '20%' },
   bar: { minWidth: 6, height: 6, borderRadius: RADIUS.pill },
-  value: { minWidth: 78, alignItems: 'flex-end' },
+  value: { minWidth: 72, alignItems: 'flex-end' },
 });

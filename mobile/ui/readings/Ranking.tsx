@@ -42,7 +42,7 @@ export function Ranking({
 }: RankingProps): ReactNode {
   const saved = usePlaces();
   const places = saved.length > 1 ? saved : NONE;
-  const ranks = useRanking(places, reading, present.time, time, period.told);
+  const ranks = useRanking(places, reading, { now: present.time, time, span: period.told });
   const [visible, visibility] = useVisibleRows();
 
   const renderRow: ListRenderItem<Rank> = ({ item: { id, place, share } }) => (

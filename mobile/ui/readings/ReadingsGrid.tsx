@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Moment } from '@/core/readings/moment';
-import type { Reading } from '@/core/readings/reading';
 import { clockOf } from '@/core/readings/speech';
 import { shownInOrder } from '@/core/readings/tile-order';
 import { formatTime } from '@/core/time';
@@ -19,15 +18,11 @@ import { ArrangeSheet } from './ArrangeSheet';
 import { columnCount, rowsOf, TILE_GAP } from './columns';
 import { Tile } from './Tile';
 
-interface ReadingsGridProps {
-  present: Moment;
-  onOpen: (reading: Reading) => void;
-}
-
-export function ReadingsGrid({ present, onOpen }: ReadingsGridProps): ReactNode {
+export function ReadingsGrid({ present }: { present: Moment }): ReactNode {
   const columns = columnCount(useWindowDimensions().width, useTheme().fontScale);
-  const rows = rowsOf(shownInOrder(useTileOrder()), columns);
+  const tileOrder = useTileOrder();
   const [arranging, setArranging] = useState(false);
+  const rows = rowsOf(shownInOrder(tileOrder), columns);
   const allEstimated = present.estimated.length === STATE_FIELDS.length;
   const time = formatTime(present.readAt, clockOf(present));
 
@@ -51,12 +46,7 @@ export function ReadingsGrid({ present, onOpen }: ReadingsGridProps): ReactNode 
             {row.map((reading, column) => (
               <View key={reading?.id ?? column} style={styles.slot}>
                 {reading && (
-                  <Tile
-                    reading={reading}
-                    present={present}
-                    marksEstimate={!allEstimated}
-                    onOpen={onOpen}
-                  />
+                  <Tile reading={reading} present={present} marksEstimate={!allEstimated} />
                 )}
               </View>
             ))}

@@ -13,6 +13,7 @@ import { Touchable } from '../kit/Touchable';
 import { TileDrawing } from './drawings/TileDrawing';
 import { Figure, warmthOf } from './Figure';
 import { LineText } from './LineText';
+import { useOpenReading } from './ReadingOpener';
 import { Totals } from './Totals';
 
 interface TileProps {
@@ -20,11 +21,12 @@ interface TileProps {
   present: Moment;
   /** False where the grid's heading says so for all tiles. */
   marksEstimate: boolean;
-  onOpen: (reading: Reading) => void;
 }
 
-export function Tile({ reading, present, marksEstimate, onOpen }: TileProps): ReactNode {
+export function Tile({ reading, present, marksEstimate }: TileProps): ReactNode {
   const styles = useStyles();
+  const card = useCardStyle();
+  const openReading = useOpenReading();
   const summary = summarize(reading, present);
   const { value, shown, word, estimated, line, totals } = summary;
   const isDanger = line?.weight === 'danger';
@@ -34,8 +36,8 @@ export function Tile({ reading, present, marksEstimate, onOpen }: TileProps): Re
       spoken={speakTile(summary)}
       accessibilityHint="Opens its chart"
       haptic
-      onPress={() => onOpen(reading)}
-      style={[useCardStyle(), styles.tile, isDanger && styles.tinted]}
+      onPress={() => openReading(reading)}
+      style={[card, styles.tile, isDanger && styles.tinted]}
     >
       <Text variant="overline" align="center">
         {reading.title}
@@ -64,9 +66,8 @@ const useStyles = themedStyles((colors) => ({
   tile: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.md,
-    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.xs + SPACE.xxs,
   },
   tinted: { backgroundColor: colors.warningWash },
 }));

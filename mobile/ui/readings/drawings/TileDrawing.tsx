@@ -29,8 +29,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     height: HEIGHT,
     justifyContent: 'center',
-    marginVertical: SPACE.xxs,
-    marginHorizontal: SPACE.sm,
+    marginVertical: SPACE.xs,
+    marginHorizontal: SPACE.sm + SPACE.xxs,
   },
   // Its notes are text, which grows and may wrap.
   growing: { height: 'auto', minHeight: HEIGHT, marginHorizontal: 0 },
