@@ -115,10 +115,11 @@ test('a tile that is dragged to the top stays there after a relaunch', async ({ 
   await page.getByRole('button', { name: 'Edit readings' }).click();
   await page.getByLabel('Position of Wind').hover();
   const { x, y } = await page.getByLabel('Position of Wind').boundingBox();
+  const topOfFirst = async () => (await page.getByLabel('Position of Temperature').boundingBox()).y;
+  const before = await topOfFirst();
   await page.mouse.down();
-  await page.waitForTimeout(500);
   await page.mouse.move(x + 22, y - 95, { steps: 15 });
-  await page.waitForTimeout(500);
+  await expect.poll(topOfFirst).toBeGreaterThan(before + 40);
   await page.mouse.up();
   await expect(page.getByRole('checkbox').first()).toHaveText('Wind');
 
