@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
-import { findSpells } from '@/core/alerts/rules';
 import { createOpenMeteo } from '@/core/open-meteo/client';
 import { HOUR } from '@/core/time';
+import { EPISODE_RULES } from '@/core/weather/episode-kinds';
 import { daylightOf, todayAt } from '@/core/weather/forecast';
+import { findRuns } from '@/core/weather/runs';
 import { demoRainRate } from '@/server/demo/showers';
 import { demoWeather } from '@/server/demo/weather';
 
@@ -57,7 +58,7 @@ test('Singapore has heavy rain to warn of at any time', () => {
         time,
         ...demoWeather({ lat: 1.29, lon: 103.85 }, time, HOUR),
       }));
-      expect(findSpells('heavyRain', hours, hour * HOUR)).not.toEqual([]);
+      expect(findRuns(hours.slice(1), EPISODE_RULES.heavyRain)).not.toEqual([]);
     }),
   );
 });
