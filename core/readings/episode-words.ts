@@ -16,6 +16,9 @@ const NAMEABLE = 6 * DAY;
 /** An end this long after its start could be taken for the same day's. */
 const CONFUSABLE = 18 * HOUR;
 
+/** In mm of rain or cm of snow. The last minutes of a shower aren't worth a number. */
+const LEAST_TOTAL = 0.1;
+
 type Unit = 'temperature' | 'wind' | 'distance' | 'index' | 'rain' | 'snow';
 
 const UNITS: Record<EpisodeKind, Unit> = {
@@ -98,7 +101,7 @@ export function sayTotal(at: Moment, episode: Episode, day?: Span): string | nul
   if ((unit !== 'rain' && unit !== 'snow') || !(day || isSeenWhole(episode))) return null;
   const fallen = fallenIn(episode.hours, day ?? [at.time, episode.end]);
   const total = unit === 'rain' ? fallen?.liquidMm : fallen?.snowCm;
-  return total ? say(at, total, at.measures[unit]) : null;
+  return total && total >= LEAST_TOTAL ? say(at, total, at.measures[unit]) : null;
 }
 
 /** The worst value of any other episode. */

@@ -25,7 +25,7 @@ const STRIP_WIDTH = 5;
 const HOUR_LABEL_WIDTH = 64;
 
 /** In percent of the width: the room that an hour's label needs beside the edge, and beside "Now". */
-const HOUR_ROOM = { edge: 5, now: 15 };
+const HOUR_ROOM = { edge: 5, now: 18 };
 
 /** The scale's colours stand beside the plot, where neither nights nor lines run through them. */
 function BandStrip({ plot: { style, y, height } }: { plot: Plot }): ReactNode {

@@ -16,8 +16,8 @@ import { ComingHours } from '../forecast/ComingHours';
 import { DayList } from '../forecast/DayList';
 import { ForecastPending } from '../forecast/ForecastPending';
 import { ProviderCredit } from '../forecast/ProviderCredit';
-import { ReadingsGrid } from '../readings/ReadingsGrid';
 import { ReadingOpener } from '../readings/ReadingOpener';
+import { ReadingsGrid } from '../readings/ReadingsGrid';
 
 import { DangerBanner } from './DangerBanner';
 import { Header } from './Header';

@@ -24,7 +24,10 @@ export function LineText({ line }: { line: Line | null }): ReactNode {
   const { weight = 'quiet', text = '' } = line ?? {};
   const ink = weight === 'quiet' || weight === 'usual' ? undefined : INKS[weight];
   return (
-    <View testID={ink === 'warning' ? `line-${weight}` : undefined} style={styles.line}>
+    <View
+      testID={ink === 'warning' ? `line-${weight}` : undefined}
+      style={[styles.line, weight === 'danger' && styles.marked]}
+    >
       {weight === 'danger' && <HazardMark size={13} />}
       <Text
         variant="caption"
@@ -47,5 +50,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: '100%',
   },
+  marked: { paddingHorizontal: SPACE.xs },
   words: { flexShrink: 1 },
 });
