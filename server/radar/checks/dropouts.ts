@@ -4,9 +4,9 @@ import { MINUTE } from '@/core/time';
 
 import { type GridShape, UNITS_PER_MM, type Window } from '../grid/cells';
 
-import { isFading, LONG_LIVED } from './faults';
+import { type Background, isFading, lastRain, LONG_LIVED } from './faults';
 import { indicesWhere, near, patchesOf, sumOver } from './patches';
-import { areaKm2, isInFullView, isRainGone, rainySquares, type Squares, travelIn } from './squares';
+import { areaKm2, isInFullView, isRainGone, type Squares, travelIn } from './squares';
 import type { Traits } from './traits';
 
 /** A square is lost when it has this much less coverage, in percent. */
@@ -46,8 +46,8 @@ export interface Sighting {
   isFresh: boolean;
 }
 
-function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Silence[] {
-  const { squares, time } = scan;
+function newSilences({ squares, time }: Traits, background: Background): Silence[] {
+  const last = background.sound.at(-1)!;
   const elapsed = time - last.time;
   if (elapsed > LONGEST_STEP) return [];
   const reach = travelIn(squares, elapsed);
@@ -61,11 +61,11 @@ function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Sil
       areaKm2(squares, rain / UNITS_PER_MM) >= (VANISHED.rainPerMinute * elapsed) / MINUTE &&
       isRainGone(rain, around, last.squares, squares) &&
       patch.some((at) => isInFullView(squares, at, reach)) &&
-      !isFading([...around], time, last, prior)
+      !isFading(around, time, background)
     );
   }
 
-  const dried = rainySquares(last.squares).filter(
+  const dried = lastRain(background).filter(
     (at) => squares.rate[at] === 0 && squares.seen[at]! > 0 && isDryAround(at),
   );
   return patchesOf(squares, dried)
@@ -76,14 +76,14 @@ function newSilences(scan: Traits, last: Traits, prior: Traits | undefined): Sil
 /** The silences that last into this scan, and those that begin with it. */
 export function findSilences(
   scan: Traits,
-  sound: readonly Traits[],
+  background: Background,
   earlier: readonly Silence[],
 ): Silence[] {
   const lasts = ({ since, squares }: Silence): boolean =>
     scan.time - since <= LONG_LIVED.time &&
     squares.filter((at) => scan.squares.rate[at]! > 0).length < ECHOING * squares.length;
-  const last = sound.at(-1);
-  return [...earlier.filter(lasts), ...(last ? newSilences(scan, last, sound.at(-2)) : [])];
+  const fresh = background.sound.length > 0 ? newSilences(scan, background) : [];
+  return [...earlier.filter(lasts), ...fresh];
 }
 
 /** The squares whose dry cells aren't to be believed. */

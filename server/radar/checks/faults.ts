@@ -14,6 +14,14 @@ export const FAULT_REASONS: Record<ScanFault, string> = {
   empty: 'it has no data',
 };
 
+/** What came before a scan. */
+export interface Background {
+  /** The scans without a fault, oldest first. */
+  sound: readonly Traits[];
+  /** Where the last of them had spokes. */
+  spokeSquares: ReadonlySet<number>;
+}
+
 /** What a blank or an empty scan has left, of the rain or of the coverage. */
 const NEXT_TO_NOTHING = 0.02;
 /** Less rain than this can die out by itself: 200 km² in five minutes, and more in longer. */
@@ -27,24 +35,23 @@ const MOST_CHANGED = 0.01;
 /** Live rain with so many summits never looks the same twice. */
 const DETAILED_SUMMITS = 25;
 
-/** Whether the rain in these squares of `last` was on its way to be gone by `time`. */
-export function isFading(
-  squares: readonly number[],
-  time: number,
-  last: Traits,
-  prior: Traits | undefined,
-): boolean {
+/** Whether the rain in these squares was on its way to be gone by `time`. */
+export function isFading(squares: Iterable<number>, time: number, { sound }: Background): boolean {
+  const [last, prior] = [sound.at(-1)!, sound.at(-2)];
   if (!prior) return false;
-  const [rain, earlierRain] = [last, prior].map((scan) => sumOver(squares, scan.squares.rate)) as [
-    number,
-    number,
-  ];
+  const rain = sumOver(squares, last.squares.rate);
+  const loss = sumOver(squares, prior.squares.rate) - rain;
   const steps = Math.min(1, (time - last.time) / (last.time - prior.time));
-  return rain - (earlierRain - rain) * steps < FADED * rain;
+  return rain - loss * steps < FADED * rain;
 }
 
-function isBlank(scan: Traits, earlier: readonly Traits[], followsBlank: boolean): boolean {
-  const [last, prior] = [earlier.at(-1)!, earlier.at(-2)];
+/** The squares in which the last sound scan had rain. A spoke that goes out is no rain that vanished. */
+export function lastRain({ sound, spokeSquares }: Background): number[] {
+  return rainySquares(sound.at(-1)!.squares).filter((at) => !spokeSquares.has(at));
+}
+
+function isBlank(scan: Traits, background: Background, followsBlank: boolean): boolean {
+  const last = background.sound.at(-1)!;
   const { rate, seen } = scan.squares;
   const inView = indicesWhere(seen.length, (at) => seen[at]! > 0 && last.squares.seen[at]! > 0);
   const rain = sumOver(inView, last.squares.rate);
@@ -52,7 +59,7 @@ function isBlank(scan: Traits, earlier: readonly Traits[], followsBlank: boolean
   if (!isRainGone(rain, inView, last.squares, scan.squares)) return false;
 
   const elapsed = scan.time - last.time;
-  const rainy = rainySquares(last.squares).filter((at) => seen[at]! > 0);
+  const rainy = lastRain(background).filter((at) => seen[at]! > 0);
   if (followsBlank) {
     const size = Math.min(1, areaKm2(last.squares, rainy.length) / LONG_LIVED.km2);
     return elapsed <= size * LONG_LIVED.time;
@@ -62,7 +69,7 @@ function isBlank(scan: Traits, earlier: readonly Traits[], followsBlank: boolean
   const shortLivedKm2 = SHORT_LIVED.km2 * Math.max(1, elapsed / SHORT_LIVED.time);
   return (
     areaKm2(last.squares, staying.length) >= shortLivedKm2 &&
-    !isFading(inView, scan.time, last, prior)
+    !isFading(inView, scan.time, background)
   );
 }
 
@@ -70,24 +77,23 @@ function isBlank(scan: Traits, earlier: readonly Traits[], followsBlank: boolean
 function isSameRain({ squares }: Traits, { squares: other }: Traits): boolean {
   let [wet, changed] = [0, 0];
   for (let at = 0; at < squares.rate.length; at++) {
-    if ((squares.rate[at] === 0 && other.rate[at] === 0) || squares.seen[at] !== other.seen[at])
-      continue;
+    const isDry = squares.rate[at] === 0 && other.rate[at] === 0;
+    if (isDry || squares.seen[at] !== other.seen[at]) continue;
+    const isSame =
+      squares.rate[at] === other.rate[at] && squares.checksum[at] === other.checksum[at];
     wet++;
-    if (squares.rate[at] !== other.rate[at] || squares.checksum[at] !== other.checksum[at])
-      changed++;
+    if (!isSame) changed++;
   }
   return wet > 1 && changed <= MOST_CHANGED * wet;
 }
 
-/** A plain picture that has always been the same may be rain that stands, in a coarse product. */
 function isFrozen(scan: Traits, earlier: readonly Traits[]): boolean {
-  const isDetailed = scan.summits >= DETAILED_SUMMITS;
-  if (isDetailed)
-    return (
-      earlier.some((other) => other.summits === scan.summits && isSameRain(scan, other)) ||
-      isSameRain(scan, earlier.at(-1)!)
-    );
   const [last, prior] = [earlier.at(-1)!, earlier.at(-2)];
+  if (scan.summits >= DETAILED_SUMMITS) {
+    const lookalikes = earlier.filter((other) => other === last || other.summits === scan.summits);
+    return lookalikes.some((other) => isSameRain(scan, other));
+  }
+  // A plain picture that has always been the same may be rain that stands, in a coarse product.
   const hasRain = rainySquares(scan.squares).length > 1;
   return hasRain && prior !== undefined && isSameRain(scan, last) && !isSameRain(last, prior);
 }
@@ -96,16 +102,16 @@ function coverageOf({ squares }: Traits): number {
   return squares.seen.reduce((sum, share) => sum + share, 0);
 }
 
-/** `sound` are the earlier scans without a fault. `previous` is the one just before, sound or not. */
+/** `previous` is the scan just before, sound or not. */
 export function faultOf(
   scan: Traits,
-  sound: readonly Traits[],
+  background: Background,
   previous: { traits: Traits; fault?: ScanFault } | undefined,
 ): ScanFault | undefined {
   if (previous?.fault === 'frozen' && isSameRain(scan, previous.traits)) return 'frozen';
-  const last = sound.at(-1);
+  const last = background.sound.at(-1);
   if (!last) return undefined;
   if (coverageOf(scan) < NEXT_TO_NOTHING * coverageOf(last)) return 'empty';
-  if (isFrozen(scan, sound)) return 'frozen';
-  return isBlank(scan, sound, previous?.fault === 'blank') ? 'blank' : undefined;
+  if (isFrozen(scan, background.sound)) return 'frozen';
+  return isBlank(scan, background, previous?.fault === 'blank') ? 'blank' : undefined;
 }

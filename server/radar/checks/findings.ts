@@ -8,8 +8,8 @@ import { pickHistory } from '../nowcast';
 import { clutterIn, type ClutterMap, updateClutterMap, WATCH, watchSpecks } from './clutter';
 import { findHoles, findSilences, type Hole, type Silence, silentSquares } from './dropouts';
 import { faultOf, type ScanFault } from './faults';
-import { findSpokes, type Flash } from './spokes';
-import type { Squares } from './squares';
+import { findSpokes, type Spokes } from './spokes';
+import { squareOf, type Squares } from './squares';
 import type { Traits } from './traits';
 
 /** What is false in one scan. */
@@ -44,7 +44,7 @@ export interface Sound {
   /** False while later scans can still change it: the first hour's clutter is told by the whole hour. */
   isFinal: boolean;
   /** What the next scan is judged by. */
-  memory: { clutter: ClutterMap; flashes: Flash[]; silences: Silence[]; seen: Squares['seen'] };
+  memory: { clutter: ClutterMap; spokes: Spokes; silences: Silence[]; seen: Squares['seen'] };
 }
 
 export type Finding = SetAside | Sound;
@@ -82,49 +82,62 @@ function bridgeOver(hole: Hole, earlier: readonly Sound[]): Bridge {
   return { ...hole, history: cleanings.filter(({ time }) => used.includes(time)) };
 }
 
+/** A scan with what is told from the scans before it alone. */
+type Screened =
+  SetAside | (Pick<Sound, 'traits' | 'fault'> & { spokes: Spokes; silences: Silence[] });
+
+function screenScans(
+  shape: GridShape,
+  scans: readonly Traits[],
+  judged: readonly Finding[],
+): Screened[] {
+  const sound = judged.filter(isSound).map(({ traits }) => traits);
+  let last: Pick<Sound['memory'], 'spokes' | 'silences'> | undefined =
+    judged.findLast(isSound)?.memory;
+  let previous: Screened | Finding | undefined = judged.at(-1);
+  return scans.map((traits) => {
+    const spokeSquares = new Set(
+      last?.spokes.cells.map((at) => squareOf(shape, traits.squares, at)),
+    );
+    const background = { sound, spokeSquares };
+    const fault = faultOf(traits, background, previous);
+    if (fault) return (previous = { traits, fault });
+    last = {
+      spokes: findSpokes(shape, traits, sound.at(-1), last?.spokes.flashes ?? []),
+      silences: findSilences(traits, background, last?.silences ?? []),
+    };
+    sound.push(traits);
+    return (previous = { traits, ...last });
+  });
+}
+
 /** `all` are the traits of every sound scan, later ones too. */
 function examine(
   shape: GridShape,
-  traits: Traits,
+  { traits, spokes, silences }: Exclude<Screened, SetAside>,
   earlier: readonly Sound[],
   all: readonly Traits[],
 ): Sound {
-  const { time } = traits;
-  const last = earlier.at(-1);
-
+  const { time, squares } = traits;
   const watchEnd = Math.max(time, all[0]!.time + WATCH);
-  const watch = watchSpecks(
-    shape,
-    all.filter((other) => other.time <= watchEnd && other.time >= watchEnd - WATCH),
-  );
-  const clutterMap = updateClutterMap(
-    last?.memory.clutter ?? new Map(),
-    watch.isSure ? watch.cells : [],
-    traits,
-  );
+  const watched = all.filter((other) => other.time <= watchEnd && other.time >= watchEnd - WATCH);
+  const watch = watchSpecks(shape, watched);
+  const known = earlier.at(-1)?.memory.clutter ?? new Map();
+  const clutterMap = updateClutterMap(known, watch.isSure ? watch.cells : [], traits);
   const clutter = clutterIn(traits, new Set([...clutterMap.keys(), ...watch.cells]));
-  const { cells: spokes, flashes } = findSpokes(
-    shape,
-    traits,
-    last?.traits,
-    last?.memory.flashes ?? [],
-  );
 
-  // A spoke that goes out is no rain that vanished.
-  const comparable = last?.repair.spokes.length ? [] : earlier.map((sound) => sound.traits);
-  const silences = findSilences(traits, comparable, last?.memory.silences ?? []);
   const silent = silentSquares(traits, silences);
-  const seen = silent.length > 0 ? traits.squares.seen.slice() : traits.squares.seen;
+  const seen = silent.length > 0 ? squares.seen.slice() : squares.seen;
   for (const at of silent) seen[at] = 0;
-  const holes = holesIn(shape, { ...traits.squares, seen }, time, earlier);
+  const holes = holesIn(shape, { ...squares, seen }, time, earlier);
   const bridges = holes.filter(({ isFresh }) => isFresh).map((hole) => bridgeOver(hole, earlier));
 
   return {
     traits,
-    repair: { time, clutter, spokes, silent, bridges },
+    repair: { time, clutter, spokes: spokes.cells, silent, bridges },
     holes,
     isFinal: all.at(-1)!.time >= watchEnd,
-    memory: { clutter: clutterMap, flashes, silences, seen },
+    memory: { clutter: clutterMap, spokes, silences, seen },
   };
 }
 
@@ -134,16 +147,11 @@ export function* judgeScans(
   scans: readonly Traits[],
   judged: readonly Finding[] = [],
 ): Generator<Finding> {
+  const screened = screenScans(shape, scans, judged);
+  const all = [...judged, ...screened].flatMap(({ traits, fault }) => (fault ? [] : traits));
   const sound = judged.filter(isSound);
-  const allSound = sound.map(({ traits }) => traits);
-  let previous: Pick<Finding, 'traits' | 'fault'> | undefined = judged.at(-1);
-  const faults = scans.map((traits) => {
-    previous = { traits, fault: faultOf(traits, allSound, previous) };
-    if (!previous.fault) allSound.push(traits);
-    return previous;
-  });
-  for (const { traits, fault } of faults) {
-    if (!fault) sound.push(examine(shape, traits, sound, allSound));
-    yield fault ? { traits, fault } : sound.at(-1)!;
+  for (const scan of screened) {
+    if (!scan.fault) sound.push(examine(shape, scan, sound, all));
+    yield scan.fault ? scan : sound.at(-1)!;
   }
 }

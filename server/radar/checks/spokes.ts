@@ -38,6 +38,12 @@ export interface Flash extends Line {
   time: number;
 }
 
+export interface Spokes {
+  cells: Uint32Array;
+  /** The recent ones, this scan's among them. */
+  flashes: Flash[];
+}
+
 /** The patch's long axis, and the sides of the rectangle that has the same spread. */
 function measure(
   { width, cellKm }: GridShape,
@@ -97,13 +103,12 @@ function isSudden(shape: GridShape, streak: Streak, scan: Traits, before: Traits
   return streak.rain >= SUDDEN_GROWTH * earlierRain;
 }
 
-/** The cells of the scan's spokes, and the flashes to remember. */
 export function findSpokes(
   shape: GridShape,
   scan: Traits,
   before: Traits | undefined,
   earlier: readonly Flash[],
-): { cells: Uint32Array; flashes: Flash[] } {
+): Spokes {
   const { time, streaks } = scan;
   const sudden = streaks.filter((streak) => before && isSudden(shape, streak, scan, before));
   const flashes = [

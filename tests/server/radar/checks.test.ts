@@ -147,6 +147,16 @@ describe.each([
     });
   });
 
+  it('a spoke that goes out on a dry day leaves no blank scan', () => {
+    const scans = scansOver(4 * step, (x, y, minute) =>
+      minute < 0 && minute >= -2 * step && x > 50 && x < 190 && Math.abs(y - 120) < 9
+        ? 3 + minute / 20
+        : 0,
+    );
+    expect(faultsOf(scans)).toEqual(fine(5));
+    expect(newest(scans)).toBe(scans[4]);
+  });
+
   it('a spoke that flashes up is removed, and the storm beside it is not', () => {
     const spoke: Rain = (x, y, minute) =>
       minute >= -step && x > 90 && x < 200 && Math.abs(y - 60 - x / 20) < x / 35 ? 3 : 0;
