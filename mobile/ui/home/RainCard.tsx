@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { memo, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Outlook } from '@/core/outlook';
 import { MODEL_LABEL } from '@/core/radar/frame-words';
@@ -18,6 +18,9 @@ import { Touchable } from '../kit/Touchable';
 import { RainBars } from '../radar/graph/RainBars';
 import { timeScale } from '../radar/graph/scales';
 import { TimeAxis } from '../radar/graph/TimeAxis';
+
+/** On a narrower screen the longest headline needs the caret's room to keep to one line. */
+const CARET_FROM = 360;
 
 interface SmallGraphProps {
   outlook: Outlook;
@@ -44,6 +47,7 @@ const SmallGraph = memo(function SmallGraph({
 /** The rain sentence, with a graph when something falls. Nothing, if too little is known. */
 export function RainCard({ weather }: { weather: PlaceWeather }): ReactNode {
   const card = useCardStyle();
+  const { width } = useWindowDimensions();
   const { outlook, pending, clock } = weather;
   if (!outlook && !pending) return null;
   const isModel = outlook?.basis === 'model';
@@ -70,9 +74,9 @@ export function RainCard({ weather }: { weather: PlaceWeather }): ReactNode {
             </Text>
           )}
         </View>
-        <View style={styles.caret}>
+        {width >= CARET_FROM && (
           <Icon glyph={CaretRightIcon} size={16} color="link" weight="bold" />
-        </View>
+        )}
       </View>
       {outlook?.falls && <SmallGraph outlook={outlook} clock={clock} />}
     </Touchable>
@@ -81,11 +85,10 @@ export function RainCard({ weather }: { weather: PlaceWeather }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1, gap: SPACE.xxs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   shrinks: { flexShrink: 1 },
-  caret: { marginRight: -SPACE.sm },
   graph: { gap: SPACE.xs, marginHorizontal: SPACE.sm },
   bars: { height: 32 },
 });
