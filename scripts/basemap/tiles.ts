@@ -38,13 +38,17 @@ const FIRST_ZOOM: Record<BorderKind | 'rivers', number> = {
 
 export type Shapes = Partial<Record<Exclude<BaseLayer, 'towns'>, Feature[]>>;
 
+/** Rounded, since a tile stores each different value once. */
+function peopleOf({ population }: RankedTown): number {
+  return Number(population.toPrecision(2));
+}
+
 function describe(town: RankedTown, zoom: number): TownProperties {
   const label = toMapAlphabet(town.name) ?? toMapAlphabet(town.ascii) ?? '';
   const drawn: TownProperties = {
     label,
     rank: town.rank,
-    // A tile stores each different value once.
-    people: Number(town.population.toPrecision(2)),
+    people: peopleOf(town),
     ...(town.isDistrict && { district: true }),
   };
   if (zoom < DEEPEST_TILES || town.isDistrict) return drawn;
@@ -52,10 +56,10 @@ function describe(town: RankedTown, zoom: number): TownProperties {
   return { ...drawn, ...(name !== label && { name }), region, country, zone };
 }
 
-/** The towns of each tile, by `z/x/y`. They stay in rank order, in which the map gives them room. */
+/** The towns of each tile, by `z/x/y`. The map gives them room in this order: the largest first. */
 function townsByTile(towns: RankedTown[]): Map<string, TileFeature[]> {
   const tiles = new Map<string, TileFeature[]>();
-  for (const town of towns) {
+  for (const town of [...towns].sort((a, b) => peopleOf(b) - peopleOf(a))) {
     for (let zoom = Math.min(town.rank, DEEPEST_TILES); zoom <= DEEPEST_TILES; zoom++) {
       const position = tilePosition(town, zoom);
       const x = Math.round(position.x * EXTENT) % (EXTENT * 2 ** zoom);

@@ -77,12 +77,12 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     for (const zoom of [3, 5, 7]) {
       const { data } = await archive.getZxy(zoom, 65 >> (7 - zoom), 42 >> (7 - zoom));
       const { towns } = new VectorTile(new PbfReader(data)).layers;
-      const ranks = Array.from(
+      const sizes = Array.from(
         { length: towns.length },
-        (_, at) => towns.feature(at).properties.rank,
+        (_, at) => towns.feature(at).properties.people,
       );
-      expect(new Set(ranks).size).toBeGreaterThan(1);
-      expect(ranks).toEqual(ranks.toSorted((a, b) => a - b));
+      expect(new Set(sizes).size).toBeGreaterThan(1);
+      expect(sizes).toEqual(sizes.toSorted((a, b) => b - a));
     }
   });
 
