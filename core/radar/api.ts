@@ -42,7 +42,7 @@ const motionSchema = z.object({
   kmh: z.number(),
 });
 
-/** `GET /radar/point`: the rain at one spot, with a sample for each frame. */
+/** `GET /radar/point`: the rain at one spot, with a sample for each frame, and nulls across a gap. */
 export const pointReplySchema = z.object({
   /** Null when there are no frames. */
   source: radarSourceSchema.nullable().default(null),

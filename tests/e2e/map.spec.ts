@@ -14,9 +14,19 @@ import { SLOW } from './support/rain';
 
 const FOLDER = 'mobile/assets/generated/map';
 const DUSSELDORF = { ...UTRECHT, name: 'Düsseldorf', lat: 51.22172, lon: 6.77616 };
+const AMSTERDAM = { lat: 52.37403, lon: 4.88969 };
+const CLEAR_TILE = Buffer.from(encode({ width: 1, height: 1, data: new Uint8Array(4) }));
+const PIN_INK = [0x0c, 0x25, 0x47];
 const MILAN = { name: 'Milan', lat: 45.46427, lon: 9.18951 };
 
 const isGreen = (data, at) => data[at] < 60 && data[at + 1] > 200 && data[at + 2] < 60;
+
+/** The map alone, without what floats over it. */
+async function mapPicture(page) {
+  const style =
+    '* { visibility: hidden !important } [data-testid=rain-map] * { visibility: visible !important }';
+  return decode(await page.screenshot({ style }));
+}
 
 /** Paints the sprite pure green, which nothing else on the map is, and keeps the rain away. */
 async function showSymbolsInGreen(page) {
@@ -27,12 +37,9 @@ async function showSymbolsInGreen(page) {
   await page.route('**/radar/frames?*', (route) => route.fulfill({ json: { host: '', past: [] } }));
 }
 
-/** The middle of each whole green dot, in points east and south of the map's middle. */
+/** The middle of each whole green dot, in points east and south of the pin. */
 async function drawnDots(page) {
-  const style = '[data-testid=rain-map] ~ * { display: none }';
-  const { data, width, height, channels } = decode(
-    await page.getByTestId('rain-map').screenshot({ style }),
-  );
+  const { data, width, height, channels } = await mapPicture(page);
   const green = new Set<number>();
   for (let pixel = 0; pixel < width * height; pixel++)
     if (isGreen(data, pixel * channels)) green.add(pixel);
@@ -47,14 +54,19 @@ async function drawnDots(page) {
       );
     const mean = (of) => blob.reduce((sum, pixel) => sum + of(pixel) + 0.5, 0) / blob.length;
     dots.push({
-      x: mean((pixel) => pixel % width) - width / 2,
-      y: mean((pixel) => Math.floor(pixel / width)) - height / 2,
+      x: mean((pixel) => pixel % width),
+      y: mean((pixel) => Math.floor(pixel / width)),
     });
   }
   const margin = 12;
-  return dots.filter(
-    ({ x, y }) => Math.abs(x) < width / 2 - margin && Math.abs(y) < height / 2 - margin,
+  // The forecast fills the pin, whose rim crosses the middle column twice.
+  const rim = Array.from({ length: height }, (_, y) => y).filter((y) =>
+    PIN_INK.every((part, at) => data[channels * (y * width + width / 2) + at] === part),
   );
+  const pin = { x: width / 2, y: (rim[0] + rim.at(-1) + 1) / 2 };
+  return dots
+    .filter(({ x, y }) => rim.length > 0 && Math.min(x, y, width - x, height - y) > margin)
+    .map(({ x, y }) => ({ x: x - pin.x, y: y - pin.y, left: x, top: y }));
 }
 
 /** Web Mercator, at the opening scale of 150 km to 358 points. */
@@ -115,6 +127,36 @@ test("a pin away from its town's centre takes that town's place, and hides no ot
   await expect.poll(() => hasDotAt(outskirts, centre), SLOW).toBe(false);
 });
 
+test("the ring of a tapped spot leaves a town's name whole", async ({ page }) => {
+  /** The pixels that have the ink of towns' names, or the ring's green, by the tap. */
+  async function look({ x, y }) {
+    const { data, width, channels } = await mapPicture(page);
+    const near = Array.from(
+      { length: 29 * 29 },
+      (_, n) => channels * ((y - 14 + Math.floor(n / 29)) * width + x - 14 + (n % 29)),
+    );
+    return {
+      ink: near.filter((at) => data[at] < 110 && data[at + 1] < 125 && data[at + 2] > 70).length,
+      ring: near.filter((at) => isGreen(data, at)).length,
+    };
+  }
+  await showSymbolsInGreen(page);
+  await page.unroute('**/radar/frames?*');
+  await page.route('**/radar/tiles/**', (route) => route.fulfill({ body: CLEAR_TILE }));
+  await seed(page, [UTRECHT]);
+  await page.goto('/radar');
+  await expectDots(page, 5);
+
+  const dots = await drawnDots(page);
+  const dot = dots.find((each) => distanceKm(spotAt(each, UTRECHT), AMSTERDAM) <= 1);
+  const onName = { x: Math.round(dot.left + 30), y: Math.round(dot.top) };
+  await expect.poll(async () => (await look(onName)).ink, SLOW).toBeGreaterThan(50);
+  const before = await look(onName);
+  await page.mouse.click(onName.x, onName.y);
+  await expect.poll(async () => (await look(onName)).ring, SLOW).toBeGreaterThan(100);
+  expect((await look(onName)).ink).toBeGreaterThan(0.9 * before.ink);
+});
+
 test('a map that failed to load comes back with the connection, file by file', async ({ page }) => {
   const cut = new Set([/web-map/, /\.pmtiles/, /\.pbf/, /sprite-index/]);
   const refused = new Set<RegExp>();
@@ -132,9 +174,10 @@ test('a map that failed to load comes back with the connection, file by file', a
 
   for (const file of [...cut]) {
     await expect.poll(() => refused.has(file), SLOW).toBe(true);
+    await expect(message).toBeVisible();
     cut.delete(file);
   }
-  await expect(message).toBeHidden();
+  await expect(message).toBeHidden(SLOW);
   await expectDots(page, 5);
 });
 

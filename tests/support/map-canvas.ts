@@ -1,35 +1,58 @@
 import type { Page } from '@playwright/test';
 
-/** Points spread over the map, clear of its middle, as shares of its width and height. */
-const SPOTS = [0.08, 0.36, 0.64, 0.92].flatMap((x) => [0.08, 0.36, 0.64, 0.92].map((y) => [x, y]));
+interface Render {
+  at: number;
+  /** Red, green and blue at each watched spot. */
+  colors: number[][];
+  /** Names the textures that it drew from, which change with the frame of rain. */
+  textures: string;
+}
+
+declare global {
+  interface Window {
+    renders: Render[];
+  }
+}
+
+/** As shares of the map's width and height. */
+export type Spot = [x: number, y: number];
+
+const SHARES = [0.08, 0.36, 0.64, 0.92];
+
+/** Points spread over the map, clear of its middle. */
+const SPOTS = SHARES.flatMap((x) => SHARES.map((y): Spot => [x, y]));
 
 /** Records what the map has drawn after each of its renders, in `window.renders`. */
-export function watchCanvas(page: Page, spots = SPOTS) {
-  return page.addInitScript((spots) => {
+export async function watchCanvas(page: Page, spots = SPOTS): Promise<void> {
+  await page.addInitScript((spots) => {
     window.renders = [];
-    const { clear } = WebGL2RenderingContext.prototype;
-    let reading = false;
-    WebGL2RenderingContext.prototype.clear = function (mask) {
+    const gl = WebGL2RenderingContext.prototype;
+    const { clear, bindTexture } = gl;
+    const numbers = new WeakMap<WebGLTexture, number>();
+    let count = 0;
+    /** Undefined between renders. */
+    let bound: Set<number> | undefined;
+
+    gl.bindTexture = function (target, texture) {
+      bindTexture.call(this, target, texture);
+      if (!texture) return;
+      if (!numbers.has(texture)) numbers.set(texture, count++);
+      bound?.add(numbers.get(texture)!);
+    };
+    gl.clear = function (mask) {
       clear.call(this, mask);
-      if (reading) return;
-      reading = true;
+      if (bound) return;
+      const used = (bound = new Set<number>());
       // A microtask runs after the whole render, while the drawing buffer still holds it.
       queueMicrotask(() => {
-        reading = false;
+        bound = undefined;
+        const { width, height } = this.canvas;
         const pixel = new Uint8Array(4);
         const colors = spots.map(([x, y]) => {
-          this.readPixels(
-            x * this.canvas.width,
-            y * this.canvas.height,
-            1,
-            1,
-            this.RGBA,
-            this.UNSIGNED_BYTE,
-            pixel,
-          );
+          this.readPixels(x * width, y * height, 1, 1, this.RGBA, this.UNSIGNED_BYTE, pixel);
           return [...pixel.subarray(0, 3)];
         });
-        window.renders.push({ at: performance.now(), colors });
+        window.renders.push({ at: performance.now(), colors, textures: [...used].sort().join() });
       });
     };
   }, spots);

@@ -1,7 +1,14 @@
 /** Drives maplibre-gl from the same plan that the phone's map renders. Loaded only with Radar. */
 
 import type { GeoJSONSource } from 'maplibre-gl';
-import { addProtocol, Map as MapLibre, prewarm, setWorkerUrl } from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibre,
+  prewarm,
+  setMaxParallelImageRequests,
+  setWorkerUrl,
+} from 'maplibre-gl';
+import { flushSync } from 'react-dom';
 
 import { Failures, logBaseMapFailure } from './failures';
 import { ABOVE_RAIN } from './ground-layers';
@@ -11,9 +18,13 @@ import type { CanvasProps, MapCamera } from './plan';
 import { mapStyle, RAIN_TILE_POINTS, rainPaint } from './style';
 import { CAMERA_MS, closestZoom, type MapView, noteView, restingView, WORLD_ZOOM } from './view';
 import { bundledLoader, PROTOCOL, WEB_FILES, WORKER_ADDRESS } from './web-files';
+import { loadRainTile, RAIN_PROTOCOL, rainAddress } from './web-rain';
 
 /** Until land and names are drawn, or for this long, only one frame of rain loads beside them. */
 const HEAD_START_MS = 2500;
+
+/** Enough for the three frames that load at once on a phone's screen. */
+const TILES_AT_ONCE = 72;
 
 export type WebMapProps = Omit<CanvasProps, 'ref'>;
 
@@ -23,6 +34,8 @@ export interface WebMap extends MapCamera {
 }
 
 setWorkerUrl(WORKER_ADDRESS);
+addProtocol(RAIN_PROTOCOL, loadRainTile);
+setMaxParallelImageRequests(TILES_AT_ONCE);
 // The worker starts while the map sets up WebGL, and stays for the next map.
 prewarm();
 
@@ -71,6 +84,7 @@ export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap
   let drawn: WebMapProps | undefined;
   /** The map calls a source loaded before its first tile, too. */
   const progress = new Map<string, 'waiting' | 'arriving'>();
+  let shownId: string | undefined;
   const failures = new Failures();
   let headStart: ReturnType<typeof setTimeout> | undefined = setTimeout(
     endHeadStart,
@@ -79,21 +93,25 @@ export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap
 
   function drawRain({ layers, tileZoom }: WebMapProps): void {
     failures.keep(layers);
+    // The order counts. The first change books the map's next render, and a source that is added
+    // before that has its tiles asked for in it. So: show a frame, add sources, then remove.
+    for (const { id, visible } of layers) {
+      const opacity = rainPaint(visible)['raster-opacity'];
+      if (progress.has(id) && visible !== (id === shownId))
+        map.setPaintProperty(id, 'raster-opacity', opacity);
+    }
+    shownId = layers.find(({ visible }) => visible)?.id;
+    for (const { id, tiles, visible } of layers) {
+      if (progress.has(id) || (headStart && layers.some((each) => progress.has(each.id)))) continue;
+      progress.set(id, 'waiting');
+      const size = { tileSize: RAIN_TILE_POINTS, maxzoom: tileZoom };
+      map.addSource(id, { type: 'raster', tiles: [rainAddress(tiles)], ...size });
+      map.addLayer({ id, type: 'raster', source: id, paint: rainPaint(visible) }, ABOVE_RAIN);
+    }
     for (const id of progress.keys()) {
       if (layers.some((layer) => layer.id === id)) continue;
       map.removeLayer(id).removeSource(id);
       progress.delete(id);
-    }
-    for (const { id, tiles, visible } of layers) {
-      const paint = rainPaint(visible);
-      if (progress.has(id)) {
-        map.setPaintProperty(id, 'raster-opacity', paint['raster-opacity']);
-      } else if (!headStart || progress.size === 0) {
-        progress.set(id, 'waiting');
-        const size = { tileSize: RAIN_TILE_POINTS, maxzoom: tileZoom };
-        map.addSource(id, { type: 'raster', tiles: [tiles], ...size });
-        map.addLayer({ id, type: 'raster', source: id, paint }, ABOVE_RAIN);
-      }
     }
   }
 
@@ -109,7 +127,7 @@ export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap
 
   function draw(): void {
     const before = drawn ?? first;
-    // Frames are judged after a render, so a new state of theirs needs one.
+    // A frame that has all its tiles already is judged after a render, so it needs one.
     if (!drawn || JSON.stringify(props.layers) !== JSON.stringify(before.layers)) {
       drawRain(props);
       map.triggerRepaint();
@@ -131,6 +149,15 @@ export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap
     if (drawn) drawRain(props);
   }
 
+  function reportLoaded(): void {
+    const loaded = props.layers.filter(
+      ({ id, ready }) =>
+        !ready && progress.get(id) === 'arriving' && !failures.has(id) && map.isSourceLoaded(id),
+    );
+    if (loaded.length > 0)
+      props.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
+  }
+
   function followCamera(isByUser: boolean): void {
     const { lat, lng } = map.getCenter();
     noteView({ lat, lon: lng, zoom: map.getZoom() }, isByUser);
@@ -149,19 +176,15 @@ export function createWebMap(container: HTMLElement, first: WebMapProps): WebMap
     endHeadStart();
   });
   map.on('sourcedata', ({ sourceId, tile }) => {
-    if (tile && progress.has(sourceId)) progress.set(sourceId, 'arriving');
+    if (!tile || !progress.has(sourceId)) return;
+    progress.set(sourceId, 'arriving');
+    // At once, so that the render which these tiles bring can show them.
+    flushSync(reportLoaded);
   });
   map.on('error', (event) => {
     if ('sourceId' in event) failures.note(String(event.sourceId), props);
   });
-  map.on('render', () => {
-    const loaded = props.layers.filter(
-      ({ id, ready }) =>
-        !ready && progress.get(id) === 'arriving' && !failures.has(id) && map.isSourceLoaded(id),
-    );
-    if (loaded.length > 0)
-      props.onEvent({ type: 'loaded', tiles: loaded.map(({ tiles }) => tiles) });
-  });
+  map.on('render', reportLoaded);
   map.on('move', ({ originalEvent }) => followCamera(originalEvent !== undefined));
   map.on('moveend', () => props.onEvent({ type: 'viewMoved' }));
   map.on('click', ({ lngLat }) =>
