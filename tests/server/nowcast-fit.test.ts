@@ -28,13 +28,19 @@ test('a fit learns where a storm goes, and repeats with its seed', () => {
   expect(chanceAt(80)).toBeLessThan(0.1);
 });
 
-test('the quick network gives what the plain one does for the inputs that it is fitted to', () => {
+test.each([
+  ['the committed network', FITTED_MODEL],
+  [
+    'one of seven units',
+    train([examples], seededRandom(1), { ...TRAINING, units: 7, steps: 50, batch: 64 }),
+  ],
+])('%s gives the odds that its plain formula does', (_, model) => {
   const analysis = analyse(grid, scans.slice(0, 4));
   const paths = createPaths(analysis)(20);
   const { nodes } = createSurveyor(analysis)(paths);
-  const { width, logOdds } = createOdds(analysis, FITTED_MODEL)(paths, nodes);
-  const { bias, output, outputPerLead } = FITTED_MODEL;
-  const weights = examples.inputs.map(([group, name]) => FITTED_MODEL[group][name]);
+  const { width, logOdds } = createOdds(analysis, model)(paths, nodes);
+  const { bias, output, outputPerLead } = model;
+  const weights = examples.inputs.map(([group, name]) => model[group][name]);
 
   const misses = Array.from(nodes, (node, index) => {
     const inputs = inputsAt(analysis, paths, node % width, Math.floor(node / width));

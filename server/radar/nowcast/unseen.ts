@@ -28,7 +28,10 @@ export function createUnseen(analysis: Analysis): (leadMinutes: number) => IsUns
 
   return (lead) => {
     const stray = (ANY_WIND_KMH * (lead / 60)) / nodeKm;
-    return (x, y) =>
-      beyond(toGap, x, y) > margin || nearest(toGap, x, y) <= stray * nearest(windGuessed, x, y);
+    return (x, y) => {
+      if (beyond(toGap, x, y) > margin) return true;
+      const distance = nearest(toGap, x, y);
+      return distance <= stray && distance <= stray * nearest(windGuessed, x, y);
+    };
   };
 }
