@@ -40,7 +40,7 @@ test('dangers stand in the banner and tint their tiles, a caution colours its li
   forecasts({ 41.15: iceStorm() });
   await launch({ places: [PORTO, TOKYO] });
   expect(screen.getByTestId('hazards')).toHaveTextContent(
-    /^Freezing rain 14:00\W+20:00Also gale gusts 21:00\W+04:00$/,
+    /^Freezing rain 14:00–20:00Also gale gusts 21:00–04:00$/,
   );
   for (const id of ['wind', 'precipitation']) {
     expect(screen.getByTestId(`reading-${id}`)).toHaveStyle(TINT);
@@ -83,7 +83,7 @@ test('the banner opens the sheet of a hidden tile, on the next 24 hours with the
     .props.d.match(/(?<=[MH])[\d.]+/g);
   expect([left, right].map((edge) => Math.round(0.3 * edge))).toEqual([11, 17]);
   expect(screen.getByTestId('day-sentence')).toHaveTextContent(
-    /^Freezing rain 14:00\W+20:00, 9.0 mm/,
+    /^Freezing rain 14:00–20:00, 9.0 mm/,
   );
   expect(screen.getAllByTestId('rank').map((row) => row.props['aria-label'])).toEqual([
     'Utrecht, 24 millimetres',

@@ -1,6 +1,6 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { dangersAhead } from '@/core/readings/dangers';
 import { aloud, type Moment } from '@/core/readings/moment';
@@ -18,6 +18,9 @@ import { HazardMark } from '../readings/HazardMark';
 import { unbroken } from '../readings/LineText';
 import { useOpenReading } from '../readings/ReadingOpener';
 
+/** On a narrower screen, as with large text, the words get the room of the icons. */
+const ROOMY_FROM = 360;
+
 interface DangerBannerProps {
   present: Moment;
   /** False on a page that is out of sight, which must not speak up. */
@@ -29,7 +32,8 @@ export function DangerBanner({ present, isShown }: DangerBannerProps): ReactNode
   const styles = useStyles();
   const card = useCardStyle();
   const openReading = useOpenReading();
-  const hasLargeText = useHasLargeText();
+  const { width } = useWindowDimensions();
+  const isTight = useHasLargeText() || width < ROOMY_FROM;
   const [dangers, heard] = useMemo(
     () => [dangersAhead(present), dangersAhead(aloud(present))],
     [present],
@@ -48,7 +52,7 @@ export function DangerBanner({ present, isShown }: DangerBannerProps): ReactNode
       onPress={() => reading && openReading(reading)}
       style={[card, styles.banner]}
     >
-      <HazardMark size={hasLargeText ? 16 : 26} color="onWarning" />
+      <HazardMark size={isTight ? 18 : 26} color="onWarning" />
       <View style={layout.fill}>
         <Text variant="figure" color="onWarning" maxScale={1.6}>
           {unbroken(headline)}
@@ -59,7 +63,7 @@ export function DangerBanner({ present, isShown }: DangerBannerProps): ReactNode
           </Text>
         )}
       </View>
-      {!hasLargeText && <Icon glyph={CaretRightIcon} size={16} color="onWarning" weight="bold" />}
+      {!isTight && <Icon glyph={CaretRightIcon} size={16} color="onWarning" weight="bold" />}
     </Touchable>
   );
 }

@@ -65,13 +65,14 @@ export function SkyScroll({
       >
         <View style={styles.top}>
           <View style={[layout.column, styles.banner]}>{banner}</View>
-          <LinearGradient
-            testID={`sky-${sky}-${isDay ? 'day' : 'night'}`}
-            colors={[zenith, haze]}
-            style={styles.sky}
-          >
-            <View style={layout.column}>{header}</View>
-          </LinearGradient>
+          <View style={styles.sky}>
+            <LinearGradient
+              testID={`sky-${sky}-${isDay ? 'day' : 'night'}`}
+              colors={[zenith, haze]}
+            >
+              <View style={[layout.column, styles.header]}>{header}</View>
+            </LinearGradient>
+          </View>
         </View>
         <View style={[layout.column, styles.cards]}>{children}</View>
       </ScrollView>
@@ -90,10 +91,11 @@ const styles = StyleSheet.create({
     // Without an overlap, the page shows through as a hairline at some pixel densities.
     marginTop: -1,
     marginBottom: -OVERLAP,
-    paddingBottom: OVERLAP + SPACE.gap,
+    overflow: 'hidden',
     borderBottomLeftRadius: RADIUS.sky,
     borderBottomRightRadius: RADIUS.sky,
   },
+  header: { paddingBottom: OVERLAP + SPACE.gap },
   cards: { gap: SPACE.md },
   // What shows when the page bounces: sky at its top, and ground at its end.
   lowerHalf: { ...StyleSheet.absoluteFill, top: '50%' },

@@ -10,14 +10,11 @@ import { HazardMark } from './HazardMark';
 
 const INKS = { notable: 'heading', caution: 'warning', danger: 'warning' } as const;
 
-const WORD_JOINER = '\u2060';
-
-/** Keeps `Thu 10:00`, `to −3°`, `21:00–04:00` and `86 km/h` on one line each. */
+/** Keeps `Thu 10:00`, `to −3°` and `86 km/h` on one line each. */
 export const unbroken = (text: string): string =>
   text
     .replace(/\b(to|of|by|Mon|Tue|Wed|Thu|Fri|Sat|Sun) (?=[−<\d])/g, '$1\u00A0')
-    .replace(/(\d) (?=(k?m|[cm]m|mi|ft|in|mph|kn|hPa|inHg|mmHg|h)\b)/g, '$1\u00A0')
-    .replace(/–(?=\d)/g, `–${WORD_JOINER}`);
+    .replace(/(\d) (?=(k?m|[cm]m|mi|ft|in|mph|kn|hPa|inHg|mmHg|h)\b)/g, '$1\u00A0');
 
 /** A tile's line. The weightier it is, the more it stands out, and only a danger has the mark. */
 export function LineText({ line }: { line: Line | null }): ReactNode {
