@@ -4,7 +4,23 @@ import type { Reading } from '@/core/readings/reading';
 import { conditionsAt, valueAt } from '@/core/weather/forecast';
 import type { HourField, Snapshot, Value, Values } from '@/core/weather/snapshot';
 
+import { usePlaces } from './places';
 import { useCachedForecasts } from './weather';
+
+const NONE: Place[] = [];
+
+/** The places to rank, each with its cached forecast. */
+export interface Rivals {
+  places: Place[];
+  snapshots: (Snapshot | null)[];
+}
+
+/** Nothing is fetched. One place alone is no ranking. */
+export function useRivals(): Rivals {
+  const saved = usePlaces();
+  const places = saved.length > 1 ? saved : NONE;
+  return { places, snapshots: useCachedForecasts(places) };
+}
 
 export interface Rank {
   /**
@@ -34,7 +50,10 @@ function valueOf(
   return present[field] ?? valueAt(snapshot, field, time);
 }
 
-function rank(places: Place[], values: Value[], { floor, leastSpan }: Reading['chart']): Rank[] {
+/** Highest first, missing last. */
+export function rank({ places, snapshots }: Rivals, reading: Reading, when: When): Rank[] {
+  const { floor, leastSpan } = reading.chart;
+  const values = snapshots.map((snapshot) => snapshot && valueOf(reading, snapshot, when));
   const known = values.filter((value) => value !== null);
   // Without a true zero, the lowest place still gets a bar.
   const foot = floor ?? Math.min(...known) - leastSpan / 2;
@@ -46,11 +65,4 @@ function rank(places: Place[], values: Value[], { floor, leastSpan }: Reading['c
     })
     .sort((a, b) => (b.share ?? -1) - (a.share ?? -1))
     .map((each, index) => ({ ...each, id: String(index) }));
-}
-
-/** The places by their cached reading: highest first, missing last. Nothing is fetched. */
-export function useRanking(places: Place[], reading: Reading, when: When): Rank[] {
-  const snapshots = useCachedForecasts(places);
-  const values = snapshots.map((snapshot) => snapshot && valueOf(reading, snapshot, when));
-  return rank(places, values, reading.chart);
 }

@@ -34,7 +34,15 @@ test("a change of place never shows the other town's weather", async ({ page, pr
 });
 
 test('on a calm day the first row of tiles shows without scrolling', async ({ page, provider }) => {
-  provider.script.values = () => ({ tempC: 15, feelsC: 14, gustKmh: 20, code: 2, precipMm: 0 });
+  provider.script.values = () => ({
+    tempC: 15,
+    feelsC: 14,
+    windKmh: 10,
+    gustKmh: 20,
+    code: 2,
+    precipMm: 0,
+    snowCm: 0,
+  });
   await page.goto('/');
   await expect(page.getByTestId('rain-card')).toBeVisible();
   const tile = await page.getByTestId('reading-feels-like').boundingBox();

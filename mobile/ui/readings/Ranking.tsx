@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
-import type { Place } from '@/core/places';
 import type { Moment } from '@/core/readings/moment';
 import { namePeriod, type Period } from '@/core/readings/periods';
 import type { Reading } from '@/core/readings/reading';
 import { nameTime } from '@/core/readings/speech';
-import { usePlaces } from '@/state/places';
-import { type Rank, useRanking } from '@/state/ranking';
+import { type Rank, rank, type Rivals } from '@/state/ranking';
 import { SPACE } from '@/theme/metrics';
 
 import { Divider } from '../kit/Card';
@@ -16,11 +14,10 @@ import { useVisibleRows } from '../kit/use-visible-rows';
 
 import { RankRow } from './RankRow';
 
-const NONE: Place[] = [];
-
 const keyOf = ({ id }: Rank): string => id;
 
 interface RankingProps {
+  rivals: Rivals;
   reading: Reading;
   present: Moment;
   period: Period;
@@ -33,6 +30,7 @@ interface RankingProps {
 
 /** One reading across all the user's places, at one instant or as a total over the period. */
 export function Ranking({
+  rivals,
   header,
   ownId,
   reading,
@@ -40,10 +38,8 @@ export function Ranking({
   period,
   time,
 }: RankingProps): ReactNode {
-  const saved = usePlaces();
-  const places = saved.length > 1 ? saved : NONE;
-  const ranks = useRanking(places, reading, { now: present.time, time, span: period.told });
   const [visible, visibility] = useVisibleRows();
+  const ranks = rank(rivals, reading, { now: present.time, time, span: period.told });
 
   const renderRow: ListRenderItem<Rank> = ({ item: { id, place, share } }) => (
     <RankRow
@@ -70,7 +66,7 @@ export function Ranking({
           <Text variant="caption" style={styles.explanation}>
             {reading.explanation}
           </Text>
-          {places.length > 0 && (
+          {rivals.places.length > 0 && (
             <Text variant="section" role="heading" aria-level={3} style={styles.heading}>
               {`Your places · ${reading.totalOver ? namePeriod(period, present) : nameTime(time, present)}`}
             </Text>

@@ -9,6 +9,7 @@ import { type Cursor, type Period, periodsOf, underCursor } from '@/core/reading
 import type { Reading } from '@/core/readings/reading';
 import { storyOf } from '@/core/readings/story';
 import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
+import { type Rivals, useRivals } from '@/state/ranking';
 import { useTileOrder } from '@/state/tile-order';
 import { SPACE } from '@/theme/metrics';
 
@@ -28,8 +29,19 @@ interface ReadingSheetProps {
   onClose: () => void;
 }
 
+/** Watching hundreds of cached forecasts takes time, so it is done where the cursor doesn't reach. */
+export function ReadingSheet(props: ReadingSheetProps): ReactNode {
+  return <SheetWithCursor {...props} rivals={useRivals()} />;
+}
+
 /** Everything in it follows one cursor, which stays put between readings. */
-export function ReadingSheet({ first, place, present, onClose }: ReadingSheetProps): ReactNode {
+function SheetWithCursor({
+  first,
+  place,
+  present,
+  rivals,
+  onClose,
+}: ReadingSheetProps & { rivals: Rivals }): ReactNode {
   const tileOrder = useTileOrder();
   const [reading, setReading] = useState(first);
   const [cursor, setCursor] = useState<Cursor>({ date: null, time: null });
@@ -71,6 +83,7 @@ export function ReadingSheet({ first, place, present, onClose }: ReadingSheetPro
       }
     >
       <Ranking
+        rivals={rivals}
         reading={reading}
         present={present}
         period={period}
