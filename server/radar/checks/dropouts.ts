@@ -15,13 +15,17 @@ const LOST_SHARE = 25;
 const SMALLEST_KM2 = 300;
 /** A larger hole is bridged in parts, which bounds the memory that a bridge takes. */
 const PART_KM = 600;
-/** So much rain doesn't vanish in one step: its area, and its mm/h × km² for each minute of the step. */
-const VANISHED = { km2: 1500, rainPerMinute: 300 };
 const LONGEST_STEP = 20 * MINUTE;
 /** A radar reaches beyond the rain that it lost. */
 const SILENT_BEYOND_KM = 40;
 /** A silent radar is back when this share of its squares has an echo. */
 const ECHOING = 0.1;
+
+/** So much rain doesn't vanish by itself in this time: its area, and its mm/h × km². */
+function lastingRain(elapsed: number): { km2: number; amount: number } {
+  const minutes = elapsed / MINUTE;
+  return { km2: 500 + 100 * minutes, amount: Math.max(600, 30 * minutes ** 2) };
+}
 
 /** An area that reads as dry because its radar has gone silent. */
 export interface Silence {
@@ -51,14 +55,15 @@ function newSilences({ squares, time }: Traits, background: Background): Silence
   const elapsed = time - last.time;
   if (elapsed > LONGEST_STEP) return [];
   const reach = travelIn(squares, elapsed);
+  const lasting = lastingRain(elapsed);
   const isDryAround = (at: number): boolean => sumOver(near(squares, [at], 1), squares.rate) === 0;
 
   function hasVanished(patch: number[]): boolean {
-    if (areaKm2(squares, patch.length) < VANISHED.km2) return false;
+    if (areaKm2(squares, patch.length) < lasting.km2) return false;
     const rain = sumOver(patch, last.squares.rate);
     const around = near(squares, patch, reach);
     return (
-      areaKm2(squares, rain / UNITS_PER_MM) >= (VANISHED.rainPerMinute * elapsed) / MINUTE &&
+      areaKm2(squares, rain / UNITS_PER_MM) >= lasting.amount &&
       isRainGone(rain, around, last.squares, squares) &&
       patch.some((at) => isInFullView(squares, at, reach)) &&
       !isFading(around, time, background)

@@ -108,7 +108,10 @@ export async function startSources(
     const [best] = near
       .filter((timeline) => !isStale(timeline.past, context.now()) && sees(timeline, spot))
       .sort((a, b) => cellArea(a) - cellArea(b));
-    const found = best ?? (await (demo ? demo(spot) : askModel()));
+    // The demo's invented scans must not pass for those that a real radar has lost.
+    const lost =
+      demo && near.find(({ past }) => past.some((frame) => rateAt(frame, spot) !== null));
+    const found = best ?? lost ?? (await (demo ? demo(spot) : askModel()));
     if (found && typeof found !== 'string') return { timeline: found };
     return { timeline: near[0] ?? null, unavailable: found ?? undefined };
   }

@@ -157,6 +157,18 @@ describe('a feed', () => {
   });
 });
 
+it('the demo leaves a hole in a real radar unknown, and invents no scans for it', async () => {
+  const folder = tempFolder();
+  for (const minute of [-40, -35, -5, 0]) {
+    const rain: Rain = (col) => (minute > -35 && col < 100 ? null : 0);
+    writeFileSync(path.join(folder, `${minute}`), file(at(minute), rain));
+  }
+  const { source, series } = await (
+    await startBackend({ RADAR_REPLAY: folder }, { demo: true })
+  ).point(HERE);
+  expect([source.kind, series.at(-1).mmPerHour]).toEqual(['radar', null]);
+});
+
 describe('the nowcast command', () => {
   const CENTRE = { lat: 0, lon: 0 };
   const geometry = squareAround(CENTRE, 200, 100);
