@@ -3,9 +3,7 @@
 import { MINUTE } from '../time';
 
 import type { FramesReply, PointReply, RadarSource } from './api';
-import { OLDEST_USABLE_SCAN, type RainSeries, sampleAt } from './rain';
-
-const LATE_AFTER_MINUTES = 20;
+import { LATE_AFTER, OLDEST_USABLE_SCAN, type RainSeries, sampleAt } from './rain';
 
 export interface MapFrame {
   time: number;
@@ -56,7 +54,7 @@ export function isScanExpired(scanTime: number, now: number): boolean {
 
 /** Older than its source should be. */
 export function isScanLate(source: RadarSource, scanTime: number, now: number): boolean {
-  const late = now - scanTime > (source.stepMinutes + LATE_AFTER_MINUTES) * MINUTE;
+  const late = now - scanTime > source.stepMinutes * MINUTE + LATE_AFTER;
   return late || isScanExpired(scanTime, now);
 }
 

@@ -6,7 +6,7 @@ import { HOUR, MINUTE } from '@/core/time';
 import { COLORS } from '@/theme/colors';
 import { DRY_INK } from '@/theme/rain';
 import { across } from '@/ui/chart/geometry';
-import { rateScale, timeScale } from '@/ui/radar/graph/scales';
+import { drawnRate, rateScale, timeScale } from '@/ui/radar/graph/scales';
 import { labelledTicks } from '@/ui/radar/graph/ticks';
 
 import { contrast } from '../support/contrast';
@@ -34,6 +34,15 @@ test.each([
   [0, ['Light', 'Moderate', 'Heavy']],
 ])('with a peak of %d mm/h the scale reads %s', (peak, words) => {
   expect(scaleOf(null, peak).rows.map(({ word }) => word)).toEqual(words);
+});
+
+test.each([
+  [0.2, 'Light'],
+  [0.25, 'Moderate'],
+  [1.6, 'Moderate'],
+  [1.4, 'Heavy'],
+])('snow of %d mm/h that is called %s is drawn beside that word', (mmPerHour, strength) => {
+  expect(intensityOf(drawnRate({ mmPerHour, falls: 'snow', strength }))).toBe(strength);
 });
 
 test("a bar ends beside its own word, and the day's tallest is never tiny", () => {

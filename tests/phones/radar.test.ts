@@ -46,7 +46,8 @@ test.each(PHONES)(
 
     const isOpen = () => phone.views().some(({ props }) => props.testID === 'rain-graph');
     if (!isOpen()) await phone.tap('Show graph');
-    await phone.control('Hide graph');
+    const handle = phone.frameOf(await phone.control('Hide graph'));
+    expect(handle.x + handle.width / 2).toBeCloseTo(width / 2, 0);
     const open = await inspect('radar-open');
     await phone.tap('Hide graph');
     await phone.control('Show graph');
@@ -54,6 +55,7 @@ test.each(PHONES)(
 
     await phone.tap('24 h');
     await phone.text('Model estimate');
+    await expect.poll(() => phone.views().map(textOf).join(), PATIENCE).not.toMatch('Loading');
     await expect
       .poll(async () => textOf(await phone.byId('radar-time')), PATIENCE)
       .toMatch(/^Now.*:00/);

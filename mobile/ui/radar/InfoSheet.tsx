@@ -40,7 +40,7 @@ export function InfoSheet({ view, onClose }: { view: RadarView; onClose: () => v
       label="Legend and credits"
       onClose={onClose}
       header={
-        <SheetTitle title="Legend" subtitle="Tap any spot on the map for its rain">
+        <SheetTitle title="Legend" subtitle="What the colours mean">
           <IconButton label="Close" glyph={XIcon} onPress={onClose} />
         </SheetTitle>
       }

@@ -10,7 +10,7 @@ import { Hatching } from '../Hatching';
 import { useRainColor } from '../use-rain-color';
 
 import { Bar, type BarLook } from './Bar';
-import { rateScale, slotsOf } from './scales';
+import { drawnRate, rateScale, slotsOf } from './scales';
 
 /** The air on each side of a bar: a share of its slot, up to a percentage of the graph. */
 const AIR = { share: 0.12, most: 0.6 };
@@ -71,21 +71,28 @@ export const RainBars = memo(function RainBars({ ranges, ...props }: RainBarsPro
   return (
     <>
       <Unknown steps={steps} />
-      {steps.map(({ time, mmPerHour: rate, high = 0, falls, slot: [from, to] }) => {
+      {steps.map((step) => {
+        const {
+          time,
+          mmPerHour: rate,
+          high = 0,
+          falls,
+          slot: [from, to],
+        } = step;
         if (rate === null) return null;
         const air = Math.min(AIR.most, AIR.share * (to - from));
         const span: Span = [from + air, to - air];
         const look = rate < TRACE_MM_PER_HOUR ? 'dry' : LOOKS[falls];
         return (
           <Fragment key={time}>
-            {ranges && high >= TRACE_MM_PER_HOUR && high > rate && (
+            {ranges && look !== 'snow' && high >= TRACE_MM_PER_HOUR && high > rate && (
               <Bar look="range" span={span} height={y(high)} />
             )}
             <Bar
               testID={look === 'snow' || look === 'ice' ? `${look}-bar` : 'rain-bar'}
               look={look}
               span={span}
-              height={y(rate)}
+              height={y(drawnRate(step))}
               color={colorOf(rate)}
             />
           </Fragment>

@@ -2,7 +2,9 @@
 
 import { scaleSqrt } from 'd3-scale';
 
-import { INTENSITIES, type Intensity, type RainSeries, type Sample } from '@/core/radar/rain';
+import { clamp } from '@/core/numbers';
+import type { Step } from '@/core/outlook/steps';
+import { INTENSITIES, type Intensity, type RainSeries } from '@/core/radar/rain';
 import { MINUTE } from '@/core/time';
 
 import { across, type Axis, type Span } from '../../chart/geometry';
@@ -15,6 +17,9 @@ const CEILINGS = [1, 2.5, 7.6, 30, 100];
 
 /** With nothing to show, all three words stand there, so that the graph explains itself. */
 const DRY_CEILING = 30;
+
+/** Snow counts as heavy from about a fifth of the water that rain needs. */
+const SNOW_WEIGHT = 5;
 
 type Timed = readonly { time: number }[];
 
@@ -56,6 +61,14 @@ export function timeScale(items: Timed, basis: RainSeries['basis']): TimeScale {
   return { x, slots, positions };
 }
 
+/** The rate that a step is drawn at. Snow is graded by its depth, and must end beside that word. */
+export function drawnRate({ mmPerHour, falls, strength }: Step): number {
+  const index = INTENSITIES.findIndex(({ word }) => word === strength);
+  const [band, next] = [INTENSITIES[index], INTENSITIES[index + 1]];
+  if (falls !== 'snow' || !band || !mmPerHour) return mmPerHour ?? 0;
+  return clamp(SNOW_WEIGHT * mmPerHour, band.from, 0.95 * (next?.from ?? Infinity));
+}
+
 export interface RateScale {
   y: (mmPerHour: number) => number;
   /** Each word with the stretch of the height that it names, from the foot up. */
@@ -63,8 +76,8 @@ export interface RateScale {
 }
 
 /** The strengths up to the heaviest rain's share the height equally, so that drizzle shows too. */
-export function rateScale(samples: readonly Sample[]): RateScale {
-  const peak = Math.max(0, ...samples.map(({ mmPerHour }) => mmPerHour ?? 0));
+export function rateScale(steps: readonly Step[]): RateScale {
+  const peak = Math.max(0, ...steps.map(drawnRate));
   const isDry = peak < INTENSITIES[0].from;
   const ceiling = isDry ? DRY_CEILING : (CEILINGS.find((rate) => peak < rate) ?? peak);
   const words = INTENSITIES.filter(({ from }) => from < ceiling);

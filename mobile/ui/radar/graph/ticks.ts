@@ -6,7 +6,7 @@ const HALF_HOUR = HOUR / 2;
 const INTERVALS = [HALF_HOUR, HOUR, 2 * HOUR, 3 * HOUR, 6 * HOUR];
 
 /** Labels read as a row of separate times when they stand this many widths apart. */
-const SPACING = 1.3;
+const SPACING = 1.1;
 
 export const NOW_LABEL = 'Now';
 

@@ -78,14 +78,16 @@ export function PlaybackPanel({
           </>
         )}
         <View style={styles.accessory}>{accessory}</View>
-        <Touchable
-          aria-label={folded ? 'Show graph' : 'Hide graph'}
-          aria-expanded={!folded}
-          onPress={() => onFold(!folded)}
-          style={styles.handle}
-        >
-          <View style={styles.grip} />
-        </Touchable>
+        <View style={styles.handleRow}>
+          <Touchable
+            aria-label={folded ? 'Show graph' : 'Hide graph'}
+            aria-expanded={!folded}
+            onPress={() => onFold(!folded)}
+            style={styles.handle}
+          >
+            <View style={styles.grip} />
+          </Touchable>
+        </View>
       </View>
     </GestureDetector>
   );
@@ -102,13 +104,17 @@ const useStyles = themedStyles((colors) => ({
   },
   play: { position: 'absolute', left: SPACE.md, backgroundColor: colors.button },
   accessory: { position: 'absolute', top: SPACE.xxs, right: SPACE.md },
-  handle: {
+  handleRow: {
     position: 'absolute',
     top: -HANDLE.reachAbove,
-    left: '50%',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  handle: {
     width: HANDLE.width,
     height: SIZE.touch,
-    marginLeft: -HANDLE.width / 2,
     paddingTop: HANDLE.reachAbove + SPACE.xs + 1,
     alignItems: 'center',
   },

@@ -34,7 +34,9 @@ interface ReadoutProps {
 export function Readout({ words, buffering, size }: ReadoutProps): ReactNode {
   const { colors } = useTheme();
   const waits = useLasted(buffering, NOTICEABLE_MS);
-  const { when, word, clockTime, isForecast, rate, note } = words;
+  const { when, word, clockTime, isForecast, rate } = words;
+  // On two lines, "scan 1 min ago" moves down whole.
+  const note = size.isNarrow ? words.note?.replace(/ (?=\d|min|ago)/g, '\u00A0') : words.note;
   const lead = word ? `${when} · ` : when;
   const title = fitted('figure', lead + (word ?? ''), size.title);
   const all = [clockTime, isForecast && 'forecast', rate, note].filter(Boolean).join(' · ');

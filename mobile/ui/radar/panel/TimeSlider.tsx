@@ -70,12 +70,13 @@ export function TimeSlider({
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { height: PANEL.track, justifyContent: 'center' },
+  row: { height: PANEL.track, justifyContent: 'center', pointerEvents: 'box-none' },
   track: {
     height: 4,
     overflow: 'hidden',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.track,
+    pointerEvents: 'none',
   },
   thick: { height: 8 },
   now: {
@@ -91,6 +92,7 @@ const useStyles = themedStyles((colors) => ({
     height: THUMB,
     marginLeft: -THUMB / 2,
     borderRadius: THUMB / 2,
+    pointerEvents: 'none',
   },
   disc: { backgroundColor: colors.button },
   ring: { borderWidth: 3, borderColor: colors.heading },
@@ -100,5 +102,7 @@ const useStyles = themedStyles((colors) => ({
     right: -TRAVEL_INSET,
     top: (PANEL.track - SIZE.touch) / 2,
     height: SIZE.touch,
+    // Android's slider is lower than this box. A touch beside it goes to the graph's control.
+    pointerEvents: 'box-none',
   },
 }));

@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { Playback, PlaybackEvent } from '@/core/radar/playback';
 import type { RadarView } from '@/state/radar/use-radar-view';
-import { MOTION, SPACE } from '@/theme/metrics';
+import { MOTION, SIZE, SPACE } from '@/theme/metrics';
 
 import { percent } from '../../chart/geometry';
 import { Scrub } from '../../chart/Scrub';
@@ -17,6 +17,9 @@ import { TimeAxis } from '../graph/TimeAxis';
 import { PANEL, type PanelSize } from './size';
 import { TimeSlider } from './TimeSlider';
 
+/** How far touches count beyond the slider's track. */
+const REACH = (SIZE.touch - PANEL.track) / 2;
+
 interface FoldingProps {
   height: number;
   folded: boolean;
@@ -27,7 +30,12 @@ function Folding({ height, folded, children }: FoldingProps): ReactNode {
   const transitionDuration = useReducedMotion() ? 0 : MOTION.quickMs;
   return (
     <Animated.View
-      style={{ height: folded ? 0 : height, transitionProperty: 'height', transitionDuration }}
+      style={{
+        height: folded ? 0 : height,
+        pointerEvents: 'none',
+        transitionProperty: 'height',
+        transitionDuration,
+      }}
     >
       {!folded && children}
     </Animated.View>
@@ -70,7 +78,7 @@ export function Timeline({ view, playback, send, size, spoken }: TimelineProps):
             <View style={[styles.cursor, { left: percent(positions[index] ?? 0) }]} />
           </View>
         </Folding>
-        <View style={styles.scrub}>
+        <View style={[styles.scrub, folded && styles.scrubFolded]}>
           <Scrub
             label="Radar time"
             times={positions}
@@ -101,7 +109,8 @@ const useStyles = themedStyles((colors) => ({
   timeline: { marginRight: SPACE.sm },
   plot: { flex: 1, marginTop: SPACE.xs },
   scale: { position: 'absolute', top: 0, bottom: 0 },
-  scrub: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0 },
+  scrub: { position: 'absolute', top: 0, bottom: -REACH, left: 0, right: 0 },
+  scrubFolded: { top: -REACH },
   cursor: {
     position: 'absolute',
     top: 0,
