@@ -8,7 +8,7 @@ import { seed } from '../support/browser';
 import { spawnBackend } from '../support/process';
 
 import { expect, test } from './support/fixtures';
-import { AT_SEA, serveRadar, SLOW } from './support/rain';
+import { AT_SEA, mapSettled, serveRadar, SLOW } from './support/rain';
 
 const POURING = { rate: () => 123 };
 const NO_CONNECTION = 'Radar needs a connection';
@@ -163,6 +163,8 @@ test('after 50 minutes offline, sentence and graph both come from the forecast',
   await expect(page.getByTestId('rain-card')).toContainText('Heavy rain now');
   await openTab(page, 'Radar');
   await expect(page.getByTestId('timeline').getByTestId('rain-bar')).toHaveCount(49);
+  await page.getByTestId('map-scale').waitFor(SLOW);
+  await mapSettled(page);
 
   await context.setOffline(true);
   await expect(page.getByText(NO_CONNECTION)).toBeVisible();
