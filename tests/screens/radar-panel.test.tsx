@@ -97,7 +97,7 @@ test("the switcher gives each place's headline, and asks for no model map", asyn
   network.answer('/radar/frames', () => NO_FRAMES);
   await press('Porto');
   await wait();
-  expect(screen.getByRole('button', { name: /^Porto.*ain in/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Tokyo.*Heavy rain/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Light rain in/ })).toHaveTextContent(/^Porto/);
+  expect(screen.getByRole('button', { name: /^Tokyo/ })).toHaveTextContent(/^TokyoHeavy rain/);
   expect(lists('only')).toEqual(['radar', 'radar']);
 });
