@@ -67,8 +67,11 @@ function fallingNow({ spells: [spell], now }: Spells): MaybeFact {
 }
 
 function peakOf({ start, falls, spell }: Phase): MaybeFact {
-  const mmPerHour = Math.max(...spell.steps.map((step) => step.mmPerHour));
-  const isDownpour = falls !== 'snow' && intensityOf(mmPerHour) === 'Heavy';
+  const mmPerHour = Math.max(
+    ...spell.steps.map((step) => (step.falls === falls ? step.mmPerHour : 0)),
+  );
+  const isDownpour =
+    (falls === 'rain' || falls === 'thunder') && intensityOf(mmPerHour) === 'Heavy';
   return isDownpour && { kind: 'peak', at: start, mmPerHour };
 }
 

@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: SPACE.xxs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   shrinks: { flexShrink: 1 },
-  graph: { gap: SPACE.xs, marginHorizontal: SPACE.sm },
+  graph: { gap: SPACE.xs, marginHorizontal: SPACE.md },
   bars: { height: 32 },
 });

@@ -136,6 +136,7 @@ describe('each step has the type of its hour', () => {
       [RAIN, RAIN, ICE],
       'Light rain for two hours | Turning to freezing rain around 16:00 · No break before 16:00',
     ],
+    ['H', [SNOW, ICE], 'Freezing rain in 50–70 min | Heavy snow now · No break before 16:00'],
     ['____HHH_', [STORM, DRY], 'Thunderstorm in 15–25 min | Up to 30 mm/h · Dry again from 14:35'],
     ['ddd_', [STORM, DRY], 'Drizzle for 15 min | Dry again from 14:15'],
     ['d', [{ ...DRIZZLE, tempC: -9 }], 'Freezing drizzle now | No break before 16:00'],
