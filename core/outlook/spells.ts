@@ -110,7 +110,7 @@ function radarKinds(known: readonly KnownStep[]): (SpellKind | null)[] {
   });
 }
 
-/** Radar's present is its nearest frame, and a model's the quarter of an hour that is under way. */
+/** "Now" is radar's nearest frame, or a model's quarter of an hour that is under way. */
 function knownAhead({ basis, steps }: StepSeries, now: number): KnownStep[] {
   const isModel = basis === 'model';
   const last = now + HORIZON + (isModel ? -SLACK : SLACK);
