@@ -23,6 +23,8 @@ import { chanceColor } from './chance-color';
 import { RangeBar } from './RangeBar';
 
 const DAYS = 10;
+/** Without a basis, a phone measures the growing bar as a whole row wide, and wraps it. */
+const RANGE_WIDTH = 112;
 
 interface DayListProps {
   placeId: string;
@@ -90,7 +92,7 @@ function DayRow({ day, name, today, span, onPress }: DayRowProps): ReactNode {
           {format(day.precipProbMaxPct, PERCENT)}
         </Text>
       </View>
-      <View style={[styles.group, styles.range]}>
+      <View style={[styles.group, styles.range, { flexBasis: RANGE_WIDTH * fontScale }]}>
         <Text variant="row" color="low" align="right" style={width(32)}>
           {format(day.minC, temperature)}
         </Text>

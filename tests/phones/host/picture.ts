@@ -116,7 +116,9 @@ export function drawScreen(
       stroke: css(props.borderColor),
       'stroke-width': props.borderWidth ?? 0,
     });
-    const mask = clips(view) ? element('clipPath', { id: `clip${tag}` }, element('rect', box)) : '';
+    // Text is left unclipped: its box can reach into the picture while all its letters lie outside.
+    const isClipped = clips(view) && !isParagraph(view);
+    const mask = isClipped ? element('clipPath', { id: `clip${tag}` }, element('rect', box)) : '';
     const look = { opacity: props.opacity, 'clip-path': mask ? `url(#clip${tag})` : undefined };
     return mask + element('g', look, ground + content(view, frame));
   }
