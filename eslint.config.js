@@ -22,6 +22,7 @@ const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
 const RADAR_STEPS = [
   ['grid'],
   ['readers', 'nowcast'],
+  ['checks'],
   ['frames'],
   ['sources'],
   ['routes', 'commands'],
