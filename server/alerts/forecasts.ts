@@ -12,7 +12,7 @@ import type { Context } from '../service';
 import type { Counters } from '../store/store';
 
 import { createPacer } from './pacer';
-import type { Cell } from './watchlist';
+import type { Cell, Spend } from './quota';
 
 const BATCH = 100;
 
@@ -48,9 +48,6 @@ function read(product: Product, reply: Reply): CellForecast {
   }));
   return { zone: zoneOf(reply), hours };
 }
-
-/** Takes a call from the quota for each cell, and returns those that it could pay for. */
-export type Spend = (cells: Cell[]) => Promise<Cell[]>;
 
 export type FetchForecasts = (product: Product, cells: Cell[], spend: Spend) => Promise<Forecasts>;
 

@@ -1,9 +1,9 @@
 /** How the provider's calls are shared between runs, and between those who ask for them. */
 
+import type { Coordinates } from '@/core/geo';
 import { groupBy } from '@/core/lists';
 import { DAY, MINUTE } from '@/core/time';
 
-import type { Spend } from './forecasts';
 import type { RunStore } from './store/runs';
 
 export const RUN_EVERY = 30 * MINUTE;
@@ -18,6 +18,12 @@ const CALLS_PER_CELL = 2;
 
 /** A regular run takes every install. A catch-up takes those that changed, or were missed. */
 export type Run = 'regular' | 'catchUp';
+
+/** Places within about 5 km, which share a forecast. */
+export type Cell = [key: string, spot: Coordinates];
+
+/** Takes a call from the quota for each cell, and returns those that it could pay for. */
+export type Spend = (cells: Cell[]) => Promise<Cell[]>;
 
 const callsPerRun = (perDay: number): number => (perDay * (1 - CATCH_UP_SHARE) * RUN_EVERY) / DAY;
 

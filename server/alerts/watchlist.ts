@@ -8,15 +8,13 @@ import { DAY } from '@/core/time';
 
 import { type Channels, takesPushes } from './channels';
 import type { Install } from './database/schema';
-import { CALLER_SHARE } from './quota';
+import { CALLER_SHARE, type Cell } from './quota';
 
 /** About 5 km, near the size of the models' own cells. */
 const CELLS_PER_DEGREE = 20;
 
 /** An install that takes no pushes gets its alerts only by calling, so after this it is getting none. */
 const SILENT_AFTER = 2 * DAY;
-
-export type Cell = [key: string, spot: Coordinates];
 
 /** Places in one cell share a forecast. */
 export function cellOf({ lat, lon }: Coordinates): string {

@@ -22,6 +22,7 @@ afterAll(() => provider.close());
 
 async function start(env = {}, services = {}) {
   const clock = { now: Date.parse('2027-01-06T23:00:00Z') };
+  provider.script.now = () => clock.now;
   const logs: string[] = [];
   const { app } = await createBackend({
     settings: readSettings({ DATA_DIR: tempFolder(), OPEN_METEO_URL: provider.url, ...env }),
@@ -36,6 +37,7 @@ async function start(env = {}, services = {}) {
   /** Open-Meteo as an app of this backend reaches it. */
   const client = createOpenMeteo({
     access: () => ({ baseUrl, geocodingUrl: config.geocodingUrl }),
+    now: () => clock.now,
   });
   return { app, client, clock, logs };
 }

@@ -6,8 +6,7 @@ import { MINUTE } from '@/core/time';
 import type { GridShape } from '../grid/cells';
 
 import { cellSideKm, near, patchesOf, sumOver } from './patches';
-import { isInFullView, squareOf, travelIn } from './squares';
-import type { Traits } from './traits';
+import { isInFullView, squareOf, travelIn, type Squares } from './squares';
 
 const SHORTEST_KM = 50;
 const WIDEST_KM = 30;
@@ -91,8 +90,14 @@ function isAlong(line: Line, other: Line): boolean {
   );
 }
 
+interface Streaked {
+  time: number;
+  streaks: Streak[];
+  squares: Squares;
+}
+
 /** True if the scan before saw the place, and had no rain from which the streak could have come. */
-function isSudden(shape: GridShape, streak: Streak, scan: Traits, before: Traits): boolean {
+function isSudden(shape: GridShape, streak: Streak, scan: Streaked, before: Streaked): boolean {
   const { squares } = before;
   const elapsed = scan.time - before.time;
   const reach = travelIn(squares, elapsed);
@@ -105,8 +110,8 @@ function isSudden(shape: GridShape, streak: Streak, scan: Traits, before: Traits
 
 export function findSpokes(
   shape: GridShape,
-  scan: Traits,
-  before: Traits | undefined,
+  scan: Streaked,
+  before: Streaked | undefined,
   earlier: readonly Flash[],
 ): Spokes {
   const { time, streaks } = scan;

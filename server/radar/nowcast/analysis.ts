@@ -26,7 +26,7 @@ import {
   velocityAt,
 } from './motion';
 import { atLevel, buildPyramids, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
-import { STEADY_LEVEL, steadinessOf } from './steady';
+import { STEADY_LEVEL, steadinessOf } from './steadiness';
 
 /** One of the network's inputs, everywhere, at the size of a level of the pyramid. */
 export interface Layer {
