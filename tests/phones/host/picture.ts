@@ -51,7 +51,13 @@ function drawing({ props, children }: View, frame: Box): string {
     props.vbWidth && [props.minX, props.minY, props.vbWidth, props.vbHeight].join(' ');
   return element(
     'svg',
-    { ...frame, viewBox, preserveAspectRatio: props.align || undefined, color: css(props.color) },
+    {
+      ...frame,
+      viewBox,
+      overflow: 'visible',
+      preserveAspectRatio: props.align || undefined,
+      color: css(props.color),
+    },
     children.map(shape).join(''),
   );
 }
@@ -116,8 +122,8 @@ export function drawScreen(
       stroke: css(props.borderColor),
       'stroke-width': props.borderWidth ?? 0,
     });
-    // Text is left unclipped: its box can reach into the picture while all its letters lie outside.
-    const isClipped = clips(view) && !isParagraph(view);
+    // Text and drawings are left unclipped, since resvg also aborts on one outside its parent's clip.
+    const isClipped = clips(view) && !isParagraph(view) && !type.startsWith('RNSVGSvgView');
     const mask = isClipped ? element('clipPath', { id: `clip${tag}` }, element('rect', box)) : '';
     const look = { opacity: props.opacity, 'clip-path': mask ? `url(#clip${tag})` : undefined };
     return mask + element('g', look, ground + content(view, frame));
