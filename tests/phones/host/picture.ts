@@ -34,10 +34,12 @@ function shape({ type, props, children }: View): string {
   return element(
     type === 'RNSVGGroup' ? 'g' : type.slice('RNSVG'.length).toLowerCase(),
     {
-      ...{ d, x, y, width, height, rx, cx, cy, r, x1, y1, x2, y2, opacity },
+      ...{ d, x, y, width, height, rx, cx, cy, r, x1, y1, x2, y2 },
       fill: own('fill') && paint(props.fill),
       stroke: own('stroke') && paint(props.stroke),
-      'fill-opacity': props.fillOpacity,
+      'fill-opacity':
+        opacity === undefined ? props.fillOpacity : opacity * (props.fillOpacity ?? 1),
+      'stroke-opacity': opacity,
       'stroke-width': props.strokeWidth,
       'stroke-dasharray': props.strokeDasharray,
       transform: props.matrix && `matrix(${props.matrix})`,
@@ -126,7 +128,12 @@ export function drawScreen(
     const isClipped = clips(view) && !isParagraph(view) && !type.startsWith('RNSVGSvgView');
     const mask = isClipped ? element('clipPath', { id: `clip${tag}` }, element('rect', box)) : '';
     const look = { opacity: props.opacity, 'clip-path': mask ? `url(#clip${tag})` : undefined };
-    return mask + element('g', look, ground + content(view, frame));
+    // A clear coat over the whole picture keeps every other layer inside its parent.
+    const isLayer = isClipped || props.opacity !== undefined;
+    const coat = isLayer
+      ? element('rect', { width: '100%', height: '100%', 'fill-opacity': 0 })
+      : '';
+    return mask + element('g', look, coat + ground + content(view, frame));
   }
 
   const { width, height } = device;
