@@ -1,7 +1,7 @@
 /** When rain will begin at a dry spot, from the chance that it is raining at each step. */
 
 import { clamp } from '../numbers';
-import type { Sample } from '../radar/rain';
+import type { Sample } from '../radar/rain/series';
 import { MINUTE } from '../time';
 
 /** A window is stated only if it is at least this likely to hold the start of the rain. */

@@ -1,6 +1,6 @@
 /** The answer to "can I go now, and if not, when?" for one spot. Words, graph and speech read it. */
 
-import type { RainSeries } from '../radar/rain';
+import type { RainSeries } from '../radar/rain/series';
 
 import type { Window } from './arrival';
 import { lengthOf, type MaybeFact, USEFUL_SPELL } from './facts';

@@ -1,7 +1,7 @@
 /** Where radar and forecast meet. A place has one "now", and every screen reads it here. */
 
 import { clamp, lerp, round } from '../numbers';
-import { forecastSamples, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain';
+import { forecastSamples, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain/series';
 import { HOUR, MINUTE } from '../time';
 import { reviseHours } from '../weather/days';
 import { type Conditions, conditionsAt, type Hour, hoursFrom } from '../weather/forecast';

@@ -1,6 +1,6 @@
 /** Facts from outside a spot's own two hours: what the forecast has next, and what the map shows. */
 
-import { RAIN_MM_PER_HOUR, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain';
+import { RAIN_MM_PER_HOUR, type RainSeries, TRACE_MM_PER_HOUR } from '../radar/rain/series';
 import { DAY, HOUR } from '../time';
 import { type EpisodeKind, episodesBetween, worstFirst } from '../weather/episodes';
 import { hoursFrom } from '../weather/forecast';

@@ -1,7 +1,7 @@
 /** The words for one step of the graph. */
 
 import { clamp, round } from '../numbers';
-import { RAIN_MM_PER_HOUR } from '../radar/rain';
+import { RAIN_MM_PER_HOUR } from '../radar/rain/series';
 import { amount, type Measure, PERCENT } from '../units';
 
 import { capital, nameOf, type Voice } from './phrases';

@@ -1,6 +1,6 @@
 /** Reduces the spells to what is worth saying: what falls now, the next change and the worst ahead. */
 
-import { intensityOf } from '../radar/rain';
+import { intensityOf } from '../radar/rain/series';
 import { MINUTE } from '../time';
 
 import { type Window, windowAround } from './arrival';

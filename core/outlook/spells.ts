@@ -7,7 +7,7 @@ import {
   RAIN_MM_PER_HOUR,
   type RainSeries,
   TRACE_MM_PER_HOUR,
-} from '../radar/rain';
+} from '../radar/rain/series';
 import { HOUR, MINUTE } from '../time';
 
 import { arrivalWindow, type Window } from './arrival';

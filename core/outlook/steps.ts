@@ -6,7 +6,7 @@ import {
   RAIN_MM_PER_HOUR,
   type Sample,
   TRACE_MM_PER_HOUR,
-} from '../radar/rain';
+} from '../radar/rain/series';
 import { HOUR } from '../time';
 import { conditionOf } from '../weather/codes';
 import { type Hour, hoursFrom } from '../weather/forecast';

@@ -26,16 +26,16 @@ export type Span = readonly [from: number, to: number];
 const AMOUNT_FIELDS = ['precipMm', 'precipProbPct', 'snowCm'] as const;
 
 /** The air at one time, and what falls in that hour. */
-export interface Sample {
+export interface HourValues {
   time: number;
   values: Values<HourField>;
 }
 
 /** Samples in order of time: the coming hours, or one day. */
-export type Stretch = readonly Sample[];
+export type Stretch = readonly HourValues[];
 
 /** One instant of a place's forecast, and the manner in which to word it. */
-export interface Moment extends Sample {
+export interface Moment extends HourValues {
   snapshot: Snapshot;
   /** False for another hour on the chart. */
   isPresent: boolean;
@@ -54,7 +54,7 @@ export interface Moment extends Sample {
   isDayNamed?: boolean;
 }
 
-export const sampleOf = (hour: Hour): Sample => ({ time: hour.time, values: hour });
+export const sampleOf = (hour: Hour): HourValues => ({ time: hour.time, values: hour });
 
 function amountsAt({ hourly }: Snapshot, time: number): Values<(typeof AMOUNT_FIELDS)[number]> {
   const row = rowAt(hourly.time, time, HOUR);
@@ -62,7 +62,7 @@ function amountsAt({ hourly }: Snapshot, time: number): Values<(typeof AMOUNT_FI
 }
 
 /** A sample, and so many of the hours after it. */
-export function stretchFrom(snapshot: Snapshot, first: Sample, hours: number): Stretch {
+export function stretchFrom(snapshot: Snapshot, first: HourValues, hours: number): Stretch {
   return [first, ...hoursFrom(snapshot, first.time + HOUR, hours).map(sampleOf)];
 }
 
@@ -83,13 +83,13 @@ export function momentAt(snapshot: Snapshot, now: number, measures: Measures): M
 }
 
 /** Another time at the same place. */
-export function momentOf(present: Moment, { time, values }: Sample): Moment {
+export function momentOf(present: Moment, { time, values }: HourValues): Moment {
   if (time === present.time) return present;
   return { ...present, time, values, isPresent: false, readAt: time, estimated: [] };
 }
 
 /** Any instant of a forecast, between its hours too. */
-export function sampleAt(snapshot: Snapshot, time: number): Sample {
+export function sampleAt(snapshot: Snapshot, time: number): HourValues {
   const air = byField(STATE_FIELDS, (field) => valueAt(snapshot, field, time));
   return { time, values: { ...air, ...amountsAt(snapshot, time) } };
 }

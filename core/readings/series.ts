@@ -2,7 +2,7 @@
 
 import type { HourField, Value } from '../weather/snapshot';
 
-import { AHEAD_HOURS, type Moment, type Sample, type Stretch } from './moment';
+import { AHEAD_HOURS, type Moment, type HourValues, type Stretch } from './moment';
 
 export interface Point {
   time: number;
@@ -10,12 +10,12 @@ export interface Point {
 }
 
 /** A sample that has the wanted value. */
-export interface Known extends Sample {
+export interface KnownPoint extends HourValues {
   value: number;
 }
 
-export function knownOf(stretch: Stretch, field: HourField): Known[] {
-  const known: Known[] = [];
+export function knownOf(stretch: Stretch, field: HourField): KnownPoint[] {
+  const known: KnownPoint[] = [];
   for (const { time, values } of stretch) {
     const value = values[field];
     if (value !== null) known.push({ time, values, value });
@@ -40,11 +40,11 @@ export function best<Item>(
 }
 
 export interface Extremes {
-  low: Known;
-  high: Known;
+  low: KnownPoint;
+  high: KnownPoint;
 }
 
-export function extremesOf(series: readonly Known[]): Extremes | null {
+export function extremesOf(series: readonly KnownPoint[]): Extremes | null {
   const [low, high] = [best(series, ({ value }) => -value), best(series, ({ value }) => value)];
   return low && high ? { low, high } : null;
 }

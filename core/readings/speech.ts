@@ -13,7 +13,7 @@ import {
 import { amount, type Measure } from '../units';
 
 import type { Moment } from './moment';
-import type { Extremes, Known } from './series';
+import type { Extremes, KnownPoint } from './series';
 
 /** Further off than this, a time of day alone could be taken for today's. */
 const UNAMBIGUOUS = 12 * HOUR;
@@ -93,7 +93,7 @@ export function sayRange(
   if (high.value - low.value < least) {
     return `Steady near ${say(at, (low.value + high.value) / 2, measure)}`;
   }
-  const sayTurn = (turn: Known): string =>
+  const sayTurn = (turn: KnownPoint): string =>
     `${turn === low ? 'low' : 'high'} of ${say(at, turn.value, measure)} ${sayWhen(at, turn.time)}`;
   return capitalized((low.time < high.time ? [low, high] : [high, low]).map(sayTurn).join(', '));
 }

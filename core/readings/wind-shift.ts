@@ -3,7 +3,7 @@
 import { round } from '../numbers';
 
 import { beaufortForce } from './beaufort';
-import type { Sample, Stretch } from './moment';
+import type { HourValues, Stretch } from './moment';
 import { best } from './series';
 
 /** A lighter wind wanders, and nobody minds. */
@@ -19,11 +19,11 @@ export const POINTS = {
 };
 
 /** Calm air has no direction, whatever the model says. */
-export function originOf({ windKmh, windDirDeg }: Sample['values']): number | null {
+export function originOf({ windKmh, windDirDeg }: HourValues['values']): number | null {
   return windKmh === null || beaufortForce(windKmh) === 0 ? null : windDirDeg;
 }
 
-export function namePoint({ values }: Sample, names: string[]): string | undefined {
+export function namePoint({ values }: HourValues, names: string[]): string | undefined {
   const from = originOf(values);
   return from === null ? undefined : names.at(round(from / 45) % names.length);
 }
@@ -32,12 +32,12 @@ export interface WindShift {
   /** Veering is clockwise, as from south to west. Backing is the other way. */
   way: 'Veering' | 'Backing';
   /** The first hour with the new direction. */
-  reached: Sample;
+  reached: HourValues;
 }
 
 /** The furthest that the wind turns from its first direction, if that is far enough to feel. */
 export function windShiftOf(stretch: Stretch): WindShift | null {
-  const turns: { sample: Sample; bearing: number; turned: number }[] = [];
+  const turns: { sample: HourValues; bearing: number; turned: number }[] = [];
   for (const sample of stretch) {
     const { windKmh, windDirDeg: bearing } = sample.values;
     if (windKmh === null || bearing === null || beaufortForce(windKmh) < LEAST_FORCE) continue;

@@ -13,7 +13,7 @@ import { pushPending } from './deliver';
 import { evaluate } from './evaluate';
 import { createForecaster } from './forecasts';
 import { createJob } from './job';
-import { type Run, RUN_EVERY } from './quota';
+import { type RunKind, RUN_EVERY } from './quota';
 import { AlertStore } from './store';
 
 /** How often the clock is read, for a regular run, a retry or a push that has become due. */
@@ -56,7 +56,7 @@ export function startEngine(
 
   let leftOut = 0;
   /** After each regular run, and as soon as it becomes so. */
-  async function warnOfFullQuota(run: Run): Promise<void> {
+  async function warnOfFullQuota(run: RunKind): Promise<void> {
     const { wanted, watched } = await store.runs.coverage();
     if (wanted > watched && (run === 'regular' || leftOut === 0)) {
       log.warn(`The quota is full: ALERT_CALLS_PER_DAY pays for ${watched} of ${wanted} areas.`);
@@ -65,7 +65,7 @@ export function startEngine(
   }
 
   let retryAt = Infinity;
-  async function check(run: Run): Promise<void> {
+  async function check(run: RunKind): Promise<void> {
     const complete = await evaluate(run, { store, channels, fetchForecasts }, context).catch(
       onError,
     );

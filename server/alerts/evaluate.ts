@@ -5,8 +5,14 @@ import type { Context } from '../service';
 
 import type { Channels } from './channels';
 import type { AlertEvent, Install } from './database/schema';
-import type { FetchForecasts, Forecasts, Product } from './forecasts';
-import { affordableCells, catchUpSpending, regularSpending, type Run, RUN_EVERY } from './quota';
+import type { FetchForecasts, Forecasts, Dataset } from './forecasts';
+import {
+  affordableCells,
+  catchUpSpending,
+  regularSpending,
+  type RunKind,
+  RUN_EVERY,
+} from './quota';
 import { type ForecastOf, review } from './review';
 import type { AlertStore } from './store';
 import { callerOf, cellOf, distinctPlaces, rankCells } from './watchlist';
@@ -22,13 +28,13 @@ interface Means {
   fetchForecasts: FetchForecasts;
 }
 
-function cellsFor(run: Run, install: Install): string[] {
+function cellsFor(run: RunKind, install: Install): string[] {
   const cells = [...new Set(distinctPlaces(install).map(cellOf))];
   return run === 'regular' ? cells : cells.slice(0, CATCH_UP_CELLS);
 }
 
 /** The cells that the installs need, each with the caller who asked for it last. */
-function askersOf(run: Run, installs: Install[]): Map<string, string> {
+function askersOf(run: RunKind, installs: Install[]): Map<string, string> {
   return new Map(
     installs
       .toSorted((a, b) => a.changedAt - b.changedAt)
@@ -59,7 +65,7 @@ async function reviewAll(
 
 /** Brings the waiting alerts up to date. False when some forecasts couldn't be had. */
 export async function evaluate(
-  run: Run,
+  run: RunKind,
   { store, channels, fetchForecasts }: Means,
   context: Pick<Context, 'settings' | 'now'>,
 ): Promise<boolean> {
@@ -75,14 +81,14 @@ export async function evaluate(
     ({ checkedAt, changedAt }) =>
       run === 'regular' || checkedAt <= changedAt || now - checkedAt > RUN_EVERY,
   );
-  const fetchFor = (product: Product, needing: Install[]): Promise<Forecasts> => {
+  const fetchFor = (dataset: Dataset, needing: Install[]): Promise<Forecasts> => {
     const askers = askersOf(run, needing);
     const spend =
       run === 'regular'
         ? regularSpending(store.runs, perDay, now)
         : catchUpSpending(store.runs, perDay, now, askers);
     return fetchForecasts(
-      product,
+      dataset,
       [...watched].filter(([cell]) => askers.has(cell)),
       spend,
     );

@@ -27,7 +27,7 @@ const FIELDS = {
   airQuality: ['usAqi'],
 } as const;
 
-export type Product = keyof typeof FIELDS;
+export type Dataset = keyof typeof FIELDS;
 
 export interface CellForecast {
   zone: string;
@@ -37,8 +37,8 @@ export interface CellForecast {
 /** `refused` lasts, as for a bad coordinate. A cell that is absent is worth another try. */
 export type Forecasts = Map<string, CellForecast | 'refused'>;
 
-function read(product: Product, reply: Reply): CellForecast {
-  const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[product];
+function read(dataset: Dataset, reply: Reply): CellForecast {
+  const fields: readonly (keyof typeof VARIABLES)[] = FIELDS[dataset];
   const columns = readHours(reply, VARIABLES, fields);
   if (fields.every((field) => columns[field].every((value) => value === null)))
     throw unreadable('it has no values');
@@ -49,7 +49,7 @@ function read(product: Product, reply: Reply): CellForecast {
   return { zone: zoneOf(reply), hours };
 }
 
-export type FetchForecasts = (product: Product, cells: Cell[], spend: Spend) => Promise<Forecasts>;
+export type FetchForecasts = (dataset: Dataset, cells: Cell[], spend: Spend) => Promise<Forecasts>;
 
 const mayBeOneCoordinate = (error: unknown): boolean =>
   error instanceof RequestError && (error.failure === 'malformed' || error.status === 400);
@@ -69,9 +69,9 @@ export function createForecaster(
   });
   const batchSize = Math.min(BATCH, settings.ALERT_CALLS_PER_MINUTE);
 
-  function fetcherFor(product: Product): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
+  function fetcherFor(dataset: Dataset): (cells: Cell[], spend: Spend) => Promise<Forecasts> {
     const query = {
-      hourly: variableList(VARIABLES, FIELDS[product]),
+      hourly: variableList(VARIABLES, FIELDS[dataset]),
       // Sums come with the next row, and a half-hour zone's rows lie up to an hour either way.
       past_hours: 1,
       forecast_hours: LOOK_AHEAD_HOURS + 3,
@@ -95,10 +95,10 @@ export function createForecaster(
         if (batch.length === 0) return false;
         const spots = batch.map(([, spot]) => spot);
         const replies = await paced(batch.length, () =>
-          openMeteo.batch(product, spots, query, { signal }),
+          openMeteo.batch(dataset, spots, query, { signal }),
         );
         batch.forEach((cell, index) => {
-          known.set(cell[0], read(product, replies[index]!));
+          known.set(cell[0], read(dataset, replies[index]!));
           suspects.delete(cell[0]);
           probe = cell;
         });
@@ -143,5 +143,5 @@ export function createForecaster(
   }
 
   const fetchers = { forecast: fetcherFor('forecast'), airQuality: fetcherFor('airQuality') };
-  return (product, cells, spend) => fetchers[product](cells, spend);
+  return (dataset, cells, spend) => fetchers[dataset](cells, spend);
 }

@@ -17,7 +17,7 @@ const CATCH_UP_SHARE = 0.1;
 const CALLS_PER_CELL = 2;
 
 /** A regular run takes every install. A catch-up takes those that changed, or were missed. */
-export type Run = 'regular' | 'catchUp';
+export type RunKind = 'regular' | 'catchUp';
 
 /** Places within about 5 km, which share a forecast. */
 export type Cell = [key: string, spot: Coordinates];

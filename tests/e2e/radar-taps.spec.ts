@@ -3,7 +3,7 @@
 import fc from 'fast-check';
 
 import { distanceKm } from '@/core/geo';
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 
 import { seed } from '../support/browser';
 

@@ -5,10 +5,10 @@ import { findRuns, type Limit } from '../../weather/runs';
 import { sayRunsOn } from '../episode-words';
 import { type Line, trend } from '../lines';
 import { COMFORT, dewPointWord, MUGGY_FROM_C } from '../moisture';
-import type { Moment, Sample, Stretch } from '../moment';
+import type { Moment, HourValues, Stretch } from '../moment';
 import type { Reading } from '../reading';
 import { unrounded } from '../scales';
-import { type Known, knownOf } from '../series';
+import { type KnownPoint, knownOf } from '../series';
 import { sayRange, sayTime } from '../speech';
 
 const NEAR_SATURATION_C = 2;
@@ -17,14 +17,14 @@ const CHANGE_C = 2;
 
 const isMuggy = (celsius: number): boolean => round(celsius) >= MUGGY_FROM_C;
 
-const MUGGY: Limit<Known> = {
+const MUGGY: Limit<KnownPoint> = {
   measure: ({ value }) => isMuggy(value) && value,
   worse: 'up',
   lullHours: 2,
 };
 
 /** Moisture settles on a still night under an open sky, when the air is nearly saturated. */
-function settles({ values: { tempC, dewPointC, windKmh, isDay, code } }: Sample): boolean {
+function settles({ values: { tempC, dewPointC, windKmh, isDay, code } }: HourValues): boolean {
   if (tempC === null || dewPointC === null || windKmh === null) return false;
   const open = ['clear', 'partlyCloudy', 'fog'].includes(conditionOf(code).sky);
   return isDay === 0 && open && windKmh < STILL_KMH && tempC - dewPointC <= NEAR_SATURATION_C;

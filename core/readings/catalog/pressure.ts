@@ -4,7 +4,7 @@ import { valueAt } from '../../weather/forecast';
 import { type Line, steady } from '../lines';
 import type { Moment, Stretch } from '../moment';
 import type { Reading } from '../reading';
-import { best, type Known, knownOf, pairsOf } from '../series';
+import { best, type KnownPoint, knownOf, pairsOf } from '../series';
 import { capitalized, say, sayGap, sayTime, sayWhen } from '../speech';
 import { tideAt } from '../tide';
 
@@ -21,7 +21,7 @@ const PACE: Scale<{ from: number; adverb: string }> = [
 /** In hPa: over three hours for `moving`, and over up to a day for a `swing`. */
 const LEAST = { moving: 0.6, swing: 3 };
 
-type Level = Pick<Known, 'time' | 'value'>;
+type Level = Pick<KnownPoint, 'time' | 'value'>;
 
 /** The part of a change that the weather makes, and not the daily tide. */
 function weatherChange({ snapshot }: Moment, from: Level, to: Level): number {
@@ -31,13 +31,13 @@ function weatherChange({ snapshot }: Moment, from: Level, to: Level): number {
 }
 
 interface Swing {
-  from: Known;
-  to: Known;
+  from: KnownPoint;
+  to: KnownPoint;
 }
 
 /** The widest rise or fall that is more than the tide. */
 function swingOf(at: Moment, stretch: Stretch): Swing | null {
-  const size = ([from, to]: [Known, Known]): number => Math.abs(to.value - from.value);
+  const size = ([from, to]: [KnownPoint, KnownPoint]): number => Math.abs(to.value - from.value);
   const pairs = pairsOf(knownOf(stretch, 'pressureHpa')).filter(
     (pair) => size(pair) >= LEAST.swing && weatherChange(at, ...pair) >= LEAST.swing,
   );

@@ -6,7 +6,7 @@ import { FREEZING_C } from '../../weather/thresholds';
 import { type Line, nextTurn, trend } from '../lines';
 import type { Moment } from '../moment';
 import type { Reading } from '../reading';
-import { best, type Known, knownOf, pairsOf } from '../series';
+import { best, type KnownPoint, knownOf, pairsOf } from '../series';
 import { say, sayGap, sayRange, sayTime, sayWhen } from '../speech';
 
 /** Two temperatures closer than this are the same to anyone outdoors. */
@@ -36,8 +36,9 @@ function lastingFrost(at: Moment, episode: Episode | undefined): Line | null {
 }
 
 /** A quick change that the same hours didn't bring the day before, as a desert evening would. */
-function sharpChange(at: Moment, series: Known[]): Line | null {
-  const dayBefore = ({ time }: Known): number | null => valueAt(at.snapshot, 'tempC', time - DAY);
+function sharpChange(at: Moment, series: KnownPoint[]): Line | null {
+  const dayBefore = ({ time }: KnownPoint): number | null =>
+    valueAt(at.snapshot, 'tempC', time - DAY);
   const sharp = pairsOf(series, SHARP.within).filter(([from, to]) => {
     const change = to.value - from.value;
     if (Math.abs(change) < SHARP.changeC) return false;

@@ -9,7 +9,7 @@ import type { Line } from '../lines';
 import { AHEAD_HOURS, type Moment, type Stretch, stretchFrom } from '../moment';
 import type { Band, Reading } from '../reading';
 import { bandOf, scaleDrawing, unrounded } from '../scales';
-import { isComplete, type Known, knownOf } from '../series';
+import { isComplete, type KnownPoint, knownOf } from '../series';
 import { say, sayWhen } from '../speech';
 
 const PROTECT_FROM = 3;
@@ -23,7 +23,7 @@ const WHO_CLASSES: Scale<Band> = [
 ];
 
 /** Cloudy hours in between are no reason to stop. */
-const BURNING: Limit<Known> = {
+const BURNING: Limit<KnownPoint> = {
   measure: ({ value }) => round(value) >= PROTECT_FROM && value,
   worse: 'up',
   lullHours: 8,

@@ -1,8 +1,8 @@
 import { BEAUFORT, beaufortBand, beaufortForce } from '../beaufort';
 import { type Line, trend } from '../lines';
-import type { Moment, Sample, Stretch } from '../moment';
+import type { Moment, HourValues, Stretch } from '../moment';
 import type { Reading } from '../reading';
-import { extremesOf, type Known, knownOf } from '../series';
+import { extremesOf, type KnownPoint, knownOf } from '../series';
 import { capitalized, say, sayTime, sayWhen } from '../speech';
 import { namePoint, originOf, POINTS, windShiftOf } from '../wind-shift';
 
@@ -13,7 +13,7 @@ const CHANGE_KMH = 12;
 const LEAST_TREND_KMH = 8;
 const LEAST_GUST_KMH = 5;
 
-function towards(values: Sample['values']): number | null {
+function towards(values: HourValues['values']): number | null {
   const from = originOf(values);
   return from === null ? null : (from + 180) % 360;
 }
@@ -53,8 +53,8 @@ function change(at: Moment, ahead: Stretch): Line | null {
 }
 
 /** `builds from 09:00` and `eases by 21:00`, where the day's peak stands out. */
-function shapeOf(at: Moment, series: Known[], peak: Known): string[] {
-  const foot = (slope: Known[]): Known | undefined => {
+function shapeOf(at: Moment, series: KnownPoint[], peak: KnownPoint): string[] {
+  const foot = (slope: KnownPoint[]): KnownPoint | undefined => {
     const drop = peak.value - (extremesOf(slope)?.low.value ?? peak.value);
     return drop < CHANGE_KMH
       ? undefined

@@ -11,7 +11,7 @@ import { deviceZone } from '@/core/time';
 import type { Units } from '@/core/units';
 import { byField } from '@/core/weather/snapshot';
 
-import { createPersistedStore } from '../persisted-store';
+import { createPersistedStore } from '../storage/persisted-store';
 
 const NIGHT = { quietStart: '22:00', quietEnd: '07:00' };
 const NEVER_QUIET = { quietStart: null, quietEnd: null };

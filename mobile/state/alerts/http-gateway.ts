@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Collection, collectionSchema, type PushGateway } from '@/core/alerts/api';
 
-import { requestBackend } from '../backend';
+import { requestBackend } from '../network/backend';
 
 function call<Reply>(
   method: string,

@@ -1,8 +1,8 @@
 import PQueue from 'p-queue';
 import { z } from 'zod';
 
-import { positionSettled } from '../location/locate';
-import { createPersistedStore } from '../persisted-store';
+import { positionSettled } from '../places/locate';
+import { createPersistedStore } from '../storage/persisted-store';
 
 import { useAlertChoices } from './choices';
 import { fetchAlerts } from './http-gateway';

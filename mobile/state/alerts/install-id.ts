@@ -3,7 +3,7 @@
 import { randomUUID } from 'expo-crypto';
 import PQueue from 'p-queue';
 
-import { readSecret, writeSecret } from '../secrets';
+import { readSecret, writeSecret } from '../storage/secrets';
 
 import { useAlertChoices } from './choices';
 

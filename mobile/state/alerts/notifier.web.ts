@@ -1,6 +1,6 @@
 import type { AlertSubject } from '@/core/alerts/api';
 
-import { notify } from '../notices';
+import { notify } from '../app/notices';
 
 import type { Notifier } from './notifier';
 

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 
 import { alertPrefsSchema, placesSchema, registrationSchema } from '@/core/alerts/api';
 
-import { createPersistedStore } from '../persisted-store';
+import { createPersistedStore } from '../storage/persisted-store';
 
 import { gateway } from './http-gateway';
 import { readInstallId } from './install-id';

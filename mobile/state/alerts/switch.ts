@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { notify } from '../notices';
-import { createPersistedStore } from '../persisted-store';
+import { notify } from '../app/notices';
 import { unitsOf, useSettings } from '../settings';
+import { createPersistedStore } from '../storage/persisted-store';
 
 import { prefsOf, useAlertChoices } from './choices';
 import { notifier } from './notifier';

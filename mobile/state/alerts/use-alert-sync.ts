@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { SECOND } from '@/core/time';
 
+import { useIsForeground } from '../network/query-client';
 import { usePlaces } from '../places';
-import { useIsForeground } from '../queries';
 import { useUnits } from '../settings';
 
 import { collectInBackground } from './background';

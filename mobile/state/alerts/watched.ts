@@ -8,10 +8,10 @@ import { sharesWeather } from '@/core/geo';
 import { groupBy } from '@/core/lists';
 import { distinctName, type Place, sharedCoordinates, UNNAMED } from '@/core/places';
 
-import { createPersistedStore } from '../persisted-store';
+import { useSession } from '../app/session';
 import { placesRestored, visiblePlaces } from '../places';
-import { useSession } from '../session';
 import { useSettings } from '../settings';
+import { createPersistedStore } from '../storage/persisted-store';
 
 import { useAlertChoices } from './choices';
 

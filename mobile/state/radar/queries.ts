@@ -7,13 +7,13 @@ import type { Coordinates } from '@/core/geo';
 import { RequestError } from '@/core/http';
 import { type Place, sharedCoordinates } from '@/core/places';
 import { framesReplySchema, pointReplySchema } from '@/core/radar/api';
-import { freshRadar, type FrameList, frameListOf, seriesOf } from '@/core/radar/frame-list';
-import type { RainSeries } from '@/core/radar/rain';
+import { freshRadar, type FrameList, frameListOf, seriesOf } from '@/core/radar/frames/list';
+import type { RainSeries } from '@/core/radar/rain/series';
 import { MINUTE, SECOND } from '@/core/time';
 
-import { requestBackend } from '../backend';
-import { useNow } from '../clock';
-import { queryClient } from '../queries';
+import { useNow } from '../app/clock';
+import { requestBackend } from '../network/backend';
+import { queryClient } from '../network/query-client';
 
 const REFRESH = 10 * MINUTE;
 const RETRY = 10 * SECOND;

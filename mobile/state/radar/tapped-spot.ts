@@ -4,12 +4,12 @@ import { useCallback, useState } from 'react';
 import { type Coordinates, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 import { findDuplicate, type Locality, type Place } from '@/core/places';
-import type { FrameList } from '@/core/radar/frame-list';
+import type { FrameList } from '@/core/radar/frames/list';
 
-import { notify } from '../notices';
+import { notify } from '../app/notices';
+import { localityAt } from '../map/towns';
+import { queryClient } from '../network/query-client';
 import { savePlace, selectPlace, usePlaceStore } from '../places';
-import { queryClient } from '../queries';
-import { localityAt } from '../towns';
 
 import { lendLists, spotQuery } from './queries';
 

@@ -5,13 +5,13 @@ import type { Outlook } from '@/core/outlook';
 import { hourSteps, stepsOf } from '@/core/outlook/steps';
 import type { Place } from '@/core/places';
 import type { FrameRange, Motion } from '@/core/radar/api';
-import { type FrameList, isScanExpired } from '@/core/radar/frame-list';
-import { type Playlist, playlistOf } from '@/core/radar/playlist';
+import { type FrameList, isScanExpired } from '@/core/radar/frames/list';
+import { type Playlist, playlistOf } from '@/core/radar/playback/playlist';
 import { type Clock, isKnownZone } from '@/core/time';
 
-import { useNow } from '../clock';
-import { usePlaceWeather } from '../place-weather';
+import { useNow } from '../app/clock';
 import { useClock } from '../settings';
+import { usePlaceWeather } from '../weather/place-weather';
 
 import { useDayList, useFrameList, useSpotSeries } from './queries';
 import type { Tap } from './tapped-spot';

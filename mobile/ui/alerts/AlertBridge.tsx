@@ -4,7 +4,7 @@ import type { AlertSubject } from '@/core/alerts/api';
 import { notifier } from '@/state/alerts/notifier';
 import { useAlertSync } from '@/state/alerts/use-alert-sync';
 import { placeOf } from '@/state/alerts/watched';
-import { notify } from '@/state/notices';
+import { notify } from '@/state/app/notices';
 
 import { openHome } from '../kit/navigation';
 

@@ -18,7 +18,7 @@ import { useInbox } from '@/state/alerts/inbox';
 import { notifier } from '@/state/alerts/notifier';
 import { useSyncFailed } from '@/state/alerts/outbox';
 import { REFUSAL, switchAlerts, usePermission } from '@/state/alerts/switch';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useClock, useMeasures } from '@/state/settings';
 
 import { Section } from '../kit/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { type Sample, sampleOf } from '@/core/readings/moment';
+import { type HourValues, sampleOf } from '@/core/readings/moment';
 import { HOUR } from '@/core/time';
 import { hoursFrom } from '@/core/weather/forecast';
 import { type PrecipitationKind, precipitationOf } from '@/core/weather/precipitation';
@@ -38,7 +38,7 @@ const BAR_WIDTH = 0.76;
 const LEAST_HEIGHT = 5;
 const CAP = { round: 2, pointed: 5 };
 
-export const barLookOf = ({ values }: Sample): BarLook | null =>
+export const barLookOf = ({ values }: HourValues): BarLook | null =>
   LOOKS[precipitationOf(values).kind];
 
 function barPath(left: number, right: number, top: number, foot: number, look: BarLook): string {

@@ -9,7 +9,7 @@ import { nameDay } from '@/core/weather/day-names';
 import { gustsAndSnowOf } from '@/core/weather/days';
 import { type Day, daylightOf, dayOn, hoursOn, POLAR_WORDS } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useClock, useMeasures } from '@/state/settings';
 
 import { ForecastPage } from '../forecast/ForecastPage';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONCENTRATION, DASH, format } from '@/core/units';
 import { airAt, type AirQuality, aqiBand } from '@/core/weather/air';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
 

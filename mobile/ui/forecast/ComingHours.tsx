@@ -8,7 +8,7 @@ import { format, PERCENT, speak } from '@/core/units';
 import { conditionOf } from '@/core/weather/codes';
 import { type Conditions, hoursFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useClock, useMeasures } from '@/state/settings';
 import { RADIUS, SPACE } from '@/theme/metrics';
 

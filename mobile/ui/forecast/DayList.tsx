@@ -7,7 +7,7 @@ import { format, PERCENT, speak } from '@/core/units';
 import { type DayName, nameDay } from '@/core/weather/day-names';
 import { type Day, daysFrom } from '@/core/weather/forecast';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
 

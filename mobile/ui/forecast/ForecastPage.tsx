@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { Place } from '@/core/places';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { usePlaceWeather } from '@/state/place-weather';
 import { usePlace } from '@/state/places';
+import { usePlaceWeather } from '@/state/weather/place-weather';
 
 import { Page } from '../kit/Page';
 import { NotFoundScreen } from '../shell/NotFoundScreen';

@@ -2,7 +2,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import type { Weather } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';
 

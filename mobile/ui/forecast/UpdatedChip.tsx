@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { formatDayAndTime } from '@/core/time';
 import type { Snapshot } from '@/core/weather/snapshot';
-import { useNow } from '@/state/clock';
-import { useIsOnline } from '@/state/queries';
+import { useNow } from '@/state/app/clock';
+import { useIsOnline } from '@/state/network/query-client';
 import { useMeasures } from '@/state/settings';
 import type { Weather } from '@/state/weather';
 

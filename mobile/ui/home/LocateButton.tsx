@@ -1,8 +1,8 @@
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import type { ReactNode } from 'react';
 
-import { useLocate } from '@/state/location/use-locate';
 import { selectPlace, usePlaces } from '@/state/places';
+import { useLocate } from '@/state/places/use-locate';
 
 import { IconButton } from '../kit/Button';
 

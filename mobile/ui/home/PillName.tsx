@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/core/places';
 import { format, speak } from '@/core/units';
 import { conditionsAt } from '@/core/weather/forecast';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useMeasures } from '@/state/settings';
 import { useForecast } from '@/state/weather';
 import { SPACE } from '@/theme/metrics';

@@ -3,12 +3,12 @@ import { type ReactNode, useMemo } from 'react';
 
 import type { Place } from '@/core/places';
 import { momentAt } from '@/core/readings/moment';
-import { useNow } from '@/state/clock';
-import { followPosition } from '@/state/location/locate';
-import { usePlaceWeather } from '@/state/place-weather';
+import { useNow } from '@/state/app/clock';
+import { followPosition } from '@/state/places/locate';
 import { refreshRadar } from '@/state/radar/queries';
 import { useMeasures } from '@/state/settings';
 import { useAirQuality } from '@/state/weather';
+import { usePlaceWeather } from '@/state/weather/place-weather';
 
 import { AdSlot } from '../ads/AdSlot';
 import { AirCard } from '../forecast/AirCard';

@@ -4,11 +4,11 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Outlook } from '@/core/outlook';
-import { MODEL_LABEL } from '@/core/radar/frame-words';
-import { CHECKING } from '@/core/radar/status';
+import { CHECKING } from '@/core/radar/frames/status';
+import { MODEL_LABEL } from '@/core/radar/frames/words';
 import type { Clock } from '@/core/time';
-import { useNow } from '@/state/clock';
-import type { PlaceWeather } from '@/state/place-weather';
+import { useNow } from '@/state/app/clock';
+import type { PlaceWeather } from '@/state/weather/place-weather';
 import { SPACE } from '@/theme/metrics';
 
 import { useCardStyle } from '../kit/Card';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { momentAt } from '@/core/readings/moment';
 import { dayName, formatDate, localDate } from '@/core/time';
 import { hoursFrom } from '@/core/weather/forecast';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import { useMeasures } from '@/state/settings';
 
 import { ForecastPage } from '../forecast/ForecastPage';

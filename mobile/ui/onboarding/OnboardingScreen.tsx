@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useLocate } from '@/state/location/use-locate';
-import { useSession } from '@/state/session';
+import { useSession } from '@/state/app/session';
+import { useLocate } from '@/state/places/use-locate';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';

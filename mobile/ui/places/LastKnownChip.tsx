@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsPositionOld } from '@/state/location/locate';
+import { useIsPositionOld } from '@/state/places/locate';
 
 import { Chip } from '../kit/Chip';
 

@@ -3,8 +3,8 @@ import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
 import { MapPinPlusIcon } from 'phosphor-react-native/src/icons/MapPinPlus';
 import type { ReactNode } from 'react';
 
-import { useLocate } from '@/state/location/use-locate';
-import { useSession } from '@/state/session';
+import { useSession } from '@/state/app/session';
+import { useLocate } from '@/state/places/use-locate';
 
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';

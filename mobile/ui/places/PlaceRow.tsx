@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Place } from '@/core/places';
 import { movePlace, usePlaceName } from '@/state/places';
-import { removeWithUndo, useRemovals } from '@/state/removals';
+import { removeWithUndo, useRemovals } from '@/state/places/removals';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';

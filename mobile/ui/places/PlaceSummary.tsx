@@ -6,11 +6,11 @@ import type { Place } from '@/core/places';
 import { format, speak } from '@/core/units';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
-import { useNow } from '@/state/clock';
-import { useIsPositionOld } from '@/state/location/locate';
-import { usePlaceWeather } from '@/state/place-weather';
+import { useNow } from '@/state/app/clock';
+import { useIsPositionOld } from '@/state/places/locate';
 import { useMeasures } from '@/state/settings';
 import { useAirQuality } from '@/state/weather';
+import { usePlaceWeather } from '@/state/weather/place-weather';
 import { SPACE } from '@/theme/metrics';
 
 import { AqiBadge } from '../forecast/AqiBadge';

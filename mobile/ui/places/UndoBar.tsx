@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { undoRemovals, useRemovals } from '@/state/removals';
+import { undoRemovals, useRemovals } from '@/state/places/removals';
 import { RADIUS, SHADOW, SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';

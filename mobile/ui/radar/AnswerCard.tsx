@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { isScanExpired, scanTimeOf } from '@/core/radar/frame-list';
-import { gapLabel } from '@/core/radar/frame-words';
-import { CHECKING, NO_OUTLOOK } from '@/core/radar/status';
-import { useNow } from '@/state/clock';
+import { isScanExpired, scanTimeOf } from '@/core/radar/frames/list';
+import { CHECKING, NO_OUTLOOK } from '@/core/radar/frames/status';
+import { gapLabel } from '@/core/radar/frames/words';
+import { useNow } from '@/state/app/clock';
 import type { Tap } from '@/state/radar/tapped-spot';
 import type { RadarView } from '@/state/radar/use-radar-view';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/theme/metrics';

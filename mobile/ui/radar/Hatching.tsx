@@ -2,7 +2,7 @@ import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Pattern, Rect } from 'react-native-svg';
 
-import { NO_RADAR_RGBA } from '@/core/radar/palette';
+import { NO_RADAR_RGBA } from '@/core/radar/rain/palette';
 
 const [RED, GREEN, BLUE] = NO_RADAR_RGBA;
 

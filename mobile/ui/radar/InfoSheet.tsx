@@ -3,7 +3,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { describeMotion, gapLabel, isMoving } from '@/core/radar/frame-words';
+import { describeMotion, gapLabel, isMoving } from '@/core/radar/frames/words';
 import type { RadarView } from '@/state/radar/use-radar-view';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';
@@ -16,14 +16,14 @@ import { Icon } from '../kit/Icon';
 import { Sheet, SheetTitle } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 
-import { Bar, type BarLook } from './graph/Bar';
+import { Bar, type BarKind } from './graph/Bar';
 import { BracketLine } from './graph/DrySpells';
 import { Hatching } from './Hatching';
 import { KeyRow, Legend } from './Legend';
 
 export const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 
-const BARS: { look: BarLook; label: string }[] = [
+const BARS: { look: BarKind; label: string }[] = [
   { look: 'snow', label: 'Snow' },
   { look: 'ice', label: 'Freezing rain' },
   { look: 'range', label: 'Top of the likely range' },

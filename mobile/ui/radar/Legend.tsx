@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RAIN_BANDS } from '@/core/radar/palette';
-import { INTENSITIES, intensityOf } from '@/core/radar/rain';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
+import { INTENSITIES, intensityOf } from '@/core/radar/rain/series';
 import { amount } from '@/core/units';
 import { useMeasures } from '@/state/settings';
 import { SPACE } from '@/theme/metrics';

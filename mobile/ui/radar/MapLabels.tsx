@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { scanTimeOf } from '@/core/radar/frame-list';
-import { caveatOf, MODEL_LABEL } from '@/core/radar/frame-words';
-import { useNow } from '@/state/clock';
+import { scanTimeOf } from '@/core/radar/frames/list';
+import { caveatOf, MODEL_LABEL } from '@/core/radar/frames/words';
+import { useNow } from '@/state/app/clock';
 import { usePlaceName } from '@/state/places';
 import type { RadarView } from '@/state/radar/use-radar-view';
 import { SIZE } from '@/theme/metrics';

@@ -7,9 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Place } from '@/core/places';
-import { CHECKING, NO_OUTLOOK } from '@/core/radar/status';
-import { usePlaceWeather } from '@/state/place-weather';
+import { CHECKING, NO_OUTLOOK } from '@/core/radar/frames/status';
 import { selectPlace, usePlaceName, usePlaces } from '@/state/places';
+import { usePlaceWeather } from '@/state/weather/place-weather';
 import { SIZE, SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';

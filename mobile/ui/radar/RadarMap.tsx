@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/core/geo';
 import { type Place, sharedCoordinates } from '@/core/places';
-import { describeMotion, isMoving } from '@/core/radar/frame-words';
+import { describeMotion, isMoving } from '@/core/radar/frames/words';
 import { isMapWhole, type Playback, type PlaybackEvent } from '@/core/radar/playback';
 import { SECOND } from '@/core/time';
 import { selectPlace, usePlaceName, usePlaces } from '@/state/places';

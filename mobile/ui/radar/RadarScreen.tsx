@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/core/places';
 import type { FrameRange } from '@/core/radar/api';
+import { statusOf } from '@/core/radar/frames/status';
 import { isStalled } from '@/core/radar/playback';
-import { statusOf } from '@/core/radar/status';
+import { useIsForeground, useIsOnline } from '@/state/network/query-client';
 import { useSelectedPlace } from '@/state/places';
-import { useIsForeground, useIsOnline } from '@/state/queries';
 import { refreshRadar } from '@/state/radar/queries';
 import { type Tap, useTap } from '@/state/radar/tapped-spot';
 import { usePlayback } from '@/state/radar/use-playback';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { Status } from '@/core/radar/status';
+import type { Status } from '@/core/radar/frames/status';
 import { SECOND } from '@/core/time';
 import { SHADOW, SPACE } from '@/theme/metrics';
 

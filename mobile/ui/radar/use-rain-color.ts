@@ -1,5 +1,5 @@
 import { classify } from '@/core/numbers';
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 import { MAP_COLORS } from '@/theme/map';
 import { rainColor } from '@/theme/rain';
 

@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
-import { moveReading, resetTileOrder, setReadingShown, useTileOrder } from '@/state/tile-order';
+import {
+  moveReading,
+  resetTileOrder,
+  setReadingShown,
+  useTileOrder,
+} from '@/state/settings/tile-order';
 import { SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
 import type { Stretch } from '@/core/readings/moment';
-import { extremesOf, type Known, knownOf } from '@/core/readings/series';
+import { extremesOf, type KnownPoint, knownOf } from '@/core/readings/series';
 import { SPACE } from '@/theme/metrics';
 
 import { shortValue } from '../chart/axes';
@@ -35,7 +35,12 @@ export function Peaks({ plot, samples }: PeaksProps): ReactNode {
   if (!extremes || style.bars) return null;
   const { low, high } = extremes;
 
-  const mark = (name: string, { time, value }: Known, shift: number, color: string): ReactNode => {
+  const mark = (
+    name: string,
+    { time, value }: KnownPoint,
+    shift: number,
+    color: string,
+  ): ReactNode => {
     const place = { left: percent(clamp(x(time), EDGE, 100 - EDGE)), top: y(value) + shift };
     return (
       <>

@@ -5,7 +5,7 @@ import type { Moment } from '@/core/readings/moment';
 import { namePeriod, type Period } from '@/core/readings/periods';
 import type { Reading } from '@/core/readings/reading';
 import { nameTime } from '@/core/readings/speech';
-import { type Rank, rank, type Rivals } from '@/state/ranking';
+import { type Rank, rank, type Rivals } from '@/state/weather/ranking';
 import { SPACE } from '@/theme/metrics';
 
 import { Divider } from '../kit/Card';

@@ -9,8 +9,8 @@ import { type Cursor, type Period, periodsOf, underCursor } from '@/core/reading
 import type { Reading } from '@/core/readings/reading';
 import { storyOf } from '@/core/readings/story';
 import { allInOrder, shownInOrder } from '@/core/readings/tile-order';
-import { type Rivals, useRivals } from '@/state/ranking';
-import { useTileOrder } from '@/state/tile-order';
+import { useTileOrder } from '@/state/settings/tile-order';
+import { type Rivals, useRivals } from '@/state/weather/ranking';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';

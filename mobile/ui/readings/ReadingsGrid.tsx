@@ -7,7 +7,7 @@ import { clockOf } from '@/core/readings/speech';
 import { shownInOrder } from '@/core/readings/tile-order';
 import { formatTime } from '@/core/time';
 import { STATE_FIELDS } from '@/core/weather/snapshot';
-import { useTileOrder } from '@/state/tile-order';
+import { useTileOrder } from '@/state/settings/tile-order';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from '../kit/Button';

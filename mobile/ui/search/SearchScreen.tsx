@@ -6,7 +6,7 @@ import { ActivityIndicator, KeyboardAvoidingView, TextInput, View } from 'react-
 
 import { type Locality, regionOf } from '@/core/places';
 import { savePlace } from '@/state/places';
-import { useSearch } from '@/state/search';
+import { useSearch } from '@/state/places/search';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { Button } from '../kit/Button';

@@ -4,11 +4,11 @@ import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import type { ReactNode } from 'react';
 
-import { useLocate } from '@/state/location/use-locate';
-import { notify } from '@/state/notices';
-import { useSession } from '@/state/session';
+import { notify } from '@/state/app/notices';
+import { useSession } from '@/state/app/session';
+import { useLocate } from '@/state/places/use-locate';
 import { changeSettings, type Settings, useSettings } from '@/state/settings';
-import { clearWeatherCache } from '@/state/weather-cache';
+import { clearWeatherCache } from '@/state/weather/cache';
 
 import { Section } from '../kit/Card';
 import { Page } from '../kit/Page';

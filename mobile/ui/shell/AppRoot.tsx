@@ -3,8 +3,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { queryClient } from '@/state/queries';
-import { useStartup } from '@/state/startup';
+import { useStartup } from '@/state/app/startup';
+import { queryClient } from '@/state/network/query-client';
 
 import { AlertBridge } from '../alerts/AlertBridge';
 import { layout } from '../kit/layout';

@@ -2,8 +2,8 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { useSession } from '@/state/app/session';
 import { usePlaces } from '@/state/places';
-import { useSession } from '@/state/session';
 
 import { TabBar, TABS } from './TabBar';
 

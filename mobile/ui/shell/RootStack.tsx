@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 
-import { useLocationTracking } from '@/state/location/locate';
+import { useLocationTracking } from '@/state/places/locate';
 
 import { useTheme } from '../kit/theme';
 

@@ -2,7 +2,7 @@
 
 import { MINUTE } from '@/core/time';
 
-import { type GridShape, UNITS_PER_MM, type Window } from '../grid/cells';
+import { type GridShape, UNITS_PER_MM, type CellBox } from '../grid/cells';
 
 import { type Background, isFading, lastRain, LONG_LIVED } from './faults';
 import { indicesWhere, near, patchesOf, sumOver } from './patches';
@@ -35,7 +35,7 @@ export interface Silence {
 }
 
 export interface Hole {
-  window: Window;
+  window: CellBox;
   km2: number;
   /** The last scan that saw it. */
   lastSeen: number;
@@ -102,7 +102,7 @@ export function windowAround(
   { width, side }: Pick<Squares, 'width' | 'side'>,
   squares: readonly number[],
   margin: number,
-): Window {
+): CellBox {
   const [cols, rows] = [
     squares.map((at) => at % width),
     squares.map((at) => Math.floor(at / width)),

@@ -1,6 +1,6 @@
 /** Judges scans in the order of their times, by their traits alone. */
 
-import { LATE_AFTER } from '@/core/radar/rain';
+import { LATE_AFTER } from '@/core/radar/rain/series';
 
 import type { GridShape } from '../grid/cells';
 import { pickHistory } from '../nowcast';

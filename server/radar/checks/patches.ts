@@ -1,8 +1,7 @@
 /** Cells are named by their index in the grid, and neighbours touch by a side or a corner. */
 
 import type { GridShape } from '../grid/cells';
-
-export type Size = Pick<GridShape, 'width' | 'height'>;
+import type { Size } from '../nowcast/field';
 
 /** The side of a cell in km, as though it were square. */
 export function cellSideKm({ cellKm }: GridShape): number {

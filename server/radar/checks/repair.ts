@@ -2,7 +2,7 @@
 
 import { MINUTE } from '@/core/time';
 
-import { type GridShape, NO_DATA, wholeGrid, type Window } from '../grid/cells';
+import { type GridShape, NO_DATA, wholeGrid, type CellBox } from '../grid/cells';
 import { type Model, nowcast } from '../nowcast';
 
 import { removeClutter } from './clutter';
@@ -15,23 +15,23 @@ import { squareSide } from './squares';
 const MARGIN_KM = 150;
 
 /** Gives a copy of a window of the scan of that time, as it came. */
-export type ReadCells = (time: number, window: Window) => Uint16Array;
+export type ReadCells = (time: number, window: CellBox) => Uint16Array;
 
 export function changesCells({ clutter, spokes, silent, bridges }: Repair): boolean {
   return [clutter, spokes, silent, bridges].some(({ length }) => length > 0);
 }
 
-function shapeOf(grid: GridShape, { left, top, right, bottom }: Window): GridShape {
+function shapeOf(grid: GridShape, { left, top, right, bottom }: CellBox): GridShape {
   return { width: right - left, height: bottom - top, cellKm: grid.cellKm };
 }
 
 /** Visits the cells that both windows hold, by their index in each. */
 function forEachShared(
-  first: Window,
-  second: Window,
+  first: CellBox,
+  second: CellBox,
   visit: (inFirst: number, inSecond: number) => void,
 ): void {
-  const indexIn = ({ left, top, right }: Window, col: number, row: number): number =>
+  const indexIn = ({ left, top, right }: CellBox, col: number, row: number): number =>
     (row - top) * (right - left) + col - left;
   for (
     let row = Math.max(first.top, second.top);
@@ -51,7 +51,7 @@ function forEachShared(
 function cleanCells(
   grid: GridShape,
   cleaning: Cleaning,
-  window: Window,
+  window: CellBox,
   read: ReadCells,
 ): Uint16Array {
   const { left, top, right, bottom } = window;
@@ -74,7 +74,7 @@ function cleanCells(
   return cells;
 }
 
-function widen(grid: GridShape, { left, top, right, bottom }: Window): Window {
+function widen(grid: GridShape, { left, top, right, bottom }: CellBox): CellBox {
   const margin = Math.round(MARGIN_KM / cellSideKm(grid));
   return {
     left: Math.max(0, left - margin),

@@ -3,8 +3,9 @@
 import { HOUR } from '@/core/time';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
+import type { Size } from '../nowcast/field';
 
-import { cellSideKm, forEachNear, indicesWhere, type Size, sumOver } from './patches';
+import { cellSideKm, forEachNear, indicesWhere, sumOver } from './patches';
 
 const SIDE_KM = 10;
 /** Rain seldom travels faster. */

@@ -1,6 +1,6 @@
 /** What the checks need to know of one scan. It is measured once, and is small enough to keep. */
 
-import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { TRACE_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import { type GridShape, NO_DATA, type Scan, UNITS_PER_MM } from '../grid/cells';
 

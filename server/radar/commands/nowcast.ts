@@ -3,7 +3,7 @@ import { existsSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import type { Coordinates } from '@/core/geo';
 import { type Outlook, outlookOf } from '@/core/outlook';
 import { seriesSpells } from '@/core/outlook/merge';
-import type { Sample } from '@/core/radar/rain';
+import type { Sample } from '@/core/radar/rain/series';
 import { MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
 

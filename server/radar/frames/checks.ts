@@ -1,7 +1,7 @@
 /** The scan checks' work on cells, for stored scans. It belongs in a worker. */
 
 import { type Repair, repairedCells, type Traits, traitsOf } from '../checks';
-import type { GridShape, Window } from '../grid/cells';
+import type { GridShape, CellBox } from '../grid/cells';
 
 import { type StoredScan, storeScan } from './image';
 import { unpackCells, unpackWindow } from './raster';
@@ -20,7 +20,7 @@ export function measureScan({ shape, time, exact }: ExactScan & { shape: GridSha
 }
 
 export function repairScan({ shape, repair, scans }: RepairJob): StoredScan {
-  const read = (time: number, window: Window): Uint16Array =>
+  const read = (time: number, window: CellBox): Uint16Array =>
     unpackWindow(scans.find((scan) => scan.time === time)!.exact, window);
   return storeScan(repair.time, repairedCells(shape, repair, read), shape);
 }

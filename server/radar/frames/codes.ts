@@ -3,7 +3,7 @@
  * always keeps its colour and its word.
  */
 
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 import { HEAVY_RAIN_MM_PER_HOUR } from '@/core/weather/thresholds';
 
 import { NO_DATA, UNITS_PER_MM } from '../grid/cells';

@@ -1,10 +1,17 @@
 /** A step's chances and likely ranges, packed as three bytes side by side for each node. */
 
 import { clamp } from '@/core/numbers';
-import { TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { TRACE_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import type { Position } from '../grid/geometry';
-import { type Likelihood, type Field, fromLog, type Lattice, onLattice, sample } from '../nowcast';
+import {
+  type Likelihood,
+  type Field,
+  fromLog,
+  type NodeSpacing,
+  onLattice,
+  sample,
+} from '../nowcast';
 
 import { cellReader, cutBlocks, packBlocks, type Raster } from './raster';
 
@@ -13,7 +20,7 @@ const CHANCE_STEPS = 200;
 const STEPS_PER_LOG = 40;
 const MOST_STEPS = 255;
 
-export type StoredLikelihood = Raster & Lattice;
+export type StoredLikelihood = Raster & NodeSpacing;
 
 export function packLikelihood({
   chance,
@@ -21,7 +28,7 @@ export function packLikelihood({
   high,
   step,
   offset,
-}: Likelihood<Field> & Lattice): StoredLikelihood {
+}: Likelihood<Field> & NodeSpacing): StoredLikelihood {
   const cells = new Uint16Array(PARTS * chance.values.length);
   for (let node = 0; node < chance.values.length; node++) {
     if (chance.values[node] === 0) continue;

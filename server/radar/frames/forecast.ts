@@ -3,7 +3,7 @@
 import { type Coordinates, distanceKm, radians, wrapLongitude } from '@/core/geo';
 import { round } from '@/core/numbers';
 import type { Motion } from '@/core/radar/api';
-import type { Sample } from '@/core/radar/rain';
+import type { Sample } from '@/core/radar/rain/series';
 import { MINUTE } from '@/core/time';
 
 import type { GridShape } from '../grid/cells';

@@ -5,7 +5,7 @@
 
 import { deflateRawSync, inflateRawSync, type ZlibOptions } from 'node:zlib';
 
-import type { Window } from '../grid/cells';
+import type { CellBox } from '../grid/cells';
 
 export const BLOCK_SIDE = 128;
 
@@ -122,7 +122,7 @@ export function unpackCells(raster: Raster, stride = 1): Uint16Array {
 }
 
 /** Inflates only the blocks that the window touches. */
-export function unpackWindow(raster: Raster, { left, top, right, bottom }: Window): Uint16Array {
+export function unpackWindow(raster: Raster, { left, top, right, bottom }: CellBox): Uint16Array {
   const width = right - left;
   const cells = new Uint16Array(width * (bottom - top));
   for (let y = top - (top % BLOCK_SIDE); y < bottom; y += BLOCK_SIDE) {

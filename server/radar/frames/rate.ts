@@ -1,7 +1,7 @@
 /** The rate that a frame gives for a spot: what is said of it must fit what is drawn there. */
 
 import type { Coordinates } from '@/core/geo';
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 
 import { NO_DATA, UNITS_PER_MM } from '../grid/cells';
 

@@ -10,7 +10,7 @@ export interface GridShape {
 }
 
 /** In cells from the north-west corner. It ends before `right` and `bottom`. */
-export interface Window {
+export interface CellBox {
   left: number;
   top: number;
   right: number;
@@ -22,12 +22,12 @@ export interface Scan {
   cells: Uint16Array;
 }
 
-export function wholeGrid({ width, height }: Pick<GridShape, 'width' | 'height'>): Window {
+export function wholeGrid({ width, height }: Pick<GridShape, 'width' | 'height'>): CellBox {
   return { left: 0, top: 0, right: width, bottom: height };
 }
 
 /** A copy of the cells in a window of a grid that is `width` cells wide. */
-export function cropCells(cells: Uint16Array, width: number, window: Window): Uint16Array {
+export function cropCells(cells: Uint16Array, width: number, window: CellBox): Uint16Array {
   const { left, top, right, bottom } = window;
   const cropped = new Uint16Array((right - left) * (bottom - top));
   for (let row = top; row < bottom; row++) {

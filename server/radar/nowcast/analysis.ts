@@ -20,12 +20,19 @@ import {
 import {
   estimateMotion,
   mix,
-  type Motion,
+  type MotionField,
   MOTION_LEVEL,
   type Velocity,
   velocityAt,
 } from './motion';
-import { atLevel, buildPyramids, finestCells, type Level, toLog, TOP_LEVEL } from './pyramid';
+import {
+  atLevel,
+  buildPyramids,
+  finestCells,
+  type PyramidLevel,
+  toLog,
+  TOP_LEVEL,
+} from './pyramid';
 import { STEADY_LEVEL, steadinessOf } from './steadiness';
 
 /** One of the network's inputs, everywhere, at the size of a level of the pyramid. */
@@ -36,8 +43,8 @@ export interface Layer {
 }
 
 export interface Analysis {
-  levels: Level[];
-  motion: Motion;
+  levels: PyramidLevel[];
+  motion: MotionField;
   /** The motion over about 60 km. */
   broadMotion: Velocity;
   /** How far back the scans reach. */
@@ -96,7 +103,7 @@ function dot(a: Velocity, b: Velocity): Field {
  * heavy rain, the mean square, and how far it strays from level 1.
  */
 function describeCells(
-  levels: Level[],
+  levels: PyramidLevel[],
 ): Record<'trace' | 'wet' | 'heavy' | 'squares' | 'grain', Field> {
   const { width, height, values } = levels[0]!.rain;
   const coarse = levels[1]!.rain;

@@ -3,8 +3,8 @@
 import { nearestIndex } from '@/core/lists';
 
 import { blend, createField, type Field, multiply } from './field';
-import { type AgedScan, carry, type Motion, velocityAt } from './motion';
-import type { Level } from './pyramid';
+import { type AgedScan, carry, type MotionField, velocityAt } from './motion';
+import type { PyramidLevel } from './pyramid';
 
 interface Change {
   /** In log rain, and 0 where either scan has no data. */
@@ -15,15 +15,15 @@ interface Change {
 
 /** How the rain of level 1 has changed since the scans nearest to some ages. */
 export function measureChanges(
-  levels: Level[],
+  levels: PyramidLevel[],
   earlier: AgedScan[],
-  motion: Motion,
+  motion: MotionField,
 ): Record<'moving' | 'resting', (ageMinutes: number) => Change> {
   const { rain, coverage } = levels[1]!;
   const velocity = velocityAt(motion, 1, levels);
   const ages = earlier.map(({ ageMinutes }) => ageMinutes);
   const since =
-    (then: (scan: AgedScan) => Level) =>
+    (then: (scan: AgedScan) => PyramidLevel) =>
     (age: number): Change => {
       const scan = earlier[nearestIndex(ages, age)];
       if (!scan) return { change: createField(rain), seen: createField(rain) };

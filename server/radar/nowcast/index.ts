@@ -40,13 +40,13 @@ export function pickHistory(times: readonly number[]): number[] {
 }
 
 /** Values at nodes that lie `step` grid cells apart, the first at `offset` from the grid's corner. */
-export interface Lattice {
+export interface NodeSpacing {
   step: number;
   offset: number;
 }
 
 export function onLattice(
-  { step, offset }: Lattice,
+  { step, offset }: NodeSpacing,
   { col, row }: Position,
 ): [x: number, y: number] {
   return [(col - offset) / step, (row - offset) / step];
@@ -56,12 +56,12 @@ export interface AtLead {
   /** The rain on the grid. The next lead reuses this buffer. */
   cells: Uint16Array;
   /** Worked out on demand. */
-  likelihood: () => Likelihood<Field> & Lattice;
+  likelihood: () => Likelihood<Field> & NodeSpacing;
 }
 
 export interface Nowcast {
   /** In grid cells per minute. NaN where no rain is near enough to show it. */
-  motion: { east: Field; south: Field } & Lattice;
+  motion: { east: Field; south: Field } & NodeSpacing;
   at: (leadMinutes: number) => AtLead;
 }
 

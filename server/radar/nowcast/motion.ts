@@ -1,7 +1,7 @@
 /** Dense motion by Lucas-Kanade, from coarse to fine, fitted to all the recent scans at once. */
 
 import { blend, createField, type Field, sample, smooth, spread } from './field';
-import { atLevel, type Level } from './pyramid';
+import { atLevel, type PyramidLevel } from './pyramid';
 
 /** Motion is held at this level of the pyramid. */
 export const MOTION_LEVEL = 3;
@@ -26,17 +26,17 @@ export interface Velocity {
   south: Field;
 }
 
-export interface Motion extends Velocity {
+export interface MotionField extends Velocity {
   /** The pattern's velocity less that of the showers in it. */
   drift: Velocity;
 }
 
 export interface AgedScan {
-  levels: Level[];
+  levels: PyramidLevel[];
   ageMinutes: number;
 }
 
-export function velocityAt(velocity: Velocity, level: number, levels: Level[]): Velocity {
+export function velocityAt(velocity: Velocity, level: number, levels: PyramidLevel[]): Velocity {
   return {
     east: atLevel(velocity.east, MOTION_LEVEL, level, levels),
     south: atLevel(velocity.south, MOTION_LEVEL, level, levels),
@@ -44,7 +44,11 @@ export function velocityAt(velocity: Velocity, level: number, levels: Level[]): 
 }
 
 /** An earlier scan's level, carried to the present by a velocity of that level's size. */
-export function carry({ levels, ageMinutes }: AgedScan, level: number, velocity: Velocity): Level {
+export function carry(
+  { levels, ageMinutes }: AgedScan,
+  level: number,
+  velocity: Velocity,
+): PyramidLevel {
   const { rain, coverage } = levels[level]!;
   const { width, height } = rain;
   const carried = { rain: createField(rain), coverage: createField(rain) };
@@ -66,7 +70,12 @@ export function carry({ levels, ageMinutes }: AgedScan, level: number, velocity:
 /** The sums of the normal equations: xx, xy, yy, and the two right-hand sides. */
 type Equations<Sum = Field> = [Sum, Sum, Sum, Sum, Sum];
 
-function gather(levels: Level[], earlier: AgedScan[], level: number, guess: Velocity): Equations {
+function gather(
+  levels: PyramidLevel[],
+  earlier: AgedScan[],
+  level: number,
+  guess: Velocity,
+): Equations {
   const sumLevel = Math.max(level, MOTION_LEVEL);
   const size = levels[sumLevel]!.rain;
   const sums = Array.from({ length: 5 }, () => createField(size));
@@ -142,7 +151,7 @@ export function mix(a: Velocity, share: number, b: Velocity, otherShare: number)
 }
 
 /** `earlier` comes newest first. */
-export function estimateMotion(levels: Level[], earlier: AgedScan[]): Motion {
+export function estimateMotion(levels: PyramidLevel[], earlier: AgedScan[]): MotionField {
   const recent = earlier.filter((scan, order) => order === 0 || scan.ageMinutes <= OLDEST_MINUTES);
   const refine = (guess: Velocity, level: number): Velocity => {
     const sums = gather(levels, recent, level, guess).map((sum) => pool(sum, level));

@@ -16,7 +16,7 @@ export const HIGHEST_MM_PER_HOUR = 150;
 /** With less coverage than this, a cell takes its rain from the next larger one. */
 const LEAST_COVERAGE = 0.02;
 
-export interface Level {
+export interface PyramidLevel {
   /** Log rain. Gaps in the coverage are filled from around them, so edges don't look dry. */
   rain: Field;
   /** The share of each cell that radar sees. */
@@ -47,8 +47,8 @@ function average(
   { width, height }: GridShape,
   cells: Uint16Array,
   factor: number,
-  spare?: Level,
-): Level {
+  spare?: PyramidLevel,
+): PyramidLevel {
   const size = { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
   const { rain, coverage } = spare ?? { rain: createField(size), coverage: createField(size) };
   const [sums, seen] = [rain.values.fill(0), coverage.values.fill(0)];
@@ -65,7 +65,7 @@ function average(
   return { rain, coverage };
 }
 
-function fillGaps({ rain, coverage }: Level, coarser: Level | undefined): void {
+function fillGaps({ rain, coverage }: PyramidLevel, coarser: PyramidLevel | undefined): void {
   const [values, seen] = [rain.values, coverage.values];
   const around = (coarser ? enlarge(coarser.rain, rain) : createField(rain)).values;
   for (let at = 0; at < values.length; at++) {
@@ -77,8 +77,8 @@ function fillGaps({ rain, coverage }: Level, coarser: Level | undefined): void {
  * A pyramid for each scan. Only the last has level 0: the others borrow its memory on their way,
  * since that level is most of a pyramid.
  */
-export function buildPyramids(shape: GridShape, scans: readonly Scan[]): Level[][] {
-  let finest: Level | undefined;
+export function buildPyramids(shape: GridShape, scans: readonly Scan[]): PyramidLevel[][] {
+  let finest: PyramidLevel | undefined;
   return scans.map(({ cells }, order) => {
     finest = average(shape, cells, finestCells(shape).factor, finest);
     const coverages = halvings(finest.coverage, TOP_LEVEL);
@@ -93,7 +93,12 @@ export function buildPyramids(shape: GridShape, scans: readonly Scan[]): Level[]
 }
 
 /** A field of one level, at the size of another. */
-export function atLevel(field: Field, from: number, to: number, levels: readonly Level[]): Field {
+export function atLevel(
+  field: Field,
+  from: number,
+  to: number,
+  levels: readonly PyramidLevel[],
+): Field {
   if (from <= to) return halvings(field, to - from).at(-1)!;
   return atLevel(enlarge(field, levels[from - 1]!.rain), from - 1, to, levels);
 }

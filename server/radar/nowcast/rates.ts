@@ -1,6 +1,6 @@
 /** From the odds of each rate to the one rate that is drawn, and to its chance and likely range. */
 
-import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
+import { RAIN_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import { createField, type Field, sample, spread } from './field';
 import { RATES } from './model';

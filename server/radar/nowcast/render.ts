@@ -1,7 +1,7 @@
 /** Paints the nodes' rain at the grid's own size, with the scan's fine texture carried along. */
 
 import { clamp } from '@/core/numbers';
-import { RAIN_MM_PER_HOUR, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { RAIN_MM_PER_HOUR, TRACE_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import { type GridShape, NO_DATA, UNITS_PER_MM } from '../grid/cells';
 

@@ -1,6 +1,6 @@
 /** What every reader makes of a provider's file. */
 
-import type { Window } from '../grid/cells';
+import type { CellBox } from '../grid/cells';
 import type { Geometry } from '../grid/geometry';
 
 import type { Product } from './product';
@@ -26,7 +26,7 @@ export interface Composite {
   isForecast: boolean;
   /** How many rows are packed together, and so are best read together. */
   packedRows: number;
-  read: (window: Window) => Promise<StoredValues>;
+  read: (window: CellBox) => Promise<StoredValues>;
   /** A stored value in mm/h, or NaN where the rain is unknown. */
   rateOf: (stored: number) => number;
 }

@@ -1,6 +1,6 @@
 /** MRMS PrecipRate: GRIB2 on a latitude and longitude grid, packed as a PNG. */
 
-import type { Window } from '../grid/cells';
+import type { CellBox } from '../grid/cells';
 import { DEGREES, type Geometry } from '../grid/geometry';
 import { checkGridSize, checkPieceSize } from '../limits';
 
@@ -79,7 +79,7 @@ function readImage(packing: Buffer, data: Buffer, { width, height }: Geometry): 
   }
 }
 
-function readWindow({ row, sampleBytes }: GreyImage, window: Window): StoredValues {
+function readWindow({ row, sampleBytes }: GreyImage, window: CellBox): StoredValues {
   const { left, top, right, bottom } = window;
   const rowBytes = (right - left) * sampleBytes;
   const bytes = Buffer.alloc(rowBytes * (bottom - top));

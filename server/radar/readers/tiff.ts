@@ -4,7 +4,7 @@ import { inflateSync } from 'node:zlib';
 
 import { addDecoder, BaseDecoder, fromArrayBuffer, type GeoTIFFImage, getDecoder } from 'geotiff';
 
-import type { Window } from '../grid/cells';
+import type { CellBox } from '../grid/cells';
 import { checkGridSize, checkPieceSize } from '../limits';
 
 import type { ValueType } from './coding';
@@ -47,7 +47,7 @@ async function guarded<Result>(call: () => Promise<Result>): Promise<Result> {
 async function readByRows(
   image: GeoTIFFImage,
   decoder: BaseDecoder,
-  { left, top, right, bottom }: Window,
+  { left, top, right, bottom }: CellBox,
 ): Promise<StoredValues> {
   const [tileWidth, tileHeight] = [image.getTileWidth(), image.getTileHeight()];
   const values = image.getArrayForSample(0, (right - left) * (bottom - top));

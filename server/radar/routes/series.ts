@@ -2,7 +2,7 @@
 
 import type { Coordinates } from '@/core/geo';
 import type { PointReply, RainSample } from '@/core/radar/api';
-import { RAIN_MM_PER_HOUR } from '@/core/radar/rain';
+import { RAIN_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import { forecastReader } from '../frames/forecast';
 import type { RainFrame, Timeline } from '../frames/frame';

@@ -1,7 +1,7 @@
 /** Checks the scans of one grid, and makes a timeline with a nowcast of them. Feeds, replay and demo all use it. */
 
 import type { RadarSource } from '@/core/radar/api';
-import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
+import { OLDEST_USABLE_SCAN } from '@/core/radar/rain/series';
 
 import { forecastGridOf, forecastJob } from '../frames/forecast';
 import { idOf, makeFrame, type Timeline } from '../frames/frame';

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { RadarSource } from '@/core/radar/api';
-import { OLDEST_USABLE_SCAN } from '@/core/radar/rain';
+import { OLDEST_USABLE_SCAN } from '@/core/radar/rain/series';
 import { HOUR } from '@/core/time';
 
 import type { FrameCache } from '../frames/cache';

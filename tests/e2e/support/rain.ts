@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import { decode, encode } from 'fast-png';
 
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 import { MINUTE } from '@/core/time';
 import { NO_DATA, UNITS_PER_MM } from '@/server/radar/grid/cells';
 import { writeEvent } from '@/server/radar/readers/event-folder';

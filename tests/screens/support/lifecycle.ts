@@ -3,10 +3,10 @@ import 'expo-router/testing-library';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { useSession } from '@/state/app/session';
+import { queryClient } from '@/state/network/query-client';
 import { usePlaceStore } from '@/state/places';
-import { queryClient } from '@/state/queries';
-import { useRemovals } from '@/state/removals';
-import { useSession } from '@/state/session';
+import { useRemovals } from '@/state/places/removals';
 import { useSettings } from '@/state/settings';
 
 import { airReply, forecastReply } from '../../support/weather';

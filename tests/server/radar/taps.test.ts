@@ -4,7 +4,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 import { MINUTE } from '@/core/time';
 import { hasRecordedData, recorded } from '@/tests/support/recorded';
 import { startStandIn } from '@/tests/support/stand-in';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { NO_RADAR_RGBA, RAIN_BANDS } from '@/core/radar/palette';
+import { NO_RADAR_RGBA, RAIN_BANDS } from '@/core/radar/rain/palette';
 import { HOUR } from '@/core/time';
 import { CODE_OF, rateOfCode } from '@/server/radar/frames/codes';
 import { storeScan } from '@/server/radar/frames/image';

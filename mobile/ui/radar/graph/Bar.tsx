@@ -6,12 +6,12 @@ import { RADIUS } from '@/theme/metrics';
 import { percent, type Span } from '../../chart/geometry';
 import { themedStyles } from '../../kit/theme';
 
-export type BarLook = 'rain' | 'snow' | 'ice' | 'range' | 'dry';
+export type BarKind = 'rain' | 'snow' | 'ice' | 'range' | 'dry';
 
 const ICE_DOT = 3.5;
 
 interface BarProps {
-  look: BarLook;
+  look: BarKind;
   /** Across and up, in percent of the parent. */
   span: Span;
   height: number;

@@ -2,20 +2,20 @@ import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Falls, Step } from '@/core/outlook/steps';
-import { type RainSeries, TRACE_MM_PER_HOUR } from '@/core/radar/rain';
+import { type RainSeries, TRACE_MM_PER_HOUR } from '@/core/radar/rain/series';
 
 import { type Axis, percent, type Span } from '../../chart/geometry';
 import { useTheme } from '../../kit/theme';
 import { Hatching } from '../Hatching';
 import { useRainColor } from '../use-rain-color';
 
-import { Bar, type BarLook } from './Bar';
+import { Bar, type BarKind } from './Bar';
 import { drawnRate, rateScale, slotsOf } from './scales';
 
 /** The air on each side of a bar: a share of its slot, up to a percentage of the graph. */
 const AIR = { share: 0.12, most: 0.6 };
 
-const LOOKS: Record<Falls, BarLook> = {
+const LOOKS: Record<Falls, BarKind> = {
   rain: 'rain',
   thunder: 'rain',
   snow: 'snow',

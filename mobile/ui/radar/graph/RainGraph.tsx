@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Bracket } from '@/core/outlook';
 import type { Step } from '@/core/outlook/steps';
-import type { RainSeries } from '@/core/radar/rain';
+import type { RainSeries } from '@/core/radar/rain/series';
 import { SPACE } from '@/theme/metrics';
 
 import { type Axis, percent } from '../../chart/geometry';

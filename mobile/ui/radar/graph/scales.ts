@@ -4,7 +4,7 @@ import { scaleSqrt } from 'd3-scale';
 
 import { clamp } from '@/core/numbers';
 import type { Step } from '@/core/outlook/steps';
-import { INTENSITIES, type Intensity, type RainSeries } from '@/core/radar/rain';
+import { INTENSITIES, type Intensity, type RainSeries } from '@/core/radar/rain/series';
 import { MINUTE } from '@/core/time';
 
 import { across, type Axis, type Span } from '../../chart/geometry';

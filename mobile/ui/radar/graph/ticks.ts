@@ -10,14 +10,14 @@ const SPACING = 1.1;
 
 export const NOW_LABEL = 'Now';
 
-export interface Tick {
+export interface TimeTick {
   label: string;
   /** Where the label's middle stands, in percent. */
   at: number;
 }
 
 /** Round times on the place's own clock, as close together as `room` allows. */
-function clockTicks(x: Axis, clock: Clock, room: number): Tick[] {
+function clockTicks(x: Axis, clock: Clock, room: number): TimeTick[] {
   const [from, to] = [Math.round(x.invert(0)), Math.round(x.invert(100))];
   const interval = INTERVALS.find((each) => x(from + each) >= SPACING * room) ?? DAY / 2;
   const isRound = (time: number, unit: number): boolean =>
@@ -42,7 +42,7 @@ function clockTicks(x: Axis, clock: Clock, room: number): Tick[] {
 }
 
 /** "Now" and the clock's times, no two of them less than `room` percent apart. */
-export function labelledTicks(x: Axis, now: number, clock: Clock | null, room: number): Tick[] {
+export function labelledTicks(x: Axis, now: number, clock: Clock | null, room: number): TimeTick[] {
   const ticks = clock ? clockTicks(x, clock, room) : [];
   const present = { label: NOW_LABEL, at: x(now) };
   if (present.at < -room || present.at > 100 + room / 4) return ticks;

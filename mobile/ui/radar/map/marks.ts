@@ -6,6 +6,7 @@ import { kmPerPoint } from '@/core/base-map';
 import { type Coordinates, nearestWithin, radians } from '@/core/geo';
 import { toMapAlphabet } from '@/core/map-alphabet';
 import type { Place } from '@/core/places';
+import type { Motion } from '@/core/radar/api';
 
 /** The pin as it is drawn. A wider target would take the taps that ask about the next village. */
 export const PIN_RADIUS = 11;
@@ -20,12 +21,6 @@ export type Anchor = 'left' | 'right';
 export type Marks = FeatureCollection<Point>;
 
 export const NO_MARKS: Marks = { type: 'FeatureCollection', features: [] };
-
-export interface Motion {
-  /** Where the rain is going, in degrees clockwise from north. */
-  toward: number;
-  kmh: number;
-}
 
 export function mark(kind: MarkKind, { lon, lat }: Coordinates, details = {}): Feature<Point> {
   return {

@@ -3,7 +3,7 @@
 import type { CircleLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { classify } from '@/core/numbers';
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 import { MAP_COLORS, type MapLook } from '@/theme/map';
 import { rainColor } from '@/theme/rain';
 

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { assetUri } from '@/state/assets';
-import { ARCHIVE } from '@/state/base-map';
+import { assetUri } from '@/state/map/assets';
+import { ARCHIVE } from '@/state/map/base-map';
 
 import { type MapFiles, NAMED_FILES } from './files';
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { type Coordinates, nearestWithin } from '@/core/geo';
 import { toMapAlphabet } from '@/core/map-alphabet';
 import { NEAR_TOWN_KM, type Town } from '@/core/towns';
-import { BUNDLED, townsAround } from '@/state/base-map';
+import { BUNDLED, townsAround } from '@/state/map/base-map';
 
 import { mark, type Marks } from './marks';
 

@@ -5,7 +5,7 @@ import type { AddProtocolAction } from 'maplibre-gl';
 
 import { DEEPEST_TILES, tilePosition } from '@/core/base-map';
 import { SECOND } from '@/core/time';
-import { readBaseTile } from '@/state/base-map';
+import { readBaseTile } from '@/state/map/base-map';
 
 import { FONT, type MapFiles, NAMED_FILES } from './files';
 import { RETRY_MAP_MS } from './plan';

@@ -1,9 +1,9 @@
 import { describeStep } from '@/core/outlook/readout';
-import { scanTimeOf } from '@/core/radar/frame-list';
-import { gapLabel, relativeTime, scanAge } from '@/core/radar/frame-words';
+import { scanTimeOf } from '@/core/radar/frames/list';
+import { gapLabel, relativeTime, scanAge } from '@/core/radar/frames/words';
 import type { Playback } from '@/core/radar/playback';
 import { formatTime } from '@/core/time';
-import { useNow } from '@/state/clock';
+import { useNow } from '@/state/app/clock';
 import type { RadarView } from '@/state/radar/use-radar-view';
 import { useMeasures } from '@/state/settings';
 

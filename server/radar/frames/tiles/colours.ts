@@ -1,5 +1,5 @@
 import { classify } from '@/core/numbers';
-import { NO_RADAR_RGBA, RAIN_BANDS, type Rgba } from '@/core/radar/palette';
+import { NO_RADAR_RGBA, RAIN_BANDS, type Rgba } from '@/core/radar/rain/palette';
 
 import { rateOfCode } from '../codes';
 

@@ -17,7 +17,7 @@ import { describeSource, REACH, type SourceContext } from '../source';
 import { rainField } from './field';
 import type { LatticeStep } from './lattice';
 import { QUARTER } from './rates';
-import { createSupply, type Forecasts, type Unavailable } from './supply';
+import { createSupply, type StoredLattice, type Unavailable } from './supply';
 
 /** The app gives up after 10 s, and would then blame the connection. The download goes on. */
 const PATIENCE = 6 * SECOND;
@@ -29,19 +29,19 @@ const RANGES = {
   '24h': { steps: 'hours', length: HOUR, back: 0, ahead: DAY },
 } as const satisfies Record<FrameRange, unknown>;
 
-export interface Model {
+export interface ModelMaps {
   /** Never calls the provider. */
   cached: (spot: Coordinates, range: FrameRange) => Promise<Timeline | null>;
   fetch: (spot: Coordinates, range: FrameRange, caller: string) => Promise<Timeline | Unavailable>;
   callsToday: () => Promise<number>;
 }
 
-export function createModel(context: Context, { frameCache, now, log }: SourceContext): Model {
+export function createModel(context: Context, { frameCache, now, log }: SourceContext): ModelMaps {
   const supply = createSupply(context, log);
   const made = new LRUCache<string, RainFrame>({ max: MOST_FRAMES });
 
   function frameFor(
-    { grid, lattice }: Forecasts,
+    { grid, lattice }: StoredLattice,
     range: FrameRange,
     { time, rates }: LatticeStep,
   ): RainFrame {

@@ -33,14 +33,14 @@ export type Unavailable = NonNullable<FramesReply['unavailable']>;
 /** Nothing, where it went well. */
 type Outcome = Promise<Unavailable | undefined>;
 
-export interface Forecasts {
+export interface StoredLattice {
   grid: Grid;
   lattice: Lattice;
 }
 
 export interface Supply {
   /** Never calls the provider. */
-  find: (spot: Coordinates, steps: keyof Rates) => Promise<Forecasts | undefined>;
+  find: (spot: Coordinates, steps: keyof Rates) => Promise<StoredLattice | undefined>;
   /** Fetches the spot's lattice, unless it is fresh and has those steps. Says why, if it can't. */
   renew: (spot: Coordinates, steps: keyof Rates, caller: string) => Outcome;
   callsToday: () => Promise<number>;

@@ -1,7 +1,7 @@
 import { decode } from 'fast-png';
 
 import type { Coordinates } from '@/core/geo';
-import { RAIN_BANDS } from '@/core/radar/palette';
+import { RAIN_BANDS } from '@/core/radar/rain/palette';
 
 /** The tile that holds a spot, and the spot's pixel in it. */
 export function tileAt({ lat, lon }: Coordinates, z: number) {
