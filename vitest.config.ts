@@ -8,7 +8,7 @@ export default defineConfig({
     ],
   },
   test: {
-    setupFiles: 'tests/support/seed.ts',
+    setupFiles: ['tests/support/seed.ts', 'tests/support/take-turns.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -1,6 +1,6 @@
 import { HOUR } from '@/core/time';
 
-import { CALM } from '../support/alerts';
+import { CALM, openAlerts } from '../support/alerts';
 import { seed } from '../support/browser';
 import { PORTO, TOKYO } from '../support/weather';
 
@@ -50,6 +50,7 @@ test('acceptance 8: 10 mm in hour 3 gives one notification, and a second run non
   provider,
   backend,
 }) => {
+  await openAlerts(backend);
   rainInHourThree(provider);
   await fakeNotifications(page, 'granted');
   await seed(page, [TOKYO, PORTO]);
@@ -73,6 +74,7 @@ test.describe('on a phone whose clock shows 23:00', () => {
     provider,
     backend,
   }) => {
+    await openAlerts(backend);
     rainInHourThree(provider);
     await fakeNotifications(page, 'granted');
     await seed(page, [PORTO]);

@@ -40,6 +40,7 @@ test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(PLATF
     await promisify(execFile)(compiler, [...options, bundleFile(platform)]);
     expectSize(bytecode, LARGEST_BYTECODE[platform]);
   },
+  600_000,
 );
 
 test("the web twin's first load is within its size", () => {

@@ -16,8 +16,9 @@ export function withDemo() {
     backend = await spawnBackend('demo', hasRecordedData ? replay : {});
   });
   afterAll(() => backend.stop());
-  return (launch: Omit<Launch, 'backendUrl'>) =>
-    launchPhone({ ...launch, backendUrl: backend.url });
+  const launch = (phone: Omit<Launch, 'backendUrl'>) =>
+    launchPhone({ ...phone, backendUrl: backend.url });
+  return Object.assign(launch, { backend: () => backend });
 }
 
 /** The phone's storage after earlier use. */

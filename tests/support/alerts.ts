@@ -55,3 +55,6 @@ export function installAt(backend: { url: string }, id: string = randomUUID(), a
     },
   };
 }
+
+/** A backend creates its database for the first call, which on a busy machine outlasts an app's patience. */
+export const openAlerts = (backend: { url: string }) => installAt(backend).collect();
