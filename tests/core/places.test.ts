@@ -34,10 +34,27 @@ test.each([
   ['alone', [], 'Portland'],
   ['beside itself as the current location', [{ admin1: null, country: '', lon: 0.01 }], 'Portland'],
   ['with a namesake at home', [{ admin1: 'Oregon', lon: 9 }], 'Portland, Maine'],
+  ['beside another town', [{ name: 'Bangor', lon: 9 }], 'Portland'],
+  ['with one in its region', [{ admin1: 'Oregon', lon: 8 }, { lon: 9 }], 'Portland, Cumberland'],
+  [
+    'with two, one at home',
+    [
+      { country: 'Australia', lon: 8 },
+      { admin1: 'Oregon', lon: 9 },
+    ],
+    'Portland, Maine',
+  ],
   ['with one abroad', [{ country: 'Australia', lon: 9 }], 'Portland, United States'],
   ['with one whose country is unknown', [{ country: '', lon: 9 }], 'Portland, Maine'],
 ])('a town %s', (_, others, expected) => {
-  const town = { name: 'Portland', admin1: 'Maine', country: 'United States', lat: 0, lon: 0 };
+  const town = {
+    name: 'Portland',
+    admin1: 'Maine',
+    admin2: 'Cumberland',
+    country: 'United States',
+    lat: 0,
+    lon: 0,
+  };
   const places = [town, ...others.map((other) => ({ ...town, ...other }))];
   expect(distinctName(town, places)).toBe(expected);
 });

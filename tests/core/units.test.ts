@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { round } from '@/core/numbers';
-import { amount, format, fromMetric, measuresFor, METRIC, speak, toMetric } from '@/core/units';
+import {
+  amount,
+  format,
+  fromMetric,
+  measuresFor,
+  METRIC,
+  speak,
+  toMetric,
+  unitsSchema,
+} from '@/core/units';
 
 import { anyUnits } from '../support/arbitraries';
 
@@ -17,6 +26,10 @@ test.each([
   [1013.25, 'pressure', { pressureUnit: 'inHg' }, '29.92 inHg', '29.92 inches of mercury'],
   [1013.25, 'pressure', { pressureUnit: 'mmHg' }, '760 mmHg', '760 millimetres of mercury'],
   [40, 'distance', {}, '40 m', '40 metres'],
+  [999.5, 'distance', {}, '1.0 km', '1.0 kilometres'],
+  [160, 'distance', { distanceUnit: 'mi' }, '525 ft', '525 feet'],
+  [161, 'distance', { distanceUnit: 'mi-mm' }, '0.1 mi', '0.1 miles'],
+  [0.04, 'snow', {}, '<0.1 cm', 'under 0.1 centimetres'],
   [9940, 'distance', {}, '9.9 km', '9.9 kilometres'],
   [9960, 'distance', {}, '10 km', '10 kilometres'],
   [7.6, 'rainRate', { distanceUnit: 'mi' }, '0.30 in/h', '0.30 inches per hour'],
@@ -60,4 +73,16 @@ test('rain or snow reads as none in one unit only if it does in all', () => {
       expect(amount(value, measuresFor(units)[name]).digits === '0').toBe(value === 0);
     }),
   );
+});
+
+test.each([
+  { tempUnit: 'F', windUnit: 'mph', pressureUnit: 'inHg', distanceUnit: 'mi', timeFormat: '12h' },
+  { ...METRIC, windUnit: 'ms', pressureUnit: 'mmHg', distanceUnit: 'mi-mm' },
+  { ...METRIC, windUnit: 'kn' },
+])('stored units come back as they were chosen: %o', (units) => {
+  expect(unitsSchema.parse(units)).toEqual(units);
+});
+
+test('a temperature converts back from Fahrenheit', () => {
+  expect(toMetric(68, measuresFor({ ...METRIC, tempUnit: 'F' }).temperature)).toBeCloseTo(20);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { findThreats, isQuiet, threatToAnnounce } from '@/core/alerts/rules';
+import { findThreats, isQuiet, latestEnd, threatToAnnounce } from '@/core/alerts/rules';
 import { wordWarning } from '@/core/alerts/wording';
 import { localTime, HOUR, MINUTE } from '@/core/time';
 
@@ -83,4 +83,45 @@ test("a warning says what, where and when, in the user's units", () => {
     title: 'Extreme cold · Tokyo',
     body: 'Feels like down to −4°, from Sun 02:00 local time.',
   });
+});
+
+test.each([
+  ['heavyRain', 'precipMm', [8, 12], 'Heavy rain', 'Up to 12 mm an hour'],
+  ['thunderstorm', 'code', [95, 96], 'Thunderstorm', 'Lightning possible'],
+  ['thunderstorm', 'code', [95, 99], 'Thunderstorm', 'Lightning and hail possible'],
+  ['heat', 'feelsC', [36, 41], 'Extreme heat', 'Feels like up to 41°'],
+  ['cold', 'feelsC', [-16, -22], 'Extreme cold', 'Feels like down to −22°'],
+  ['snow', 'snowCm', [1, 3], 'Snow', 'Up to 3.0 cm an hour'],
+  ['poorAir', 'usAqi', [160, 210], 'Poor air quality', 'US AQI up to 210'],
+])('a warning of %s gives the worst %s of %j', (category, field, values, name, howBad) => {
+  const hours = values.map((value, hour) => ({ time: NOW + hour * HOUR, [field]: value }));
+  const [found] = findThreats(category, hours, NOW);
+  const worded = (now) => wordWarning({ ...found, category, zone: 'UTC' }, 'Porto', PREFS, now);
+  expect(worded(NOW)).toEqual({ title: `${name} · Porto`, body: `${howBad}, from now.` });
+  expect(worded(NOW - HOUR).body).toBe(`${howBad}, from 12:00.`);
+});
+
+test('any one of several past alerts holds a new one back', () => {
+  const old = { sentAt: NOW - 20 * HOUR, ...threat(-20, -19) };
+  const after = (hoursAgo, from) =>
+    threatToAnnounce(
+      [threat(from, 9)],
+      [old, { sentAt: NOW - hoursAgo * HOUR, ...threat(0, 1) }],
+      NOW,
+    );
+  expect([after(5, 8), after(7, 3), after(7, 4)]).toEqual([undefined, undefined, threat(4, 9)]);
+});
+
+test("an alert's end moves on with its own weather, and with no other", () => {
+  const alert = { sentAt: NOW - HOUR, ...threat(0, 2) };
+  expect(latestEnd(alert, [threat(1, 4), threat(8, 9)], NOW)).toBe(NOW + 4 * HOUR);
+  expect(latestEnd(alert, [threat(0, 1)], NOW)).toBe(alert.end);
+});
+
+test.each([
+  ['12:00', '13:00', true],
+  ['12:00', null, false],
+  [null, '13:00', false],
+])('quiet hours from %s to %s hold at noon: %s', (quietStart, quietEnd, quiet) => {
+  expect(isQuiet({ quietStart, quietEnd, zone: 'UTC' }, NOW)).toBe(quiet);
 });

@@ -4,7 +4,19 @@ import { MINUTE } from '@/core/time';
 import { conditionOf } from '@/core/weather/codes';
 import { hoursFrom } from '@/core/weather/forecast';
 
-import { DRIZZLE, DRY, forecast, ICE, radar, RAIN, SCAN, SNOW, STORM, weather } from './support';
+import {
+  DRIZZLE,
+  DRY,
+  forecast,
+  ICE,
+  radar,
+  radarWith,
+  RAIN,
+  SCAN,
+  SNOW,
+  STORM,
+  weather,
+} from './support';
 
 function told(marks, hours, { later = 0, ...options } = {}) {
   const all = weather(marks && radar(marks), forecast(hours, options), { later });
@@ -162,3 +174,51 @@ describe('radar against the forecast', () => {
     expect(told('____dd_', [RAIN]).hours[0]).toMatchObject({ code: 3, precipMm: 0 });
   });
 });
+
+describe("an hour's figures by radar", () => {
+  test.each([
+    ['______ll_', { code: 61, precipMm: 2 / 12, precipProbPct: 81 }],
+    ['__ddddd_', { code: 51, precipMm: 1.5 / 12 }],
+    ['___llHl_', { code: 65, precipMm: 33 / 12 }],
+  ])('are the mean rate, the worst code and the highest chance of %s', (marks, hour) => {
+    const precipMm = expect.closeTo(hour.precipMm);
+    expect(told(marks, [DRY]).hours[0]).toMatchObject({ ...hour, precipMm });
+  });
+
+  test('count lasting rain, however little it adds up to', () => {
+    const { snapshot } = weather(radarWith('______xx_', { mmPerHour: 0.5 }), forecast([DRY]));
+    expect(hoursFrom(snapshot, SCAN, 1)).toMatchObject([{ code: 61 }]);
+  });
+
+  test('scale the depth of snow with the rate', () => {
+    expect(told('M', [SNOW]).hours[0].snowCm).toBeCloseTo(2.8);
+  });
+
+  test('take no chance from an echo aloft', () => {
+    const desert = { ...DRY, tempC: 32, humidityPct: 15, precipProbPct: 0 };
+    expect(told('l', [desert]).hours[0].precipProbPct).toBe(0);
+  });
+
+  test('replace the forecast from a frame five minutes short of the end, but not ten', () => {
+    const rainIn = (frames) => told(`${'_'.repeat(frames)}?`, [RAIN]).hours[0].precipMm;
+    expect([rainIn(12), rainIn(11)]).toEqual([0, 1]);
+  });
+
+  test('leave the hours alone without radar', () => {
+    expect(told(null, [RAIN], { quarters: '_' }).hours[0]).toMatchObject(RAIN);
+  });
+});
+
+test.each([
+  ['_', '_', 30, 'Dry for two hours'],
+  ['_', '_', 31, 'Dry for at least 90 min'],
+  ['_', '________l_', 30, 'Dry for at least 90 min'],
+  ['_', '_________?', 30, 'Dry for at least 90 min'],
+  ['llllll_', '_', 10, 'Light rain for 20 min'],
+  ['~', '_', 10, 'Dry for now'],
+])(
+  'the forecast vouches for half an hour past the nowcast at most: %s, %s, %i min on',
+  (marks, quarters, later, headline) => {
+    expect(told(marks, [DRY], { quarters, later }).words.split(' | ')[0]).toBe(headline);
+  },
+);

@@ -74,3 +74,13 @@ export const DRIZZLE = { ...RAIN, code: 51, precipMm: 0.2 };
 export const SNOW = { code: 73, precipMm: 1, snowCm: 0.7, precipProbPct: 90, tempC: -3 };
 export const ICE = { ...RAIN, code: 66, tempC: -1 };
 export const STORM = { ...RAIN, code: 95, precipMm: 6, tempC: 24 };
+
+/** The same series with another rate or chance wherever the marks have an `x`. */
+export function radarWith(marks: string, sample: object) {
+  const series = radar(marks.replaceAll('x', 'l'));
+  const padded = marks.padEnd(25, marks.at(-1));
+  const samples = series.samples.map((each, step) =>
+    padded[step] === 'x' ? { ...each, ...sample } : each,
+  );
+  return { ...series, samples };
+}

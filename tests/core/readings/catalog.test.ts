@@ -172,5 +172,6 @@ test('an arrangement takes in new readings, forgets gone ones, and always shows 
     'uv',
     ...ids.filter((id) => id !== 'uv'),
   ]);
+  expect(shownInOrder({ order: [], hidden: ids.slice(1) })).toEqual([READINGS[0]]);
   expect(shownInOrder({ order: [], hidden: ids })).toHaveLength(9);
 });

@@ -106,6 +106,8 @@ describe('each episode has its own hours and its own worst', () => {
 
 test.each([
   ['gale', { gustKmh: 75 }, { gustKmh: 74.9 }],
+  ['gale', { gustKmh: null, windKmh: 75 }, { gustKmh: null, windKmh: 74.9 }],
+  ['freezingRain', { code: 56, precipMm: 0.1 }, { code: 51, precipMm: 0.1 }],
   ['gusts', { gustKmh: 62 }, { gustKmh: 61.9 }],
   ['gusts', { gustKmh: 74.9 }, { gustKmh: 75 }],
   ['frost', { tempC: 0 }, { tempC: 0.1 }],
@@ -242,4 +244,33 @@ test("an episode's worst is one of its own hours, and episodes of a kind never t
     }),
     { numRuns: 100 },
   );
+});
+
+test.each([
+  [{ uv_index: 9 }, {}, 'uv'],
+  [{ uv_index: 1 }, { uv: 9 }, 'uv'],
+  [{ wind_gusts_10m: 20 }, { gustKmh: 80 }, 'gale'],
+  [{ weather_code: 45 }, {}, 'fog'],
+  [{ apparent_temperature: 36 }, {}, 'heat'],
+  [{ weather_code: 3 }, { code: 95 }, 'thunder'],
+])('a current reading of %j in an hour of %j still warns of %s', (current, script, kind) => {
+  const now = NINE + 35 * MINUTE;
+  const reply = forecastReply(script, { now });
+  Object.assign(reply.current, current);
+  const [episode] = episodesAhead(toSnapshot(reply, now), now);
+  expect([episode.kind, episode.hours[0].time <= now]).toEqual([kind, true]);
+});
+
+test('a frost that begins is a caution, and an episode is its worst at its coldest', () => {
+  expect(warnings([9, 14, { tempC: -1 }], [11, 12, { tempC: -4 }])).toEqual([
+    'Frost 09:00–14:00 -4 at 11:00',
+  ]);
+});
+
+test('an episode that runs into missing hours has no end', () => {
+  const [gale] = ahead([
+    [14, 20, { gustKmh: 90 }],
+    [20, 999, { tempC: null }],
+  ]);
+  expect(gale.isOpenEnded).toBe(true);
 });

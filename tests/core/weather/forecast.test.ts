@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readAirQuality, readSnapshot } from '@/core/open-meteo/snapshot';
+import { readAirQuality, readSnapshot, toSnapshot } from '@/core/open-meteo/snapshot';
 import { DAY, HOUR, MINUTE } from '@/core/time';
 import { airAt, aqiBand } from '@/core/weather/air';
 import { conditionOf } from '@/core/weather/codes';
@@ -11,6 +11,7 @@ import {
   hoursFrom,
   hoursOn,
   isEstimated,
+  valueAt,
 } from '@/core/weather/forecast';
 import { isExpired, isFresh } from '@/core/weather/freshness';
 
@@ -18,7 +19,7 @@ import { airReply, forecastReply } from '../../support/weather';
 
 const NINE = Date.parse('2026-06-10T09:00Z');
 const snapshotOf = (script = {}, now = NINE, zone = 'UTC') =>
-  readSnapshot(forecastReply(script, { now, zone }), now);
+  toSnapshot(forecastReply(script, { now, zone }), now);
 
 test('the current reading holds for an hour, then the forecast takes over', () => {
   const snapshot = snapshotOf({ tempC: (time) => 12 + (time - NINE) / HOUR });
@@ -83,7 +84,8 @@ test.each([
 test('polar day and night are told from ordinary days', () => {
   const kinds = [0, DAY, 8 * HOUR].map((lit) => daylightOf({ sunrise: NINE, sunset: NINE + lit }));
   expect(kinds.map(({ kind }) => kind)).toEqual(['alwaysDown', 'alwaysUp', 'normal']);
-  expect(daylightOf({ sunrise: null, sunset: null }).kind).toBe('unknown');
+  expect(daylightOf({ sunrise: null, sunset: NINE }).kind).toBe('unknown');
+  expect(daylightOf({ sunrise: NINE, sunset: null }).kind).toBe('unknown');
 });
 
 test.each([
@@ -106,6 +108,33 @@ test('an unknown or missing code is unavailable, not clear', () => {
 });
 
 test('data is fresh for under 15 minutes and kept for 7 days', () => {
-  expect([15 * MINUTE - 1, 15 * MINUTE].map((age) => isFresh(0, age))).toEqual([true, false]);
-  expect([7 * DAY, 7 * DAY + 1].map((age) => isExpired(0, age))).toEqual([false, true]);
+  const ages = [15 * MINUTE - 1, 15 * MINUTE, -15 * MINUTE];
+  expect(ages.map((age) => isFresh(NINE, NINE + age))).toEqual([true, false, false]);
+  expect([7 * DAY, 7 * DAY + 1].map((age) => isExpired(NINE, NINE + age))).toEqual([false, true]);
+});
+
+test.each(['code', 'gustKmh', 'uv', 'isDay'])('%s holds for its whole hour', (field) => {
+  const snapshot = snapshotOf({ [field]: (time) => (time / HOUR) % 2 });
+  expect([0, 1]).toContain(valueAt(snapshot, field, NINE + 2.5 * HOUR));
+});
+
+test('a value is not drawn towards a missing hour, nor known before the first', () => {
+  const snapshot = snapshotOf({ tempC: (time) => (time > NINE ? null : 20) });
+  const at = (time) => valueAt(snapshot, 'tempC', time);
+  expect([NINE + HOUR / 2, NINE + HOUR, NINE - 3 * DAY].map(at)).toEqual([20, null, null]);
+});
+
+test("without a temperature now, today's high and low stay as they are", () => {
+  const snapshot = snapshotOf({ tempC: (time) => (time === NINE ? null : 20) });
+  expect(daysFrom(snapshot, NINE)[0]).toMatchObject({ minC: 13, maxC: 21 });
+});
+
+test('air quality that was fetched over an hour ago gives way to its forecast', () => {
+  const reply = airReply(60, NINE);
+  reply.current.us_aqi = 20;
+  const at = (time) => airAt(readAirQuality(reply, NINE), time);
+  expect([at(NINE + HOUR), at(NINE + HOUR + 1)]).toMatchObject([
+    { usAqi: 20, estimated: false },
+    { usAqi: 60, estimated: true },
+  ]);
 });

@@ -1,11 +1,19 @@
 import { expect, test } from 'vitest';
 
-import { caveatOf, describeMotion, relativeTime, scanAge } from '@/core/radar/frames/words';
+import {
+  caveatOf,
+  describeMotion,
+  gapLabel,
+  isMoving,
+  relativeTime,
+  scanAge,
+} from '@/core/radar/frames/words';
 import { MINUTE } from '@/core/time';
 import { measuresFor, METRIC } from '@/core/units';
 
 import { SOURCE } from '../../../support/radar-replies';
 
+const NOW = Date.parse('2026-06-10T14:00Z');
 const { wind } = measuresFor(METRIC);
 
 test.each([
@@ -14,7 +22,7 @@ test.each([
   [120, 'in 2 h'],
   [-65, '1 h 5 min ago'],
 ])('%d minutes from now is "%s"', (minutes, words) => {
-  expect(relativeTime(minutes * MINUTE, 0)).toBe(words);
+  expect(relativeTime(NOW + minutes * MINUTE, NOW)).toBe(words);
 });
 
 test.each([
@@ -22,11 +30,13 @@ test.each([
   [SOURCE, 26, 'scan 26 min ago', 'Radar out of date'],
   [{ ...SOURCE, stepMinutes: 30 }, 46, 'scan 46 min ago', 'Radar out of date'],
   [{ ...SOURCE, kind: 'demo' }, 0, 'scan just now', 'Demo rain'],
+  [SOURCE, 1, 'scan 1 min ago', null],
   [SOURCE, -2, 'scan just now', null],
 ])(
   'a scan has its age, and a caveat unless it is real and recent (%#)',
   (source, age, ...words) => {
-    expect([scanAge(0, age * MINUTE), caveatOf(source, 0, age * MINUTE)]).toEqual(words);
+    const scan = NOW - age * MINUTE;
+    expect([scanAge(scan, NOW), caveatOf(source, scan, NOW)]).toEqual(words);
   },
 );
 
@@ -38,4 +48,14 @@ test.each([
   [90, 4, 'Barely moving'],
 ])('toward %d° at %d km/h is "%s"', (toward, kmh, words) => {
   expect(describeMotion({ toward, kmh }, wind, 'text')).toBe(words);
+});
+
+test("a model's map is never out of date, and its gaps are not a radar's", () => {
+  const model = { ...SOURCE, kind: 'model' };
+  expect(caveatOf(model, NOW - 90 * MINUTE, NOW)).toBeNull();
+  expect([model, SOURCE, null].map(gapLabel)).toEqual(['No data', 'No radar', 'No radar']);
+});
+
+test('rain moves from 5 km/h on', () => {
+  expect([{ kmh: 5 }, { kmh: 4.9 }, null].map(isMoving)).toEqual([true, false, false]);
 });

@@ -174,3 +174,9 @@ test('whatever happens, few frames are mounted, and only a whole one takes the s
     }),
   );
 });
+
+test('without a map the loop waits for nothing, until the map is back', () => {
+  const mapless = send(open(), 'mapFailed', 'play', 'tick');
+  expect(mapless).toMatchObject({ shown: { time: 1 }, mounts: [] });
+  expect(timeOf(send(mapless, 'mapReady', 'tick'))).toBe(1);
+});

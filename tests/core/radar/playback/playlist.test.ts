@@ -56,3 +56,18 @@ test("the day drops its past hours, and takes a zone's own hours that begin at h
   expect(day).toMatchObject({ nowIndex: 0, rest: 60, rates: [OWN] });
   expect(day.steps.map(({ time }) => time)).toEqual(series(60, 1440, 60));
 });
+
+test("each of a model's frames has the place's own step of that time", () => {
+  const own = series(-60, 300, 15).map((time) => ({ time, mmPerHour: time / MINUTE }));
+  expect(play('model', series(0, 30, 15), 0, { own }).rates).toEqual([0, 15, 30]);
+  expect(play('model', series(0, 30, 15), 0, { own: [], drawn: own }).rates).toEqual([0, 15, 30]);
+});
+
+test.each([
+  ['2h', 15, series(0, 120, 15)],
+  ['24h', 60, series(0, 1440, 60)],
+])('without a map, %s plays the forecast from the step under way', (range, step, times) => {
+  const own = stepsAt(series(-120, 1800, step), OWN);
+  const { frames } = play('model', [], 0, { range, own, list: undefined });
+  expect(frames).toEqual(times.map((time) => ({ time, tiles: null, forecast: time > 0 })));
+});
