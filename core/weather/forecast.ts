@@ -80,11 +80,17 @@ export function quartersOf({ quarters }: Snapshot): { time: number; mmPerHour: V
   });
 }
 
+/** A page reads the same hours dozens of times, so each is put together once. */
+const madeHours = new WeakMap<Snapshot['hourly'], Hour[]>();
+
 function hoursWhere({ hourly }: Snapshot, wanted: (time: number) => boolean): Hour[] {
+  const made = madeHours.get(hourly) ?? [];
+  madeHours.set(hourly, made);
   const hours: Hour[] = [];
   hourly.time.forEach((time, row) => {
     if (!wanted(time)) return;
-    hours.push({ time, ...byField(HOUR_FIELDS, (field) => hourly[field][row] ?? null) });
+    made[row] ??= { time, ...byField(HOUR_FIELDS, (field) => hourly[field][row] ?? null) };
+    hours.push(made[row]);
   });
   return hours;
 }

@@ -44,10 +44,27 @@ export interface PlaceWeather extends Omit<MergedWeather, 'spells'> {
   outlookAt: (series: RainSeries | null | undefined, itsClock?: Clock | null) => Outlook | null;
 }
 
-export function usePlaceWeather(
-  place: Place,
-  { active, urgent, modelMap, onMap = modelMap !== undefined }: PlaceWeatherOptions,
-): PlaceWeather {
+const merges = new WeakMap<
+  Snapshot,
+  { radar: RainSeries | null; now: number; merged: MergedWeather }
+>();
+
+/** A place that is shown again keeps its merged snapshot, and so all that was found in that. */
+function mergeOnce(
+  forecast: Snapshot | null,
+  radar: RainSeries | null,
+  now: number,
+): MergedWeather {
+  const last = forecast && merges.get(forecast);
+  if (last?.radar === radar && last.now === now) return last.merged;
+  const merged = mergeWeather(forecast, radar, now);
+  if (forecast) merges.set(forecast, { radar, now, merged });
+  return merged;
+}
+
+export function usePlaceWeather(place: Place, options: PlaceWeatherOptions): PlaceWeather {
+  const { active, urgent, modelMap } = options;
+  const onMap = options.onMap ?? modelMap !== undefined;
   const now = useNow();
   const { rainRate } = useMeasures();
   const forecast = useForecast(place, { urgent, cachedOnly: !active });
@@ -58,7 +75,7 @@ export function usePlaceWeather(
   const zoneClock = useClock(own?.zone ?? place.timezone);
   const clock = useMemo(() => (isKnownZone(zoneClock.zone) ? zoneClock : null), [zoneClock]);
 
-  const { spells, ...merged } = useMemo(() => mergeWeather(own, radar, now), [own, radar, now]);
+  const { spells, ...merged } = useMemo(() => mergeOnce(own, radar, now), [own, radar, now]);
   const outlook = useMemo(() => {
     if (!spells || !clock || isRadarPending) return null;
     const notes = [
