@@ -42,9 +42,10 @@ export const DayList = memo(function DayList({ placeId, snapshot }: DayListProps
   return (
     <Section title={days.length === 1 ? '1 day' : `${days.length} days`}>
       <Rows>
-        {days.map((day) => (
+        {/* By position, so that a place on another date fills the same rows. */}
+        {days.map((day, index) => (
           <DayRow
-            key={day.date}
+            key={index}
             day={day}
             name={nameDay(snapshot, day)}
             today={today}

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { RADIUS } from '@/theme/metrics';
 import { warmthTint } from '@/theme/temperature';
 
 import type { Span } from '../chart/geometry';
+import { Gradient } from '../kit/Gradient';
 import { themedStyles } from '../kit/theme';
 
 interface RangeBarProps {
@@ -23,11 +23,11 @@ export function RangeBar({ low, high, span: [coldest, warmest] }: RangeBarProps)
       {low !== null && high !== null && (
         <>
           <View style={{ flexGrow: low - coldest }} />
-          <LinearGradient
+          <Gradient
             // The brighter set suits a fill on either ground.
-            colors={[warmthTint(low, 'dark'), warmthTint(high, 'dark')]}
-            start={[0, 0]}
-            end={[1, 0]}
+            from={warmthTint(low, 'dark')}
+            to={warmthTint(high, 'dark')}
+            towards="right"
             style={[styles.range, { flexGrow: Math.max(0, high - low) }]}
           />
           <View style={{ flexGrow: warmest - high }} />

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import type { Conditions } from '@/core/weather/forecast';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { skyGradient } from '@/theme/skies';
 
+import { Gradient } from '../kit/Gradient';
 import { layout, useTabBarRoom } from '../kit/layout';
 import { useTheme } from '../kit/theme';
 
@@ -66,12 +66,14 @@ export function SkyScroll({
         <View style={styles.top}>
           <View style={[layout.column, styles.banner]}>{banner}</View>
           <View style={styles.sky}>
-            <LinearGradient
+            <Gradient
               testID={`sky-${sky}-${isDay ? 'day' : 'night'}`}
-              colors={[zenith, haze]}
+              from={zenith}
+              to={haze}
+              towards="bottom"
             >
               <View style={[layout.column, styles.header]}>{header}</View>
-            </LinearGradient>
+            </Gradient>
           </View>
         </View>
         <View style={[layout.column, styles.cards]}>{children}</View>
