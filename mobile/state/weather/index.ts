@@ -1,5 +1,7 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import debounce from 'lodash/debounce';
+import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { type Coordinates, sharesWeather } from '@/core/geo';
 import { type Failure, RequestError } from '@/core/http';
@@ -10,7 +12,7 @@ import { isFresh } from '@/core/weather/freshness';
 import type { Snapshot } from '@/core/weather/snapshot';
 
 import { useNow } from '../app/clock';
-import { useIsOnline } from '../network/query-client';
+import { queryClient, useIsOnline } from '../network/query-client';
 import { usePlaceName } from '../places';
 
 import {
@@ -113,20 +115,36 @@ export function useAirQuality(place: Place, options?: WeatherOptions): Weather<A
   return { ...air, name, spot, data: sharesWeather(air.spot, spot) ? air.data : null };
 }
 
-function heldOf(results: { data?: Held<Snapshot> }[]): Held<Snapshot>[] {
-  return results.map(({ data }) => data ?? null);
+/** The forecasts that are in memory, by their place's id. */
+function heldForecasts(): Map<unknown, Held<Snapshot> | undefined> {
+  const entries = queryClient.getQueriesData<Held<Snapshot>>({ queryKey: FORECAST.queryKey });
+  return new Map(entries.map(([key, held]) => [key.at(-1), held]));
 }
 
 /** What is cached for each place, in order. Nothing is fetched. */
 export function useCachedForecasts(places: readonly Place[]): (Snapshot | null)[] {
   const now = useNow();
-  const queries = useMemo(
-    () => places.map((place) => ({ ...weatherQuery(FORECAST, place), enabled: false })),
-    [places],
-  );
-  const held = useQueries({ queries, combine: heldOf });
+  const [held, setHeld] = useState(heldForecasts);
+
+  // One subscription: an observer for each of hundreds of queries takes too long to set up.
   useEffect(() => {
-    for (const { id } of places) void FORECAST.restore(id);
+    const follow = debounce(() => {
+      const latest = heldForecasts();
+      setHeld((before) => {
+        // The library drops a query that has no observer, so what was seen is kept.
+        const next = new Map([...before, ...latest]);
+        return shallow(before, next) ? before : next;
+      });
+    });
+    const unsubscribe = queryClient.getQueryCache().subscribe(follow);
+    const known = heldForecasts();
+    for (const { id } of places) if (known.get(id) === undefined) void FORECAST.restore(id);
+    follow();
+    return () => {
+      unsubscribe();
+      follow.cancel();
+    };
   }, [places]);
-  return useMemo(() => held.map((entry) => unexpired(entry, now)?.data ?? null), [held, now]);
+
+  return places.map(({ id }) => unexpired(held.get(id), now)?.data ?? null);
 }
