@@ -125,3 +125,8 @@ test.each([
 ])('quiet hours from %s to %s hold at noon: %s', (quietStart, quietEnd, quiet) => {
   expect(isQuiet({ quietStart, quietEnd, zone: 'UTC' }, NOW)).toBe(quiet);
 });
+
+test('one calm hour parts two threats', () => {
+  const hours = [10, 0, 10].map((precipMm, hour) => ({ time: NOW + hour * HOUR, precipMm }));
+  expect(findThreats('heavyRain', hours, NOW)).toEqual([threat(0, 1), threat(2, 3)]);
+});

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { sayRunsOn } from '@/core/readings/episode-words';
 import { periodsOf, underCursor } from '@/core/readings/periods';
+import { storyOf } from '@/core/readings/story';
 import { speakVerdict, standingOf, verdictOf } from '@/core/readings/summary';
 import { fallenBetween } from '@/core/readings/totals';
 import { DAY, HOUR } from '@/core/time';
@@ -69,4 +70,18 @@ test("the cursor on another day reads that hour's value, against the day before 
   expect(speakVerdict(verdictOf(reading('temperature'), at))).toBe(
     '25 degrees, 5° above the day before',
   );
+});
+
+test.each([
+  ['dew-point', 'dewPointC', 20, 2],
+  ['uv', 'uv', 5, 8],
+])('on %s, a lull of exactly its own length leaves one run', (id, field, value, lull) => {
+  const runsWith = (gap) => {
+    const present = presentOf({
+      [field]: steps(0, [18, value], [20, 0], [20 + gap, value], [22 + gap, 0]),
+    });
+    const { headline, notes } = storyOf(reading(id), present, periodsOf(present)[3]);
+    return [headline.text, ...notes].join().match(/\d–\d/g).length;
+  };
+  expect([runsWith(lull), runsWith(lull + 1)]).toEqual([1, 2]);
 });
