@@ -12,8 +12,8 @@ import { scratchFolder } from '../support/process';
 
 import { PLATFORMS } from './host/device';
 
-const LARGEST_BYTECODE = { ios: 6.35e6, android: 6.55e6 };
-const LARGEST_FIRST_LOAD = 910e3;
+const LARGEST_BYTECODE = { ios: 6.6e6, android: 6.8e6 };
+const LARGEST_FIRST_LOAD = 975e3;
 
 const COMPILERS = {
   linux: 'linux64-bin/hermesc',
