@@ -132,7 +132,7 @@ test("in a zone that Hermes rejects, Radar tells the place's time or none", asyn
   await expect.poll(() => phone.map.shown().picture, PATIENCE).toBeDefined();
   expect(shownTime()).toBeNaN();
 
-  phone.system.intercept = undefined;
+  phone.system.intercept = () => undefined;
   phone.setAppState('background');
   phone.setAppState('active');
   await expect.poll(shownTime, PATIENCE).not.toBeNaN();
