@@ -132,12 +132,27 @@ test('a slow tap opens a place', async ({ page }) => {
 test('a long list scrolls while a row is held at its edge', async ({ page }) => {
   await seed(page, numbered(15));
   await page.goto('/places');
-  await page.getByLabel('Position of P1', { exact: true }).hover();
+  const grip = page.getByLabel('Position of P1', { exact: true });
+  await grip.hover();
+  const [from, bar] = [await grip.boundingBox(), await page.getByRole('tablist').boundingBox()];
   await page.mouse.down();
-  const bar = await page.getByRole('tablist').boundingBox();
-  await page.mouse.move(350, bar.y - 20, { steps: 30 });
+  // The list takes its direction from the pointer's speed, which reads as none between moves that
+  // come far apart. So each has the time of a real hand, however busy the machine.
+  const input = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (let step = 1; step <= 30; step++) {
+    await input.send('Input.dispatchMouseEvent', {
+      type: 'mouseMoved',
+      button: 'left',
+      buttons: 1,
+      x: 350,
+      y: from.y + from.height / 2 + ((bar.y - 20 - from.y - from.height / 2) * step) / 30,
+      timestamp: start + step * 0.008,
+    });
+  }
   // The last row, since any other could scroll past between two looks.
   await expect(page.getByText('P14', { exact: true })).toBeInViewport({ timeout: 60_000 });
+  await page.mouse.move(350, bar.y - 20);
   await page.mouse.up();
 
   const order = (id) =>
